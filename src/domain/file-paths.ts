@@ -1,0 +1,41 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** The flat directories of app storage, relative to the document directory. */
+export const DIRECTORIES = {
+  recordings: 'recordings',
+  imports: 'imports',
+  thumbnails: 'thumbnails',
+  media: 'media',
+  avatars: 'avatars',
+  renders: 'renders',
+  posts: 'posts',
+  /** Empty markers, named like the recordings that the camera is writing. */
+  started: 'started',
+  /** Empty markers, named like the recordings that the user removed. */
+  removed: 'removed',
+  /** Intermediates and incomplete files. Emptied at start-up. */
+  temporary: 'temporary',
+} as const;
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Returns the lower-case extension with its dot, or an empty string. */
+export function getExtension(path: string): string {
+  return /\.[a-z0-9]{1,5}$/i.exec(path)?.[0].toLowerCase() ?? '';
+}
+
+export function isRecordingPath(path: string): boolean {
+  return path.startsWith(`${DIRECTORIES.recordings}/`);
+}
+
+/** Returns the path that the file at `path` would have in `directory`. */
+export function replaceDirectory(path: string, directory: string): string {
+  return `${directory}/${getFileName(path)}`;
+}
+
+/** Returns a finished video's filename in local time, such as `Takelet-2027-01-07-181502.mp4`. */
+export function formatVideoFileName(date: Date): string {
+  return `Takelet-${lightFormat(date, 'yyyy-MM-dd-HHmmss')}.mp4`;
+}

@@ -1,0 +1,38 @@
+import type { Ref } from 'react';
+
+import type { Composition } from '@/domain/records';
+
+export type TrackMode = 'copy' | 'transcode';
+
+export interface RenderResult {
+  /** Path of the finished MP4 in app storage. */
+  outputUri: string;
+  videoMode: TrackMode;
+  audioMode: TrackMode;
+}
+
+export interface VideoRenderer {
+  /**
+   * Renders `project` to a new file. `onProgress` receives a non-decreasing fraction from 0 to 1.
+   * Rejects with a `RenderError`, and then leaves no partial file.
+   */
+  render(
+    project: Composition,
+    onProgress: (fraction: number) => void,
+    signal: AbortSignal,
+  ): Promise<RenderResult>;
+  /** Renders and caches the audio track, if `project` needs one transcoded, ahead of `render`. */
+  prepareAudio(project: Composition, signal: AbortSignal): Promise<void>;
+}
+
+export interface EngineViewHandle {
+  postMessage(message: string): void;
+}
+
+/** Props of the view that hosts the engine page. The view fills its parent and ignores touches. */
+export interface EngineViewProps {
+  ref: Ref<EngineViewHandle>;
+  onMessage(message: string): void;
+  /** The page's process ended. The view is unusable until it is remounted. */
+  onCrash(): void;
+}
