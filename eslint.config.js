@@ -31,7 +31,15 @@ const IMPORT_ZONES = [
 
 module.exports = defineConfig([
   {
-    ignores: ['**/dist/', '**/.expo/', '.cache/', 'ios/', 'android/', 'src/generated/', 'test-results/'],
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '.cache/',
+      'ios/',
+      'android/',
+      'src/generated/',
+      'test-results/',
+    ],
   },
   expoConfig,
   prettierConfig,

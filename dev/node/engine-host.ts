@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
+import { WebSocketServer } from 'ws';
+
+import { ENGINE_HTML } from '@/generated/engine-html';
+import type { EngineClient } from '@/render/bridge/engine-client';
+import { RenderError } from '@/render/render-error';
+import { createSerialQueue } from '@/utils/serial-queue';
+
+/** Relays strings between the engine's iframe and a WebSocket. */
+const HOST_HTML = `<!doctype html>
+<body style="margin: 0">
+<iframe style="display: block; border: 0; width: 360px; height: 640px" allow="autoplay"></iframe>
+<script>
+  const frame = document.querySelector('iframe');
+  const socket = new WebSocket(location.href.replace('http', 'ws'));
+  socket.onopen = () => (frame.src = location.href + '/engine');
+  socket.onmessage = ({ data }) => frame.contentWindow.postMessage(data, '*');
+  addEventListener('message', ({ data }) => socket.send(data));
+</script>`;
+
+export interface BrowserSession {
+  close(): Promise<void>;
+}
+
+export interface BridgeLink {
+  /** Characters sent so far, in both directions together. */
+  transferredByteCount: number;
+  /** Bandwidth that both directions share. */
+  bytesPerSecond: number;
+}
+
+export interface EngineHost<Session extends BrowserSession = BrowserSession> {
+  session: Session;
+  link: BridgeLink;
+  close(): Promise<void>;
+}
+
+/** Returns a function that delivers messages in order, no faster than `link` allows. */
+function createTransmitter(
+  link: BridgeLink,
+): (message: string, deliverMessage: () => void) => void {
+  const enqueueTask = createSerialQueue();
+  let busyUntilMs = 0;
+  return (message, deliverMessage) => {
+    link.transferredByteCount += message.length;
+    const transferMs = (1000 * message.length) / link.bytesPerSecond;
+    const arrivalMs = (busyUntilMs = Math.max(busyUntilMs, performance.now()) + transferMs);
+    void enqueueTask(async () => {
+      const delayMs = arrivalMs - performance.now();
+      if (delayMs >= 1) await waitForTimeout(delayMs);
+      deliverMessage();
+    });
+  };
+}
+
+/** Runs the engine page in a browser, behind the string bridge, and connects `engineClient`. */
+export async function startEngineHost<Session extends BrowserSession>(
+  engineClient: EngineClient,
+  openUrl: (url: string) => Promise<Session>,
+): Promise<EngineHost<Session>> {
+  // The random path keeps other local pages from connecting.
+  const basePath = `/${randomUUID()}`;
+  const pages = new Map([
+    [basePath, HOST_HTML],
+    [`${basePath}/engine`, ENGINE_HTML],
+  ]);
+  const server = createServer((request, response) => {
+    const html = pages.get(request.url ?? '');
+    response.writeHead(html ? 200 : 404, { 'content-type': 'text/html; charset=utf-8' }).end(html);
+  });
+  const link: BridgeLink = { transferredByteCount: 0, bytesPerSecond: Infinity };
+  const transmitMessage = createTransmitter(link);
+  const socketServer = new WebSocketServer({ server, path: basePath, skipUTF8Validation: true });
+  const connected = once(socketServer, 'connection');
+  socketServer.on('connection', (socket) => {
+    const connection = engineClient.connectEngine((message) =>
+      transmitMessage(message, () => socket.send(message)),
+    );
+    socket.on('message', (data) => {
+      const message = data.toString();
+      transmitMessage(message, () => connection.receiveMessage(message));
+    });
+    socket.on('close', () => connection.close(new RenderError('engineFailed', 'The page closed')));
+  });
+
+  function closeServer(): void {
+    socketServer.clients.forEach((socket) => socket.terminate());
+    server.closeAllConnections();
+    server.close();
+  }
+
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  try {
+    const { port } = server.address() as AddressInfo;
+    const session = await openUrl(`http://127.0.0.1:${port}${basePath}`);
+    await connected;
+    return { session, link, close: () => session.close().finally(closeServer) };
+  } catch (error) {
+    closeServer();
+    throw error;
+  }
+}

@@ -1,0 +1,62 @@
+/** `npm run render -- INPUT.json OUTPUT.mp4` */
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { RenderError } from '@/render/render-error';
+
+import { openInChromium } from './chromium';
+import { startNodeRenderer } from './node-renderer';
+import { loadComposition, parseRenderInput } from './render-input';
+
+/** Copies beside `outputPath` and then renames, so that a failure leaves no partial output. */
+function publishOutput(renderedPath: string, outputPath: string): void {
+  const partialPath = `${outputPath}.${process.pid}.partial`;
+  fs.mkdirSync(path.dirname(outputPath), { recursive: true });
+  try {
+    fs.copyFileSync(renderedPath, partialPath);
+    fs.renameSync(partialPath, outputPath);
+  } finally {
+    fs.rmSync(partialPath, { force: true });
+  }
+}
+
+async function renderFile(inputPath: string, outputPath: string): Promise<void> {
+  const input = parseRenderInput(JSON.parse(new TextDecoder().decode(fs.readFileSync(inputPath))));
+  const renderer = await startNodeRenderer(openInChromium);
+  try {
+    const project = await loadComposition(renderer, input, path.dirname(inputPath), console.warn);
+    const sourcePaths = [...project.segments, ...project.overlays].map(({ fileUri }) => fileUri);
+    if ([inputPath, project.musicUri, ...sourcePaths].includes(outputPath)) {
+      throw new RangeError(`OUTPUT (${outputPath}) must not be one of the input files`);
+    }
+    const startMs = performance.now();
+    const { outputUri, videoMode, audioMode } = await renderer.videoRenderer.render(
+      project,
+      (fraction) =>
+        process.stderr.isTTY && process.stderr.write(`${Math.round(fraction * 100)}%\r`),
+      new AbortController().signal,
+    );
+    const elapsedMs = Math.round(performance.now() - startMs);
+    publishOutput(path.join(renderer.rootDirectory, outputUri), outputPath);
+    console.log(JSON.stringify({ videoMode, audioMode, elapsedMs }));
+  } finally {
+    await renderer.close();
+  }
+}
+
+// npm runs scripts in the package root, and passes the caller's directory as INIT_CWD.
+const [inputPath, outputPath, ...extraPaths] = process.argv
+  .slice(2)
+  .map((argument) => path.resolve(process.env.INIT_CWD ?? '.', argument));
+
+if (!outputPath || extraPaths.length > 0) {
+  console.error('Usage: npm run render -- INPUT.json OUTPUT.mp4');
+  process.exitCode = 1;
+} else {
+  renderFile(inputPath, outputPath).catch((error: Error) => {
+    const cause =
+      error instanceof RenderError ? `${error.file ?? inputPath}: ${error.code}` : inputPath;
+    console.error(`${cause}: ${error.message}`);
+    process.exitCode = 1;
+  });
+}

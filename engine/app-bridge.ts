@@ -1,0 +1,39 @@
+import {
+  APP_METHODS,
+  type AppMethods,
+  ENGINE_METHODS,
+  type EngineMethods,
+} from '@/render/bridge/protocol';
+import { type MethodHandlers, RpcPeer, type SendRequest } from '@/render/bridge/rpc-peer';
+
+declare global {
+  interface Window {
+    ReactNativeWebView?: { postMessage(message: string): void };
+  }
+}
+
+let peer: RpcPeer<EngineMethods, AppMethods> | null = null;
+
+/** The host is a WebView on phones and the parent page of an iframe elsewhere. */
+function postToHost(message: string): void {
+  if (window.parent === window) window.ReactNativeWebView?.postMessage(message);
+  else window.parent.postMessage(message, '*');
+}
+
+export function connectToApp(handlers: MethodHandlers<EngineMethods>): void {
+  const enginePeer = new RpcPeer(ENGINE_METHODS, APP_METHODS, handlers, postToHost);
+  peer = enginePeer;
+  // Android dispatches on `document` without bubbling; the capture phase receives that too.
+  window.addEventListener(
+    'message',
+    ({ data }: MessageEvent<unknown>) => {
+      if (typeof data === 'string') enginePeer.receiveMessage(data);
+    },
+    { capture: true },
+  );
+}
+
+export const callApp: SendRequest<AppMethods> = (method, params, options) => {
+  if (!peer) throw new Error('connectToApp must run before callApp');
+  return peer.sendRequest(method, params, options);
+};

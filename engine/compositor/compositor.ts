@@ -1,0 +1,22 @@
+import type { VideoSample } from 'mediabunny';
+
+import type { VideoPlan } from '@/render/plan';
+
+import { drawPicture } from '../effects/draw-picture';
+import type { CanvasContext } from './canvas';
+
+/** Draws the Editor preview and the export, at any 9:16 canvas size. */
+export interface Compositor {
+  /** A pure function of the plan, the clip's decoded `sample` and the output time. */
+  drawFrame(context: CanvasContext, sample: VideoSample, clipIndex: number, timeMs: number): void;
+}
+
+/** Resolves once every resource that `plan` needs is loaded. */
+export async function createCompositor({ clips, effects }: VideoPlan): Promise<Compositor> {
+  return {
+    drawFrame(context, sample, clipIndex, timeMs) {
+      const { blur, vignette } = clips[clipIndex];
+      drawPicture(context, sample, { ...effects, blur, vignette }, timeMs);
+    },
+  };
+}

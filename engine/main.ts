@@ -1,0 +1,28 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+
+import { callApp, connectToApp } from './app-bridge';
+import { renderAudio } from './audio/render-audio';
+import { checkDecoders } from './check-decoders';
+import { createCanvasContext } from './compositor/canvas';
+import { PreviewPlayer } from './preview/preview-player';
+import { renderVideo } from './video/render-video';
+
+const REQUIRED_GLOBALS = ['VideoDecoder', 'VideoEncoder', 'OfflineAudioContext', 'WebAssembly'];
+
+/** The page's only element. It shows the preview, or the frames of a running export. */
+const displayContext = createCanvasContext(9, 16, { alpha: false });
+document.body.append(displayContext.canvas);
+const previewPlayer = new PreviewPlayer(displayContext);
+
+connectToApp({
+  checkDecoders,
+  renderVideo: ({ plan, outputId }, request) =>
+    renderVideo(displayContext, plan, outputId, request),
+  renderAudio: ({ plan, outputId }, request) => renderAudio(plan, outputId, request),
+  loadPreview: ({ video, audio }) => previewPlayer.loadPlan(video, audio),
+  seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),
+  setPreviewPlaying: ({ isPlaying }) => previewPlayer.setPlaying(isPlaying),
+  renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),
+});
+registerAacEncoder();
+void callApp('reportReady', { isSupported: REQUIRED_GLOBALS.every((name) => name in window) });

@@ -1,0 +1,143 @@
+import type { VideoSample } from 'mediabunny';
+
+import type { EffectSelection } from '@/domain/records';
+import { serializeError } from '@/render/bridge/rpc-peer';
+import {
+  type AudioPlan,
+  findClipIndex,
+  HD_SIZE,
+  OUTPUT_FRAME_RATE,
+  type VideoPlan,
+} from '@/render/plan';
+import { isCancellationError } from '@/render/render-error';
+
+import { callApp } from '../app-bridge';
+import { mixAudio } from '../audio/mix-audio';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
+import { type Compositor, createCompositor } from '../compositor/compositor';
+import { drawPicture } from '../effects/draw-picture';
+import { TimelineReader } from '../video/timeline-reader';
+import { AudioClock } from './audio-clock';
+
+const SMALL_PREVIEW_SIZE = { width: 540, height: 960 } as const;
+const THUMBNAIL_SIZE = { width: 162, height: 288 } as const;
+/** A time at which every motion effect has visibly moved. */
+const THUMBNAIL_TIME_MS = 1000;
+const REPORT_INTERVAL_MS = 100;
+
+function reportError(error: unknown): void {
+  if (!isCancellationError(error)) void callApp('reportPreviewError', serializeError(error));
+}
+
+/** Plays a plan in a loop. The picture follows the audio clock, and drops frames when behind. */
+export class PreviewPlayer {
+  private readonly clock = new AudioClock();
+  private readonly timelineReader = new TimelineReader();
+  private scene: { plan: VideoPlan; compositor: Compositor } | null = null;
+  private requestedPlan: VideoPlan | null = null;
+  private audioPlanJson = '';
+  private lastSample: VideoSample | null = null;
+  private lastFrameIndex = -1;
+  /** Resolvers of the requests that the next drawn frame satisfies. */
+  private drawRequests: (() => void)[] = [];
+  private isDrawing = false;
+  private reportIntervalId: number | undefined;
+
+  constructor(private readonly context: CanvasContext) {}
+
+  /** Resolves once the picture is drawn; the sound loads in the background. */
+  async loadPlan(video: VideoPlan, audio: AudioPlan): Promise<void> {
+    if (this.requestedPlan?.durationMs !== video.durationMs) {
+      this.clock.setSound(null);
+      this.clock.seekToTime(Math.min(this.clock.timeMs, video.durationMs));
+    }
+    this.requestedPlan = video;
+    this.loadSound(audio).catch(reportError);
+    const compositor = await createCompositor(video);
+    if (this.requestedPlan !== video) return;
+    this.scene = { plan: video, compositor };
+    await this.requestDraw();
+  }
+
+  seekToTime(timeMs: number): Promise<void> {
+    this.clock.seekToTime(timeMs);
+    return this.requestDraw();
+  }
+
+  setPlaying(isPlaying: boolean): void {
+    this.clock.setPlaying(isPlaying);
+    const reportPlayback = (): void =>
+      void callApp('reportPlayback', { timeMs: this.clock.timeMs, isPlaying });
+    window.clearInterval(this.reportIntervalId);
+    if (isPlaying) this.reportIntervalId = window.setInterval(reportPlayback, REPORT_INTERVAL_MS);
+    reportPlayback();
+    if (isPlaying) void this.requestDraw();
+  }
+
+  async renderEffectThumbnail(effects: EffectSelection): Promise<{ base64: string }> {
+    if (!this.lastSample) await this.requestDraw();
+    if (!this.lastSample) throw new Error('renderEffectThumbnail requires a drawn preview');
+    const context = createCanvasContext(THUMBNAIL_SIZE.width, THUMBNAIL_SIZE.height);
+    const pictureEffects = { ...effects, blur: false, vignette: false };
+    drawPicture(context, this.lastSample, pictureEffects, THUMBNAIL_TIME_MS);
+    return { base64: context.canvas.toDataURL('image/jpeg', 0.85).split(',')[1] };
+  }
+
+  private async loadSound(plan: AudioPlan): Promise<void> {
+    const planJson = JSON.stringify(plan);
+    if (planJson === this.audioPlanJson) return;
+    this.audioPlanJson = planJson;
+    const pcm = await mixAudio(plan);
+    if (planJson === this.audioPlanJson) this.clock.setSound(pcm);
+  }
+
+  private requestDraw(): Promise<void> {
+    return new Promise((resolve) => {
+      this.drawRequests.push(resolve);
+      if (!this.isDrawing) void this.runDrawLoop();
+    });
+  }
+
+  private async runDrawLoop(): Promise<void> {
+    this.isDrawing = true;
+    while (this.drawRequests.length > 0 || this.clock.isPlaying) {
+      const requests = this.drawRequests.splice(0);
+      const { timeMs } = this.clock;
+      const frameIndex = Math.floor((timeMs * OUTPUT_FRAME_RATE) / 1000);
+      if (requests.length === 0 && frameIndex === this.lastFrameIndex) {
+        await new Promise(requestAnimationFrame);
+        continue;
+      }
+      this.lastFrameIndex = frameIndex;
+      try {
+        await this.drawAtTime(timeMs);
+      } catch (error) {
+        if (!isCancellationError(error)) this.setPlaying(false);
+        reportError(error);
+      }
+      requests.forEach((resolve) => resolve());
+      // Decoded frames can be ready at once; without this, a slow draw would starve the page.
+      if (this.clock.isPlaying) await new Promise(requestAnimationFrame);
+    }
+    this.isDrawing = false;
+  }
+
+  private async drawAtTime(clockTimeMs: number): Promise<void> {
+    if (!this.scene) return;
+    const { plan, compositor } = this.scene;
+    const timeMs = Math.min(clockTimeMs, plan.durationMs - 1);
+    const clipIndex = findClipIndex(plan.clips, timeMs);
+    const clip = plan.clips[clipIndex];
+    const nextClip = this.clock.isPlaying
+      ? (plan.clips[clipIndex + 1] ?? plan.clips[0])
+      : undefined;
+    const sample = await this.timelineReader.getFrame(clip, timeMs - clip.outputStartMs, nextClip);
+
+    const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
+    const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
+    resizeCanvas(this.context, width, height);
+    compositor.drawFrame(this.context, sample, clipIndex, timeMs);
+    this.lastSample?.close();
+    this.lastSample = sample.clone();
+  }
+}

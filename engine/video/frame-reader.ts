@@ -1,0 +1,110 @@
+import {
+  EncodedPacketSink,
+  type Input,
+  type InputVideoTrack,
+  type VideoSample,
+  VideoSampleSink,
+} from 'mediabunny';
+
+import { TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
+import { convertToRenderError, createCancellationError, RenderError } from '@/render/render-error';
+
+import { openVideoInput } from '../bridge-files';
+
+/** A longer jump forward restarts at a keyframe when there is one in between. */
+const MAX_SEQUENTIAL_SKIP_SECONDS = 0.5;
+
+/** Decodes one range of one file with a single decoder. Times are on the file's clock. */
+export class FrameReader {
+  private readonly input: Input;
+  private samples: AsyncGenerator<VideoSample, void> | null = null;
+  private currentSample: VideoSample | null = null;
+  private nextSample: VideoSample | null = null;
+  private positionSeconds = 0;
+  private lastRead: Promise<unknown> = Promise.resolve();
+
+  /** Starts decoding at `startMs` at once, so that the first frame is ready when needed. */
+  constructor(
+    private readonly fileId: string,
+    startMs: number,
+    private readonly endMs: number,
+  ) {
+    this.input = openVideoInput(fileId);
+    // A failure here recurs in the next `getFrame` call, which reports it.
+    void Promise.allSettled([this.getFrame(startMs)]);
+  }
+
+  /** Returns the frame shown at `timeMs`. It stays open until the next call or `close`. */
+  getFrame(timeMs: number): Promise<VideoSample> {
+    const lookupMs = Math.min(timeMs + TIMESTAMP_TOLERANCE_MS, this.endMs - TIMESTAMP_TOLERANCE_MS);
+    const frame = this.lastRead
+      .then(() => this.advanceToTime(lookupMs / 1000))
+      .catch((error: unknown) => {
+        this.releaseDecoder();
+        if (this.input.disposed) throw createCancellationError();
+        throw convertToRenderError(error, 'fileDamaged', this.fileId);
+      });
+    this.lastRead = Promise.allSettled([frame]);
+    return frame;
+  }
+
+  close(): void {
+    this.releaseDecoder();
+    this.input.dispose();
+  }
+
+  private async advanceToTime(seconds: number): Promise<VideoSample> {
+    if (await this.needsSeek(seconds)) {
+      this.releaseDecoder();
+      const track = await this.getTrack();
+      if (!(await track.canDecode())) {
+        const codec = await track.getCodecParameterString();
+        throw new RenderError(
+          'unsupportedCodec',
+          `No decoder for video codec ${codec}`,
+          this.fileId,
+        );
+      }
+      this.samples = new VideoSampleSink(track).samples(seconds, this.endMs / 1000);
+      this.currentSample = await this.readSample();
+      this.nextSample = await this.readSample();
+    }
+    while (this.nextSample && this.nextSample.timestamp <= seconds) {
+      this.currentSample?.close();
+      this.currentSample = this.nextSample;
+      this.nextSample = await this.readSample();
+    }
+    this.positionSeconds = seconds;
+    if (!this.currentSample) throw new Error(`No decodable frame at ${seconds} s`);
+    return this.currentSample;
+  }
+
+  private async needsSeek(seconds: number): Promise<boolean> {
+    if (!this.currentSample) return true;
+    if (seconds < Math.min(this.positionSeconds, this.currentSample.timestamp)) return true;
+    if (seconds - this.positionSeconds <= MAX_SEQUENTIAL_SKIP_SECONDS) return false;
+    const packetSink = new EncodedPacketSink(await this.getTrack());
+    const keyPacket = await packetSink.getKeyPacket(seconds, { metadataOnly: true });
+    return keyPacket !== null && keyPacket.timestamp > this.positionSeconds;
+  }
+
+  private async getTrack(): Promise<InputVideoTrack> {
+    const track = await this.input.getPrimaryVideoTrack();
+    if (!track) throw new RenderError('noVideoTrack', 'The file has no video track', this.fileId);
+    return track;
+  }
+
+  private async readSample(): Promise<VideoSample | null> {
+    const sample = (await this.samples?.next())?.value ?? null;
+    if (!this.input.disposed) return sample;
+    sample?.close();
+    throw createCancellationError();
+  }
+
+  private releaseDecoder(): void {
+    this.currentSample?.close();
+    this.nextSample?.close();
+    void this.samples?.return();
+    this.currentSample = this.nextSample = this.samples = null;
+  }
+}

@@ -1,0 +1,59 @@
+import { CanvasSource } from 'mediabunny';
+
+import type { RequestContext } from '@/render/bridge/rpc-peer';
+import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/render/plan';
+import { throwIfAborted } from '@/render/render-error';
+
+import { writeMp4Output } from '../bridge-files';
+import { type CanvasContext, resizeCanvas } from '../compositor/canvas';
+import { createCompositor } from '../compositor/compositor';
+import { selectEncoderSettings } from './encoder-settings';
+import { TimelineReader } from './timeline-reader';
+
+const PROGRESS_INTERVAL_FRAME_COUNT = 5;
+
+function getFrameIndex(timeMs: number): number {
+  return Math.round((timeMs * OUTPUT_FRAME_RATE) / 1000);
+}
+
+function getFrameTimeMs(frameIndex: number): number {
+  return (frameIndex * 1000) / OUTPUT_FRAME_RATE;
+}
+
+/** Draws every output frame on `context` and encodes it, at a constant frame rate. */
+export async function renderVideo(
+  context: CanvasContext,
+  plan: VideoPlan,
+  outputId: number,
+  { signal, onProgress }: RequestContext,
+): Promise<void> {
+  const [{ width, height, encoding }, compositor] = await Promise.all([
+    selectEncoderSettings(plan.height),
+    createCompositor(plan),
+  ]);
+  resizeCanvas(context, width, height);
+  const frameCount = getFrameIndex(plan.durationMs);
+  const timelineReader = new TimelineReader();
+  try {
+    await writeMp4Output(outputId, async (output) => {
+      const source = new CanvasSource(context.canvas, encoding);
+      output.addVideoTrack(source, { frameRate: OUTPUT_FRAME_RATE });
+      await output.start();
+
+      for (const [clipIndex, clip] of plan.clips.entries()) {
+        // A clip starts on the nearest output frame, which shows exactly its first source frame.
+        const firstIndex = getFrameIndex(clip.outputStartMs);
+        for (let index = firstIndex; index < getFrameIndex(clip.outputEndMs); index++) {
+          const elapsedMs = getFrameTimeMs(index - firstIndex);
+          const sample = await timelineReader.getFrame(clip, elapsedMs, plan.clips[clipIndex + 1]);
+          throwIfAborted(signal);
+          compositor.drawFrame(context, sample, clipIndex, getFrameTimeMs(index));
+          await source.add(index / OUTPUT_FRAME_RATE, 1 / OUTPUT_FRAME_RATE);
+          if (index % PROGRESS_INTERVAL_FRAME_COUNT === 0) onProgress(index / frameCount);
+        }
+      }
+    });
+  } finally {
+    timelineReader.closeReaders();
+  }
+}

@@ -1,0 +1,50 @@
+/** Bundles `engine/` into one self-contained HTML page, as a module that the hosts import. */
+import { createHash } from 'node:crypto';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+const rootDirectory = path.resolve(__dirname, '..');
+const outputPath = path.join(rootDirectory, 'src/generated/engine-html.ts');
+
+const { outputFiles } = buildSync({
+  absWorkingDir: rootDirectory,
+  entryPoints: ['engine/main.ts'],
+  bundle: true,
+  minify: true,
+  format: 'iife',
+  target: 'safari16',
+  legalComments: 'none',
+  write: false,
+});
+const script = outputFiles[0].text;
+const scriptHash = createHash('sha256').update(script).digest('base64');
+
+const contentSecurityPolicy = [
+  "default-src 'none'",
+  `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
+  "style-src 'unsafe-inline'",
+  'worker-src blob:',
+].join('; ');
+
+const html = `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Video preview</title>
+<style>
+html, body { height: 100%; margin: 0; overflow: hidden; background: #000; }
+canvas { display: block; width: 100%; height: 100%; object-fit: contain; }
+</style>
+</head>
+<body><script>${script}</script></body>
+</html>`;
+
+// The rename is atomic, so a concurrent command never reads a partial file.
+const temporaryPath = `${outputPath}.${process.pid}`;
+mkdirSync(path.dirname(outputPath), { recursive: true });
+writeFileSync(temporaryPath, `export const ENGINE_HTML: string = ${JSON.stringify(html)};\n`);
+renameSync(temporaryPath, outputPath);

@@ -1,0 +1,177 @@
+import type { FileStorage, FileWriter } from '@/services/storage';
+
+import type { FileTable } from '../plan';
+import {
+  convertToRenderError,
+  createCancellationError,
+  RenderError,
+  throwIfAborted,
+} from '../render-error';
+import { createFileAccess, type FileAccess } from './file-access';
+import { APP_METHODS, type AppMethods, ENGINE_METHODS, type EngineMethods } from './protocol';
+import { type MethodParams, type MethodResult, type RequestOptions, RpcPeer } from './rpc-peer';
+
+/** Requests fail when the engine sends no message for this long. */
+const DEFAULT_PROGRESS_TIMEOUT_MS = 30_000;
+
+export type EngineEvent =
+  | { type: 'ready' }
+  | { type: 'disconnected'; error: RenderError }
+  | { type: 'playback'; timeMs: number; isPlaying: boolean }
+  | { type: 'previewError'; error: RenderError };
+
+/** The link to one load of the engine page. */
+export interface EngineConnection {
+  receiveMessage(message: string): void;
+  /** Fails pending requests with `error`; by default, as cancelled. */
+  close(error?: RenderError): void;
+}
+
+export interface EngineRequestOptions extends RequestOptions {
+  /** Files that the engine may read during the request. */
+  files?: FileTable;
+}
+
+type AppPeer = RpcPeer<AppMethods, EngineMethods>;
+
+/** The app's end of the bridge. It outlives the views that host the engine, one at a time. */
+export class EngineClient {
+  private readonly fileAccess: FileAccess;
+  private readonly listeners = new Set<(event: EngineEvent) => void>();
+  private peer: AppPeer | null = null;
+  private handshake: { isSupported: boolean } | null = null;
+  private pendingRequestCount = 0;
+  private timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    fileStorage: FileStorage,
+    private readonly progressTimeoutMs: number = DEFAULT_PROGRESS_TIMEOUT_MS,
+  ) {
+    this.fileAccess = createFileAccess(fileStorage);
+  }
+
+  /** Connects a newly mounted engine page, and closes the previous connection. */
+  connectEngine(postMessage: (message: string) => void): EngineConnection {
+    if (this.peer) this.disconnectEngine(createCancellationError());
+    const peer: AppPeer = new RpcPeer(
+      APP_METHODS,
+      ENGINE_METHODS,
+      {
+        ...this.fileAccess.handlers,
+        reportReady: (handshake) => {
+          this.handshake = handshake;
+          this.emitEvent({ type: 'ready' });
+        },
+        reportPlayback: (playback) => this.emitEvent({ type: 'playback', ...playback }),
+        reportPreviewError: ({ code, message, file }) => {
+          const error = this.fileAccess.resolveErrorFile(new RenderError(code, message, file));
+          this.emitEvent({ type: 'previewError', error });
+        },
+      },
+      postMessage,
+    );
+    this.peer = peer;
+
+    const closeConnection = (error: RenderError = createCancellationError()): void => {
+      if (this.peer === peer) this.disconnectEngine(error);
+    };
+    return {
+      close: closeConnection,
+      receiveMessage: (message) => {
+        if (this.peer !== peer) return;
+        this.restartTimeout();
+        try {
+          peer.receiveMessage(message);
+        } catch (error) {
+          closeConnection(convertToRenderError(error, 'engineFailed'));
+        }
+      },
+    };
+  }
+
+  addListener(listener: (event: EngineEvent) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Lets the engine read `files` until the returned function is called. */
+  grantFiles(files: FileTable): () => void {
+    return this.fileAccess.grantFiles(files);
+  }
+
+  /** Waits for an engine to be ready, and calls `method` on it. Rejects with a `RenderError`. */
+  async sendRequest<M extends keyof EngineMethods>(
+    method: M,
+    params: MethodParams<EngineMethods, M>,
+    { files = {}, ...options }: EngineRequestOptions = {},
+  ): Promise<MethodResult<EngineMethods, M>> {
+    const revokeFiles = this.grantFiles(files);
+    if (this.pendingRequestCount++ === 0) this.restartTimeout();
+    try {
+      const peer = await this.waitUntilReady(options.signal);
+      return await peer.sendRequest(method, params, options);
+    } catch (error) {
+      throw this.fileAccess.resolveErrorFile(convertToRenderError(error, 'engineFailed'));
+    } finally {
+      revokeFiles();
+      if (--this.pendingRequestCount === 0) clearTimeout(this.timeoutId);
+    }
+  }
+
+  /** Has the engine transcode one track into `writer`. */
+  async renderTrack<M extends 'renderVideo' | 'renderAudio'>(
+    method: M,
+    plan: MethodParams<EngineMethods, M>['plan'],
+    writer: FileWriter,
+    options: EngineRequestOptions,
+  ): Promise<void> {
+    await this.fileAccess.grantOutput(writer, (outputId) =>
+      this.sendRequest(method, { plan, outputId } as MethodParams<EngineMethods, M>, options),
+    );
+  }
+
+  private async waitUntilReady(signal: AbortSignal | undefined): Promise<AppPeer> {
+    throwIfAborted(signal);
+    if (!this.handshake) {
+      await new Promise<void>((resolve, reject) => {
+        const settlePromise = (error: RenderError | null): void => {
+          removeListener();
+          signal?.removeEventListener('abort', handleAbort);
+          if (error) reject(error);
+          else resolve();
+        };
+        const handleAbort = (): void => settlePromise(createCancellationError());
+        const removeListener = this.addListener((event) => {
+          if (event.type === 'ready') settlePromise(null);
+          if (event.type === 'disconnected') settlePromise(event.error);
+        });
+        signal?.addEventListener('abort', handleAbort);
+      });
+    }
+    if (!this.peer || !this.handshake) throw createCancellationError();
+    if (!this.handshake.isSupported) {
+      throw new RenderError('engineUnsupported', 'WebCodecs, Web Audio or WebAssembly is missing');
+    }
+    return this.peer;
+  }
+
+  private restartTimeout(): void {
+    clearTimeout(this.timeoutId);
+    if (this.pendingRequestCount === 0) return;
+    this.timeoutId = setTimeout(() => {
+      const message = `The engine sent no message for ${this.progressTimeoutMs} ms`;
+      this.disconnectEngine(new RenderError('engineTimeout', message));
+    }, this.progressTimeoutMs);
+  }
+
+  private disconnectEngine(error: RenderError): void {
+    this.peer?.close(error);
+    this.peer = null;
+    this.handshake = null;
+    this.emitEvent({ type: 'disconnected', error });
+  }
+
+  private emitEvent(event: EngineEvent): void {
+    [...this.listeners].forEach((listener) => listener(event));
+  }
+}

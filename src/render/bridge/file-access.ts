@@ -1,0 +1,102 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+
+import type { FileStorage, FileWriter } from '@/services/storage';
+
+import { extractAudio } from '../extract-audio';
+import { readInput } from '../media-input';
+import type { FileTable } from '../plan';
+import { classifyErrors, createCancellationError, RenderError } from '../render-error';
+import { createYieldPoint } from '../yield-point';
+import type { AppMethods } from './protocol';
+import type { MethodHandlers } from './rpc-peer';
+
+type FileHandlers = Pick<
+  MethodHandlers<AppMethods>,
+  'getFileSize' | 'readFile' | 'extractAudio' | 'writeOutput'
+>;
+
+/** The engine's only access to files: those of its current jobs, by opaque id. */
+export interface FileAccess {
+  handlers: FileHandlers;
+  /** Lets the engine read `files` until the returned function is called. */
+  grantFiles(files: FileTable): () => void;
+  /** Lets the engine write to `writer` while `runJob` runs. */
+  grantOutput<T>(writer: FileWriter, runJob: (outputId: number) => Promise<T>): Promise<T>;
+  /** Replaces the opaque file id in an engine error with its path. */
+  resolveErrorFile(error: RenderError): RenderError;
+}
+
+export function createFileAccess(fileStorage: FileStorage): FileAccess {
+  const grants = new Set<Map<string, string>>();
+  const writers = new Map<number, FileWriter>();
+  let nextOutputId = 0;
+
+  function findPath(fileId: string): string | undefined {
+    return [...grants].find((grant) => grant.has(fileId))?.get(fileId);
+  }
+
+  function requirePath(fileId: string): string {
+    const path = findPath(fileId);
+    // The job that held the grant has ended.
+    if (path === undefined) throw createCancellationError();
+    return path;
+  }
+
+  const handlers: FileHandlers = {
+    async getFileSize({ fileId }) {
+      const path = requirePath(fileId);
+      const byteCount = await classifyErrors('readFailed', path, () =>
+        fileStorage.getByteCount(path),
+      );
+      if (byteCount === null) throw new RenderError('fileMissing', `${path} does not exist`, path);
+      return { byteCount };
+    },
+    readFile({ fileId, start, end }) {
+      const path = requirePath(fileId);
+      return classifyErrors('readFailed', path, async () => {
+        const reader = await fileStorage.openReader(path);
+        try {
+          return { base64: await reader.readBase64(start, end) };
+        } finally {
+          reader.close();
+        }
+      });
+    },
+    async extractAudio({ fileId, ...range }, { signal }) {
+      const path = requirePath(fileId);
+      const extract = await readInput(fileStorage, path, (input) =>
+        extractAudio(input, path, range, createYieldPoint(signal)),
+      );
+      if (!extract) return null;
+      return { base64: toBase64(extract.bytes), startMs: extract.startMs, endMs: extract.endMs };
+    },
+    writeOutput({ outputId, position, base64 }) {
+      const writer = writers.get(outputId);
+      if (!writer) throw createCancellationError();
+      const bytes = fromBase64(base64);
+      return classifyErrors('writeFailed', null, () => writer.writeBytes(position, bytes));
+    },
+  };
+
+  return {
+    handlers,
+    grantFiles(files) {
+      const grant = new Map(Object.entries(files));
+      grants.add(grant);
+      return () => grants.delete(grant);
+    },
+    async grantOutput(writer, runJob) {
+      const outputId = nextOutputId++;
+      writers.set(outputId, writer);
+      try {
+        return await runJob(outputId);
+      } finally {
+        writers.delete(outputId);
+      }
+    },
+    resolveErrorFile(error) {
+      const path = error.file === null ? undefined : findPath(error.file);
+      return path === undefined ? error : new RenderError(error.code, error.message, path);
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+
+import { effectSelectionSchema } from '@/domain/records';
+
+import { audioPlanSchema, videoPlanSchema } from '../plan';
+import { RENDER_ERROR_CODES } from '../render-error';
+
+const emptySchema = z.object({});
+const fileSchema = z.object({ fileId: z.string() });
+/** A field named `base64` travels outside the JSON header, in acknowledged chunks. */
+const bytesSchema = z.object({ base64: z.string() });
+
+export const errorSchema = z.object({
+  code: z.enum(RENDER_ERROR_CODES),
+  message: z.string(),
+  file: z.nullable(z.string()),
+});
+
+/** Methods that the app calls on the engine. */
+export const ENGINE_METHODS = {
+  /** Decodes the start of each listed track, and fails with the cause if it cannot. */
+  checkDecoders: {
+    params: z.extend(fileSchema, { hasVideo: z.boolean(), hasAudio: z.boolean() }),
+    result: emptySchema,
+  },
+  /** Writes a video-only MP4 through `writeOutput`. */
+  renderVideo: {
+    params: z.object({ plan: videoPlanSchema, outputId: z.int() }),
+    result: emptySchema,
+  },
+  /** Writes an audio-only MP4 through `writeOutput`. */
+  renderAudio: {
+    params: z.object({ plan: audioPlanSchema, outputId: z.int() }),
+    result: emptySchema,
+  },
+  /** Replaces the previewed plan, and keeps the position and the playing state. */
+  loadPreview: {
+    params: z.object({ video: videoPlanSchema, audio: audioPlanSchema }),
+    result: emptySchema,
+  },
+  /** Resolves once the frame at `timeMs`, or that of a later seek, is drawn. */
+  seekPreview: { params: z.object({ timeMs: z.number() }), result: emptySchema },
+  setPreviewPlaying: { params: z.object({ isPlaying: z.boolean() }), result: emptySchema },
+  /** Returns a small JPEG of the previewed frame with `effects` and no overlays. */
+  renderEffectThumbnail: {
+    params: z.object({ effects: effectSelectionSchema }),
+    result: bytesSchema,
+  },
+};
+
+/** Methods that the engine calls on the app. */
+export const APP_METHODS = {
+  /** The handshake. The app sends no request before it. */
+  reportReady: { params: z.object({ isSupported: z.boolean() }), result: emptySchema },
+  reportPlayback: {
+    params: z.object({ timeMs: z.number(), isPlaying: z.boolean() }),
+    result: emptySchema,
+  },
+  reportPreviewError: { params: errorSchema, result: emptySchema },
+  getFileSize: { params: fileSchema, result: z.object({ byteCount: z.int() }) },
+  readFile: { params: z.extend(fileSchema, { start: z.int(), end: z.int() }), result: bytesSchema },
+  /** Returns an audio-only file that covers the range; null when the range has no audio. */
+  extractAudio: {
+    params: z.extend(fileSchema, { startMs: z.number(), endMs: z.number() }),
+    result: z.nullable(z.extend(bytesSchema, { startMs: z.number(), endMs: z.number() })),
+  },
+  writeOutput: {
+    params: z.extend(bytesSchema, { outputId: z.int(), position: z.int() }),
+    result: emptySchema,
+  },
+};
+
+export type EngineMethods = typeof ENGINE_METHODS;
+export type AppMethods = typeof APP_METHODS;

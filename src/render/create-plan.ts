@@ -1,0 +1,85 @@
+import { MAX_VOLUME } from '@/domain/limits';
+import { type Composition, effectSelectionSchema } from '@/domain/records';
+import { getOutputStartTimesMs, SPEED_FACTORS, sumEffectiveMs } from '@/domain/timeline';
+import type { FileStorage } from '@/services/storage';
+
+import { type ClipTiming, type FileTable, FULL_HD_SIZE, HD_SIZE, type RenderPlan } from './plan';
+import { probeVideo, type VideoSourceInfo } from './probe';
+
+const fileIds = new Map<string, string>();
+
+/** Returns the opaque id of `path`, which is stable for the lifetime of the process. */
+export function getFileId(path: string): string {
+  const fileId = fileIds.get(path) ?? `file-${fileIds.size}`;
+  fileIds.set(path, fileId);
+  return fileId;
+}
+
+/** Returns the source of each segment, in segment order. */
+export async function probeSegments(
+  fileStorage: FileStorage,
+  { segments }: Composition,
+): Promise<VideoSourceInfo[]> {
+  const sources: VideoSourceInfo[] = [];
+  for (const { fileUri } of segments) sources.push(await probeVideo(fileStorage, fileUri));
+  return sources;
+}
+
+/** Describes the edit as plain data. `sources` has one entry per segment. */
+export function createRenderPlan(
+  composition: Composition,
+  sources: readonly VideoSourceInfo[],
+): RenderPlan {
+  const { segments, overlays, musicUri } = composition;
+  if (segments.length === 0) throw new RangeError('composition.segments must not be empty');
+
+  const files: FileTable = {};
+  function registerFile(path: string): string {
+    const fileId = getFileId(path);
+    files[fileId] = path;
+    return fileId;
+  }
+
+  const durationMs = sumEffectiveMs(segments);
+  const startTimesMs = getOutputStartTimesMs(segments);
+  const clips = segments.map((segment, index): ClipTiming => ({
+    fileId: registerFile(segment.fileUri),
+    sourceStartMs: sources[index].originMs + segment.trimStartMs,
+    sourceEndMs: sources[index].originMs + segment.trimEndMs,
+    outputStartMs: startTimesMs[index],
+    outputEndMs: startTimesMs[index] + segment.effectiveMs,
+    speedFactor: SPEED_FACTORS[segment.speed],
+  }));
+  const exceedsHd = sources.some(
+    ({ width, height }) => width > HD_SIZE.width || height > HD_SIZE.height,
+  );
+
+  return {
+    files,
+    video: {
+      ...(exceedsHd ? FULL_HD_SIZE : HD_SIZE),
+      durationMs,
+      clips: segments.map(({ blur, vignette }, index) => ({ ...clips[index], blur, vignette })),
+      effects: effectSelectionSchema.parse(composition),
+      overlays: overlays
+        .map(({ projectId, fileUri, ...overlay }) => ({
+          ...overlay,
+          fileId: fileUri === null ? null : registerFile(fileUri),
+        }))
+        .sort((first, second) => first.z - second.z),
+    },
+    audio: {
+      durationMs,
+      clips: clips.filter((_, index) => sources[index].audio !== null),
+      voiceGain: composition.voiceVolume / MAX_VOLUME,
+      music:
+        musicUri === null || composition.musicVolume === 0
+          ? null
+          : {
+              fileId: registerFile(musicUri),
+              offsetMs: composition.musicOffsetMs,
+              gain: composition.musicVolume / MAX_VOLUME,
+            },
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import {
+  type AudioCodec,
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacketSink,
+  FlacOutputFormat,
+  type Input,
+  MovOutputFormat,
+  Mp3OutputFormat,
+  Mp4OutputFormat,
+  OggOutputFormat,
+  Output,
+  type OutputFormat,
+  WavOutputFormat,
+  WebMOutputFormat,
+} from 'mediabunny';
+
+import { RenderError } from './render-error';
+import type { YieldPoint } from './yield-point';
+
+/** Covers decoder pre-roll before a range, and the time stretcher's window around it. */
+const RANGE_MARGIN_MS = 120;
+
+export interface AudioExtract {
+  /** An audio-only file, which `decodeAudioData` accepts. */
+  bytes: Uint8Array;
+  /** Times of its first and last packet boundary, on the source's clock. */
+  startMs: number;
+  endMs: number;
+}
+
+function createAudioFormat(codec: AudioCodec): OutputFormat {
+  if (codec === 'aac') return new Mp4OutputFormat({ fastStart: 'in-memory' });
+  if (codec === 'opus') return new WebMOutputFormat();
+  const formats = [
+    new Mp3OutputFormat({ xingHeader: false }),
+    new WavOutputFormat(),
+    new FlacOutputFormat(),
+    new OggOutputFormat(),
+  ];
+  const format = formats.find((candidate) => candidate.getSupportedCodecs().includes(codec));
+  return format ?? new MovOutputFormat({ fastStart: 'in-memory' });
+}
+
+/** Remuxes the audio packets around a range. Returns null when the range has none. */
+export async function extractAudio(
+  input: Input,
+  path: string,
+  range: { startMs: number; endMs: number },
+  yieldIfDue: YieldPoint,
+): Promise<AudioExtract | null> {
+  const track = await input.getPrimaryAudioTrack();
+  if (!track) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
+  const codec = await track.getCodec();
+  const decoderConfig = await track.getDecoderConfig();
+  if (!codec || !decoderConfig) {
+    throw new RenderError('unsupportedCodec', `${path} has an unknown audio codec`, path);
+  }
+
+  const sink = new EncodedPacketSink(track);
+  let packet =
+    (await sink.getPacket((range.startMs - RANGE_MARGIN_MS) / 1000)) ??
+    (await sink.getFirstPacket());
+  if (!packet || packet.timestamp * 1000 >= range.endMs) return null;
+
+  const target = new BufferTarget();
+  const output = new Output({ format: createAudioFormat(codec), target });
+  const source = new EncodedAudioPacketSource(codec);
+  output.addAudioTrack(source);
+  await output.start();
+
+  const startSeconds = packet.timestamp;
+  let endSeconds = startSeconds;
+  while (packet && packet.timestamp * 1000 < range.endMs + RANGE_MARGIN_MS) {
+    const timestamp = packet.timestamp - startSeconds;
+    await source.add(packet.clone({ timestamp }), { decoderConfig });
+    endSeconds = packet.timestamp + packet.duration;
+    packet = await sink.getNextPacket(packet);
+    await yieldIfDue();
+  }
+  await output.finalize();
+  if (!target.buffer || endSeconds * 1000 <= range.startMs) return null;
+  return {
+    bytes: new Uint8Array(target.buffer),
+    startMs: startSeconds * 1000,
+    endMs: endSeconds * 1000,
+  };
+}

@@ -1,0 +1,63 @@
+import {
+  ADTS,
+  CustomSource,
+  FLAC,
+  Input,
+  type InputVideoTrack,
+  MATROSKA,
+  MP3,
+  MP4,
+  OGG,
+  QTFF,
+  WAVE,
+  WEBM,
+} from 'mediabunny';
+
+import type { FileStorage } from '@/services/storage';
+
+import { classifyErrors, RenderError } from './render-error';
+
+const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
+const CACHE_BYTE_COUNT = 4 * 2 ** 20;
+
+/** Opens a demuxer on a file in app storage. The caller disposes it. */
+export async function openInput(fileStorage: FileStorage, path: string): Promise<Input> {
+  const reader = await classifyErrors('readFailed', path, async () => {
+    if ((await fileStorage.getByteCount(path)) === null) {
+      throw new RenderError('fileMissing', `${path} does not exist`, path);
+    }
+    return fileStorage.openReader(path);
+  });
+  return new Input({
+    formats: INPUT_FORMATS,
+    source: new CustomSource({
+      getSize: () => reader.byteCount,
+      read: (start, end) => classifyErrors('readFailed', path, () => reader.readBytes(start, end)),
+      dispose: () => reader.close(),
+      prefetchProfile: 'fileSystem',
+      maxCacheSize: CACHE_BYTE_COUNT,
+    }),
+  });
+}
+
+/** Runs `readMedia` on the file at `path`. A demuxer failure rejects as `fileDamaged`. */
+export async function readInput<T>(
+  fileStorage: FileStorage,
+  path: string,
+  readMedia: (input: Input) => Promise<T>,
+): Promise<T> {
+  const input = await openInput(fileStorage, path);
+  try {
+    return await classifyErrors('fileDamaged', path, () => readMedia(input));
+  } finally {
+    input.dispose();
+  }
+}
+
+export async function requireVideoTrack(input: Input, path: string): Promise<InputVideoTrack> {
+  const track = await input.getPrimaryVideoTrack();
+  if (track) return track;
+  throw (await input.getTracks()).length > 0
+    ? new RenderError('noVideoTrack', `${path} has no video track`, path)
+    : new RenderError('fileDamaged', `${path} has no readable track`, path);
+}

@@ -1,0 +1,142 @@
+import {
+  EncodedAudioPacketSource,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type StreamTargetChunk,
+} from 'mediabunny';
+
+import type { FileStorage, FileWriter } from '@/services/storage';
+
+import {
+  AAC_FRAME_SAMPLE_COUNT,
+  copyAudioPackets,
+  copyVideoPackets,
+  type PacketStream,
+} from './copy-packets';
+import { InputPool } from './input-pool';
+import { readInput } from './media-input';
+import type { ClipTiming } from './plan';
+import { inspectVideo } from './probe';
+import { RenderError } from './render-error';
+import { MAX_COPIED_FRAME_RATE } from './track-modes';
+import type { YieldPoint } from './yield-point';
+
+/** Covers the priming packet and rounding. */
+const SPARE_PACKET_COUNT = 4;
+/** A clamp can leave the video track short by a few reordered frames at slow speed. */
+const DURATION_TOLERANCE_MS = 500;
+
+/** A range of a file whose packets go into one output track. */
+export interface TrackClip extends ClipTiming {
+  path: string;
+}
+
+export interface MuxJob {
+  videoClips: readonly TrackClip[];
+  audioClips: readonly TrackClip[];
+  durationMs: number;
+  creationTime: Date;
+  onProgress(fraction: number): void;
+  yieldIfDue: YieldPoint;
+}
+
+async function* streamTrack(
+  pool: InputPool,
+  clips: readonly TrackClip[],
+  copyPackets: typeof copyAudioPackets,
+): PacketStream {
+  for (const [index, clip] of clips.entries()) {
+    const isLastClip = index === clips.length - 1;
+    yield* pool.streamInput(clip.path, (input) => copyPackets(input, clip, isLastClip));
+  }
+}
+
+function readAudioConfig(fileStorage: FileStorage, path: string): Promise<AudioDecoderConfig> {
+  return readInput(fileStorage, path, async (input) => {
+    const config = await (await input.getPrimaryAudioTrack())?.getDecoderConfig();
+    if (!config) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
+    return config;
+  });
+}
+
+/** Streams H.264 and AAC packets into an MP4 with `moov` first and no source metadata. */
+export async function muxOutput(
+  fileStorage: FileStorage,
+  writer: FileWriter,
+  { videoClips, audioClips, durationMs, creationTime, onProgress, yieldIfDue }: MuxJob,
+): Promise<void> {
+  const videoPath = videoClips[0].path;
+  const video = await readInput(fileStorage, videoPath, (input) => inspectVideo(input, videoPath));
+  const videoMetadata = { decoderConfig: video.decoderConfig };
+  const audioMetadata = { decoderConfig: await readAudioConfig(fileStorage, audioClips[0].path) };
+  const durationSeconds = durationMs / 1000;
+  const audioPacketRate = audioMetadata.decoderConfig.sampleRate / AAC_FRAME_SAMPLE_COUNT;
+
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
+    target: new StreamTarget(
+      new WritableStream<StreamTargetChunk>({
+        write: ({ position, data }) => writer.writeBytes(position, data),
+      }),
+    ),
+  });
+  const videoSource = new EncodedVideoPacketSource('avc');
+  const audioSource = new EncodedAudioPacketSource('aac');
+  output.addVideoTrack(videoSource, {
+    rotation: video.rotation,
+    maximumPacketCount: Math.ceil(durationSeconds * MAX_COPIED_FRAME_RATE) + SPARE_PACKET_COUNT,
+  });
+  output.addAudioTrack(audioSource, {
+    maximumPacketCount: Math.ceil(durationSeconds * audioPacketRate) + SPARE_PACKET_COUNT,
+  });
+  output.setMetadataTags({ creationTime });
+
+  const pool = new InputPool(fileStorage);
+  const videoPackets = streamTrack(pool, videoClips, copyVideoPackets);
+  const audioPackets = streamTrack(pool, audioClips, copyAudioPackets);
+  try {
+    await output.start();
+    let nextAudio = await audioPackets.next();
+    const addAudioUntil = async (timestamp: number): Promise<void> => {
+      while (!nextAudio.done && nextAudio.value.timestamp <= timestamp) {
+        await audioSource.add(nextAudio.value, audioMetadata);
+        nextAudio = await audioPackets.next();
+      }
+    };
+    for await (const packet of videoPackets) {
+      await videoSource.add(packet, videoMetadata);
+      await addAudioUntil(packet.timestamp);
+      onProgress(packet.timestamp / durationSeconds);
+      await yieldIfDue();
+    }
+    await addAudioUntil(Infinity);
+    await output.finalize();
+  } finally {
+    await Promise.allSettled([
+      videoPackets.return(),
+      audioPackets.return(),
+      output.state === 'started' && output.cancel(),
+    ]);
+  }
+}
+
+/** Reads the file at `path` back, and checks that it is complete and has both tracks. */
+export async function verifyOutput(
+  fileStorage: FileStorage,
+  path: string,
+  expectedDurationMs: number,
+): Promise<void> {
+  const { durationMs, audio } = await readInput(fileStorage, path, (input) =>
+    inspectVideo(input, path),
+  ).catch((error: Error) => {
+    throw new RenderError('verificationFailed', error.message);
+  });
+  if (!audio || Math.abs(durationMs - expectedDurationMs) > DURATION_TOLERANCE_MS) {
+    throw new RenderError(
+      'verificationFailed',
+      `Output has durationMs ${durationMs} (expected ${expectedDurationMs}), hasAudio ${!!audio}`,
+    );
+  }
+}

@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+
+import { effectSelectionSchema, overlaySchema } from '@/domain/records';
+
+export const OUTPUT_FRAME_RATE = 30;
+export const FULL_HD_SIZE = { width: 1080, height: 1920 } as const;
+export const HD_SIZE = { width: 720, height: 1280 } as const;
+/** Absorbs the rounding of trim points and container timestamps to whole milliseconds. */
+export const TIMESTAMP_TOLERANCE_MS = 1;
+
+/** Source times are on the file's own clock; output times are after trim and speed. */
+const clipTimingSchema = z.object({
+  fileId: z.string(),
+  sourceStartMs: z.number(),
+  sourceEndMs: z.number(),
+  outputStartMs: z.number(),
+  outputEndMs: z.number(),
+  speedFactor: z.number(),
+});
+
+const videoClipSchema = z.extend(clipTimingSchema, { blur: z.boolean(), vignette: z.boolean() });
+
+export const overlayPlanSchema = z.extend(
+  z.omit(overlaySchema, { projectId: true, fileUri: true }),
+  { fileId: z.nullable(z.string()) },
+);
+
+export const videoPlanSchema = z.object({
+  width: z.int(),
+  height: z.int(),
+  durationMs: z.number(),
+  clips: z.array(videoClipSchema).check(z.minLength(1)),
+  effects: effectSelectionSchema,
+  /** Sorted by `z`, lowest first. */
+  overlays: z.array(overlayPlanSchema),
+});
+
+export const audioPlanSchema = z.object({
+  durationMs: z.number(),
+  /** Only the clips that have an audio track. */
+  clips: z.array(clipTimingSchema),
+  /** Linear amplitude, 0 to 1. */
+  voiceGain: z.number(),
+  music: z.nullable(z.object({ fileId: z.string(), offsetMs: z.number(), gain: z.number() })),
+});
+
+export type ClipTiming = z.infer<typeof clipTimingSchema>;
+export type VideoClip = z.infer<typeof videoClipSchema>;
+export type OverlayPlan = z.infer<typeof overlayPlanSchema>;
+export type VideoPlan = z.infer<typeof videoPlanSchema>;
+export type AudioPlan = z.infer<typeof audioPlanSchema>;
+
+/** Maps the opaque ids that the engine sees to paths in app storage. */
+export type FileTable = Record<string, string>;
+
+export interface RenderPlan {
+  video: VideoPlan;
+  audio: AudioPlan;
+  files: FileTable;
+}
+
+export function hasVisualEffect({ clips, effects, overlays }: VideoPlan): boolean {
+  return (
+    overlays.length > 0 ||
+    clips.some(({ blur, vignette }) => blur || vignette) ||
+    Object.values(effects).some((id) => id !== null && id !== 'none')
+  );
+}
+
+/** Returns the index of the clip shown at `outputTimeMs`; the last clip from its end on. */
+export function findClipIndex(clips: readonly ClipTiming[], outputTimeMs: number): number {
+  const index = clips.findIndex(({ outputEndMs }) => outputTimeMs < outputEndMs);
+  return index === -1 ? clips.length - 1 : index;
+}

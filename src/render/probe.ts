@@ -1,0 +1,86 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { EncodedPacketSink, type Input, type InputAudioTrack, type Rotation } from 'mediabunny';
+
+import type { FileStorage } from '@/services/storage';
+
+import { readInput, requireVideoTrack } from './media-input';
+import { RenderError } from './render-error';
+
+export interface AudioTrackInfo {
+  /** Null when the codec is unknown. */
+  decoderConfig: AudioDecoderConfig | null;
+}
+
+export interface VideoSourceInfo {
+  /** Time of the first visible frame on the file's clock. Trim points are measured from it. */
+  originMs: number;
+  /** From `originMs` to the end of the last frame, by packet timestamps, in whole ms. */
+  durationMs: number;
+  /** Displayed size, after rotation and pixel aspect ratio. */
+  width: number;
+  height: number;
+  rotation: Rotation;
+  isMirrored: boolean;
+  hasSquarePixels: boolean;
+  isHighDynamicRange: boolean;
+  decoderConfig: VideoDecoderConfig;
+  audio: AudioTrackInfo | null;
+}
+
+/** Files in app storage never change, so a result stays valid while its path exists. */
+const probeCaches = new WeakMap<FileStorage, Map<string, VideoSourceInfo>>();
+
+export function getDescriptionBytes({
+  description,
+}: VideoDecoderConfig | AudioDecoderConfig): Uint8Array {
+  if (!description) return new Uint8Array();
+  return ArrayBuffer.isView(description)
+    ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength)
+    : new Uint8Array(description);
+}
+
+/** Returns a string that is equal for byte-identical decoder configurations. */
+export function serializeDecoderConfig(config: VideoDecoderConfig | AudioDecoderConfig): string {
+  return JSON.stringify({ ...config, description: toBase64(getDescriptionBytes(config)) });
+}
+
+async function inspectAudioTrack(track: InputAudioTrack | null): Promise<AudioTrackInfo | null> {
+  return track && { decoderConfig: await track.getDecoderConfig() };
+}
+
+export async function inspectVideo(input: Input, path: string): Promise<VideoSourceInfo> {
+  const track = await requireVideoTrack(input, path);
+  const decoderConfig = await track.getDecoderConfig();
+  if (!decoderConfig) {
+    const codecId = String(await track.getInternalCodecId());
+    throw new RenderError('unsupportedCodec', `${path} has unknown video codec ${codecId}`, path);
+  }
+  // The index of a truncated file lists packets whose data is absent.
+  if (!(await new EncodedPacketSink(track).getPacket(Infinity))) {
+    throw new RenderError('fileDamaged', `${path} is truncated or has no video packets`, path);
+  }
+  const originMs = Math.max(0, await track.getFirstTimestamp()) * 1000;
+  const pixelAspectRatio = await track.getPixelAspectRatio();
+  return {
+    originMs,
+    durationMs: Math.max(0, Math.round((await track.computeDuration()) * 1000 - originMs)),
+    width: await track.getDisplayWidth(),
+    height: await track.getDisplayHeight(),
+    rotation: await track.getRotation(),
+    isMirrored: await track.getFlip(),
+    hasSquarePixels: pixelAspectRatio.num === pixelAspectRatio.den,
+    isHighDynamicRange: await track.hasHighDynamicRange(),
+    decoderConfig,
+    audio: await inspectAudioTrack(await input.getPrimaryAudioTrack()),
+  };
+}
+
+/** Reads a video file's properties. Rejects with a `RenderError` that names the cause. */
+export async function probeVideo(fileStorage: FileStorage, path: string): Promise<VideoSourceInfo> {
+  const cache = probeCaches.get(fileStorage) ?? new Map<string, VideoSourceInfo>();
+  probeCaches.set(fileStorage, cache);
+  const info =
+    cache.get(path) ?? (await readInput(fileStorage, path, (input) => inspectVideo(input, path)));
+  cache.set(path, info);
+  return info;
+}

@@ -1,0 +1,68 @@
+export const RENDER_ERROR_CODES = [
+  'cancelled',
+  'insufficientSpace',
+  // Reading sources
+  'fileMissing',
+  'readFailed',
+  'fileDamaged',
+  'noVideoTrack',
+  'noAudioTrack',
+  'unsupportedCodec',
+  // The engine
+  'engineUnsupported',
+  'engineFailed',
+  'engineTimeout',
+  // Writing the output
+  'writeFailed',
+  'verificationFailed',
+] as const;
+
+export type RenderErrorCode = (typeof RENDER_ERROR_CODES)[number];
+
+export class RenderError extends Error {
+  readonly code: RenderErrorCode;
+  /** The source file at fault: its path in the app, its opaque id inside the engine. */
+  readonly file: string | null;
+
+  constructor(code: RenderErrorCode, message: string, file: string | null = null) {
+    super(message);
+    this.name = 'RenderError';
+    this.code = code;
+    this.file = file;
+  }
+}
+
+/** Returns `error` if it is a `RenderError`, and otherwise wraps it with `code` and `file`. */
+export function convertToRenderError(
+  error: unknown,
+  code: RenderErrorCode,
+  file: string | null = null,
+): RenderError {
+  if (error instanceof RenderError) return error;
+  return new RenderError(code, error instanceof Error ? error.message : String(error), file);
+}
+
+/** Runs `runOperation`, and converts whatever it throws with `convertToRenderError`. */
+export async function classifyErrors<T>(
+  code: RenderErrorCode,
+  file: string | null,
+  runOperation: () => Promise<T>,
+): Promise<T> {
+  try {
+    return await runOperation();
+  } catch (error) {
+    throw convertToRenderError(error, code, file);
+  }
+}
+
+export function createCancellationError(): RenderError {
+  return new RenderError('cancelled', 'The operation was cancelled');
+}
+
+export function isCancellationError(error: unknown): boolean {
+  return error instanceof RenderError && error.code === 'cancelled';
+}
+
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw createCancellationError();
+}

@@ -1,0 +1,143 @@
+import { EncodedPacketSink, type Input } from 'mediabunny';
+
+import type { Composition } from '@/domain/records';
+import type { TrackMode } from '@/services/renderer';
+import type { FileStorage } from '@/services/storage';
+
+import { AAC_FRAME_SAMPLE_COUNT, isAfterClipEnd, getClipStartSeconds } from './copy-packets';
+import { readInput, requireVideoTrack } from './media-input';
+import { type ClipTiming, FULL_HD_SIZE, hasVisualEffect, type RenderPlan } from './plan';
+import { getDescriptionBytes, serializeDecoderConfig, type VideoSourceInfo } from './probe';
+import type { YieldPoint } from './yield-point';
+
+/** 60 fps with a margin for timestamp jitter. */
+export const MAX_COPIED_FRAME_RATE = 63;
+/** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. */
+const COPYABLE_AVC_CODEC_PATTERN = /^avc[13]\.(42|4d|64)/i;
+const AAC_LC_CODEC = 'mp4a.40.2';
+const IDR_NAL_UNIT_TYPE = 5;
+/** The H.264 limit on frames that precede a frame in decode order and follow it in display order. */
+const MAX_REORDERED_FRAME_COUNT = 16;
+const METADATA_ONLY = { metadataOnly: true };
+
+export interface TrackModes {
+  videoMode: TrackMode;
+  audioMode: TrackMode;
+}
+
+/** Returns a key that is equal for sources that can share one track; null if not copyable. */
+function getVideoFormatKey(source: VideoSourceInfo): string | null {
+  const { width, height, decoderConfig } = source;
+  const isCopyable =
+    COPYABLE_AVC_CODEC_PATTERN.test(decoderConfig.codec) &&
+    decoderConfig.description !== undefined &&
+    !source.isHighDynamicRange &&
+    !source.isMirrored &&
+    source.hasSquarePixels &&
+    width * FULL_HD_SIZE.height === height * FULL_HD_SIZE.width &&
+    height <= FULL_HD_SIZE.height;
+  return isCopyable ? `${source.rotation} ${serializeDecoderConfig(decoderConfig)}` : null;
+}
+
+function getAudioFormatKey({ audio }: VideoSourceInfo): string | null {
+  const config = audio?.decoderConfig;
+  const isCopyable = config?.codec === AAC_LC_CODEC && config.numberOfChannels <= 2;
+  return isCopyable ? serializeDecoderConfig(config) : null;
+}
+
+function isSingleFormat(formatKeys: readonly (string | null)[]): boolean {
+  return formatKeys.every((key) => key !== null && key === formatKeys[0]);
+}
+
+/** An open-GOP keyframe is not an IDR picture, and cannot follow another file's packets. */
+function hasIdrSlice(data: Uint8Array, config: VideoDecoderConfig): boolean {
+  const lengthSize = (getDescriptionBytes(config)[4] & 0b11) + 1;
+  let offset = 0;
+  while (offset + lengthSize < data.length) {
+    if ((data[offset + lengthSize] & 0x1f) === IDR_NAL_UNIT_TYPE) return true;
+    const lengthBytes = data.subarray(offset, offset + lengthSize);
+    offset += lengthSize + lengthBytes.reduce((length, byte) => length * 256 + byte, 0);
+  }
+  return false;
+}
+
+/**
+ * With B-frames, the last frames of a clip may refer to a frame after its end. A user's trim is
+ * then transcoded, to stay exact; after a clamp (`isClamped`) the preceding frame is held instead.
+ */
+async function canCopyVideoRange(
+  sink: EncodedPacketSink,
+  source: VideoSourceInfo,
+  clip: ClipTiming,
+  isClamped: boolean,
+): Promise<boolean> {
+  const startSeconds = getClipStartSeconds(clip);
+  const firstPacket = await sink.getPacket(startSeconds, METADATA_ONLY);
+  if (firstPacket?.type !== 'key') return false;
+  if (clip.sourceStartMs > source.originMs) {
+    const keyPacket = await sink.getPacket(startSeconds);
+    if (!keyPacket || !hasIdrSlice(keyPacket.data, source.decoderConfig)) return false;
+  }
+
+  let packetCount = 0;
+  let surplusCount = 0;
+  for await (const packet of sink.packets(firstPacket, undefined, METADATA_ONLY)) {
+    if (packet.timestamp < firstPacket.timestamp) return false;
+    if (isAfterClipEnd(packet, clip)) surplusCount++;
+    else if (surplusCount > 0) return false;
+    else packetCount++;
+    if (surplusCount > (isClamped ? 0 : MAX_REORDERED_FRAME_COUNT)) break;
+  }
+  const outputSeconds = (clip.outputEndMs - clip.outputStartMs) / 1000;
+  return packetCount <= outputSeconds * MAX_COPIED_FRAME_RATE;
+}
+
+/** Checks that gapless packets cover the clip, to within one packet at each end. */
+async function canCopyAudioRange(input: Input, clip: ClipTiming): Promise<boolean> {
+  const track = await input.getPrimaryAudioTrack();
+  if (!track) return false;
+  const packetMs = (AAC_FRAME_SAMPLE_COUNT / (await track.getSampleRate())) * 1000;
+  const sink = new EncodedPacketSink(track);
+  const firstPacket = await sink.getPacket((clip.sourceStartMs + packetMs) / 1000, METADATA_ONLY);
+  if (!firstPacket) return false;
+
+  let expectedTimeMs = firstPacket.timestamp * 1000;
+  for await (const { timestamp } of sink.packets(firstPacket, undefined, METADATA_ONLY)) {
+    if (Math.abs(timestamp * 1000 - expectedTimeMs) > packetMs / 2) return false;
+    expectedTimeMs += packetMs;
+    if (expectedTimeMs + packetMs >= clip.sourceEndMs) return true;
+  }
+  return false;
+}
+
+/** Decides for each track whether the source packets can be copied into the output. */
+export async function selectTrackModes(
+  fileStorage: FileStorage,
+  { segments }: Composition,
+  sources: readonly VideoSourceInfo[],
+  { video, audio }: RenderPlan,
+  yieldIfDue: YieldPoint,
+): Promise<TrackModes> {
+  let canCopyVideo = !hasVisualEffect(video) && isSingleFormat(sources.map(getVideoFormatKey));
+  let canCopyAudio =
+    audio.music === null &&
+    audio.voiceGain === 1 &&
+    audio.clips.every(({ speedFactor }) => speedFactor === 1) &&
+    isSingleFormat(sources.map(getAudioFormatKey));
+
+  for (const [index, { fileUri, unclampedTrimEndMs }] of segments.entries()) {
+    if (!canCopyVideo && !canCopyAudio) break;
+    const clip = video.clips[index];
+    await readInput(fileStorage, fileUri, async (input) => {
+      const sink = new EncodedPacketSink(await requireVideoTrack(input, fileUri));
+      const isClamped = unclampedTrimEndMs !== null;
+      canCopyVideo &&= await canCopyVideoRange(sink, sources[index], clip, isClamped);
+      canCopyAudio &&= await canCopyAudioRange(input, clip);
+    });
+    await yieldIfDue();
+  }
+  return {
+    videoMode: canCopyVideo ? 'copy' : 'transcode',
+    audioMode: canCopyAudio ? 'copy' : 'transcode',
+  };
+}

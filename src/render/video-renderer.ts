@@ -1,0 +1,166 @@
+import { DIRECTORIES } from '@/domain/file-paths';
+import type { Composition } from '@/domain/records';
+import type { RenderResult, VideoRenderer } from '@/services/renderer';
+import type { FileStorage } from '@/services/storage';
+import { findUnusedVideoPath, tryDeleteFile, writeFile } from '@/utils/file-operations';
+
+import type { EngineClient } from './bridge/engine-client';
+import type { RequestOptions } from './bridge/rpc-peer';
+import { createRenderPlan, probeSegments } from './create-plan';
+import { muxOutput, type TrackClip, verifyOutput } from './mux';
+import type { AudioPlan, RenderPlan, VideoPlan } from './plan';
+import { convertToRenderError, RenderError, throwIfAborted } from './render-error';
+import { createTemporaryPath, TrackCache } from './track-cache';
+import { selectTrackModes, type TrackModes } from './track-modes';
+import { createYieldPoint } from './yield-point';
+
+type Stage = 'video' | 'audio' | 'mux';
+type ProgressListener = (fraction: number) => void;
+
+/** Relative duration of each stage. */
+const STAGE_WEIGHTS: Record<Stage, number> = { video: 40, audio: 3, mux: 1 };
+
+/** Combines the progress of the stages that run into one non-decreasing whole percentage. */
+function combineProgress(
+  { videoMode, audioMode }: TrackModes,
+  onProgress: ProgressListener,
+): (stage: Stage) => ProgressListener {
+  const completedWeights: Record<Stage, number> = { video: 0, audio: 0, mux: 0 };
+  const totalWeight =
+    STAGE_WEIGHTS.mux +
+    (videoMode === 'transcode' ? STAGE_WEIGHTS.video : 0) +
+    (audioMode === 'transcode' ? STAGE_WEIGHTS.audio : 0);
+  let reportedPercent = 0;
+  return (stage) => (fraction) => {
+    completedWeights[stage] = STAGE_WEIGHTS[stage] * fraction;
+    const { video, audio, mux } = completedWeights;
+    const percent = Math.floor((100 * (video + audio + mux)) / totalWeight);
+    if (percent <= reportedPercent) return;
+    reportedPercent = percent;
+    onProgress(percent / 100);
+  };
+}
+
+/** Runs tasks concurrently. The first failure aborts the others, and is thrown once all settle. */
+async function runTasks<T>(
+  signal: AbortSignal,
+  tasks: readonly ((signal: AbortSignal) => Promise<T>)[],
+): Promise<T[]> {
+  throwIfAborted(signal);
+  const controller = new AbortController();
+  const abortTasks = (): void => controller.abort();
+  signal.addEventListener('abort', abortTasks);
+  const results = tasks.map((runTask) => runTask(controller.signal));
+  try {
+    return await Promise.all(results);
+  } finally {
+    signal.removeEventListener('abort', abortTasks);
+    abortTasks();
+    await Promise.allSettled(results);
+  }
+}
+
+/** Returns the ranges to mux: the whole transcoded track at `trackPath`, or else the sources. */
+function listTrackClips({ video, files }: RenderPlan, trackPath: string | null): TrackClip[] {
+  if (trackPath === null) return video.clips.map((clip) => ({ ...clip, path: files[clip.fileId] }));
+  const { durationMs } = video;
+  const range = { sourceStartMs: 0, sourceEndMs: durationMs, speedFactor: 1 };
+  return [{ ...range, path: trackPath, fileId: '', outputStartMs: 0, outputEndMs: durationMs }];
+}
+
+export function createVideoRenderer(
+  fileStorage: FileStorage,
+  engineClient: EngineClient,
+): VideoRenderer {
+  const videoCache = new TrackCache(fileStorage, 'video');
+  const audioCache = new TrackCache(fileStorage, 'audio');
+
+  async function planRender(
+    project: Composition,
+    signal: AbortSignal,
+  ): Promise<{ plan: RenderPlan; modes: TrackModes }> {
+    const sources = await probeSegments(fileStorage, project);
+    const plan = createRenderPlan(project, sources);
+    const yieldIfDue = createYieldPoint(signal);
+    return { plan, modes: await selectTrackModes(fileStorage, project, sources, plan, yieldIfDue) };
+  }
+
+  function transcodeVideo(
+    plan: VideoPlan,
+    options: RequestOptions & Pick<RenderPlan, 'files'>,
+  ): Promise<string> {
+    return videoCache.getTrackPath(plan, (writer) =>
+      engineClient.renderTrack('renderVideo', plan, writer, options),
+    );
+  }
+
+  function transcodeAudio(
+    plan: AudioPlan,
+    options: RequestOptions & Pick<RenderPlan, 'files'>,
+  ): Promise<string> {
+    return audioCache.getTrackPath(plan, (writer) =>
+      engineClient.renderTrack('renderAudio', plan, writer, options),
+    );
+  }
+
+  async function renderProject(
+    project: Composition,
+    temporaryPath: string,
+    onProgress: ProgressListener,
+    renderSignal: AbortSignal,
+  ): Promise<RenderResult> {
+    const { plan, modes } = await planRender(project, renderSignal);
+    const { video, audio, files } = plan;
+    const getListener = combineProgress(modes, onProgress);
+    const [videoPath, audioPath] = await runTasks(renderSignal, [
+      async (signal) =>
+        modes.videoMode === 'copy'
+          ? null
+          : transcodeVideo(video, { files, signal, onProgress: getListener('video') }),
+      async (signal) =>
+        modes.audioMode === 'copy'
+          ? null
+          : transcodeAudio(audio, { files, signal, onProgress: getListener('audio') }),
+    ]);
+
+    const creationTime = new Date();
+    await writeFile(fileStorage, temporaryPath, (writer) =>
+      muxOutput(fileStorage, writer, {
+        videoClips: listTrackClips(plan, videoPath),
+        audioClips: listTrackClips(plan, audioPath),
+        durationMs: video.durationMs,
+        creationTime,
+        onProgress: getListener('mux'),
+        yieldIfDue: createYieldPoint(renderSignal),
+      }),
+    );
+    await verifyOutput(fileStorage, temporaryPath, video.durationMs);
+    const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, creationTime);
+    throwIfAborted(renderSignal);
+    await fileStorage.moveFile(temporaryPath, outputUri);
+    onProgress(1);
+    return { outputUri, ...modes };
+  }
+
+  return {
+    async render(project, onProgress, signal) {
+      const temporaryPath = createTemporaryPath('output');
+      try {
+        return await renderProject(project, temporaryPath, onProgress, signal);
+      } catch (cause) {
+        await tryDeleteFile(fileStorage, temporaryPath);
+        const error = convertToRenderError(cause, 'writeFailed');
+        // An unreadable intermediate is not the user's file, and must not fail a retry too.
+        if ((await videoCache.evictPath(error.file)) || (await audioCache.evictPath(error.file))) {
+          throw new RenderError('verificationFailed', error.message);
+        }
+        throw error;
+      }
+    },
+    async prepareAudio(project, signal) {
+      const { plan, modes } = await planRender(project, signal);
+      if (modes.audioMode === 'copy') return;
+      await transcodeAudio(plan.audio, { files: plan.files, signal });
+    },
+  };
+}
