@@ -44,6 +44,8 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   { rules: { 'no-empty': 'error' } },
+  // Playwright reads a fixture's dependencies from its destructured first parameter.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

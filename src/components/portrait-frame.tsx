@@ -1,0 +1,37 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { DARK_PALETTE, RADII, VIDEO_ASPECT_RATIO } from '@/constants/theme';
+
+interface PortraitFrameProps {
+  /** Applied to the outer view, which must have no padding. */
+  style?: StyleProp<ViewStyle>;
+  borderRadius?: number;
+  children: ReactNode;
+}
+
+/** The largest 9:16 box that fits the available space. */
+export function PortraitFrame({
+  style,
+  borderRadius = RADII.card,
+  children,
+}: PortraitFrameProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      style={[styles.container, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A covered screen reports an empty layout.
+        if (layout.width > 0) setWidth(Math.min(layout.width, layout.height * VIDEO_ASPECT_RATIO));
+      }}>
+      <View style={[styles.frame, { width, height: width / VIDEO_ASPECT_RATIO, borderRadius }]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: { position: 'absolute', overflow: 'hidden', backgroundColor: DARK_PALETTE.black },
+});

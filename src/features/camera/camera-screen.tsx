@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { useServices } from '@/services/services';
+
+import { AccessExplanation } from './access-explanation';
+import { CaptureView } from './capture-view';
+import { useCameraAccess } from './use-camera-access';
+
+/** Records into the project `projectId`, or into a new one without that parameter. */
+export function CameraScreen(): ReactElement {
+  const params = useLocalSearchParams<{ projectId?: string }>();
+  const { createId } = useServices();
+  const [projectId] = useState(() => params.projectId ?? createId());
+  const { closeScreen } = useScreenNavigation();
+  const permissions = useCameraAccess();
+
+  return (
+    <Screen isAlwaysDark>
+      {permissions?.camera.isGranted && permissions.microphone.isGranted ? (
+        <CaptureView projectId={projectId} />
+      ) : (
+        <>
+          <ScreenHeader title="Camera" onBack={closeScreen} />
+          {permissions && <AccessExplanation permissions={permissions} />}
+        </>
+      )}
+    </Screen>
+  );
+}

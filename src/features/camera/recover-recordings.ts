@@ -1,0 +1,70 @@
+import { DIRECTORIES, replaceDirectory } from '@/domain/file-paths';
+import type { Services } from '@/services/services';
+import { collectReferencedPaths } from '@/store/file-references';
+import { displayNotice } from '@/store/notice-store';
+import type { RecordStore } from '@/store/record-store';
+import { tryDeleteFile } from '@/utils/file-operations';
+import { formatCount } from '@/utils/format';
+import { tryOperation } from '@/utils/log-error';
+
+import { parseRecordingName, type RecordingDescriptor } from './recording-name';
+import { addRecordedSegment, moveRecording } from './store-recording';
+
+type RecoveryServices = Pick<Services, 'fileStorage' | 'camera' | 'createId'>;
+
+/** For a recording whose settings are unknown: it becomes a draft of its own. */
+function createDefaultDescriptor(projectId: string): RecordingDescriptor {
+  return {
+    startedAtMs: Date.now(),
+    projectId,
+    speed: 'medium',
+    camera: 'back',
+    blur: false,
+    vignette: false,
+  };
+}
+
+/** Pairs files left in the camera's cache with start markers, newest with newest. */
+async function moveCachedRecordings({
+  fileStorage,
+  camera,
+  createId,
+}: RecoveryServices): Promise<void> {
+  const markerPaths = (await fileStorage.listFiles(DIRECTORIES.started)).sort();
+  for (const cacheUri of (await camera.listCachedRecordings()).reverse()) {
+    const descriptor = parseRecordingName(markerPaths.pop() ?? '');
+    await moveRecording(fileStorage, cacheUri, descriptor ?? createDefaultDescriptor(createId()));
+  }
+  for (const path of markerPaths) await tryDeleteFile(fileStorage, path);
+}
+
+/** Adds to Drafts each playable recording that has no record, unless the user removed it. */
+export async function recoverRecordings(
+  services: RecoveryServices,
+  store: RecordStore,
+): Promise<void> {
+  const { fileStorage, createId } = services;
+  await tryOperation('Moving cached recordings', () => moveCachedRecordings(services));
+
+  const referencedPaths = collectReferencedPaths(store.getState());
+  const removalMarkers = new Set(await fileStorage.listFiles(DIRECTORIES.removed));
+  let recoveredCount = 0;
+  for (const path of (await fileStorage.listFiles(DIRECTORIES.recordings)).sort()) {
+    if (referencedPaths.has(path)) continue;
+    const markerPath = replaceDirectory(path, DIRECTORIES.removed);
+    if (removalMarkers.has(markerPath)) {
+      // The marker must outlive the file.
+      if (!(await tryDeleteFile(fileStorage, path))) removalMarkers.delete(markerPath);
+      continue;
+    }
+    await tryOperation(`Recovering ${path}`, async () => {
+      const descriptor = parseRecordingName(path) ?? createDefaultDescriptor(createId());
+      const { segmentId } = await addRecordedSegment(services, store, path, descriptor);
+      if (segmentId !== null) recoveredCount++;
+    });
+  }
+  for (const path of removalMarkers) await tryDeleteFile(fileStorage, path);
+  if (recoveredCount > 0) {
+    displayNotice(`Recovered ${formatCount(recoveredCount, 'clip')} into Drafts.`, 'success');
+  }
+}

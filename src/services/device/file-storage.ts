@@ -1,0 +1,81 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+
+import type { FileReader, FileStorage } from '../storage';
+
+/** `position` of the legacy API is a 32-bit integer on Android. */
+const MAX_LEGACY_POSITION = 2 ** 31 - 1;
+
+/** Resolved on each call, because the iOS container path changes on update. */
+export function getDocumentFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function prepareDestination(path: string): File {
+  const file = getDocumentFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
+}
+
+function createReader(file: File): FileReader {
+  const handle = file.open(FileMode.ReadOnly);
+  async function readBytes(start: number, end: number): Promise<Uint8Array> {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  }
+  return {
+    byteCount: file.size,
+    readBytes,
+    async readBase64(start, end) {
+      if (end > MAX_LEGACY_POSITION) return toBase64(await readBytes(start, end));
+      return readAsStringAsync(file.uri, {
+        encoding: 'base64',
+        position: start,
+        length: end - start,
+      });
+    },
+    close: () => handle.close(),
+  };
+}
+
+export const deviceFileStorage: FileStorage = {
+  async resolveUri(path) {
+    const file = getDocumentFile(path);
+    return file.exists ? file.uri : null;
+  },
+  async getByteCount(path) {
+    const file = getDocumentFile(path);
+    return file.exists ? file.size : null;
+  },
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+  async listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+  },
+  openReader: async (path) => createReader(getDocumentFile(path)),
+  async openWriter(path) {
+    const file = prepareDestination(path);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.ReadWrite);
+    return {
+      async writeBytes(position, bytes) {
+        handle.offset = position;
+        handle.writeBytes(bytes);
+      },
+      close: async () => handle.close(),
+    };
+  },
+  moveFile: async (sourcePath, destinationPath) =>
+    getDocumentFile(sourcePath).move(prepareDestination(destinationPath)),
+  copyFile: async (sourcePath, destinationPath) =>
+    getDocumentFile(sourcePath).copy(prepareDestination(destinationPath)),
+  deleteFile: async (path) => deleteIfPresent(getDocumentFile(path)),
+  moveFromCache: async (cacheUri, destinationPath) =>
+    new File(cacheUri).move(prepareDestination(destinationPath)),
+  deleteFromCache: async (cacheUri) => deleteIfPresent(new File(cacheUri)),
+};

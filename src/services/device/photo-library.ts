@@ -1,0 +1,18 @@
+// The package root also exports `saveToLibraryAsync`, but that one always throws.
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  saveToLibraryAsync,
+} from 'expo-media-library/legacy';
+
+import type { PhotoLibrary } from '../system';
+import { getDocumentFile } from './file-storage';
+import { convertPermission } from './permission';
+
+const IS_ADD_ONLY = true;
+
+export const devicePhotoLibrary: PhotoLibrary = {
+  getPermission: async () => convertPermission(await getPermissionsAsync(IS_ADD_ONLY)),
+  requestPermission: async () => convertPermission(await requestPermissionsAsync(IS_ADD_ONLY)),
+  saveVideo: async (path) => saveToLibraryAsync(getDocumentFile(path).uri),
+};
