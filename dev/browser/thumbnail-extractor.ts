@@ -1,0 +1,49 @@
+import { VideoSampleSink } from 'mediabunny';
+
+import { readInput, requireVideoTrack } from '@/render/media-input';
+import type { ThumbnailExtractor } from '@/services/media';
+import type { FileStorage } from '@/services/storage';
+
+import { addCachedBlob, getCachedBlob } from './blob-cache';
+
+async function encodeJpeg(
+  { width, height }: { width: number; height: number },
+  maxSize: number,
+  drawImage: (context: OffscreenCanvasRenderingContext2D) => void,
+): Promise<string> {
+  const scale = Math.min(1, maxSize / Math.max(width, height));
+  const canvas = new OffscreenCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('Cannot create a 2D context');
+  context.imageSmoothingQuality = 'high';
+  drawImage(context);
+  return addCachedBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }), '.jpg');
+}
+
+export function createBrowserThumbnailExtractor(fileStorage: FileStorage): ThumbnailExtractor {
+  return {
+    extractFrames: (videoPath, timesMs, maxSize) =>
+      readInput(fileStorage, videoPath, async (input) => {
+        const track = await requireVideoTrack(input, videoPath);
+        const originSeconds = Math.max(0, await track.getFirstTimestamp());
+        const timestamps = timesMs.map((timeMs) => originSeconds + timeMs / 1000);
+        const cacheUris: string[] = [];
+        for await (const sample of new VideoSampleSink(track).samplesAtTimestamps(timestamps)) {
+          if (!sample) throw new Error(`No frame at ${timesMs[cacheUris.length]} ms`);
+          const size = { width: sample.displayWidth, height: sample.displayHeight };
+          cacheUris.push(
+            await encodeJpeg(size, maxSize, (context) =>
+              sample.drawWithFit(context, { fit: 'fill' }),
+            ).finally(() => sample.close()),
+          );
+        }
+        return cacheUris;
+      }),
+    async scaleImage(cacheUri, maxSize) {
+      const bitmap = await createImageBitmap(getCachedBlob(cacheUri));
+      return encodeJpeg(bitmap, maxSize, (context) =>
+        context.drawImage(bitmap, 0, 0, context.canvas.width, context.canvas.height),
+      ).finally(() => bitmap.close());
+    },
+  };
+}

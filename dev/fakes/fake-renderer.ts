@@ -1,0 +1,37 @@
+import { DIRECTORIES } from '@/domain/file-paths';
+import { RenderError, throwIfAborted } from '@/render/render-error';
+import type { VideoRenderer } from '@/services/renderer';
+import type { FileStorage } from '@/services/storage';
+import { findUnusedVideoPath } from '@/utils/file-operations';
+
+const STEP_COUNT = 20;
+
+export interface FakeRendererOptions {
+  /** How many renders fail half-way before one succeeds. */
+  failureCount?: number;
+  durationMs?: number;
+}
+
+/** Reports timed progress, and then copies the first segment as the output. */
+export function createFakeRenderer(
+  fileStorage: FileStorage,
+  { failureCount = 0, durationMs = 2000 }: FakeRendererOptions = {},
+): VideoRenderer {
+  let remainingFailureCount = failureCount;
+  return {
+    async render(project, onProgress, signal) {
+      for (let step = 1; step <= STEP_COUNT; step++) {
+        await new Promise((resolve) => setTimeout(resolve, durationMs / STEP_COUNT));
+        throwIfAborted(signal);
+        if (step === STEP_COUNT / 2 && remainingFailureCount-- > 0) {
+          throw new RenderError('engineFailed', 'Simulated render failure');
+        }
+        onProgress(step / STEP_COUNT);
+      }
+      const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, new Date());
+      await fileStorage.copyFile(project.segments[0].fileUri, outputUri);
+      return { outputUri, videoMode: 'copy', audioMode: 'copy' };
+    },
+    prepareAudio: async () => undefined,
+  };
+}
