@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import {
+  readStoredRecords,
+  stopApp,
+  writeStoredFiles,
+  writeStoredRecords,
+} from '@dev/node/browser-storage';
+import { expect, test } from '@playwright/test';
+
+import { editComposition } from '@/domain/composition';
+import { createOverlay, createSegment } from '@/domain/record-factories';
+
+import { probeFile } from './inspect-video';
+
+/** Screens below the top of the stack stay in the DOM, so only visible elements are matched. */
+export function getControl(page, testId) {
+  return page.getByTestId(testId).filter({ visible: true });
+}
+
+/**
+ * Stops the app and stores a project; returns its id. Each entry of `segments` has the local
+ * `sourcePath` of its file and any segment fields.
+ */
+export async function seedProject(page, { segments, overlays = [], ...projectFields }) {
+  await stopApp(page);
+  const projectId = randomUUID();
+  const storedSegments = [];
+  for (const { sourcePath, ...fields } of segments) {
+    const id = randomUUID();
+    const fileUri = `imports/${id}${path.extname(sourcePath)}`;
+    await writeStoredFiles(page, sourcePath, [fileUri]);
+    const sourceDurationMs = Math.round(probeFile(sourcePath).video.duration * 1000);
+    storedSegments.push(createSegment({ id, projectId, fileUri, sourceDurationMs, ...fields }));
+  }
+  const records = editComposition(await readStoredRecords(page), projectId, () => ({
+    ...projectFields,
+    segments: storedSegments,
+    overlays: overlays.map((fields) => createOverlay({ id: randomUUID(), projectId, ...fields })),
+  }));
+  await writeStoredRecords(page, records);
+  return projectId;
+}
+
+export async function openEditor(page, projectId, options = {}) {
+  await page.goto(`/editor?${new URLSearchParams({ projectId, camera: 'synthetic', ...options })}`);
+  await expect(getControl(page, 'play-button')).toBeEnabled();
+}
+
+export async function openCamera(page, options = {}) {
+  await page.goto(`/?${new URLSearchParams({ camera: 'synthetic', ...options })}`);
+  await getControl(page, 'open-camera-button').click();
+}
+
+/** Records for `durationMs` of real time, and waits until the clip is listed. */
+export async function recordClip(page, durationMs) {
+  const thumbnails = getControl(page, 'clip-thumbnail');
+  await expect(getControl(page, 'capture-button')).toBeEnabled();
+  const clipCount = await thumbnails.count();
+  await getControl(page, 'capture-button').click();
+  await page.waitForTimeout(durationMs);
+  await getControl(page, 'capture-button').click({ force: true });
+  await expect(thumbnails).toHaveCount(clipCount + 1);
+}
+
+/** Taps the control, and returns the local path of the file that the dev entry downloads. */
+export async function downloadVideo(page, testId = 'save-to-library-button') {
+  await expect(getControl(page, testId)).toBeVisible({ timeout: 150_000 });
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getControl(page, testId).click(),
+  ]);
+  const outputPath = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(outputPath);
+  return outputPath;
+}
+
+/** From the Editor: exports, saves to the library and returns the local path of the video. */
+export async function exportVideo(page) {
+  await getControl(page, 'export-button').click();
+  return downloadVideo(page);
+}

@@ -1,0 +1,77 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
+import { loadComposition } from '@dev/node/render-input';
+import { test as baseTest } from '@playwright/test';
+
+import { createRenderPlan, probeSegments } from '@/render/create-plan';
+
+import { decodeFrames } from './inspect-video';
+import { openInWebKit } from './webkit';
+
+/** Removes from Chromium the APIs that the oldest supported iOS lacks. */
+export const DELETE_NON_IOS_APIS = `
+  for (const name of ['AudioDecoder', 'AudioEncoder', 'AudioData', 'EncodedAudioChunk', 'ImageDecoder']) {
+    delete window[name];
+  }
+  delete CanvasRenderingContext2D.prototype.filter;
+  delete OffscreenCanvasRenderingContext2D.prototype.filter;
+  delete Uint8Array.fromBase64;
+  delete Uint8Array.prototype.toBase64;
+  delete Uint8Array.prototype.setFromBase64;
+`;
+
+export function createRenderHelpers(renderer) {
+  const { fileStorage, engineClient, videoRenderer, rootDirectory, session } = renderer;
+  const loadProject = (input) => loadComposition(renderer, input, process.cwd());
+  return {
+    ...renderer,
+    loadProject,
+    /** Renders the JSON input of `npm run render`. */
+    async renderProject(
+      input,
+      { onProgress = () => undefined, signal = new AbortController().signal } = {},
+    ) {
+      const project = await loadProject(input);
+      const result = await videoRenderer.render(project, onProgress, signal);
+      return { ...result, project, outputPath: path.join(rootDirectory, result.outputUri) };
+    },
+    async loadPreview(input) {
+      const project = await loadProject(input);
+      const { files, ...plan } = createRenderPlan(
+        project,
+        await probeSegments(fileStorage, project),
+      );
+      engineClient.grantFiles(files);
+      await engineClient.sendRequest('loadPreview', plan);
+    },
+    /** Returns the preview's picture, after a seek if `timeMs` is given, like `decodeFrames`. */
+    async capturePreview(timeMs, size) {
+      if (timeMs !== undefined) await engineClient.sendRequest('seekPreview', { timeMs });
+      const dataUrl = await session.page.evaluate(() =>
+        document.querySelector('iframe').contentDocument.querySelector('canvas').toDataURL(),
+      );
+      const imagePath = path.join(rootDirectory, 'preview.png');
+      writeFileSync(imagePath, dataUrl.split(',')[1], 'base64');
+      return decodeFrames(imagePath, size)[0];
+    },
+  };
+}
+
+/** Provides `renderer`: the production renderer, with its engine in the project's browser. */
+export const test = baseTest.extend({
+  renderer: [
+    async ({}, provideFixture, { project }) => {
+      const renderer = await startNodeRenderer(
+        project.name === 'webkit'
+          ? openInWebKit
+          : (url) => openInChromium(url, DELETE_NON_IOS_APIS),
+      );
+      await provideFixture(createRenderHelpers(renderer));
+      await renderer.close();
+    },
+    { scope: 'worker' },
+  ],
+});

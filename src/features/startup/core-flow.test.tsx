@@ -1,0 +1,33 @@
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { advanceTime, renderApp } from '@dev/jest/render-app';
+import { readStoredRecords } from '@dev/jest/seed-records';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { probeVideo } from '@/render/probe';
+
+async function pressButton(testId, waitMs = 0) {
+  fireEvent.press(screen.getByTestId(testId));
+  await advanceTime(waitMs);
+}
+
+it('records two clips and exports one video of their total duration', async () => {
+  const services = createFakeServices();
+  await renderApp(services);
+
+  await pressButton('open-camera-button');
+  await pressButton('capture-button', 2000);
+  await pressButton('capture-button', 100);
+  await pressButton('switch-camera-button', 2000);
+  await pressButton('capture-button', 1000);
+  await pressButton('capture-button', 100);
+  await pressButton('next-button', 100);
+  await pressButton('export-button', 1000);
+
+  expect(screen.getByTestId('save-to-library-button')).toBeOnTheScreen();
+  const { projects, segments } = await readStoredRecords(services);
+  expect(segments.map(({ camera }) => camera)).toEqual(['back', 'front']);
+  expect(projects).toMatchObject([{ status: 'rendered', totalDurationMs: 3000 }]);
+  expect(await probeVideo(services.fileStorage, projects[0].outputUri)).toMatchObject({
+    durationMs: 3000,
+  });
+});
