@@ -1,8 +1,7 @@
 import type { CameraFacing } from '@/domain/records';
 
 import { drawSyntheticScene } from './synthetic-scene';
-
-const SYNTHETIC_TONE_HZ: Record<CameraFacing, number> = { back: 440, front: 660 };
+import { createSyntheticSound, SOUND_SAMPLE_RATE } from './synthetic-sound';
 
 /** A picture and sound that the browser camera previews and records. */
 export interface CaptureSource {
@@ -49,11 +48,14 @@ export async function openWebcamSource(facing: CameraFacing): Promise<CaptureSou
 }
 
 export async function openSyntheticSource(facing: CameraFacing): Promise<CaptureSource> {
-  const audioContext = new AudioContext({ sampleRate: 48_000 });
+  const audioContext = new AudioContext({ sampleRate: SOUND_SAMPLE_RATE });
   const destination = audioContext.createMediaStreamDestination();
-  const oscillator = new OscillatorNode(audioContext, { frequency: SYNTHETIC_TONE_HZ[facing] });
-  oscillator.connect(new GainNode(audioContext, { gain: 0.1 })).connect(destination);
-  oscillator.start();
+  const samples = createSyntheticSound(facing);
+  const buffer = new AudioBuffer({ length: samples.length, sampleRate: SOUND_SAMPLE_RATE });
+  buffer.copyToChannel(samples, 0);
+  const player = new AudioBufferSourceNode(audioContext, { buffer, loop: true });
+  player.connect(destination);
+  player.start();
   return {
     audioTracks: destination.stream.getAudioTracks(),
     drawFrame: (context, timeMs) => drawSyntheticScene(context, facing, timeMs),

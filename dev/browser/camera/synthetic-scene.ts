@@ -1,29 +1,22 @@
 import type { CameraFacing } from '@/domain/records';
 
-/** The back scene is mostly blue and the front scene mostly red, which tests rely on. */
-const SKY_COLORS: Record<CameraFacing, [string, string]> = {
-  back: ['#2A7BE4', '#BFE6FF'],
-  front: ['#F0506E', '#FFC078'],
-};
+import { drawCoastScene } from './coast-scene';
+import { drawPortraitScene } from './portrait-scene';
+import { createScenePainter, SCENE_HEIGHT, SCENE_WIDTH, type SceneContext } from './scene-painter';
 
+const SCENES = { back: drawCoastScene, front: drawPortraitScene };
+
+/**
+ * Fills a 9:16 canvas with the picture at `timeMs`. Tests rely on the back scene being mostly blue,
+ * the front scene mostly red, and neither symmetric.
+ */
 export function drawSyntheticScene(
-  context: CanvasRenderingContext2D,
+  context: SceneContext,
   facing: CameraFacing,
   timeMs: number,
 ): void {
-  const { width, height } = context.canvas;
-  const sky = context.createLinearGradient(0, 0, 0, height);
-  SKY_COLORS[facing].forEach((color, index) => sky.addColorStop(index, color));
-  context.fillStyle = sky;
-  context.fillRect(0, 0, width, height);
-  context.fillStyle = '#FFF4C2';
-  context.beginPath();
-  context.arc(
-    width * 0.3,
-    height * (0.3 + 0.05 * Math.sin(timeMs / 600)),
-    width / 8,
-    0,
-    2 * Math.PI,
-  );
-  context.fill();
+  context.save();
+  context.scale(context.canvas.width / SCENE_WIDTH, context.canvas.height / SCENE_HEIGHT);
+  SCENES[facing](createScenePainter(context), timeMs / 1000);
+  context.restore();
 }
