@@ -15,6 +15,7 @@ import {
   WebMOutputFormat,
 } from 'mediabunny';
 
+import { requireAudioTrack } from './media-input';
 import { RenderError } from './render-error';
 import type { YieldPoint } from './yield-point';
 
@@ -49,8 +50,7 @@ export async function extractAudio(
   range: { startMs: number; endMs: number },
   yieldIfDue: YieldPoint,
 ): Promise<AudioExtract | null> {
-  const track = await input.getPrimaryAudioTrack();
-  if (!track) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
+  const track = await requireAudioTrack(input, path);
   const codec = await track.getCodec();
   const decoderConfig = await track.getDecoderConfig();
   if (!codec || !decoderConfig) {

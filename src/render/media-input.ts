@@ -3,6 +3,7 @@ import {
   CustomSource,
   FLAC,
   Input,
+  type InputAudioTrack,
   type InputVideoTrack,
   MATROSKA,
   MP3,
@@ -52,6 +53,12 @@ export async function readInput<T>(
   } finally {
     input.dispose();
   }
+}
+
+export async function requireAudioTrack(input: Input, path: string): Promise<InputAudioTrack> {
+  const track = await input.getPrimaryAudioTrack();
+  if (!track) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
+  return track;
 }
 
 export async function requireVideoTrack(input: Input, path: string): Promise<InputVideoTrack> {

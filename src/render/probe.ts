@@ -3,8 +3,10 @@ import { EncodedPacketSink, type Input, type InputAudioTrack, type Rotation } fr
 
 import type { FileStorage } from '@/services/storage';
 
-import { readInput, requireVideoTrack } from './media-input';
+import { readInput, requireAudioTrack, requireVideoTrack } from './media-input';
 import { RenderError } from './render-error';
+
+const MAX_PLAUSIBLE_AUDIO_SECONDS = 6 * 60 * 60;
 
 export interface AudioTrackInfo {
   /** Null when the codec is unknown. */
@@ -83,4 +85,17 @@ export async function probeVideo(fileStorage: FileStorage, path: string): Promis
     cache.get(path) ?? (await readInput(fileStorage, path, (input) => inspectVideo(input, path)));
   cache.set(path, info);
   return info;
+}
+
+/** Returns the duration of a file's audio track. Rejects with a `RenderError` that names the cause. */
+export function probeAudioDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
+  return readInput(fileStorage, path, async (input) => {
+    const track = await requireAudioTrack(input, path);
+    // Computing the duration of an MP3 file scans all of it, so a plausible header is trusted.
+    const headerSeconds = (await track.getDurationFromMetadata()) ?? 0;
+    const isPlausible = headerSeconds > 0 && headerSeconds < MAX_PLAUSIBLE_AUDIO_SECONDS;
+    const seconds = isPlausible ? headerSeconds : await track.computeDuration();
+    if (seconds <= 0) throw new RenderError('noAudioTrack', `${path} has no audio packets`, path);
+    return Math.round(seconds * 1000);
+  });
 }
