@@ -1,30 +1,56 @@
 import type { VideoSample } from 'mediabunny';
 
-import { getFilterLayers } from '@/domain/color-filters';
 import type { EffectSelection } from '@/domain/records';
 import type { VideoClip } from '@/render/plan';
 
 import type { CanvasContext } from '../compositor/canvas';
+import { applyBlur, halveResolution } from './blur';
+import { trimCanvasCache } from './canvas-cache';
+import { applyColorFilter, applyVignette } from './color-grade';
+import { createRect, fitRect, type Size } from './geometry';
+import { applyMotion } from './motions';
+import type { Painter } from './painter';
+import { createSamplePainter, getDisplaySize } from './sources';
+import { applySplit } from './splits';
 
 export type PictureEffects = EffectSelection & Pick<VideoClip, 'blur' | 'vignette'>;
 
-/** Fills the canvas with `sample`, fitted on black, and its effects at output time `timeMs`. */
+function createPicturePainter(
+  sample: VideoSample,
+  effects: PictureEffects,
+  timeMs: number,
+): Painter {
+  let paint = createSamplePainter(sample);
+  if (effects.blur) paint = applyBlur(paint);
+  paint = applyColorFilter(paint, effects.colorFilterId);
+  if (effects.vignette) paint = applyVignette(paint);
+  if (effects.blur) paint = halveResolution(paint);
+  paint = applyMotion(paint, effects.motionId, timeMs);
+  return applySplit(paint, effects.splitId, getDisplaySize(sample));
+}
+
+function drawLetterboxed(context: CanvasContext, paint: Painter, sourceSize: Size): void {
+  const { width, height } = context.canvas;
+  const area = fitRect(sourceSize, context.canvas);
+  if (area.width < width || area.height < height) {
+    context.fillStyle = '#000000';
+    context.fillRect(0, 0, width, height);
+  }
+  paint(context, area);
+}
+
+/**
+ * Fills a 9:16 canvas with `sample` and its effects at output time `timeMs`. The picture is fitted
+ * on black, unless a split or a style crops it to its tiles or window.
+ */
 export function drawPicture(
   context: CanvasContext,
   sample: VideoSample,
   effects: PictureEffects,
   timeMs: number,
 ): void {
-  const { width, height } = context.canvas;
-  context.save();
-  context.fillStyle = '#000000';
-  context.fillRect(0, 0, width, height);
-  sample.drawWithFit(context, { fit: 'contain' });
-  for (const { color, opacity, blendMode } of getFilterLayers(effects.colorFilterId)) {
-    context.globalCompositeOperation = blendMode;
-    context.globalAlpha = opacity;
-    context.fillStyle = color;
-    context.fillRect(0, 0, width, height);
-  }
-  context.restore();
+  const paint = createPicturePainter(sample, effects, timeMs);
+  if (effects.splitId === 'none') drawLetterboxed(context, paint, getDisplaySize(sample));
+  else paint(context, createRect(context.canvas));
+  trimCanvasCache();
 }

@@ -9,22 +9,48 @@ export interface FilterLayer {
   blendMode: BlendMode;
 }
 
-/** Layers of each catalogue filter, bottom first. */
+/**
+ * Layers of each catalogue filter, bottom first. A layer is one pass over the frame, and
+ * `soft-light` and `color` cost three times as much as the other modes. `saturation` cannot raise
+ * saturation: it turns the noise in near-greys into patches of colour.
+ */
 const COLOR_FILTERS: Record<string, readonly FilterLayer[]> = {
-  warm: [{ color: '#FF9A3C', opacity: 0.5, blendMode: 'overlay' }],
-  cool: [{ color: '#3C8CFF', opacity: 0.5, blendMode: 'overlay' }],
-  vivid: [{ color: '#FF0000', opacity: 0.25, blendMode: 'saturation' }],
-  fade: [{ color: '#5A5560', opacity: 0.8, blendMode: 'screen' }],
-  golden: [{ color: '#FFD24A', opacity: 0.6, blendMode: 'multiply' }],
-  rose: [{ color: '#FF4F9A', opacity: 0.35, blendMode: 'screen' }],
-  mint: [{ color: '#3CF0B4', opacity: 0.45, blendMode: 'overlay' }],
-  dusk: [{ color: '#8A6CE0', opacity: 0.65, blendMode: 'multiply' }],
-  ocean: [{ color: '#0A84B8', opacity: 0.65, blendMode: 'color' }],
-  sepia: [{ color: '#8A6A42', opacity: 0.95, blendMode: 'color' }],
+  warm: [{ color: '#FF8F3C', opacity: 0.3, blendMode: 'overlay' }],
+  cool: [{ color: '#3C88FF', opacity: 0.3, blendMode: 'overlay' }],
+  vivid: [
+    { color: '#FFFFFF', opacity: 0.48, blendMode: 'overlay' },
+    { color: '#000000', opacity: 1, blendMode: 'soft-light' },
+  ],
+  fade: [
+    { color: '#D8CFC0', opacity: 0.5, blendMode: 'multiply' },
+    { color: '#706E78', opacity: 0.55, blendMode: 'screen' },
+  ],
+  golden: [
+    { color: '#FFD460', opacity: 0.4, blendMode: 'overlay' },
+    { color: '#FFD470', opacity: 0.42, blendMode: 'multiply' },
+  ],
+  rose: [
+    { color: '#FFB8D0', opacity: 0.35, blendMode: 'multiply' },
+    { color: '#FF6496', opacity: 0.22, blendMode: 'screen' },
+  ],
+  mint: [
+    { color: '#58E0B4', opacity: 0.22, blendMode: 'overlay' },
+    { color: '#28B496', opacity: 0.18, blendMode: 'screen' },
+  ],
+  dusk: [
+    { color: '#E09A9A', opacity: 0.6, blendMode: 'multiply' },
+    { color: '#4020C0', opacity: 0.4, blendMode: 'screen' },
+  ],
+  ocean: [
+    { color: '#88C4D0', opacity: 0.42, blendMode: 'multiply' },
+    { color: '#006890', opacity: 0.32, blendMode: 'screen' },
+  ],
+  sepia: [{ color: '#8A6E4C', opacity: 0.95, blendMode: 'color' }],
   mono: [{ color: '#808080', opacity: 1, blendMode: 'color' }],
   noir: [
     { color: '#808080', opacity: 1, blendMode: 'color' },
-    { color: '#202020', opacity: 0.8, blendMode: 'overlay' },
+    { color: '#000000', opacity: 1, blendMode: 'soft-light' },
+    { color: '#FFFFFF', opacity: 0.35, blendMode: 'overlay' },
   ],
 };
 

@@ -1,0 +1,40 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rect = Point & Size;
+
+export const FULL_TURN = 2 * Math.PI;
+
+export function createRect({ width, height }: Size): Rect {
+  return { x: 0, y: 0, width, height };
+}
+
+/** Returns `size` times `factor`, rounded to at least one pixel. */
+export function scaleSize({ width, height }: Size, factor: number): Size {
+  return {
+    width: Math.max(1, Math.round(width * factor)),
+    height: Math.max(1, Math.round(height * factor)),
+  };
+}
+
+export function centerRect({ width, height }: Size, bounds: Rect): Rect {
+  return {
+    x: bounds.x + Math.floor((bounds.width - width) / 2),
+    y: bounds.y + Math.floor((bounds.height - height) / 2),
+    width,
+    height,
+  };
+}
+
+/** Returns the largest centred rectangle in `bounds` that has the aspect ratio of `size`. */
+export function fitRect(size: Size, bounds: Size): Rect {
+  const factor = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return centerRect(scaleSize(size, factor), createRect(bounds));
+}

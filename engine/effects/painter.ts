@@ -1,0 +1,29 @@
+import type { CanvasContext } from '../compositor/canvas';
+import { getScratchContext } from './canvas-cache';
+import { createRect, type Rect, type Size } from './geometry';
+
+/**
+ * Replaces every pixel of `area`, whose coordinates are integers, and no other pixel. Each effect
+ * wraps the painter of the preceding effects, so those run once, at the size that is displayed.
+ */
+export type Painter = (context: CanvasContext, area: Rect) => void;
+
+/** Returns a canvas of `size` that `paint` filled. It is valid until `purpose` is painted again. */
+export function paintOffscreen(
+  purpose: string,
+  size: Size,
+  paint: Painter,
+): CanvasContext['canvas'] {
+  const context = getScratchContext(purpose, size);
+  paint(context, createRect(size));
+  return context.canvas;
+}
+
+export function drawRegion(
+  context: CanvasContext,
+  image: CanvasImageSource,
+  crop: Rect,
+  { x, y, width, height }: Rect,
+): void {
+  context.drawImage(image, crop.x, crop.y, crop.width, crop.height, x, y, width, height);
+}

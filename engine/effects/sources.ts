@@ -1,0 +1,54 @@
+import type { VideoSample } from 'mediabunny';
+
+import type { CanvasContext } from '../compositor/canvas';
+import { createRect, fitRect, type Rect, scaleSize, type Size } from './geometry';
+import { drawRegion, type Painter, paintOffscreen } from './painter';
+
+/** Each output pixel then averages 64 source pixels; more makes no visible difference. */
+const MAX_HALVING_COUNT = 2;
+
+/** Returns a painter that crops the source to the aspect ratio of the area and scales it. */
+function createCropPainter(
+  sourceSize: Size,
+  drawCrop: (context: CanvasContext, crop: Rect, area: Rect) => void,
+): Painter {
+  // Bilinear filtering aliases below half size, so a larger reduction is made in steps.
+  function drawReduced(context: CanvasContext, crop: Rect, area: Rect, halvingCount: number): void {
+    if (halvingCount === MAX_HALVING_COUNT || crop.width <= 2 * area.width) {
+      drawCrop(context, crop, area);
+      return;
+    }
+    const doubled = paintOffscreen('reduction', scaleSize(area, 2), (scratch, scratchArea) =>
+      drawReduced(scratch, crop, scratchArea, halvingCount + 1),
+    );
+    drawRegion(context, doubled, createRect(doubled), area);
+  }
+  return (context, area) => drawReduced(context, fitRect(area, sourceSize), area, 0);
+}
+
+export function getDisplaySize(sample: VideoSample): Size {
+  return { width: sample.displayWidth, height: sample.displayHeight };
+}
+
+export function createSamplePainter(sample: VideoSample): Painter {
+  return createCropPainter(getDisplaySize(sample), (context, crop, { x, y, width, height }) => {
+    context.save();
+    if (sample.hasAlpha !== false) {
+      context.fillStyle = '#000000';
+      context.fillRect(x, y, width, height);
+    }
+    // Phones record rotated frames. At 1:1, filtering them costs time and changes no pixel.
+    context.imageSmoothingEnabled =
+      crop.width !== width ||
+      sample.squarePixelWidth !== sample.visibleRect.width ||
+      sample.squarePixelHeight !== sample.visibleRect.height;
+    sample.draw(context, crop.x, crop.y, crop.width, crop.height, x, y, width, height);
+    context.restore();
+  });
+}
+
+export function createCanvasPainter(canvas: CanvasContext['canvas']): Painter {
+  return createCropPainter(canvas, (context, crop, area) =>
+    drawRegion(context, canvas, crop, area),
+  );
+}
