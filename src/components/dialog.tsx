@@ -1,22 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Button } from './button';
+import { Touchable } from './touchable';
+
+/** iOS does not present a dialog or a picker while another is still fading out. */
+const ANIMATION_TYPE = Platform.OS === 'android' ? 'fade' : 'none';
 
 interface DialogProps {
   title: string;
   message: string;
+  /** Adds a plain last button that calls `onDismiss`. */
+  dismissLabel?: string;
   onDismiss(): void;
   /** The buttons. */
   children: ReactNode;
 }
 
-/** A modal dialog, shown for as long as it is mounted. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+/** A modal dialog, shown for as long as it is mounted. It scrolls when text is large. */
+export function Dialog({
+  title,
+  message,
+  dismissLabel,
+  onDismiss,
+  children,
+}: DialogProps): ReactElement {
   const palette = usePalette();
   return (
     <Modal
@@ -24,10 +36,15 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { backgroundColor: palette.backdrop }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={{ backgroundColor: palette.backdrop }}
+        contentContainerStyle={styles.backdrop}>
         <View
+          onAccessibilityEscape={onDismiss}
           style={[styles.card, { backgroundColor: palette.sheet, borderColor: palette.hairline }]}>
           <AppText role="heading" variant="heading" isCentered>
             {title}
@@ -36,13 +53,18 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
             {message}
           </AppText>
           {children}
+          {dismissLabel !== undefined && (
+            <Touchable onPress={onDismiss} style={styles.dismissButton}>
+              <AppText isCentered>{dismissLabel}</AppText>
+            </Touchable>
+          )}
         </View>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'children'> {
+interface ConfirmDialogProps extends Omit<DialogProps, 'children' | 'dismissLabel'> {
   confirmLabel: string;
   onConfirm(): void;
 }
@@ -73,7 +95,13 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+  },
   card: {
     width: '100%',
     maxWidth: 340,
@@ -83,6 +111,11 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   message: { marginBottom: SPACING.sm },
+  dismissButton: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    marginBottom: -SPACING.sm,
+  },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

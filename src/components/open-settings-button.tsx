@@ -7,10 +7,12 @@ import { tryOperation } from '@/utils/log-error';
 
 import { Button } from './button';
 
-export function OpenSettingsButton(): ReactElement {
+/** Opens the app's system settings. `onPress` runs first. */
+export function OpenSettingsButton({ onPress }: { onPress?(): void }): ReactElement {
   const { systemSettings } = useServices();
 
   async function openSettings(): Promise<void> {
+    onPress?.();
     if (await tryOperation('Opening settings', systemSettings.openSettings)) return;
     displayNotice('Could not open Settings. Open it yourself and choose Takelet.', 'warning');
   }

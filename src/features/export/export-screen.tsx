@@ -1,5 +1,4 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,12 +15,11 @@ import { SPACING } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useWakeLock } from '@/hooks/use-wake-lock';
-import { useServices } from '@/services/services';
-import { displayNotice } from '@/store/notice-store';
 import { useComposition } from '@/store/use-records';
 import { describeRenderError } from '@/utils/error-messages';
-import { tryOperation } from '@/utils/log-error';
 
+import { SaveToLibraryButton } from './save-to-library-button';
+import { ShareButton } from './share-button';
 import { useRenderJob } from './use-render-job';
 
 interface ExportAttemptProps {
@@ -31,16 +29,8 @@ interface ExportAttemptProps {
 }
 
 function ExportAttempt({ composition, onRetry, onCancel }: ExportAttemptProps): ReactElement {
-  const { photoLibrary } = useServices();
   const job = useRenderJob(composition.id);
   useWakeLock(job.status === 'running');
-
-  async function saveVideo(path: string): Promise<void> {
-    const { isGranted } = await photoLibrary.requestPermission();
-    const isSaved = isGranted && (await tryOperation('Saving', () => photoLibrary.saveVideo(path)));
-    if (isSaved) displayNotice('Saved to your library.', 'success');
-    else displayNotice('Could not save to your library.', 'warning');
-  }
 
   if (job.status === 'failed') {
     return (
@@ -65,12 +55,10 @@ function ExportAttempt({ composition, onRetry, onCancel }: ExportAttemptProps): 
           <Button label="Cancel" variant="secondary" onPress={onCancel} />
         </>
       ) : (
-        <Button
-          label="Save to Library"
-          icon={Download}
-          testID="save-to-library-button"
-          onPress={() => void saveVideo(job.outputUri)}
-        />
+        <>
+          <SaveToLibraryButton videoPath={job.outputUri} variant="button" onExportAgain={onRetry} />
+          <ShareButton videoPath={job.outputUri} variant="button" />
+        </>
       )}
     </View>
   );
