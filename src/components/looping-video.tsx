@@ -14,16 +14,31 @@ interface PlaybackProps {
   endMs?: number;
   speedFactor?: number;
   isPaused?: boolean;
+  /** Pauses on the frame at this source time, which may be outside the range. */
+  stillTimeMs?: number;
+}
+
+function seekPlayer(player: VideoPlayer, timeMs: number): void {
+  player.currentTime = timeMs / 1000;
 }
 
 /** Seeks to `startMs` and keeps playback within the range. Returns a function that stops that. */
 function loopRange(player: VideoPlayer, startMs: number, endMs: number): () => void {
-  player.currentTime = startMs / 1000;
-  const subscription = player.addListener('timeUpdate', ({ currentTime }) => {
-    const isBeforeRange = currentTime < startMs / 1000 - TIME_UPDATE_INTERVAL_SECONDS;
-    if (isBeforeRange || currentTime >= endMs / 1000) player.currentTime = startMs / 1000;
-  });
-  return () => subscription.remove();
+  // The native loop restarts at 0, which would show frames before the range.
+  player.loop = startMs === 0;
+  player.timeUpdateEventInterval = endMs === Infinity ? 0 : TIME_UPDATE_INTERVAL_SECONDS;
+  seekPlayer(player, startMs);
+  const subscriptions = [
+    player.addListener('timeUpdate', ({ currentTime }) => {
+      if (currentTime >= endMs / 1000) seekPlayer(player, startMs);
+    }),
+    player.addListener('playToEnd', () => {
+      if (startMs === 0) return;
+      seekPlayer(player, startMs);
+      player.play();
+    }),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
 function startPlayback(player: VideoPlayer, speedFactor: number): void {
@@ -32,27 +47,35 @@ function startPlayback(player: VideoPlayer, speedFactor: number): void {
   player.play();
 }
 
+function stopPlayback(player: VideoPlayer): void {
+  player.timeUpdateEventInterval = 0;
+  player.pause();
+}
+
 function PlayerView({
   uri,
   startMs = 0,
   endMs = Infinity,
   speedFactor = 1,
   isPaused = false,
+  stillTimeMs,
 }: PlaybackProps & { uri: string }): ReactElement {
   const player = useVideoPlayer(uri, (createdPlayer) => {
-    createdPlayer.loop = true;
     createdPlayer.preservesPitch = true;
-    createdPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
-  useEffect(() => loopRange(player, startMs, endMs), [player, startMs, endMs]);
+  const isPlaying = !isPaused && stillTimeMs === undefined;
   useEffect(() => {
-    if (isPaused) player.pause();
-    else startPlayback(player, speedFactor);
-  }, [player, isPaused, speedFactor]);
+    if (stillTimeMs === undefined) return loopRange(player, startMs, endMs);
+    seekPlayer(player, stillTimeMs);
+  }, [player, startMs, endMs, stillTimeMs]);
+  useEffect(() => {
+    if (isPlaying) startPlayback(player, speedFactor);
+    else player.pause();
+  }, [player, isPlaying, speedFactor]);
   // A layout cleanup runs before the passive cleanup that releases the player.
-  useLayoutEffect(() => () => player.pause(), [player]);
+  useLayoutEffect(() => () => stopPlayback(player), [player]);
   useAppStateListener((state) => {
-    if (state === 'active' && !isPaused) startPlayback(player, speedFactor);
+    if (state === 'active' && isPlaying) startPlayback(player, speedFactor);
   });
 
   return (

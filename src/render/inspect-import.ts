@@ -9,12 +9,13 @@ export async function checkFileDecodes(
   engineClient: EngineClient,
   path: string,
   tracks: { hasVideo: boolean; hasAudio: boolean },
+  signal?: AbortSignal,
 ): Promise<void> {
   const fileId = getFileId(path);
   await engineClient.sendRequest(
     'checkDecoders',
     { fileId, ...tracks },
-    { files: { [fileId]: path } },
+    { files: { [fileId]: path }, signal },
   );
 }
 
@@ -23,8 +24,10 @@ export async function inspectImportedVideo(
   fileStorage: FileStorage,
   engineClient: EngineClient,
   path: string,
+  signal?: AbortSignal,
 ): Promise<VideoSourceInfo> {
   const source = await probeVideo(fileStorage, path);
-  await checkFileDecodes(engineClient, path, { hasVideo: true, hasAudio: source.audio !== null });
+  const tracks = { hasVideo: true, hasAudio: source.audio !== null };
+  await checkFileDecodes(engineClient, path, tracks, signal);
   return source;
 }

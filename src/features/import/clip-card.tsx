@@ -1,0 +1,102 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { Touchable } from '@/components/touchable';
+import { SPEED_LABELS } from '@/constants/speeds';
+import { RADII, SPACING } from '@/constants/theme';
+import type { Segment } from '@/domain/records';
+import { usePalette } from '@/hooks/use-palette';
+import { formatSeconds, formatTimecode } from '@/utils/format';
+
+import { getClipName } from './import-messages';
+import { TRIM_BAR_HEIGHT, TrimBar } from './trim-bar';
+import type { Direction } from './trim-range';
+import type { ClipActions } from './use-clip-selection';
+
+const TITLE_ROW_HEIGHT = 54;
+const BORDER_WIDTH = 1.5;
+/** Two lines of text at this scale fill the title row. */
+const MAX_FONT_SCALE = 1.35;
+export const CLIP_CARD_HEIGHT = TITLE_ROW_HEIGHT + TRIM_BAR_HEIGHT + SPACING.sm + 2 * BORDER_WIDTH;
+
+interface ClipCardProps {
+  segment: Segment;
+  isSelected: boolean;
+  isLast: boolean;
+  actions: ClipActions;
+  onMove(segment: Segment, direction: Direction): void;
+  onRemove(segment: Segment): void;
+}
+
+export const ClipCard = memo(function ClipCard({
+  segment,
+  isSelected,
+  isLast,
+  actions,
+  onMove,
+  onRemove,
+}: ClipCardProps): ReactElement {
+  const palette = usePalette();
+  const { id, order, speed, trimStartMs, trimEndMs, effectiveMs } = segment;
+  const position = order + 1;
+  const title = `${getClipName(segment)}${speed === 'medium' ? '' : ` · ${SPEED_LABELS[speed]}`}`;
+  const times = `${formatSeconds(effectiveMs)} · ${formatTimecode(trimStartMs)}–${formatTimecode(trimEndMs)}`;
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const borderColor = isSelected ? palette.accent : palette.surface;
+
+  return (
+    <View
+      testID="clip-card"
+      style={[styles.card, { backgroundColor: palette.surface, borderColor }]}>
+      <View style={styles.titleRow}>
+        <Touchable
+          role="radio"
+          aria-label={`Clip ${position}: ${title}, ${times}`}
+          aria-checked={isSelected}
+          style={styles.title}
+          onPress={() => actions.selectClip(id)}>
+          <AppText variant="detail" isBold ellipsizeMode="middle" {...textProps}>
+            {`${position}. ${title}`}
+          </AppText>
+          <AppText variant="footnote" color="secondaryText" isNumeric {...textProps}>
+            {times}
+          </AppText>
+        </Touchable>
+        <IconButton
+          icon={ArrowUp}
+          label={`Move clip ${position} earlier`}
+          disabled={order === 0}
+          onPress={() => onMove(segment, -1)}
+        />
+        <IconButton
+          icon={ArrowDown}
+          label={`Move clip ${position} later`}
+          disabled={isLast}
+          onPress={() => onMove(segment, 1)}
+        />
+        <IconButton
+          icon={Trash}
+          label={`Remove clip ${position}`}
+          onPress={() => onRemove(segment)}
+        />
+      </View>
+      <TrimBar segment={segment} actions={actions} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    height: CLIP_CARD_HEIGHT,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.card,
+    borderWidth: BORDER_WIDTH,
+  },
+  titleRow: { height: TITLE_ROW_HEIGHT, flexDirection: 'row', marginRight: -SPACING.sm },
+  title: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xs },
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useCallback, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import type { Segment } from '@/domain/records';
+import { useRecordStore } from '@/store/use-records';
+
+import { CLIP_CARD_HEIGHT, ClipCard } from './clip-card';
+import { moveSegment } from './segment-edits';
+import type { Direction } from './trim-range';
+import type { ClipSelection } from './use-clip-selection';
+
+const ROW_HEIGHT = CLIP_CARD_HEIGHT + SPACING.sm;
+
+interface ClipListProps {
+  selection: ClipSelection;
+  onRemove(segment: Segment): void;
+}
+
+/** Mounts only the cards near the viewport, because each one decodes a filmstrip. */
+export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
+  const { segments, selectedSegment, actions } = selection;
+  const store = useRecordStore();
+  const listRef = useRef<FlatList<Segment>>(null);
+  const laidOutCountRef = useRef(segments.length);
+
+  const handleMove = useCallback(
+    (segment: Segment, direction: Direction) => {
+      void moveSegment(store, segment, direction);
+      actions.selectClip(segment.id);
+      listRef.current?.scrollToIndex({ index: segment.order + direction, viewPosition: 0.5 });
+    },
+    [store, actions],
+  );
+
+  function scrollToAddedClip(): void {
+    if (segments.length > laidOutCountRef.current) listRef.current?.scrollToEnd();
+    laidOutCountRef.current = segments.length;
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="clip-list"
+      data={segments}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
+      onContentSizeChange={scrollToAddedClip}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>
+          <ClipCard
+            segment={item}
+            isSelected={item === selectedSegment}
+            isLast={index === segments.length - 1}
+            actions={actions}
+            onMove={handleMove}
+            onRemove={onRemove}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: ROW_HEIGHT, paddingHorizontal: SPACING.md },
+});

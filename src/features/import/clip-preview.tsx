@@ -1,0 +1,82 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { LoopingVideo } from '@/components/looping-video';
+import { SPACING } from '@/constants/theme';
+import type { Segment } from '@/domain/records';
+import { SPEED_FACTORS } from '@/domain/timeline';
+import { probeVideo, type VideoSourceInfo } from '@/render/probe';
+import { convertToRenderError, RenderError } from '@/render/render-error';
+import { useServices } from '@/services/services';
+import { describeFileProblem } from '@/utils/error-messages';
+
+import { FRAME_LOOKUP_OFFSET_MS } from './frame-boundaries';
+import type { PreviewMode } from './use-clip-selection';
+
+interface ClipPreviewProps {
+  segment: Segment;
+  mode: PreviewMode;
+  onModeChange(mode: PreviewMode): void;
+}
+
+/** Loops the trimmed range of one segment, or shows its first or last frame. Key it by id. */
+export function ClipPreview({
+  segment: { fileUri, trimStartMs, trimEndMs, speed },
+  mode,
+  onModeChange,
+}: ClipPreviewProps): ReactElement | null {
+  const { fileStorage } = useServices();
+  const [source, setSource] = useState<VideoSourceInfo | RenderError | null>(null);
+  useEffect(() => {
+    probeVideo(fileStorage, fileUri).then(setSource, (error: unknown) =>
+      setSource(convertToRenderError(error, 'readFailed', fileUri)),
+    );
+  }, [fileStorage, fileUri]);
+
+  if (!source) return null;
+  if (source instanceof RenderError) {
+    return (
+      <AppText variant="detail" color="white" isCentered style={styles.message}>
+        {describeFileProblem('This clip', source)}
+      </AppText>
+    );
+  }
+
+  const startMs = source.originMs + trimStartMs;
+  const endMs = source.originMs + trimEndMs;
+  const stillTimesMs: Partial<Record<PreviewMode, number>> = {
+    trimStartMs: startMs + FRAME_LOOKUP_OFFSET_MS,
+    trimEndMs: endMs - 1,
+  };
+  const isPlaying = mode === 'playing';
+  return (
+    <>
+      <LoopingVideo
+        path={fileUri}
+        startMs={startMs}
+        endMs={endMs}
+        speedFactor={SPEED_FACTORS[speed]}
+        isPaused={!isPlaying}
+        stillTimeMs={stillTimesMs[mode]}
+      />
+      <IconButton
+        icon={isPlaying ? Pause : Play}
+        label={isPlaying ? 'Pause' : 'Play'}
+        variant="video"
+        size={40}
+        isIconFilled
+        style={styles.playButton}
+        onPress={() => onModeChange(isPlaying ? 'paused' : 'playing')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { padding: SPACING.lg },
+  playButton: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
+});

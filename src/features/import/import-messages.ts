@@ -1,0 +1,45 @@
+import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
+import type { Segment } from '@/domain/records';
+import type { RenderError } from '@/render/render-error';
+import { describeFileProblem } from '@/utils/error-messages';
+import { formatSeconds, formatTimecode } from '@/utils/format';
+
+import type { TrimEdge } from './trim-range';
+
+export type RefusalCause = 'tooShort' | 'noTimeLeft' | RenderError;
+
+const LIMIT_NAME = `the ${MAX_PROJECT_DURATION_MS / 1000}-second limit`;
+
+export const EDGE_NAMES: Record<TrimEdge, string> = { trimStartMs: 'Start', trimEndMs: 'End' };
+export const PICKER_FAILURE_MESSAGE =
+  'Your library could not open those videos. One may be damaged, not downloaded, or too large for the free space. Try them one at a time.';
+
+export function getClipName({ fileName, camera }: Segment): string {
+  return fileName ?? (camera === 'front' ? 'Front camera' : 'Back camera');
+}
+
+/** Formats as `m:ss.hh`, which tells adjacent frames apart. */
+export function formatFrameTime(timeMs: number): string {
+  return `${formatTimecode(timeMs)}${Math.floor(timeMs / 10) % 10}`;
+}
+
+export function describeClamp({ fileName, effectiveMs }: Segment): string {
+  const subject = fileName === null ? 'The clip' : `“${fileName}”`;
+  return `${subject} was trimmed to ${formatSeconds(effectiveMs)} to fit ${LIMIT_NAME}.`;
+}
+
+export function describeRefusal(fileName: string, cause: RefusalCause): string {
+  const subject = `“${fileName}”`;
+  if (cause === 'tooShort') return `${subject} is shorter than half a second.`;
+  if (cause === 'noTimeLeft') return `${subject} was left out: your video is at ${LIMIT_NAME}.`;
+  switch (cause.code) {
+    case 'insufficientSpace':
+      return `${subject} does not fit in the free space on this device.`;
+    case 'writeFailed':
+      return `${subject} could not be saved. Check that this device has free space.`;
+    case 'engineUnsupported':
+      return `${subject} can’t be opened because video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.`;
+    default:
+      return describeFileProblem(subject, cause) ?? `${subject} could not be checked. Try again.`;
+  }
+}

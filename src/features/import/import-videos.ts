@@ -1,0 +1,104 @@
+import { DIRECTORIES, getExtension } from '@/domain/file-paths';
+import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
+import { createSegment } from '@/domain/record-factories';
+import type { Segment } from '@/domain/records';
+import { fitSegment, getRemainingOutputMs } from '@/domain/timeline';
+import { inspectImportedVideo } from '@/render/inspect-import';
+import {
+  classifyErrors,
+  convertToRenderError,
+  isCancellationError,
+  RenderError,
+} from '@/render/render-error';
+import type { PickedFile } from '@/services/media';
+import type { Services } from '@/services/services';
+import type { FileStorage } from '@/services/storage';
+import { editProject } from '@/store/project-actions';
+import type { RecordStore } from '@/store/record-store';
+import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
+import { deleteCachedFiles } from '@/utils/cached-files';
+import { tryDeleteFile } from '@/utils/file-operations';
+import { logError } from '@/utils/log-error';
+
+import { describeRefusal, type RefusalCause } from './import-messages';
+
+export interface ImportJob {
+  services: Services;
+  store: RecordStore;
+  projectId: string;
+  signal: AbortSignal;
+}
+
+export interface ImportResult {
+  addedSegments: Segment[];
+  /** One sentence for the user about each file that was not added. */
+  refusals: string[];
+}
+
+/**
+ * The picker's copy already occupies its space, so a file larger than the space that is left is
+ * refused only when that space is also too small for an export.
+ */
+async function requireFreeSpace(fileStorage: FileStorage, byteCount: number): Promise<void> {
+  const freeByteCount = await fileStorage.getFreeByteCount();
+  if (freeByteCount >= Math.min(byteCount, MIN_EXPORT_FREE_BYTES)) return;
+  const message = `byteCount (${byteCount}) exceeds freeByteCount (${freeByteCount})`;
+  throw new RenderError('insufficientSpace', message);
+}
+
+/** Moves `file` to `path` and appends it to the project, clamped to the limit. */
+async function appendVideo(
+  { services: { fileStorage, engineClient, createId }, store, projectId, signal }: ImportJob,
+  file: PickedFile,
+  path: string,
+): Promise<{ segment: Segment } | { cause: RefusalCause }> {
+  const getTotalDurationMs = (): number =>
+    store.getState().projects.find(({ id }) => id === projectId)?.totalDurationMs ?? 0;
+  if (getRemainingOutputMs(getTotalDurationMs()) === 0) return { cause: 'noTimeLeft' };
+
+  try {
+    await requireFreeSpace(fileStorage, file.byteCount ?? 0);
+    await classifyErrors('writeFailed', path, () => fileStorage.moveFromCache(file.cacheUri, path));
+    const { durationMs } = await inspectImportedVideo(fileStorage, engineClient, path, signal);
+    const source = { fileUri: path, fileName: file.name, sourceDurationMs: durationMs };
+    const { outcome, segment } = fitSegment(
+      createSegment({ id: createId(), projectId, ...source }),
+      getTotalDurationMs(),
+    );
+    if (!segment) return { cause: outcome };
+    await editProject(store, projectId, ({ segments }) => ({ segments: [...segments, segment] }));
+    return { segment };
+  } catch (error) {
+    if (!isCancellationError(error)) logError(`Importing ${path}`, error);
+    return { cause: convertToRenderError(error, 'readFailed', path) };
+  }
+}
+
+/**
+ * Appends `files` to the project in order, until `job.signal` aborts. A refused file does not
+ * affect the others. No cache copy remains afterwards, and no file without a record.
+ */
+export async function importVideos(
+  job: ImportJob,
+  files: readonly PickedFile[],
+  onFileStart: (fileIndex: number) => void,
+): Promise<ImportResult> {
+  const { services, store, signal } = job;
+  const result: ImportResult = { addedSegments: [], refusals: [] };
+  for (const [fileIndex, file] of files.entries()) {
+    if (!signal.aborted) {
+      onFileStart(fileIndex);
+      const path = `${DIRECTORIES.imports}/${services.createId()}${getExtension(file.cacheUri)}`;
+      const appended = await appendVideo(job, file, path);
+      if ('segment' in appended) {
+        result.addedSegments.push(appended.segment);
+        void updateSegmentThumbnail(services, store, appended.segment.id);
+      } else {
+        result.refusals.push(describeRefusal(file.name, appended.cause));
+        await tryDeleteFile(services.fileStorage, path);
+      }
+    }
+    await deleteCachedFiles(services.fileStorage, [file.cacheUri]);
+  }
+  return result;
+}

@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react';
+
+import { createSegment } from '@/domain/record-factories';
+import type { Segment } from '@/domain/records';
+import { useServices } from '@/services/services';
+import { useRecordStore } from '@/store/use-records';
+import { createSerialQueue } from '@/utils/serial-queue';
+
+import { type TrimChange, trimSegment } from './segment-edits';
+import { getLeadingEdge, type TrimEdge, type TrimRange, type TrimTarget } from './trim-range';
+
+/** An edge stands for a pause on the first or last frame of the range. */
+export type PreviewMode = 'playing' | 'paused' | TrimEdge;
+
+interface SelectionState {
+  segmentId: string | null;
+  previewMode: PreviewMode;
+  /** The range of a gesture in progress. It is not stored, so it clamps no overlay. */
+  pendingRange?: TrimRange;
+}
+
+/** Each action also selects its clip. */
+export interface ClipActions {
+  selectClip(segmentId: string, previewMode?: PreviewMode): void;
+  previewTrim(segmentId: string, target: TrimTarget, range: TrimRange): void;
+  commitTrim(segmentId: string, change: TrimChange): Promise<void>;
+}
+
+export interface ClipSelection {
+  /** The stored segments, with the range of a gesture in progress applied. */
+  segments: Segment[];
+  selectedSegment: Segment | undefined;
+  previewMode: PreviewMode;
+  actions: ClipActions;
+}
+
+export function useClipSelection(storedSegments: readonly Segment[]): ClipSelection {
+  const services = useServices();
+  const store = useRecordStore();
+  const [state, setState] = useState<SelectionState>({ segmentId: null, previewMode: 'playing' });
+
+  const actions = useMemo((): ClipActions => {
+    // Each frame step starts from the result of the previous one.
+    const enqueueTask = createSerialQueue();
+    return {
+      selectClip: (segmentId, previewMode = 'playing') => setState({ segmentId, previewMode }),
+      previewTrim: (segmentId, target, pendingRange) =>
+        setState({ segmentId, previewMode: getLeadingEdge(target), pendingRange }),
+      async commitTrim(segmentId, change) {
+        await enqueueTask(() => trimSegment(services, store, segmentId, change));
+        setState({ segmentId, previewMode: getLeadingEdge(change.target) });
+      },
+    };
+  }, [services, store]);
+
+  const { segmentId, previewMode, pendingRange } = state;
+  const segments = storedSegments.map((segment) =>
+    pendingRange && segment.id === segmentId
+      ? createSegment({ ...segment, ...pendingRange })
+      : segment,
+  );
+  const selectedSegment = segments.find(({ id }) => id === segmentId) ?? segments.at(0);
+  return { segments, selectedSegment, previewMode, actions };
+}
