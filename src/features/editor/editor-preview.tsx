@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EngineSurface } from '@/components/engine-surface';
@@ -8,22 +8,30 @@ import { MessageState } from '@/components/message-state';
 import { PortraitFrame } from '@/components/portrait-frame';
 import { DARK_PALETTE } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { describeRenderError } from '@/utils/error-messages';
 
-import type { PreviewPlayback } from './use-preview-playback';
+import type { PreviewPlanState } from './use-preview-plan';
 
 interface EditorPreviewProps {
   composition: Composition;
-  playback: PreviewPlayback;
+  preview: PreviewPlanState;
+  /** Drawn over the picture. */
+  children?: ReactNode;
 }
 
-export function EditorPreview({ composition, playback }: EditorPreviewProps): ReactElement {
-  const { error, isLoaded, engineKey, restartEngine } = playback;
+export function EditorPreview({
+  composition,
+  preview: { drawnComposition, error, engineKey, restartEngine },
+  children,
+}: EditorPreviewProps): ReactElement {
+  const { openScreen } = useScreenNavigation();
   return (
-    <View style={styles.container}>
+    <>
       <PortraitFrame>
         <EngineSurface key={engineKey} />
-        {!isLoaded && !error && (
+        {!error && children}
+        {!drawnComposition && !error && (
           <ActivityIndicator
             aria-label="Loading preview"
             color={DARK_PALETTE.text}
@@ -32,21 +40,27 @@ export function EditorPreview({ composition, playback }: EditorPreviewProps): Re
         )}
       </PortraitFrame>
       {error && (
-        <View style={styles.error}>
+        <ScrollView style={styles.error} contentContainerStyle={styles.errorContent}>
           <MessageState
             icon={TriangleAlert}
             title="Can’t show the preview"
             message={describeRenderError(error, composition)}>
+            {composition.segments.some(({ fileUri }) => fileUri === error.file) && (
+              <Button
+                label="Edit Clips"
+                onPress={() => openScreen('/import', { projectId: composition.id })}
+              />
+            )}
             <Button label="Try Again" variant="secondary" onPress={restartEngine} />
           </MessageState>
-        </View>
+        </ScrollView>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   spinner: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.sheet },
   error: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.background },
+  errorContent: { flexGrow: 1 },
 });

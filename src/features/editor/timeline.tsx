@@ -1,72 +1,135 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { StoredImage } from '@/components/stored-image';
-import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
+import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
+import { getOutputStartTimesMs } from '@/domain/timeline';
+import { useSampledValue } from '@/hooks/use-sampled-value';
 
+import { useEditorState } from './editor-store';
+import { getTimeAdjustableProps } from './time-adjustable';
+import { findSegmentAtTime, TIMELINE_HEIGHT, TRACK_HEIGHT, TRACK_INSET } from './timeline-layout';
+import { TimelineTrack } from './timeline-track';
 import type { PreviewPlayback } from './use-preview-playback';
+
+const MAX_TAP_DISTANCE = 4;
+const OUTLINE_WIDTH = 2;
 
 interface TimelineProps {
   composition: Composition;
   playback: PreviewPlayback;
+  /** Returns controls that lie over the track. */
+  renderControls?(pointsPerMs: number): ReactNode;
 }
 
-/** The clips side by side in output time. Touching or dragging moves the playhead. */
-export function Timeline({ composition, playback }: TimelineProps): ReactElement {
-  const { segments, totalDurationMs } = composition;
-  const { playheadMs, seekToTime, setPlaying } = playback;
-  const [width, setWidth] = useState(1);
+/** The timeline as a screen reader sees it. It is a leaf, because it re-renders with the time. */
+function PlayheadAdjustable({ composition, playback }: TimelineProps): ReactElement {
+  const { totalDurationMs: durationMs } = composition;
+  const timeMs = useSampledValue(playback.playheadMs, 100);
+  const adjustableProps = getTimeAdjustableProps({
+    label: 'Timeline',
+    timeMs,
+    durationMs,
+    onAdjust: (stepMs) => playback.scrubToTime(clamp(timeMs + stepMs, 0, durationMs)),
+  });
+  return <View testID="timeline" {...adjustableProps} style={styles.adjustable} />;
+}
 
-  const scrubGesture = useMemo(() => {
-    const seekToTouch = ({ x }: { x: number }): void =>
-      seekToTime(Math.min(1, Math.max(0, x / width)) * totalDurationMs);
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin((event) => {
-        setPlaying(false);
-        seekToTouch(event);
-      })
-      .onUpdate(seekToTouch);
-  }, [seekToTime, setPlaying, totalDurationMs, width]);
+/** The clips side by side in output time. Dragging scrubs, and a tap also selects the clip. */
+export function Timeline({ composition, playback, renderControls }: TimelineProps): ReactElement {
+  const { segments, totalDurationMs } = composition;
+  const { playheadMs, scrubToTime } = playback;
+  const selectedSegmentId = useEditorState((state) => state.selectedSegmentId);
+  const selectSegment = useEditorState((state) => state.selectSegment);
+  const isIdle = useEditorState((state) => !state.selectedToolId && !state.selectedOverlayId);
+  const [trackWidth, setTrackWidth] = useState(1);
+  const pointsPerMs = trackWidth / totalDurationMs;
+
+  const finishScrub = useCallback(
+    (timeMs: number, isTap: boolean) => {
+      if (selectedSegmentId === null && !(isTap && isIdle)) return;
+      selectSegment(findSegmentAtTime(segments, timeMs).id);
+    },
+    [isIdle, segments, selectSegment, selectedSegmentId],
+  );
+
+  const gesture = useMemo(() => {
+    const getTimeMs = (x: number): number => {
+      'worklet';
+      return clamp(Math.round((x - TRACK_INSET) / pointsPerMs), 0, totalDurationMs);
+    };
+    return Gesture.Race(
+      Gesture.Pan()
+        .withTestId('timeline-pan')
+        .minDistance(MAX_TAP_DISTANCE)
+        .onBegin(({ x }) => scrubToTime(getTimeMs(x)))
+        .onUpdate(({ x }) => scrubToTime(getTimeMs(x)))
+        .onEnd(() => scheduleOnRN(finishScrub, playheadMs.get(), false)),
+      Gesture.Tap()
+        .withTestId('timeline-tap')
+        .onStart(({ x }) => scheduleOnRN(finishScrub, getTimeMs(x), true)),
+    );
+  }, [finishScrub, playheadMs, pointsPerMs, scrubToTime, totalDurationMs]);
 
   const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.min(1, playheadMs.get() / totalDurationMs) * width }],
+    transform: [{ translateX: Math.min(playheadMs.get(), totalDurationMs) * pointsPerMs }],
   }));
 
+  const selectedIndex = segments.findIndex(({ id }) => id === selectedSegmentId);
   return (
-    <GestureDetector gesture={scrubGesture}>
-      <View
-        testID="timeline"
-        style={styles.timeline}
-        onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}>
-        <View style={styles.track}>
-          {segments.map(({ id, thumbnailUri, effectiveMs, speed }) => (
-            <StoredImage key={id} path={thumbnailUri} style={[styles.clip, { flex: effectiveMs }]}>
-              <View style={{ height: 3, backgroundColor: SPEED_COLORS[speed] }} />
-            </StoredImage>
-          ))}
+    <View
+      style={styles.timeline}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A covered screen reports an empty layout.
+        if (layout.width > 0) setTrackWidth(layout.width - 2 * TRACK_INSET);
+      }}>
+      <GestureDetector gesture={gesture}>
+        <View style={styles.touchArea}>
+          <TimelineTrack segments={segments} pointsPerMs={pointsPerMs} />
+          <PlayheadAdjustable composition={composition} playback={playback} />
         </View>
-        <Animated.View style={[styles.playhead, playheadStyle]} />
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      {selectedIndex !== -1 && (
+        <View
+          style={[
+            styles.clipOutline,
+            {
+              marginLeft: getOutputStartTimesMs(segments)[selectedIndex] * pointsPerMs,
+              width: segments[selectedIndex].effectiveMs * pointsPerMs + 2 * OUTLINE_WIDTH,
+            },
+          ]}
+        />
+      )}
+      {renderControls?.(pointsPerMs)}
+      <Animated.View style={[styles.playhead, playheadStyle]} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { flex: 1, paddingVertical: SPACING.xs },
-  track: { height: 44, flexDirection: 'row', overflow: 'hidden', borderRadius: RADII.thumbnail },
-  clip: { justifyContent: 'flex-end' },
+  timeline: { flex: 1, height: TIMELINE_HEIGHT, justifyContent: 'center' },
+  touchArea: { flex: 1, justifyContent: 'center', paddingHorizontal: TRACK_INSET },
+  adjustable: { ...StyleSheet.absoluteFill, left: TRACK_INSET, right: TRACK_INSET },
+  clipOutline: {
+    position: 'absolute',
+    left: TRACK_INSET - OUTLINE_WIDTH,
+    height: TRACK_HEIGHT + 2 * OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: SPACING.sm,
+    borderColor: DARK_PALETTE.accent,
+    pointerEvents: 'none',
+  },
   playhead: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -1,
+    left: TRACK_INSET - 1,
     width: 2,
+    height: TIMELINE_HEIGHT - 2,
     borderRadius: 1,
     backgroundColor: DARK_PALETTE.white,
+    boxShadow: `0 0 2px ${DARK_PALETTE.backdrop}`,
+    pointerEvents: 'none',
   },
 });

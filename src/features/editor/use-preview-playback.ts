@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -7,124 +6,138 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Composition } from '@/domain/records';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import type { EngineEvent } from '@/render/bridge/engine-client';
-import { createRenderPlan, probeSegments } from '@/render/create-plan';
-import type { RenderPlan } from '@/render/plan';
-import {
-  convertToRenderError,
-  isCancellationError,
-  type RenderError,
-  throwIfAborted,
-} from '@/render/render-error';
 import { useServices } from '@/services/services';
+
+import { createErrorLogger } from './log-engine-error';
 
 /** The playhead runs this far ahead of each report, so that it moves smoothly between them. */
 const EXTRAPOLATION = { duration: 120, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+/** A scrub counts as finished when no seek follows for this long. */
+const SEEK_DEBOUNCE_MS = 200;
 
 export interface PreviewPlayback {
   /** Output time of the previewed frame. */
   playheadMs: SharedValue<number>;
   isPlaying: boolean;
-  /** True once the engine has drawn a frame of this project. */
-  isLoaded: boolean;
-  error: RenderError | null;
-  /** The `key` of the engine surface. */
-  engineKey: number;
+  /** True while playback waits for its sound. */
+  isBuffering: boolean;
+  /** The playhead's time; null during playback and scrubbing. */
+  pausedTimeMs: number | null;
   setPlaying(isPlaying: boolean): void;
+  /** Moves the playhead and keeps the playing state. */
   seekToTime(timeMs: number): void;
-  restartEngine(): void;
+  /** A worklet that moves the playhead at once, and pauses. */
+  scrubToTime(timeMs: number): void;
 }
 
-/** Keeps the engine's preview in step with `composition` while the screen is in focus. */
-export function usePreviewPlayback(composition: Composition): PreviewPlayback {
-  const { engineClient, fileStorage } = useServices();
-  const isFocused = useIsFocused();
+const logRequestError = createErrorLogger('Controlling the preview');
+
+/** Plays, pauses and seeks the engine's preview of a video of `durationMs`. */
+export function usePreviewPlayback(durationMs: number): PreviewPlayback {
+  const { engineClient } = useServices();
   const playheadMs = useSharedValue(0);
-  const [isPlaying, setIsPlaying] = useState(false);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [error, setError] = useState<RenderError | null>(null);
-  const [engineKey, setEngineKey] = useState(0);
-  const revokeFilesRef = useRef<(() => void) | null>(null);
+  const [status, setStatus] = useState<'paused' | 'buffering' | 'playing'>('paused');
+  const [pausedTimeMs, setPausedTimeMs] = useState<number | null>(0);
+  /** Null while paused. */
   const reportedTimeMsRef = useRef<number | null>(null);
+  const pendingSeekCountRef = useRef(0);
+  const debounceIdRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const reportError = useCallback((cause: unknown) => {
-    if (!isCancellationError(cause)) setError(convertToRenderError(cause, 'engineFailed'));
-  }, []);
+  const sendPlaying = useCallback(
+    (isPlaying: boolean): boolean => {
+      if (isPlaying === (reportedTimeMsRef.current !== null)) return false;
+      reportedTimeMsRef.current = isPlaying ? playheadMs.get() : null;
+      setStatus(isPlaying ? 'playing' : 'paused');
+      engineClient.sendRequest('setPreviewPlaying', { isPlaying }).catch(logRequestError);
+      return true;
+    },
+    [engineClient, playheadMs],
+  );
 
-  const handleEngineEvent = useEffectEvent((event: EngineEvent) => {
-    if (event.type === 'playback') {
-      const previousMs = reportedTimeMsRef.current;
-      // A report that was in flight at a pause would undo the scrub that follows it.
-      if (previousMs === null) return;
-      reportedTimeMsRef.current = event.timeMs;
-      const targetMs = Math.min(event.timeMs + EXTRAPOLATION.duration, composition.totalDurationMs);
-      playheadMs.set(
-        event.timeMs > previousMs ? withTiming(targetMs, EXTRAPOLATION) : event.timeMs,
-      );
-    } else if (event.type !== 'ready') {
-      if (event.type === 'disconnected') setIsLoaded(false);
-      reportedTimeMsRef.current = null;
-      setIsPlaying(false);
-      reportError(event.error);
-    }
-  });
-  useEffect(() => engineClient.addListener((event) => handleEngineEvent(event)), [engineClient]);
-  useEffect(() => () => revokeFilesRef.current?.(), []);
+  const sendSeek = useCallback(
+    (timeMs: number) => {
+      setPausedTimeMs(null);
+      clearTimeout(debounceIdRef.current);
+      debounceIdRef.current = setTimeout(() => setPausedTimeMs(timeMs), SEEK_DEBOUNCE_MS);
+      pendingSeekCountRef.current++;
+      engineClient
+        .sendRequest('seekPreview', { timeMs })
+        .catch(logRequestError)
+        .finally(() => pendingSeekCountRef.current--);
+    },
+    [engineClient],
+  );
+  useEffect(() => () => clearTimeout(debounceIdRef.current), []);
 
-  const loadPlan = useEffectEvent(async ({ files, ...plan }: RenderPlan, signal: AbortSignal) => {
-    throwIfAborted(signal);
-    revokeFilesRef.current?.();
-    revokeFilesRef.current = engineClient.grantFiles(files);
-    const timeMs = Math.min(playheadMs.get(), composition.totalDurationMs);
-    playheadMs.set(timeMs);
-    if (!isLoaded) await engineClient.sendRequest('seekPreview', { timeMs }, { signal });
-    setError(null);
-    await engineClient.sendRequest('loadPreview', plan, { signal });
-    setIsLoaded(true);
-  });
-  useEffect(() => {
-    if (!isFocused) return;
-    const controller = new AbortController();
-    probeSegments(fileStorage, composition)
-      .then((sources) => loadPlan(createRenderPlan(composition, sources), controller.signal))
-      .catch(reportError);
-    return () => controller.abort();
-  }, [composition, engineKey, fileStorage, isFocused, reportError]);
-
-  const controls = useMemo(
-    () => ({
-      setPlaying(shouldPlay: boolean): void {
-        reportedTimeMsRef.current = shouldPlay ? playheadMs.get() : null;
-        setIsPlaying(shouldPlay);
-        engineClient.sendRequest('setPreviewPlaying', { isPlaying: shouldPlay }).catch(reportError);
-      },
-      seekToTime(timeMs: number): void {
-        playheadMs.set(timeMs);
-        engineClient.sendRequest('seekPreview', { timeMs }).catch(reportError);
-      },
-      restartEngine(): void {
-        setError(null);
-        setEngineKey((key) => key + 1);
-      },
-    }),
-    [engineClient, playheadMs, reportError],
+  const seekToTime = useCallback(
+    (timeMs: number) => {
+      playheadMs.set(timeMs);
+      // The next report then places the playhead instead of animating it.
+      if (reportedTimeMsRef.current !== null) reportedTimeMsRef.current = Infinity;
+      sendSeek(timeMs);
+    },
+    [playheadMs, sendSeek],
   );
 
   const setPlaying = useCallback(
-    (shouldPlay: boolean) => {
-      if (shouldPlay === (reportedTimeMsRef.current !== null)) return;
-      controls.setPlaying(shouldPlay);
+    (isPlaying: boolean) => {
       // The paused picture is the frame at the playhead, not the engine's slightly later one.
-      if (!shouldPlay) controls.seekToTime(playheadMs.get());
+      if (sendPlaying(isPlaying) && !isPlaying) seekToTime(playheadMs.get());
     },
-    [controls, playheadMs],
+    [playheadMs, seekToTime, sendPlaying],
   );
+
+  const pauseAtTime = useCallback(
+    (timeMs: number) => {
+      // A report may have moved the playhead since the UI thread set it.
+      if (sendPlaying(false)) playheadMs.set(timeMs);
+      sendSeek(timeMs);
+    },
+    [playheadMs, sendPlaying, sendSeek],
+  );
+
+  const scrubToTime = useCallback(
+    (timeMs: number) => {
+      'worklet';
+      playheadMs.set(timeMs);
+      scheduleOnRN(pauseAtTime, timeMs);
+    },
+    [pauseAtTime, playheadMs],
+  );
+
+  const handleEngineEvent = useEffectEvent((event: EngineEvent) => {
+    const previousMs = reportedTimeMsRef.current;
+    if (event.type === 'ready' || previousMs === null) return;
+    if (event.type !== 'playback') {
+      reportedTimeMsRef.current = null;
+      setStatus('paused');
+      setPausedTimeMs(playheadMs.get());
+      return;
+    }
+    // A report that was in flight at a seek would undo it.
+    if (pendingSeekCountRef.current > 0) return;
+    reportedTimeMsRef.current = event.timeMs;
+    setStatus(event.isPlaying ? 'playing' : 'buffering');
+    const targetMs = Math.min(event.timeMs + EXTRAPOLATION.duration, durationMs);
+    playheadMs.set(event.timeMs > previousMs ? withTiming(targetMs, EXTRAPOLATION) : event.timeMs);
+  });
+  useEffect(() => engineClient.addListener((event) => handleEngineEvent(event)), [engineClient]);
+
   useAppStateListener((state) => {
     if (state !== 'active') setPlaying(false);
   });
 
-  return { ...controls, setPlaying, playheadMs, isPlaying, isLoaded, error, engineKey };
+  return {
+    playheadMs,
+    isPlaying: status !== 'paused',
+    isBuffering: status === 'buffering',
+    pausedTimeMs: status === 'paused' ? pausedTimeMs : null,
+    setPlaying,
+    seekToTime,
+    scrubToTime,
+  };
 }

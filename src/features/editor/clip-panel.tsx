@@ -1,0 +1,122 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { SpeedSelector } from '@/components/speed-selector';
+import { DARK_PALETTE, SPACING } from '@/constants/theme';
+import type { Segment } from '@/domain/records';
+import { getOutputStartTimesMs } from '@/domain/timeline';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { useRecordStore } from '@/store/use-records';
+import { formatSeconds } from '@/utils/format';
+
+import { changeSegmentSpeed, patchSegment } from './clip-actions';
+import { useEditorState } from './editor-store';
+import { findSegmentAtTime } from './timeline-layout';
+import { ToolButton } from './tool-button';
+import type { PreviewPlayback } from './use-preview-playback';
+
+const CLIP_EFFECTS = [
+  { field: 'blur', label: 'Blur', icon: Droplet },
+  { field: 'vignette', label: 'Vignette', icon: CircleDot },
+] as const;
+
+interface ClipPanelProps {
+  segments: readonly Segment[];
+  /** Index in `segments` of the selected clip. */
+  index: number;
+  playback: PreviewPlayback;
+}
+
+/** Names the selected clip and steps to its neighbours, which can be too narrow to tap. */
+export function ClipStepper({ segments, index, playback }: ClipPanelProps): ReactElement {
+  const selectSegment = useEditorState((state) => state.selectSegment);
+
+  function selectIndex(nextIndex: number): void {
+    selectSegment(segments[nextIndex].id);
+    playback.seekToTime(getOutputStartTimesMs(segments)[nextIndex]);
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous clip"
+        disabled={index === 0}
+        onPress={() => selectIndex(index - 1)}
+      />
+      <AppText
+        role="heading"
+        aria-live="polite"
+        testID="selected-clip"
+        variant="detail"
+        isBold
+        isNumeric
+        maxFontSizeMultiplier={1.2}>
+        {`Clip ${index + 1} of ${segments.length} · ${formatSeconds(segments[index].effectiveMs)}`}
+      </AppText>
+      <IconButton
+        icon={ChevronRight}
+        label="Next clip"
+        disabled={index === segments.length - 1}
+        onPress={() => selectIndex(index + 1)}
+      />
+    </View>
+  );
+}
+
+export function ClipPanel({ segments, index, playback }: ClipPanelProps): ReactElement {
+  const store = useRecordStore();
+  const { openScreen } = useScreenNavigation();
+  const segment = segments[index];
+  const seekToClipStart = (): void => playback.seekToTime(getOutputStartTimesMs(segments)[index]);
+
+  return (
+    <View style={[styles.row, styles.panel]}>
+      <SpeedSelector
+        label="Clip speed"
+        selectedSpeed={segment.speed}
+        trackColor={DARK_PALETTE.surfacePressed}
+        testIdPrefix="clip-speed"
+        onSelect={(speed) => {
+          if (changeSegmentSpeed(store, segments, segment, speed)) seekToClipStart();
+        }}
+      />
+      {CLIP_EFFECTS.map(({ field, label, icon }) => (
+        <ToolButton
+          key={field}
+          role="switch"
+          aria-checked={segment[field]}
+          icon={icon}
+          label={label}
+          isActive={segment[field]}
+          testID={`clip-${field}-switch`}
+          onPress={() => {
+            patchSegment(store, segment, { [field]: !segment[field] });
+            if (findSegmentAtTime(segments, playback.playheadMs.get()) !== segment) {
+              seekToClipStart();
+            }
+          }}
+        />
+      ))}
+      <ToolButton
+        icon={Scissors}
+        label="Trim"
+        aria-label="Trim and reorder clips"
+        testID="trim-clips-button"
+        onPress={() => openScreen('/import', { projectId: segment.projectId })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  panel: { justifyContent: 'space-between', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+});

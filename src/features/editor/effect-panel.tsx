@@ -1,0 +1,124 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { type AssetType, listAssets } from '@/domain/catalogue';
+import { type Composition, type EffectSelection, effectSelectionSchema } from '@/domain/records';
+import { useServices } from '@/services/services';
+import { editProject } from '@/store/project-actions';
+import { useRecordStore } from '@/store/use-records';
+
+import type { EffectToolId } from './editor-store';
+import { createErrorLogger } from './log-engine-error';
+import { OPTION_TILE_WIDTH, OptionTile } from './option-tile';
+import { TOOL_NAMES } from './tools';
+
+interface EffectTool {
+  assetType: AssetType;
+  field: keyof EffectSelection;
+  /** The value of `field` that means no effect. */
+  noneId: string | null;
+}
+
+const EFFECT_TOOLS: Record<EffectToolId, EffectTool> = {
+  filters: { assetType: 'filter', field: 'colorFilterId', noneId: null },
+  frames: { assetType: 'frame', field: 'frameId', noneId: null },
+  styles: { assetType: 'style', field: 'styleId', noneId: null },
+  split: { assetType: 'split', field: 'splitId', noneId: 'none' },
+  motion: { assetType: 'motion', field: 'motionId', noneId: null },
+};
+
+interface EffectPanelProps {
+  toolId: EffectToolId;
+  composition: Composition;
+  isPreviewLoaded: boolean;
+  /** The user chose an option other than None. */
+  onApplied?(): void;
+}
+
+/** One choice from a catalogue type. Each option shows its result on the previewed frame. */
+export function EffectPanel({
+  toolId,
+  composition,
+  isPreviewLoaded,
+  onApplied,
+}: EffectPanelProps): ReactElement {
+  const { engineClient, haptics } = useServices();
+  const store = useRecordStore();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { assetType, field, noneId } = EFFECT_TOOLS[toolId];
+  const options = useMemo(
+    () => [{ id: noneId, name: 'None' }, ...listAssets(assetType)],
+    [assetType, noneId],
+  );
+  const selectedIndex = options.findIndex(({ id }) => id === composition[field]);
+
+  const [thumbnailUris, setThumbnailUris] = useState<Record<number, string | undefined>>({});
+  // The requests leave together, so that all options show one frame also during playback.
+  const requestThumbnails = useEffectEvent((signal: AbortSignal) =>
+    Promise.all(
+      options.map(async ({ id }, index) => {
+        const effects = effectSelectionSchema.parse({ ...composition, [field]: id });
+        const { base64 } = await engineClient.sendRequest(
+          'renderEffectThumbnail',
+          { effects },
+          { signal },
+        );
+        setThumbnailUris((uris) => ({ ...uris, [index]: `data:image/jpeg;base64,${base64}` }));
+      }),
+    ),
+  );
+  useEffect(() => {
+    if (!isPreviewLoaded) return;
+    const controller = new AbortController();
+    requestThumbnails(controller.signal).catch(createErrorLogger('Drawing effect thumbnails'));
+    return () => controller.abort();
+  }, [isPreviewLoaded]);
+
+  function selectOption(id: string | null): void {
+    if (id !== composition[field]) {
+      haptics.playPattern('selection');
+      void editProject(store, composition.id, () => ({ [field]: id }));
+    }
+    if (id !== noneId) onApplied?.();
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label={TOOL_NAMES[toolId]}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.options}
+      onContentSizeChange={() => {
+        const x = Math.max(0, selectedIndex - 2.5) * OPTION_TILE_WIDTH;
+        scrollViewRef.current?.scrollTo({ x, animated: false });
+      }}>
+      {options.map(({ id, name }, index) => (
+        <OptionTile
+          key={name}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          label={name}
+          isSelected={index === selectedIndex}
+          testID={`${assetType}-${id ?? 'none'}`}
+          onPress={() => selectOption(id)}>
+          {thumbnailUris[index] !== undefined && (
+            <Image
+              source={{ uri: thumbnailUris[index] }}
+              accessibilityLabel=""
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </OptionTile>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: SPACING.sm },
+});

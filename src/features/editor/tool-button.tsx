@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Touchable, type TouchableProps } from '@/components/touchable';
+import { DARK_PALETTE, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+
+interface ToolButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: LucideIcon;
+  label: string;
+  isActive?: boolean;
+}
+
+/** An icon above its label. */
+export function ToolButton({
+  icon: Icon,
+  label,
+  isActive = false,
+  style,
+  ...touchableProps
+}: ToolButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} {...touchableProps} style={[styles.button, style]}>
+      <View style={[styles.icon, isActive && styles.activeIcon]}>
+        <Icon size={22} color={DARK_PALETTE.text} />
+      </View>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minWidth: 54, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs },
+  icon: {
+    width: MIN_TARGET_SIZE,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: 16,
+  },
+  activeIcon: { backgroundColor: DARK_PALETTE.accentFill },
+});

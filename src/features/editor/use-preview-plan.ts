@@ -1,0 +1,79 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { Composition } from '@/domain/records';
+import { createRenderPlan, probeSegments } from '@/render/create-plan';
+import {
+  convertToRenderError,
+  isCancellationError,
+  type RenderError,
+  throwIfAborted,
+} from '@/render/render-error';
+import { useServices } from '@/services/services';
+
+export interface PreviewPlanState {
+  /** The composition that the engine drew last; null until its first frame. */
+  drawnComposition: Composition | null;
+  error: RenderError | null;
+  /** The `key` of the engine surface. */
+  engineKey: number;
+  restartEngine(): void;
+}
+
+/** Keeps the engine's preview in step with `composition` while the screen is in focus. */
+export function usePreviewPlan(
+  composition: Composition,
+  playheadMs: SharedValue<number>,
+): PreviewPlanState {
+  const { engineClient, fileStorage } = useServices();
+  const isFocused = useIsFocused();
+  const [drawnComposition, setDrawnComposition] = useState<Composition | null>(null);
+  const [error, setError] = useState<RenderError | null>(null);
+  const [engineKey, setEngineKey] = useState(0);
+  const revokeFilesRef = useRef<(() => void) | null>(null);
+
+  const reportError = useCallback((cause: unknown) => {
+    if (!isCancellationError(cause)) setError(convertToRenderError(cause, 'engineFailed'));
+  }, []);
+
+  useEffect(
+    () =>
+      engineClient.addListener((event) => {
+        if (event.type === 'disconnected') setDrawnComposition(null);
+        if ('error' in event) reportError(event.error);
+      }),
+    [engineClient, reportError],
+  );
+  useEffect(() => () => revokeFilesRef.current?.(), []);
+
+  const loadPlan = useEffectEvent(async (signal: AbortSignal) => {
+    const sources = await probeSegments(fileStorage, composition);
+    throwIfAborted(signal);
+    const { files, ...plan } = createRenderPlan(composition, sources);
+    revokeFilesRef.current?.();
+    revokeFilesRef.current = engineClient.grantFiles(files);
+    if (playheadMs.get() > plan.video.durationMs) playheadMs.set(plan.video.durationMs);
+    // A new engine starts at 0.
+    if (!drawnComposition) {
+      await engineClient.sendRequest('seekPreview', { timeMs: playheadMs.get() }, { signal });
+    }
+    setError(null);
+    await engineClient.sendRequest('loadPreview', plan, { signal });
+    setDrawnComposition(composition);
+  });
+  useEffect(() => {
+    if (!isFocused) return;
+    const controller = new AbortController();
+    loadPlan(controller.signal).catch(reportError);
+    return () => controller.abort();
+  }, [composition, engineKey, isFocused, reportError]);
+
+  const restartEngine = useCallback(() => {
+    setError(null);
+    setDrawnComposition(null);
+    setEngineKey((key) => key + 1);
+  }, []);
+
+  return { drawnComposition, error, engineKey, restartEngine };
+}
