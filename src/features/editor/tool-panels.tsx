@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
 import { SPACING } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
+import { MusicPanel } from '@/features/music/music-panel';
 
 import { ClipPanel, ClipStepper } from './clip-panel';
 import { type PanelId, useEditorState } from './editor-store';
@@ -49,19 +50,27 @@ export function ToolPanels({
     () => (1 + animatedIndex.get()) * openInset,
     (inset) => sheetInset.set(inset),
   );
+
+  const startPlayback = (): void => playback.setPlaying(canPlay);
+  // The mixer is set by ear, and the system's file picker pauses the preview.
+  const startMixerPlayback = useEffectEvent(startPlayback);
+  useEffect(() => {
+    if (selectedToolId === 'music' && canPlay) startMixerPlayback();
+  }, [canPlay, composition.musicUri, selectedToolId]);
+
   if (panelId === null) return null;
 
   const { segments } = composition;
   const segmentIndex = segments.findIndex(({ id }) => id === displayedState?.selectedSegmentId);
   const clipProps = { segments, index: Math.max(0, segmentIndex), playback };
-  const startPlayback = (): void => playback.setPlaying(canPlay);
 
   function renderPanel(id: PanelId): ReactElement | null {
     switch (id) {
       case 'clip':
         return <ClipPanel {...clipProps} />;
-      case 'layers':
       case 'music':
+        return <MusicPanel composition={composition} />;
+      case 'layers':
       case 'stickers':
       case 'animated':
         return null;

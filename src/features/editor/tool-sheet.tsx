@@ -70,6 +70,7 @@ export function ToolSheet({
         animationConfigs={ANIMATION_CONFIG}
         enableDynamicSizing={false}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose
         // A slider in the content would otherwise drag the sheet.
         enableContentPanningGesture={false}

@@ -4,6 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Composition } from '@/domain/records';
 import { createRenderPlan, probeSegments } from '@/render/create-plan';
+import type { VideoSourceInfo } from '@/render/probe';
 import {
   convertToRenderError,
   isCancellationError,
@@ -47,8 +48,7 @@ export function usePreviewPlan(
   );
   useEffect(() => () => revokeFilesRef.current?.(), []);
 
-  const loadPlan = useEffectEvent(async (signal: AbortSignal) => {
-    const sources = await probeSegments(fileStorage, composition);
+  const loadPlan = useEffectEvent(async (sources: VideoSourceInfo[], signal: AbortSignal) => {
     throwIfAborted(signal);
     const { files, ...plan } = createRenderPlan(composition, sources);
     revokeFilesRef.current?.();
@@ -65,9 +65,11 @@ export function usePreviewPlan(
   useEffect(() => {
     if (!isFocused) return;
     const controller = new AbortController();
-    loadPlan(controller.signal).catch(reportError);
+    probeSegments(fileStorage, composition)
+      .then((sources) => loadPlan(sources, controller.signal))
+      .catch(reportError);
     return () => controller.abort();
-  }, [composition, engineKey, isFocused, reportError]);
+  }, [composition, engineKey, fileStorage, isFocused, reportError]);
 
   const restartEngine = useCallback(() => {
     setError(null);
