@@ -8,13 +8,15 @@ import { usePalette } from '@/hooks/use-palette';
 interface StoredImageProps {
   /** Path in app storage. A plain surface is shown without one. */
   path: string | null;
+  /** Centred on the surface when `path` is null or its file is missing. */
+  fallback?: ReactNode;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image. */
   children?: ReactNode;
 }
 
-export function StoredImage({ path, style, children }: StoredImageProps): ReactElement {
-  const { uri } = useFileUri(path);
+export function StoredImage({ path, fallback, style, children }: StoredImageProps): ReactElement {
+  const { uri, isMissing } = useFileUri(path);
   const palette = usePalette();
   return (
     <View style={[styles.frame, { backgroundColor: palette.surfacePressed }, style]}>
@@ -27,6 +29,9 @@ export function StoredImage({ path, style, children }: StoredImageProps): ReactE
           style={styles.image}
         />
       )}
+      {(path === null || isMissing) && (
+        <View style={[styles.image, styles.fallback]}>{fallback}</View>
+      )}
       {children}
     </View>
   );
@@ -35,4 +40,5 @@ export function StoredImage({ path, style, children }: StoredImageProps): ReactE
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   image: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  fallback: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -114,7 +114,15 @@ export function toggleLike(store: RecordStore, postId: string): Promise<boolean>
   });
 }
 
-/** The store then deletes the post's video and thumbnail. Its project stays. */
-export function deletePost(store: RecordStore, postId: string): Promise<boolean> {
-  return store.updateRecords(({ posts }) => ({ posts: posts.filter(({ id }) => id !== postId) }));
+/** The store then deletes the post's video and thumbnail. Its project stays, with its own files. */
+export function deletePost(store: RecordStore, post: Post): Promise<boolean> {
+  return store.updateRecords(({ posts, projects }) => ({
+    posts: posts.filter(({ id }) => id !== post.id),
+    // Home offers a `rendered` project for saving, which is wrong for a video just deleted.
+    projects: projects.map((project) =>
+      project.status === 'rendered' && findCurrentPost([post], project)
+        ? { ...project, status: 'draft' }
+        : project,
+    ),
+  }));
 }

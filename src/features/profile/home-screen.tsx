@@ -1,57 +1,62 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
-import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';
-import { SPACING } from '@/constants/theme';
-import { selectDrafts } from '@/domain/composition';
+import { RADII, SPACING } from '@/constants/theme';
+import type { Project } from '@/domain/records';
+import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { useRecords } from '@/store/use-records';
-import { formatDuration } from '@/utils/format';
 
+import { DraftMenu } from './draft-menu';
+import { HomeHeader } from './home-header';
+import { HomeList } from './home-list';
+
+const CAMERA_BUTTON_SIZE = 60;
+
+/** The `tab` parameter selects Videos, the default, or Drafts. */
 export function HomeScreen(): ReactElement {
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const router = useRouter();
   const { openScreen } = useScreenNavigation();
-  const projects = useRecords((records) => records.projects);
-  const posts = useRecords((records) => records.posts);
+  const palette = usePalette();
+  const [menuProject, setMenuProject] = useState<Project | null>(null);
+  const cameraButtonBottom = useSafeAreaInsets().bottom + SPACING.lg;
+
   return (
-    <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="largeTitle">
-          Takelet
-        </AppText>
-        {selectDrafts({ projects, posts }).map(({ id, totalDurationMs }) => (
-          <Button
-            key={id}
-            label={`Draft · ${formatDuration(totalDurationMs)}`}
-            variant="secondary"
-            onPress={() => openScreen('/editor', { projectId: id })}
+    <>
+      <View aria-hidden={menuProject !== null} collapsable={false} style={styles.fill}>
+        <Screen extendsToBottom>
+          <HomeHeader />
+          <HomeList
+            selectedTab={params.tab === 'drafts' ? 'drafts' : 'videos'}
+            bottomInset={cameraButtonBottom + CAMERA_BUTTON_SIZE + SPACING.sm}
+            onSelectTab={(tab) => router.setParams({ tab })}
+            onOpenDraftMenu={setMenuProject}
           />
-        ))}
-        <MessageState
-          icon={Clapperboard}
-          title="No videos yet"
-          message="Record a few clips and join them into one video."
-        />
-      </ScrollView>
-      <IconButton
-        icon={Video}
-        label="Open camera"
-        variant="accent"
-        size={60}
-        testID="open-camera-button"
-        style={styles.cameraButton}
-        onPress={() => openScreen('/camera')}
-      />
-    </Screen>
+          <IconButton
+            icon={Video}
+            label="Open camera"
+            variant="accent"
+            size={CAMERA_BUTTON_SIZE}
+            testID="open-camera-button"
+            style={[
+              styles.cameraButton,
+              { bottom: cameraButtonBottom, boxShadow: `0 2px 10px ${palette.videoControl}` },
+            ]}
+            onPress={() => openScreen('/camera')}
+          />
+        </Screen>
+      </View>
+      {menuProject && <DraftMenu project={menuProject} onClose={() => setMenuProject(null)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
-  cameraButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+  fill: { flex: 1 },
+  cameraButton: { position: 'absolute', right: SPACING.lg, borderRadius: RADII.pill },
 });

@@ -1,0 +1,1 @@
+export { ProfileEditorScreen as default } from '@/features/profile/profile-editor-screen';

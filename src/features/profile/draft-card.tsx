@@ -1,0 +1,56 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { SPACING } from '@/constants/theme';
+import type { Project, Segment } from '@/domain/records';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { formatCount, formatDuration } from '@/utils/format';
+import { formatDay, formatWeekdayTime } from '@/utils/format-date';
+
+import { ProjectCard } from './project-card';
+import { useMissingFileCount } from './use-missing-file-count';
+
+interface DraftCardProps {
+  project: Project;
+  segments: readonly Segment[];
+  onOpenMenu(project: Project): void;
+}
+
+export const DraftCard = memo(function DraftCard({
+  project,
+  segments,
+  onOpenMenu,
+}: DraftCardProps): ReactElement {
+  const { openScreen } = useScreenNavigation();
+  const missingCount = useMissingFileCount(segments.map(({ fileUri }) => fileUri));
+  const title = formatWeekdayTime(project.updatedAt);
+  const details = [
+    formatCount(segments.length, 'clip'),
+    formatDuration(project.totalDurationMs),
+    formatDay(project.updatedAt),
+  ];
+
+  return (
+    <ProjectCard
+      segments={segments}
+      title={title}
+      detail={details.join(' · ')}
+      warning={missingCount > 0 ? `${formatCount(missingCount, 'clip')} missing` : undefined}
+      testID="draft-card"
+      style={styles.card}
+      onPress={() => openScreen('/editor', { projectId: project.id })}>
+      <IconButton
+        icon={Ellipsis}
+        label={`Options for the draft from ${title}`}
+        testID="draft-menu-button"
+        onPress={() => onOpenMenu(project)}
+      />
+    </ProjectCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACING.md, marginTop: SPACING.sm },
+});

@@ -1,0 +1,53 @@
+import { DIRECTORIES } from '@/domain/file-paths';
+import type { Records } from '@/domain/records';
+import type { Services } from '@/services/services';
+import type { RecordStore } from '@/store/record-store';
+import { tryOperation } from '@/utils/log-error';
+
+import type { ProfileFields } from './profile-schema';
+
+/** Longer side of a stored avatar, in pixels. */
+const MAX_AVATAR_SIZE = 512;
+const DEFAULT_PROFILE: ProfileFields = { displayName: 'Creator', bio: '', avatarUri: null };
+
+/** Returns the stored profile, or the defaults before the first save. */
+export function selectProfile({ profiles }: Pick<Records, 'profiles'>): ProfileFields {
+  return profiles.at(0) ?? DEFAULT_PROFILE;
+}
+
+export function saveProfile(
+  { createId }: Pick<Services, 'createId'>,
+  store: RecordStore,
+  fields: ProfileFields,
+): Promise<boolean> {
+  return store.updateRecords(({ profiles }) => {
+    const { id, createdAt } = profiles.at(0) ?? {
+      id: createId(),
+      createdAt: new Date().toISOString(),
+    };
+    return { profiles: [{ id, createdAt, ...fields }] };
+  });
+}
+
+/** Opens the picker and stores a scaled-down copy. Returns its path, or null after a cancel. */
+export async function importAvatar({
+  mediaPicker,
+  thumbnailExtractor,
+  fileStorage,
+  createId,
+}: Services): Promise<string | null> {
+  const pickedFile = await mediaPicker.pickImage();
+  if (!pickedFile) return null;
+  const cacheUris = [pickedFile.cacheUri];
+  try {
+    const scaledUri = await thumbnailExtractor.scaleImage(pickedFile.cacheUri, MAX_AVATAR_SIZE);
+    cacheUris.push(scaledUri);
+    const path = `${DIRECTORIES.avatars}/${createId()}.jpg`;
+    await fileStorage.moveFromCache(scaledUri, path);
+    return path;
+  } finally {
+    for (const cacheUri of cacheUris) {
+      await tryOperation(`Deleting ${cacheUri}`, () => fileStorage.deleteFromCache(cacheUri));
+    }
+  }
+}
