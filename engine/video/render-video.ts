@@ -4,6 +4,7 @@ import type { RequestContext } from '@/render/bridge/rpc-peer';
 import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/render/plan';
 import { throwIfAborted } from '@/render/render-error';
 
+import { callApp } from '../app-bridge';
 import { writeMp4Output } from '../bridge-files';
 import { type CanvasContext, resizeCanvas } from '../compositor/canvas';
 import { createCompositor } from '../compositor/compositor';
@@ -48,6 +49,8 @@ export async function renderVideo(
           const sample = await timelineReader.getFrame(clip, elapsedMs, plan.clips[clipIndex + 1]);
           throwIfAborted(signal);
           compositor.drawFrame(context, sample, clipIndex, getFrameTimeMs(index));
+          // Tells the Export screen that the canvas now has a picture to show.
+          if (index === 0) void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
           await source.add(index / OUTPUT_FRAME_RATE, 1 / OUTPUT_FRAME_RATE);
           if (index % PROGRESS_INTERVAL_FRAME_COUNT === 0) onProgress(index / frameCount);
         }
