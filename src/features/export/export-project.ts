@@ -9,19 +9,22 @@ import { applyStatusEvent } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { tryDeleteFile } from '@/utils/file-operations';
 
-/** Returns the path of the project's finished video if it still matches the project. */
-async function findCurrentOutput(
-  fileStorage: FileStorage,
-  { outputUri, renderHash }: Composition,
-  currentHash: string,
-): Promise<string | null> {
-  if (outputUri === null || renderHash !== currentHash) return null;
-  return (await fileStorage.getByteCount(outputUri)) === null ? null : outputUri;
+/** Returns `outputUri` if it was rendered from the project as it is now, and otherwise null. */
+export function getCurrentOutputUri(composition: Composition): string | null {
+  return composition.renderHash === computeRenderHash(composition) ? composition.outputUri : null;
+}
+
+async function requireFreeSpace(fileStorage: FileStorage): Promise<void> {
+  const freeByteCount = await fileStorage.getFreeByteCount();
+  if (freeByteCount >= MIN_EXPORT_FREE_BYTES) return;
+  const message = `freeByteCount (${freeByteCount}) is below ${MIN_EXPORT_FREE_BYTES}`;
+  throw new RenderError('insufficientSpace', message);
 }
 
 /**
  * Renders a project unless its video is current, moves its status, and returns the video's path.
- * Aborting `signal` returns the project to draft at once. Rejects with a `RenderError`.
+ * `onProgress` is called only if it renders, first with 0. Aborting `signal` returns the project
+ * to draft at once. Rejects with a `RenderError`.
  */
 export async function exportProject(
   { fileStorage, videoRenderer }: Pick<Services, 'fileStorage' | 'videoRenderer'>,
@@ -36,27 +39,31 @@ export async function exportProject(
 
   const cancelExport = (): void => void applyStatusEvent(store, projectId, 'cancel');
   signal.addEventListener('abort', cancelExport);
-  void applyStatusEvent(store, projectId, 'export');
+  const currentOutputUri = getCurrentOutputUri(composition);
+  // Reopening a finished video writes nothing, so that a kill cannot turn it into a draft.
+  const isRendered = composition.status === 'rendered' && currentOutputUri !== null;
+  if (!isRendered) void applyStatusEvent(store, projectId, 'export');
   try {
-    const renderHash = computeRenderHash(composition);
-    const currentOutputUri = await findCurrentOutput(fileStorage, composition, renderHash);
+    const isReusable =
+      currentOutputUri !== null && (await fileStorage.getByteCount(currentOutputUri)) !== null;
     throwIfAborted(signal);
-    if (currentOutputUri !== null) {
-      void applyStatusEvent(store, projectId, 'succeed');
+    if (isReusable) {
+      if (!isRendered) void applyStatusEvent(store, projectId, 'succeed');
       return currentOutputUri;
     }
 
-    const freeByteCount = await fileStorage.getFreeByteCount();
-    if (freeByteCount < MIN_EXPORT_FREE_BYTES) {
-      const message = `freeByteCount (${freeByteCount}) is below ${MIN_EXPORT_FREE_BYTES}`;
-      throw new RenderError('insufficientSpace', message);
+    if (currentOutputUri !== null) {
+      void applyStatusEvent(store, projectId, 'export', { outputUri: null, renderHash: null });
     }
+    await requireFreeSpace(fileStorage);
+    throwIfAborted(signal);
+    onProgress(0);
     const { outputUri } = await videoRenderer.render(composition, onProgress, signal);
     if (signal.aborted) await tryDeleteFile(fileStorage, outputUri);
     throwIfAborted(signal);
     await applyStatusEvent(store, projectId, 'succeed', {
       outputUri,
-      renderHash,
+      renderHash: computeRenderHash(composition),
       savedToLibraryAt: null,
     });
     return outputUri;
@@ -64,7 +71,8 @@ export async function exportProject(
     // After an abort, the status may already belong to a newer export.
     throwIfAborted(signal);
     const error = convertToRenderError(cause, 'writeFailed');
-    void applyStatusEvent(store, projectId, error.code === 'insufficientSpace' ? 'cancel' : 'fail');
+    const isFailure = error.code !== 'insufficientSpace' && error.code !== 'cancelled';
+    void applyStatusEvent(store, projectId, isFailure ? 'fail' : 'cancel');
     throw error;
   } finally {
     signal.removeEventListener('abort', cancelExport);

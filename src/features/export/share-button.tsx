@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useRef } from 'react';
 import { Platform } from 'react-native';
 
-import { Button } from '@/components/button';
+import { Button, type ButtonProps } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { type Services, useServices } from '@/services/services';
 import { displayNotice } from '@/store/notice-store';
@@ -38,7 +38,7 @@ async function shareVideo(
   }
 }
 
-interface ShareButtonProps {
+interface ShareButtonProps extends Pick<ButtonProps, 'style'> {
   /** A project's `outputUri` or a post's `videoUri`. */
   videoPath: string;
   /** `rail` is a round button with a caption, for use over video. */
@@ -47,7 +47,12 @@ interface ShareButtonProps {
   onSettled?(): void;
 }
 
-export function ShareButton({ videoPath, variant, onSettled }: ShareButtonProps): ReactElement {
+export function ShareButton({
+  videoPath,
+  variant,
+  style,
+  onSettled,
+}: ShareButtonProps): ReactElement {
   const services = useServices();
   const store = useRecordStore();
   const isSharingRef = useRef(false);
@@ -63,6 +68,7 @@ export function ShareButton({ videoPath, variant, onSettled }: ShareButtonProps)
   const buttonProps = {
     label: 'Share',
     icon: SHARE_ICON,
+    style,
     testID: 'share-button',
     onPress: () => void handlePress(),
   };
