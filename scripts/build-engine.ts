@@ -1,15 +1,12 @@
 /** Bundles `engine/` into one self-contained HTML page, as a module that the hosts import. */
 import { createHash } from 'node:crypto';
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-const rootDirectory = path.resolve(__dirname, '..');
-const outputPath = path.join(rootDirectory, 'src/generated/engine-html.ts');
+import { ROOT_DIRECTORY, writeProjectFile } from './project-files';
 
 const { outputFiles } = buildSync({
-  absWorkingDir: rootDirectory,
+  absWorkingDir: ROOT_DIRECTORY,
   entryPoints: ['engine/main.ts'],
   bundle: true,
   minify: true,
@@ -25,6 +22,7 @@ const contentSecurityPolicy = [
   "default-src 'none'",
   `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
   "style-src 'unsafe-inline'",
+  'img-src data:',
   'worker-src blob:',
 ].join('; ');
 
@@ -43,8 +41,7 @@ canvas { display: block; width: 100%; height: 100%; object-fit: contain; }
 <body><script>${script}</script></body>
 </html>`;
 
-// The rename is atomic, so a concurrent command never reads a partial file.
-const temporaryPath = `${outputPath}.${process.pid}`;
-mkdirSync(path.dirname(outputPath), { recursive: true });
-writeFileSync(temporaryPath, `export const ENGINE_HTML: string = ${JSON.stringify(html)};\n`);
-renameSync(temporaryPath, outputPath);
+writeProjectFile(
+  'src/generated/engine-html.ts',
+  `export const ENGINE_HTML: string = ${JSON.stringify(html)};\n`,
+);

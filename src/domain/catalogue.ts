@@ -1,15 +1,26 @@
 import catalogueEntries from '@/assets/catalogue.json';
 
 export type AssetType =
-  'filter' | 'frame' | 'style' | 'split' | 'motion' | 'sticker' | 'gif' | 'font' | 'animated';
+  | 'filter'
+  | 'frame'
+  | 'style'
+  | 'split'
+  | 'motion'
+  | 'sticker'
+  | 'emoji'
+  | 'gif'
+  | 'font'
+  | 'animated';
 
 export interface CatalogueEntry {
   /** Unique within `type`. Stored in records, so it never changes. */
   id: string;
   type: AssetType;
   name: string;
-  /** Null for entries that the engine draws in code. */
+  /** Relative to the project root. Null for entries that the engine draws in code. */
   file: string | null;
+  /** The picker section of an emoji. */
+  category?: string;
 }
 
 const CATALOGUE = catalogueEntries as readonly CatalogueEntry[];
