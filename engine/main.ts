@@ -4,6 +4,7 @@ import { callApp, connectToApp } from './app-bridge';
 import { renderAudio } from './audio/render-audio';
 import { checkDecoders } from './check-decoders';
 import { createCanvasContext } from './compositor/canvas';
+import { measureOverlays, renderOverlayBitmap } from './overlays/overlay-requests';
 import { PreviewPlayer } from './preview/preview-player';
 import { renderVideo } from './video/render-video';
 
@@ -23,6 +24,8 @@ connectToApp({
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),
   setPreviewPlaying: ({ isPlaying }) => previewPlayer.setPlaying(isPlaying),
   renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),
+  measureOverlays: ({ overlays }) => measureOverlays(overlays),
+  renderOverlayBitmap: ({ overlay, timeMs }) => renderOverlayBitmap(overlay, timeMs),
 });
 registerAacEncoder();
 void callApp('reportReady', { isSupported: REQUIRED_GLOBALS.every((name) => name in window) });

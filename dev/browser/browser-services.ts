@@ -8,6 +8,7 @@ import type { FileStorage, KeyValueStore } from '@/services/storage';
 import { displayNotice } from '@/store/notice-store';
 
 import { createFakeRenderer } from '../fakes/fake-renderer';
+import { browserBundledAssets } from './bundled-assets';
 import { createBrowserCamera } from './camera/browser-camera';
 import type { DevOptions } from './dev-options';
 import { createBrowserPhotoLibrary, createBrowserShareSheet } from './downloads';
@@ -35,10 +36,11 @@ function createFileStorage({ freeSpaceMb }: DevOptions): FileStorage {
 
 export function createBrowserServices(options: DevOptions): Services {
   const fileStorage = createFileStorage(options);
-  const engineClient = new EngineClient(fileStorage);
+  const engineClient = new EngineClient(fileStorage, browserBundledAssets);
   return {
     keyValueStore: createLocalKeyValueStore(options),
     fileStorage,
+    bundledAssets: browserBundledAssets,
     camera: createBrowserCamera(options.camera),
     mediaPicker: browserMediaPicker,
     thumbnailExtractor: createBrowserThumbnailExtractor(fileStorage),

@@ -11,6 +11,12 @@ import type { EngineViewProps } from '@/services/renderer';
 
 type EngineHandlers = MethodHandlers<EngineMethods>;
 
+const OVERLAY_SIZE = { width: 0.4, height: 0.4 };
+const OVERLAY_HANDLERS: Partial<EngineHandlers> = {
+  measureOverlays: async ({ overlays }) => ({ sizes: overlays.map(() => OVERLAY_SIZE) }),
+  renderOverlayBitmap: async () => ({ base64: '', ...OVERLAY_SIZE }),
+};
+
 /** The engine's end of the real protocol. A method without a handler succeeds with no content. */
 export function createFakeEnginePeer(
   postMessage: (message: string) => void,
@@ -19,7 +25,7 @@ export function createFakeEnginePeer(
   const defaultHandlers = Object.fromEntries(
     Object.keys(ENGINE_METHODS).map((method) => [method, async () => ({ base64: '' })]),
   );
-  const allHandlers = { ...defaultHandlers, ...handlers } as EngineHandlers;
+  const allHandlers = { ...defaultHandlers, ...OVERLAY_HANDLERS, ...handlers } as EngineHandlers;
   return new RpcPeer(ENGINE_METHODS, APP_METHODS, allHandlers, postMessage);
 }
 

@@ -2,6 +2,7 @@ import { EngineClient } from '@/render/bridge/engine-client';
 import { createVideoRenderer } from '@/render/video-renderer';
 import type { Services } from '@/services/services';
 
+import { fakeBundledAssets } from './fake-bundled-assets';
 import { createFakeCamera } from './fake-camera';
 import { createFakeEngineView } from './fake-engine';
 import { createMemoryFileStorage, type MemoryFileStorage } from './memory-file-storage';
@@ -23,12 +24,13 @@ function createId(): string {
 
 /** In-memory services with the real renderer, which can copy tracks but not transcode them. */
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
-  const { fileStorage = createMemoryFileStorage() } = overrides;
-  const { engineClient = new EngineClient(fileStorage) } = overrides;
+  const { fileStorage = createMemoryFileStorage(), bundledAssets = fakeBundledAssets } = overrides;
+  const { engineClient = new EngineClient(fileStorage, bundledAssets) } = overrides;
   const createJpeg = (): string => fileStorage.addCachedFile(`${createId()}.jpg`, JPEG_MARKERS);
   return {
     keyValueStore: createMemoryKeyValueStore(),
     fileStorage,
+    bundledAssets,
     camera: createFakeCamera(fileStorage),
     mediaPicker: {
       pickVideos: async () => [],

@@ -7,6 +7,7 @@ import { createVideoRenderer } from '@/render/video-renderer';
 import type { Services } from '@/services/services';
 
 import { type BrowserSession, type EngineHost, startEngineHost } from './engine-host';
+import { nodeBundledAssets } from './node-bundled-assets';
 import { createNodeFileStorage } from './node-file-storage';
 
 export interface NodeRenderer<Session extends BrowserSession = BrowserSession>
@@ -22,7 +23,7 @@ export async function startNodeRenderer<Session extends BrowserSession>(
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'takelet-'));
   const deleteRootDirectory = (): void => rmSync(rootDirectory, { recursive: true, force: true });
   const fileStorage = createNodeFileStorage(rootDirectory);
-  const engineClient = new EngineClient(fileStorage);
+  const engineClient = new EngineClient(fileStorage, nodeBundledAssets);
   const host = await startEngineHost(engineClient, openUrl).catch((error: unknown) => {
     deleteRootDirectory();
     throw error;

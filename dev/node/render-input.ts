@@ -2,7 +2,6 @@ import path from 'node:path';
 
 import * as z from 'zod/mini';
 
-import { type AssetType, findAsset, listAssets } from '@/domain/catalogue';
 import { normalizeComposition } from '@/domain/composition';
 import {
   MAX_OVERLAY_COUNT,
@@ -20,6 +19,8 @@ import {
 import { fitSegment, sumEffectiveMs } from '@/domain/timeline';
 import { inspectImportedVideo } from '@/render/inspect-import';
 import type { Services } from '@/services/services';
+
+import { checkOverlay, requireAsset } from './check-overlay';
 
 z.config(z.locales.en());
 
@@ -44,12 +45,6 @@ export function parseRenderInput(json: unknown): RenderInput {
   const result = inputSchema.safeParse(json);
   if (!result.success) throw new TypeError(z.prettifyError(result.error));
   return result.data;
-}
-
-function requireAsset(field: string, type: AssetType, id: string | null): void {
-  if (id === null || findAsset(type, id)) return;
-  const knownIds = listAssets(type).map((entry) => entry.id);
-  throw new RangeError(`${field} (${id}) must be one of: ${knownIds.join(', ')}`);
 }
 
 /** Builds a composition under the Import rules. Paths are relative to `baseDirectory`. */
@@ -90,16 +85,23 @@ export async function loadComposition(
     if (segment) segments.push(segment);
   }
 
+  const totalDurationMs = sumEffectiveMs(segments);
   const overlays = (input.overlays ?? []).map((fields, index) =>
     createOverlay({
       id: `overlay-${index}`,
       projectId: PROJECT_ID,
-      endMs: sumEffectiveMs(segments),
+      endMs: totalDurationMs,
       z: index,
       ...fields,
       fileUri: fields.fileUri ? path.resolve(baseDirectory, fields.fileUri) : null,
     }),
   );
+  for (const [index, overlay] of overlays.entries()) {
+    checkOverlay(overlay, index, totalDurationMs);
+    if (overlay.endMs > totalDurationMs) {
+      onNotice?.(`overlays[${index}].endMs (${overlay.endMs}) clamped to ${totalDurationMs}`);
+    }
+  }
   const musicUri = project.musicUri && path.resolve(baseDirectory, project.musicUri);
   return normalizeComposition({ ...project, musicUri, segments, overlays });
 }

@@ -3,6 +3,7 @@ import type { VideoSample } from 'mediabunny';
 import type { VideoPlan } from '@/render/plan';
 
 import { drawPicture } from '../effects/draw-picture';
+import { createOverlayLayer } from '../overlays/overlay-layer';
 import type { CanvasContext } from './canvas';
 
 /** Draws the Editor preview and the export, at any 9:16 canvas size. */
@@ -12,11 +13,17 @@ export interface Compositor {
 }
 
 /** Resolves once every resource that `plan` needs is loaded. */
-export async function createCompositor({ clips, effects }: VideoPlan): Promise<Compositor> {
+export async function createCompositor({
+  clips,
+  effects,
+  overlays,
+}: VideoPlan): Promise<Compositor> {
+  const drawOverlays = await createOverlayLayer(overlays);
   return {
     drawFrame(context, sample, clipIndex, timeMs) {
       const { blur, vignette } = clips[clipIndex];
       drawPicture(context, sample, { ...effects, blur, vignette }, timeMs);
+      drawOverlays(context, timeMs);
     },
   };
 }

@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { EngineClient } from '@/render/bridge/engine-client';
 
+import type { BundledAssets } from './bundled-assets';
 import type { Camera } from './camera';
 import type { MediaPicker, ThumbnailExtractor } from './media';
 import type { EngineViewProps, VideoRenderer } from './renderer';
@@ -12,6 +13,7 @@ import type { Haptics, PhotoLibrary, ShareSheet, SystemSettings, WakeLock } from
 export interface Services {
   keyValueStore: KeyValueStore;
   fileStorage: FileStorage;
+  bundledAssets: BundledAssets;
   camera: Camera;
   mediaPicker: MediaPicker;
   thumbnailExtractor: ThumbnailExtractor;

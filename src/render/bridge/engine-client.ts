@@ -1,5 +1,7 @@
+import type { BundledAssets } from '@/services/bundled-assets';
 import type { FileStorage, FileWriter } from '@/services/storage';
 
+import { readAssetSvg, requireAssetFile } from '../bundled-art';
 import type { FileTable } from '../plan';
 import {
   convertToRenderError,
@@ -45,6 +47,7 @@ export class EngineClient {
 
   constructor(
     fileStorage: FileStorage,
+    private readonly bundledAssets: BundledAssets,
     private readonly progressTimeoutMs: number = DEFAULT_PROGRESS_TIMEOUT_MS,
   ) {
     this.fileAccess = createFileAccess(fileStorage);
@@ -58,6 +61,12 @@ export class EngineClient {
       ENGINE_METHODS,
       {
         ...this.fileAccess.handlers,
+        readAssetFile: async ({ type, id }) => ({
+          base64: await this.bundledAssets.readBase64(requireAssetFile(type, id)),
+        }),
+        readAssetSvg: async ({ type, id }) => ({
+          svg: await readAssetSvg(this.bundledAssets, type, id),
+        }),
         reportReady: (handshake) => {
           this.handshake = handshake;
           this.emitEvent({ type: 'ready' });

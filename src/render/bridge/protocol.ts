@@ -2,13 +2,15 @@ import * as z from 'zod/mini';
 
 import { effectSelectionSchema } from '@/domain/records';
 
-import { audioPlanSchema, videoPlanSchema } from '../plan';
+import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from '../plan';
 import { RENDER_ERROR_CODES } from '../render-error';
 
 const emptySchema = z.object({});
 const fileSchema = z.object({ fileId: z.string() });
 /** A field named `base64` travels outside the JSON header, in acknowledged chunks. */
 const bytesSchema = z.object({ base64: z.string() });
+/** An overlay's unrotated box at scale 1. Both fields are fractions of the output width. */
+const overlaySizeSchema = z.object({ width: z.number(), height: z.number() });
 
 export const errorSchema = z.object({
   code: z.enum(RENDER_ERROR_CODES),
@@ -46,6 +48,16 @@ export const ENGINE_METHODS = {
     params: z.object({ effects: effectSelectionSchema }),
     result: bytesSchema,
   },
+  /** Returns one size per entry of `overlays`. */
+  measureOverlays: {
+    params: z.object({ overlays: z.array(overlayPlanSchema) }),
+    result: z.object({ sizes: z.array(overlaySizeSchema) }),
+  },
+  /** Returns a PNG of the overlay's unrotated box at `timeMs`, also outside its time range. */
+  renderOverlayBitmap: {
+    params: z.object({ overlay: overlayPlanSchema, timeMs: z.number() }),
+    result: z.extend(overlaySizeSchema, bytesSchema.shape),
+  },
 };
 
 /** Methods that the engine calls on the app. */
@@ -59,6 +71,14 @@ export const APP_METHODS = {
   reportPreviewError: { params: errorSchema, result: emptySchema },
   getFileSize: { params: fileSchema, result: z.object({ byteCount: z.int() }) },
   readFile: { params: z.extend(fileSchema, { start: z.int(), end: z.int() }), result: bytesSchema },
+  readAssetFile: {
+    params: z.object({ type: z.enum(['font', 'gif']), id: z.string() }),
+    result: bytesSchema,
+  },
+  readAssetSvg: {
+    params: z.object({ type: z.enum(['sticker', 'emoji']), id: z.string() }),
+    result: z.object({ svg: z.string() }),
+  },
   /** Returns an audio-only file that covers the range; null when the range has no audio. */
   extractAudio: {
     params: z.extend(fileSchema, { startMs: z.number(), endMs: z.number() }),
@@ -70,5 +90,6 @@ export const APP_METHODS = {
   },
 };
 
+export type OverlaySize = z.infer<typeof overlaySizeSchema>;
 export type EngineMethods = typeof ENGINE_METHODS;
 export type AppMethods = typeof APP_METHODS;

@@ -5,6 +5,7 @@ import { EngineClient } from '@/render/bridge/engine-client';
 import { createVideoRenderer } from '@/render/video-renderer';
 
 import type { Services } from '../services';
+import { deviceBundledAssets } from './bundled-assets';
 import { deviceCamera } from './camera';
 import { EngineWebView } from './engine-web-view';
 import { deviceHaptics, deviceWakeLock } from './feedback';
@@ -16,10 +17,11 @@ import { deviceShareSheet } from './share-sheet';
 import { deviceThumbnailExtractor } from './thumbnail-extractor';
 
 export function createDeviceServices(): Services {
-  const engineClient = new EngineClient(deviceFileStorage);
+  const engineClient = new EngineClient(deviceFileStorage, deviceBundledAssets);
   return {
     keyValueStore: createDeviceKeyValueStore(randomUUID),
     fileStorage: deviceFileStorage,
+    bundledAssets: deviceBundledAssets,
     camera: deviceCamera,
     mediaPicker: deviceMediaPicker,
     thumbnailExtractor: deviceThumbnailExtractor,

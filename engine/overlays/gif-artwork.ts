@@ -1,0 +1,87 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { checkAnimationByteCount } from '@/domain/animated-image';
+import { FRAME_TIME_EPSILON_MS } from '@/domain/overlay-rules';
+import { classifyErrors } from '@/render/render-error';
+
+import { callApp } from '../app-bridge';
+import { getFileSize, readFileRange } from '../bridge-files';
+import { type Artwork, fitSize } from './artwork';
+import { decodeAnimation, type DecodedAnimation } from './decode-animation';
+
+/** The longer side at scale 1, in reference pixels. */
+const DEFAULT_LENGTH = 440;
+/** The decoded frames of a plan's imported files share this many pixels, of 4 bytes each. */
+const MAX_IMPORTED_PIXEL_COUNT = 36_000_000;
+/** The budget is divided by one of these, so that adding a file seldom decodes the others again. */
+const SHARE_COUNTS = [3, 9, 30];
+const MAX_CACHED_PIXEL_COUNT = 48_000_000;
+
+interface CacheEntry {
+  promise: Promise<DecodedAnimation>;
+  pixelCount: number;
+}
+
+/** Least recently used first. An evicted animation lives until its compositor is replaced. */
+const cache = new Map<string, CacheEntry>();
+
+function evictSurplusEntries(): void {
+  let pixelCount = 0;
+  for (const [key, entry] of [...cache].reverse()) {
+    pixelCount += entry.pixelCount;
+    if (pixelCount > MAX_CACHED_PIXEL_COUNT) cache.delete(key);
+  }
+}
+
+function createArtwork({ bitmaps, endTimesMs, ...size }: DecodedAnimation): Artwork {
+  const { width, height } = fitSize(size, DEFAULT_LENGTH);
+  const loopMs = endTimesMs[endTimesMs.length - 1];
+  return {
+    width,
+    height,
+    isStatic: bitmaps.length === 1,
+    drawContent(context, elapsedMs) {
+      const loopTimeMs = (Math.max(0, elapsedMs) + FRAME_TIME_EPSILON_MS) % loopMs;
+      const frameIndex = endTimesMs.findIndex((endMs) => loopTimeMs < endMs);
+      context.drawImage(bitmaps[frameIndex], 0, 0, width, height);
+    },
+  };
+}
+
+async function loadCachedArtwork(
+  key: string,
+  loadAnimation: () => Promise<DecodedAnimation>,
+): Promise<Artwork> {
+  const entry = cache.get(key) ?? { promise: loadAnimation(), pixelCount: 0 };
+  cache.delete(key);
+  cache.set(key, entry);
+  try {
+    const animation = await entry.promise;
+    entry.pixelCount = animation.pixelCount;
+    evictSurplusEntries();
+    return createArtwork(animation);
+  } catch (error) {
+    cache.delete(key);
+    throw error;
+  }
+}
+
+export function loadBundledGifArtwork(id: string): Promise<Artwork> {
+  return loadCachedArtwork(`bundled/${id}`, async () => {
+    const { base64 } = await callApp('readAssetFile', { type: 'gif', id });
+    return decodeAnimation(fromBase64(base64), Infinity);
+  });
+}
+
+/** `fileCount` is the number of different imported files in the plan. */
+export function loadImportedGifArtwork(fileId: string, fileCount: number): Promise<Artwork> {
+  const shareCount = SHARE_COUNTS.find((count) => count >= fileCount) ?? fileCount;
+  return loadCachedArtwork(`${fileId}/${shareCount}`, () =>
+    classifyErrors('fileDamaged', fileId, async () => {
+      const byteCount = await getFileSize(fileId);
+      checkAnimationByteCount(byteCount);
+      const bytes = await readFileRange(fileId, 0, byteCount);
+      return decodeAnimation(bytes, MAX_IMPORTED_PIXEL_COUNT / shareCount);
+    }),
+  );
+}
