@@ -14,6 +14,14 @@ export function requireAssetFile(type: AssetType, id: string): string {
   throw new RenderError('fileMissing', `The catalogue has no ${type} ${id}`, `${type}/${id}`);
 }
 
+export async function resolveAssetUri(
+  bundledAssets: BundledAssets,
+  type: AssetType,
+  id: string,
+): Promise<string> {
+  return bundledAssets.resolveUri(requireAssetFile(type, id));
+}
+
 /** Returns the markup of a picture. Its file holds one `<svg id>` element per line. */
 export async function readAssetSvg(
   bundledAssets: BundledAssets,

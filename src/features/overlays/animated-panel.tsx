@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { StoredImage } from '@/components/stored-image';
+import { DARK_PALETTE, SPACING } from '@/constants/theme';
+import { listAssets } from '@/domain/catalogue';
+import type { Composition } from '@/domain/records';
+import { OptionTile } from '@/features/editor/option-tile';
+
+import { type OverlayContent, useAddOverlay } from './use-add-overlay';
+import { useOverlayPicture } from './use-overlay-picture';
+
+const ANIMATIONS = listAssets('animated');
+/** Gives about the resolution of a tile's enlarged picture on a 3x screen. */
+const PICTURE_SCALE = 0.35;
+
+function AnimationPicture({ assetId }: { assetId: string }): ReactElement {
+  const picture = useOverlayPicture(
+    useMemo((): OverlayContent => ({ kind: 'animated', assetId, scale: PICTURE_SCALE }), [assetId]),
+  );
+  return (
+    <View style={styles.scrim}>
+      {picture && (
+        <Image
+          source={{ uri: picture.uri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={styles.particles}
+        />
+      )}
+    </View>
+  );
+}
+
+interface AnimatedPanelProps {
+  composition: Composition;
+  onAdded(overlayId: string): void;
+}
+
+/** One row of the animations, each drawn over the first clip. */
+export function AnimatedPanel({ composition, onAdded }: AnimatedPanelProps): ReactElement {
+  const addOverlay = useAddOverlay(composition.id, onAdded);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.options}>
+      {ANIMATIONS.map(({ id, name }) => (
+        <OptionTile
+          key={id}
+          label={name}
+          testID={`animated-${id}`}
+          onPress={() => addOverlay({ kind: 'animated', assetId: id })}>
+          <StoredImage
+            path={composition.segments[0].thumbnailUri}
+            style={StyleSheet.absoluteFill}
+          />
+          <AnimationPicture assetId={id} />
+        </OptionTile>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: SPACING.sm },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.videoControl },
+  // Only the centre of the frame, so that the particles are large enough to recognise.
+  particles: { position: 'absolute', left: '-60%', top: '-60%', width: '220%', height: '220%' },
+});

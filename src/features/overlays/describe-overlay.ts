@@ -1,0 +1,10 @@
+import { findAsset } from '@/domain/catalogue';
+import type { Overlay } from '@/domain/records';
+
+const KIND_NAMES = { sticker: 'Sticker', emoji: 'Emoji', gif: 'GIF', animated: 'Animation' };
+
+/** Returns a one-line name for the user. */
+export function describeOverlay({ kind, text, assetId }: Overlay): string {
+  if (kind === 'text') return (text ?? '').replace(/\s+/g, ' ');
+  return findAsset(kind, assetId)?.name ?? KIND_NAMES[kind];
+}

@@ -1,0 +1,69 @@
+import {
+  AnimationError,
+  type AnimationErrorCode,
+  checkAnimationByteCount,
+  getFrameEndTimesMs,
+  MAX_ANIMATION_BYTE_COUNT,
+  MAX_ANIMATION_FRAME_COUNT,
+  MAX_ANIMATION_SIZE,
+  parseAnimatedImage,
+} from '@/domain/animated-image';
+import type { MediaItem } from '@/domain/records';
+import { RenderError } from '@/render/render-error';
+import type { PickedFile } from '@/services/media';
+import type { Services } from '@/services/services';
+import type { FileStorage } from '@/services/storage';
+import { importMediaItem } from '@/store/media-item-actions';
+import { displayNotice } from '@/store/notice-store';
+import type { RecordStore } from '@/store/record-store';
+import { formatByteCount } from '@/utils/format';
+import { logError } from '@/utils/log-error';
+
+const MAX_FILE_SIZE = formatByteCount(MAX_ANIMATION_BYTE_COUNT);
+
+export const GIF_LIMITS_TEXT = `GIF or WebP, up to ${MAX_FILE_SIZE}, ${MAX_ANIMATION_SIZE} pixels and ${MAX_ANIMATION_FRAME_COUNT} frames`;
+
+const REFUSAL_CAUSES: Record<AnimationErrorCode, string> = {
+  format: 'is not a GIF or WebP file',
+  damaged: 'is damaged',
+  byteCount: `is larger than ${MAX_FILE_SIZE}`,
+  size: `is wider or taller than ${MAX_ANIMATION_SIZE} pixels`,
+  frameCount: `has more than ${MAX_ANIMATION_FRAME_COUNT} frames`,
+};
+
+function describeCause(error: unknown): string {
+  if (error instanceof AnimationError) return REFUSAL_CAUSES[error.code];
+  return error instanceof RenderError && error.code === 'writeFailed'
+    ? 'could not be added. Check that this device has free space'
+    : 'could not be read';
+}
+
+async function readLoopDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
+  const reader = await fileStorage.openReader(path);
+  try {
+    checkAnimationByteCount(reader.byteCount);
+    const image = parseAnimatedImage(await reader.readBytes(0, reader.byteCount));
+    return Math.max(...getFrameEndTimesMs(image));
+  } finally {
+    reader.close();
+  }
+}
+
+/** Has the user pick a GIF or WebP file and lists it. Returns null if cancelled or refused. */
+export async function importGif(services: Services, store: RecordStore): Promise<MediaItem | null> {
+  let file: PickedFile | null = null;
+  try {
+    file = await services.mediaPicker.pickDocument(['image/gif', 'image/webp']);
+    if (!file) return null;
+    return await importMediaItem(services, store, 'gif', file, (path) =>
+      readLoopDurationMs(services.fileStorage, path),
+    );
+  } catch (error) {
+    if (!(error instanceof AnimationError)) logError('Importing a GIF', error);
+    displayNotice(
+      file ? `“${file.name}” ${describeCause(error)}.` : 'Could not open that file. Try again.',
+      'warning',
+    );
+    return null;
+  }
+}

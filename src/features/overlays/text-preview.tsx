@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StoredImage } from '@/components/stored-image';
+import { DARK_PALETTE, PRESSED_OPACITY, RADII, SPACING } from '@/constants/theme';
+import { MAX_TEXT_LENGTH, type TextAppearance } from '@/domain/overlay-rules';
+import { truncateCharacters } from '@/domain/text';
+
+import type { OverlayContent } from './use-add-overlay';
+import { useOverlayPicture } from './use-overlay-picture';
+
+const SAMPLE_TEXT = 'Your text';
+
+interface TextPreviewProps {
+  text: string;
+  appearance: TextAppearance;
+  backgroundPath: string | null;
+}
+
+/** The engine's own drawing of the text, so that its lines break as they will in the video. */
+export function TextPreview({ text, appearance, backgroundPath }: TextPreviewProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const content = useMemo(
+    (): OverlayContent => ({
+      kind: 'text',
+      text: truncateCharacters(text || SAMPLE_TEXT, MAX_TEXT_LENGTH),
+      ...appearance,
+    }),
+    [appearance, text],
+  );
+  const picture = useOverlayPicture(content);
+  return (
+    <StoredImage path={backgroundPath} style={styles.background}>
+      <View style={styles.scrim} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {picture && (
+          <Image
+            source={{ uri: picture.uri }}
+            accessibilityLabel="Preview of the text"
+            testID="text-preview"
+            cachePolicy="none"
+            contentFit="contain"
+            style={[
+              styles.picture,
+              { width: picture.width * width, height: picture.height * width },
+              text === '' && styles.sample,
+            ]}
+          />
+        )}
+      </View>
+    </StoredImage>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    flex: 1,
+    marginHorizontal: SPACING.md,
+    marginBottom: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+    backgroundColor: DARK_PALETTE.videoControl,
+  },
+  picture: { flexShrink: 1 },
+  sample: { opacity: PRESSED_OPACITY },
+});
