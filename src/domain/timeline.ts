@@ -42,14 +42,13 @@ export function getRemainingCaptureMs(totalDurationMs: number, speed: Speed): nu
  */
 export function fitSegment(segment: Segment, otherDurationMs: number): SegmentFit {
   const requestedEndMs = segment.unclampedTrimEndMs ?? segment.trimEndMs;
-  if (computeEffectiveMs({ ...segment, trimEndMs: requestedEndMs }) < MIN_SEGMENT_DURATION_MS) {
-    return { outcome: 'tooShort', segment: null };
-  }
+  const requestedMs = computeEffectiveMs({ ...segment, trimEndMs: requestedEndMs });
+  if (requestedMs < MIN_SEGMENT_DURATION_MS) return { outcome: 'tooShort', segment: null };
   const remainingSourceMs = getRemainingCaptureMs(otherDurationMs, segment.speed);
   if (remainingSourceMs === 0) return { outcome: 'noTimeLeft', segment: null };
 
-  const trimEndMs = Math.min(requestedEndMs, segment.trimStartMs + remainingSourceMs);
-  const isClamped = trimEndMs < requestedEndMs;
+  const isClamped = requestedMs > getRemainingOutputMs(otherDurationMs);
+  const trimEndMs = isClamped ? segment.trimStartMs + remainingSourceMs : requestedEndMs;
   return {
     outcome: isClamped ? 'clamped' : 'fitted',
     segment: {
