@@ -39,7 +39,7 @@ export function NoticeBanner(): ReactElement | null {
       style={[
         styles.banner,
         {
-          top: insets.top + HEADER_HEIGHT + SPACING.sm,
+          top: insets.top + HEADER_HEIGHT + SPACING.md,
           backgroundColor: palette.surface,
           borderColor: palette.hairline,
         },
