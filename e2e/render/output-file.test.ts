@@ -1,0 +1,130 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+
+import { generateClip } from '../support/generate-media';
+import { decodeFrames, getPixel, probeFile } from '../support/inspect-video';
+import { test } from '../support/render-fixture';
+
+/**
+ * Red, green and blue, of 255. A wrong matrix or range shifts red or green by 15 or more.
+ * Chromium's software conversion of limited-range BT.709 is less exact in saturated blue.
+ */
+const MAX_CHANNEL_ERRORS = [9, 9, 12];
+const TRIM_STARTS_MS = { copy: 0, transcode: 100 };
+const COLOR_FORMATS = [
+  { matrix: 'bt709', range: 'tv' },
+  { matrix: 'bt709', range: 'pc' },
+  { matrix: 'smpte170m', range: 'tv' },
+];
+const BAR_COLORS = [
+  'BFBFBF',
+  'BFBF00',
+  '00BFBF',
+  '00BF00',
+  'BF00BF',
+  'BF0000',
+  '0000BF',
+  '101010',
+  '606060',
+  'F0F0F0',
+];
+
+function generateColorBars({ matrix, range }) {
+  const bars = BAR_COLORS.map((color, index) => `drawbox=y=${64 * index}:h=64:c=0x${color}:t=fill`);
+  return generateClip({
+    seconds: 0.7,
+    video: `color=s=360x640:r=30,format=rgb24,${bars},scale=out_color_matrix=${matrix}:out_range=${range},format=yuv420p`,
+    outputArgs: [
+      '-colorspace',
+      matrix,
+      '-color_range',
+      range,
+      '-color_primaries',
+      'bt709',
+      '-color_trc',
+      'bt709',
+    ],
+  });
+}
+
+function readBarColors(filePath) {
+  const [frame] = decodeFrames(filePath);
+  return BAR_COLORS.flatMap((_, index) => getPixel(frame, 0.5, (index + 0.5) / BAR_COLORS.length));
+}
+
+for (const [videoMode, trimStartMs] of Object.entries(TRIM_STARTS_MS)) {
+  for (const format of COLOR_FORMATS) {
+    test(`${format.matrix} ${format.range} colour bars survive video mode ${videoMode} @webkit`, async ({
+      renderer,
+    }) => {
+      const fileUri = generateColorBars(format);
+      const result = await renderer.renderProject({ segments: [{ fileUri, trimStartMs }] });
+
+      expect(result.videoMode).toBe(videoMode);
+      expect(probeFile(result.outputPath).video).toMatchObject({
+        color_range: expect.stringMatching(/^(tv|pc)$/),
+        color_space: expect.stringMatching(/^(bt709|smpte170m)$/),
+      });
+      const expectedValues = readBarColors(fileUri);
+      const errors = readBarColors(result.outputPath).map((value, index) =>
+        Math.abs(value - expectedValues[index]),
+      );
+      errors.forEach((error, index) =>
+        expect(error).toBeLessThanOrEqual(MAX_CHANNEL_ERRORS[index % 3]),
+      );
+    });
+  }
+
+  test(`the file is a plain, current MP4 in video mode ${videoMode} @webkit`, async ({
+    renderer,
+  }) => {
+    const tags = [
+      'location=+48.8577+002.2950/',
+      'make=PrivateMake',
+      'title=PrivateTitle',
+      'creation_time=2019-05-01T10:00:00Z',
+    ];
+    const outputArgs = [
+      ...tags.flatMap((tag) => ['-metadata', tag]),
+      '-metadata:s',
+      'handler_name=PrivateHandler',
+    ];
+    const fileUri = generateClip({ seconds: 0.7, outputArgs, extension: '.mov' });
+    const result = await renderer.renderProject({ segments: [{ fileUri, trimStartMs }] });
+
+    expect(result.videoMode).toBe(videoMode);
+    expect(path.basename(result.outputPath)).toMatch(/^Takelet-\d{4}-\d\d-\d\d-\d{6}\.mp4$/);
+    const { streams, format } = probeFile(result.outputPath);
+    expect(streams).toMatchObject([
+      {
+        codec_tag_string: 'avc1',
+        pix_fmt: expect.stringMatching(/^yuvj?420p$/),
+        start_time: '0.000000',
+      },
+      { codec_tag_string: 'mp4a', profile: 'LC', start_time: '0.000000' },
+    ]);
+    expect(Math.abs(Date.now() - Date.parse(format.tags.creation_time))).toBeLessThan(60_000);
+    const bytes = readFileSync(result.outputPath);
+    expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+    expect(bytes.toString('latin1')).not.toMatch(/Private|48\.8577/);
+  });
+}
+
+for (const [size, width] of [
+  ['720x1280', 720],
+  ['1280x720', 1080],
+]) {
+  test(`a ${size} source is transcoded ${width} pixels wide`, async ({ renderer }) => {
+    const fileUri = generateClip({ seconds: 0.6, size });
+    const { outputPath } = await renderer.renderProject({
+      segments: [{ fileUri, trimStartMs: 100 }],
+    });
+    expect(probeFile(outputPath).video).toMatchObject({
+      width,
+      height: (width * 16) / 9,
+      avg_frame_rate: '30/1',
+    });
+  });
+}

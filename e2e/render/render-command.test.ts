@@ -1,0 +1,49 @@
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+
+import { generateClip } from '../support/generate-media';
+import { decodeFrames, readFrameIndex } from '../support/inspect-video';
+
+function runRenderCommand(input) {
+  const [inputPath, outputPath] = ['input.json', 'output.mp4'].map((name) =>
+    test.info().outputPath(name),
+  );
+  copyFileSync(generateClip({ size: '72x128' }), test.info().outputPath('my clip.MP4'));
+  writeFileSync(test.info().outputPath('notes.mp4'), 'This is not a video.');
+  // Windows editors write a byte order mark.
+  writeFileSync(inputPath, `\uFEFF${JSON.stringify(input)}`);
+  const result = spawnSync('npm', ['run', '--silent', 'render', '--', inputPath, outputPath], {
+    encoding: 'utf8',
+  });
+  return { ...result, outputPath };
+}
+
+test('renders paths relative to the input, and prints the modes last', () => {
+  const { status, stdout, outputPath } = runRenderCommand({
+    segments: [{ fileUri: 'my clip.MP4', speed: 'slow', trimStartMs: 1500 }],
+  });
+  expect(status).toBe(0);
+  expect(JSON.parse(stdout.trim().split('\n').at(-1))).toEqual({
+    videoMode: 'transcode',
+    audioMode: 'transcode',
+    elapsedMs: expect.any(Number),
+  });
+  expect(decodeFrames(outputPath).map(readFrameIndex)).toEqual(
+    Array.from({ length: 30 }, (_, index) => 45 + (index >> 1)),
+  );
+});
+
+for (const [segment, expectedMessage] of [
+  [{ fileUri: 'absent.mp4' }, /absent\.mp4: fileMissing/],
+  [{ fileUri: 'notes.mp4' }, /notes\.mp4: fileDamaged/],
+  [{ fileUri: 'my clip.MP4', speed: 'turbo' }, /input\.json[^]*segments\[0\]\.speed/],
+]) {
+  test(`fails with the cause and no output for ${JSON.stringify(segment)}`, () => {
+    const { status, stderr, outputPath } = runRenderCommand({ segments: [segment] });
+    expect(status).toBe(1);
+    expect(stderr).toMatch(expectedMessage);
+    expect(existsSync(outputPath)).toBe(false);
+  });
+}
