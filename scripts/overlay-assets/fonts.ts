@@ -38,7 +38,6 @@ const FAMILY_WEIGHTS = {
   Lora: '600SemiBold',
   'Zilla Slab': '700Bold',
   Lobster: '400Regular',
-  'Berkshire Swash': '400Regular',
   'Dancing Script': '700Bold',
   'Great Vibes': '400Regular',
   Sacramento: '400Regular',
