@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 
 import type {
   Camera,
@@ -11,39 +11,140 @@ import type { MemoryFileStorage } from './memory-file-storage';
 import { createVideoBytes } from './video-bytes';
 
 const GRANTED = { isGranted: true, canAskAgain: true };
+/** A cached recording is named after its creation time. */
+const CACHE_URI_PATTERN = /\/Camera\/(\d*)/;
 
-/** A camera whose recordings are valid files as long as the time between start and stop. */
-export function createFakeCamera(fileStorage: MemoryFileStorage): Camera {
-  let finishRecording: (() => void) | null = null;
-  const handle: CameraHandle = {
-    async startRecording(maxDurationSeconds) {
-      const startMs = Date.now();
-      const timeoutId = setTimeout(handle.stopRecording, maxDurationSeconds * 1000);
-      await new Promise<void>((resolve) => (finishRecording = resolve));
-      clearTimeout(timeoutId);
-      const bytes = await createVideoBytes(Date.now() - startMs);
-      return fileStorage.addCachedFile(`Camera/${startMs}.mp4`, bytes);
+/** The ways in which expo-camera departs from an ideal recording. */
+export interface RecordingFaults {
+  /** Time until the first frame. A stop before it is lost, as on iOS. */
+  startDelayMs?: number;
+  /** A stop before the first frame rejects instead, as on Android. */
+  rejectsEarlyStop?: boolean;
+  /** How many later stops are lost. */
+  lostStopCount?: number;
+  /** How long the camera goes on writing after a stop. */
+  overshootMs?: number;
+  /** The recording ends by itself at this duration. */
+  selfStopMs?: number;
+  /** Time from the last frame until the promise settles. Infinity for never. */
+  settleDelayMs?: number;
+  /** The promise rejects although the file is playable, as on Android with a full disk. */
+  rejectsAtEnd?: boolean;
+}
+
+interface FakeCameraView extends CameraHandle {
+  /** Rejects a running recording, and leaves its file in the cache. */
+  unmountView(): void;
+}
+
+export interface FakeCamera extends Camera {
+  permissions: CameraPermissions;
+  /** Read at the start of each recording. */
+  faults: RecordingFaults;
+  /** Every file written, oldest first. `requestedAtMs` is the Unix time of its start call. */
+  writtenFiles: { requestedAtMs: number; durationMs: number }[];
+  /** Start calls that arrived during a recording. Like those on iOS, they never settle. */
+  overlappingStartCount: number;
+  /** Null while no preview is mounted. */
+  previewProps: CameraPreviewProps | null;
+  /** Creates what a mounted preview exposes, for tests without React. */
+  createView(): FakeCameraView;
+}
+
+function createCameraView(camera: FakeCamera, fileStorage: MemoryFileStorage): FakeCameraView {
+  let recording: Pick<FakeCameraView, 'stopRecording' | 'unmountView'> | null = null;
+
+  async function recordFile(maxDurationSeconds: number): Promise<string> {
+    const { startDelayMs = 0, overshootMs = 0, settleDelayMs = 0 } = camera.faults;
+    const { selfStopMs = Infinity, rejectsEarlyStop } = camera.faults;
+    let { lostStopCount = 0, rejectsAtEnd } = camera.faults;
+    const requestedAtMs = Date.now();
+    const firstFrameMs = requestedAtMs + startDelayMs;
+    const maxDurationMs = Math.min(selfStopMs, maxDurationSeconds * 1000);
+
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    await new Promise<void>((endWriting) => {
+      timeoutId = setTimeout(endWriting, startDelayMs + maxDurationMs);
+      recording = {
+        stopRecording() {
+          if (Date.now() < firstFrameMs) return rejectsEarlyStop ? endWriting() : undefined;
+          if (lostStopCount-- > 0) return;
+          if (overshootMs > 0) setTimeout(endWriting, overshootMs);
+          else endWriting();
+        },
+        unmountView() {
+          rejectsAtEnd = true;
+          endWriting();
+        },
+      };
+    });
+    clearTimeout(timeoutId);
+
+    const durationMs = Date.now() - firstFrameMs;
+    if (durationMs <= 0) throw new Error('The recording ended before its first frame');
+    const bytes = await createVideoBytes(durationMs);
+    const cacheUri = fileStorage.addCachedFile(`Camera/${firstFrameMs}.mp4`, bytes);
+    camera.writtenFiles.push({ requestedAtMs, durationMs });
+    if (settleDelayMs > 0) {
+      await new Promise(
+        (resolve) => settleDelayMs < Infinity && setTimeout(resolve, settleDelayMs),
+      );
+    }
+    if (rejectsAtEnd) throw new Error('The recording failed after its last frame');
+    return cacheUri;
+  }
+
+  return {
+    startRecording(maxDurationSeconds) {
+      if (!recording) return recordFile(maxDurationSeconds).finally(() => (recording = null));
+      camera.overlappingStartCount++;
+      return new Promise(() => undefined);
     },
-    stopRecording: () => finishRecording?.(),
+    stopRecording: () => recording?.stopRecording(),
+    unmountView: () => recording?.unmountView(),
   };
+}
 
-  function FakeCameraPreview({ ref, onReady }: CameraPreviewProps): null {
-    useImperativeHandle(ref, () => handle, []);
-    const reportReady = useEffectEvent(onReady);
-    useEffect(() => reportReady(), []);
+/**
+ * A camera whose recordings are valid files, by default as long as the time between start and
+ * stop. Like iOS, it reports that it is ready once per mount.
+ */
+export function createFakeCamera(fileStorage: MemoryFileStorage): FakeCamera {
+  function setPreviewProps(props: CameraPreviewProps | null): void {
+    camera.previewProps = props;
+  }
+
+  function FakeCameraPreview({ ref, ...props }: CameraPreviewProps): null {
+    const [view] = useState(camera.createView);
+    const reportReady = useEffectEvent(props.onReady);
+    useImperativeHandle(ref, () => view, [view]);
+    useEffect(() => {
+      reportReady();
+      return view.unmountView;
+    }, [view]);
+    useEffect(() => {
+      setPreviewProps({ ref, ...props });
+      return () => setPreviewProps(null);
+    });
     return null;
   }
 
-  const getPermissions = async (): Promise<CameraPermissions> => ({
-    camera: GRANTED,
-    microphone: GRANTED,
-  });
-  return {
+  const camera: FakeCamera = {
+    permissions: { camera: GRANTED, microphone: GRANTED },
+    faults: {},
+    writtenFiles: [],
+    overlappingStartCount: 0,
+    previewProps: null,
+    createView: () => createCameraView(camera, fileStorage),
     Preview: FakeCameraPreview,
-    getPermissions,
-    requestPermissions: getPermissions,
+    getPermissions: async () => camera.permissions,
+    requestPermissions: async () => camera.permissions,
     prepareAudioSession: async () => undefined,
     listCachedRecordings: async () =>
-      [...fileStorage.cachedFiles.keys()].filter((uri) => uri.includes('/Camera/')),
+      [...fileStorage.cachedFiles.keys()].flatMap((cacheUri) => {
+        const match = CACHE_URI_PATTERN.exec(cacheUri);
+        return match ? { cacheUri, createdAtMs: Number(match[1] || Date.now()) } : [];
+      }),
   };
+  return camera;
 }

@@ -14,6 +14,8 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** Shown below the circle, over video. */
   caption?: string;
+  /** A short value shown on the circle's lower edge. */
+  badge?: string;
   variant?: 'plain' | 'surface' | 'video' | 'accent';
   /** Diameter of the circle. The touch target is never below 44 pt. */
   size?: number;
@@ -24,6 +26,7 @@ export function IconButton({
   icon: Icon,
   label,
   caption,
+  badge,
   variant = 'plain',
   size = MIN_TARGET_SIZE,
   isIconFilled = false,
@@ -42,6 +45,16 @@ export function IconButton({
     <Touchable aria-label={label} {...touchableProps} style={[styles.target, style]}>
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
         <Icon size={size > 48 ? 28 : 22} color={color} fill={isIconFilled ? color : 'none'} />
+        {badge !== undefined && (
+          <AppText
+            variant="caption"
+            color="black"
+            isBold
+            maxFontSizeMultiplier={1.2}
+            style={[styles.caption, styles.badge]}>
+            {badge}
+          </AppText>
+        )}
       </View>
       {caption !== undefined && (
         <AppText
@@ -71,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs + 1,
     borderRadius: RADII.thumbnail,
     overflow: 'hidden',
-    backgroundColor: DARK_PALETTE.videoControl,
+    backgroundColor: DARK_PALETTE.backdrop,
   },
+  badge: { position: 'absolute', bottom: -SPACING.xs, backgroundColor: DARK_PALETTE.white },
 });

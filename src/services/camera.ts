@@ -19,9 +19,18 @@ export interface CameraHandle {
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   facing: CameraFacing;
+  isTorchOn: boolean;
+  /** Approximate magnification, from 1. */
+  zoomFactor: number;
   /** Called at least once per mount, and not necessarily after `facing` changes. */
   onReady(): void;
   onError(): void;
+}
+
+export interface CachedRecording {
+  cacheUri: string;
+  /** Unix time. Android may report the last write instead, rounded down to a second. */
+  createdAtMs: number;
 }
 
 export interface Camera {
@@ -29,8 +38,8 @@ export interface Camera {
   requestPermissions(): Promise<CameraPermissions>;
   /** Restores the recording audio session. Call it after players are released, before mounting. */
   prepareAudioSession(): Promise<void>;
-  /** Returns the cache URIs of recordings that were never moved to app storage, oldest first. */
-  listCachedRecordings(): Promise<string[]>;
+  /** Returns the recordings that were never moved to app storage, oldest first. */
+  listCachedRecordings(): Promise<CachedRecording[]>;
   /** The live picture. It fills its parent and mirrors the front camera. */
   Preview: ComponentType<CameraPreviewProps>;
 }

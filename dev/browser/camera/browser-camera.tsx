@@ -1,52 +1,70 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import { HD_SIZE, OUTPUT_FRAME_RATE } from '@/render/plan';
-import type { Camera, CameraPermissions, CameraPreviewProps } from '@/services/camera';
+import type { Camera, CameraPreviewProps } from '@/services/camera';
+import { logError } from '@/utils/log-error';
 
 import { addCachedBlob } from '../blob-cache';
 import type { DevOptions } from '../dev-options';
 import {
   type CaptureSource,
-  hasWebcam,
+  hasDevice,
   openSyntheticSource,
   openWebcamSource,
 } from './capture-source';
+import { createWebcamPermissions } from './webcam-permissions';
 
 const MIME_TYPE = 'video/mp4;codecs=avc1,opus';
 const VIDEO_BITRATE = 4_000_000;
+const TORCH_COLOR = 'rgba(255, 250, 235, 0.2)';
 
 function BrowserCameraPreview({
   ref,
   facing,
+  isTorchOn,
+  zoomFactor,
   onReady,
   onError,
   isSynthetic,
 }: CameraPreviewProps & { isSynthetic: boolean }): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const sourceRef = useRef<Promise<CaptureSource>>(null);
+  const sourceRef = useRef<Promise<CaptureSource | void>>(null);
   const recorderRef = useRef<MediaRecorder>(null);
   const reportOpened = useEffectEvent((isOpen: boolean) => (isOpen ? onReady() : onError()));
 
-  useEffect(() => {
+  const drawFrame = useEffectEvent((source: CaptureSource) => {
     const context = canvasRef.current?.getContext('2d', { alpha: false });
-    let openedSource: CaptureSource | null = null;
-    const drawFrame = (): void =>
-      void (context && openedSource?.drawFrame(context, performance.now()));
-    const intervalId = setInterval(drawFrame, 1000 / OUTPUT_FRAME_RATE);
-    sourceRef.current = hasWebcam().then(async (isPresent) => {
-      openedSource = await (isPresent && !isSynthetic ? openWebcamSource : openSyntheticSource)(
-        facing,
-      );
-      drawFrame();
-      return openedSource;
+    if (!context) return;
+    const { width, height } = HD_SIZE;
+    const offset = (1 - zoomFactor) / 2;
+    context.setTransform(zoomFactor, 0, 0, zoomFactor, offset * width, offset * height);
+    source.drawFrame(context, performance.now());
+    if (!isTorchOn) return;
+    context.fillStyle = TORCH_COLOR;
+    context.fillRect(0, 0, width, height);
+  });
+
+  useEffect(() => {
+    let isCurrent = true;
+    let intervalId: ReturnType<typeof setInterval> | undefined;
+    const opening = hasDevice('videoinput')
+      .then((hasWebcam) =>
+        (hasWebcam && !isSynthetic ? openWebcamSource : openSyntheticSource)(facing),
+      )
+      .catch((error: unknown) => logError('Opening the camera', error));
+    sourceRef.current = opening;
+    void opening.then((source) => {
+      if (!isCurrent) return;
+      if (source) {
+        drawFrame(source);
+        intervalId = setInterval(() => drawFrame(source), 1000 / OUTPUT_FRAME_RATE);
+      }
+      reportOpened(Boolean(source));
     });
-    const opening = sourceRef.current.then(
-      () => reportOpened(true),
-      () => reportOpened(false),
-    );
     return () => {
+      isCurrent = false;
       clearInterval(intervalId);
-      void opening.then(() => openedSource?.close());
+      void opening.then((source) => source?.close());
     };
   }, [facing, isSynthetic]);
 
@@ -88,14 +106,8 @@ function BrowserCameraPreview({
 
 /** A webcam through MediaRecorder, or a synthetic scene when there is no webcam. */
 export function createBrowserCamera(mode: DevOptions['camera']): Camera {
-  const permission = { isGranted: mode !== 'denied', canAskAgain: false };
-  const getPermissions = async (): Promise<CameraPermissions> => ({
-    camera: permission,
-    microphone: permission,
-  });
   return {
-    getPermissions,
-    requestPermissions: getPermissions,
+    ...createWebcamPermissions(mode),
     prepareAudioSession: async () => undefined,
     listCachedRecordings: async () => [],
     Preview: (props) => <BrowserCameraPreview {...props} isSynthetic={mode === 'synthetic'} />,

@@ -10,9 +10,9 @@ export interface CaptureSource {
   close(): void;
 }
 
-export async function hasWebcam(): Promise<boolean> {
+export async function hasDevice(kind: MediaDeviceKind): Promise<boolean> {
   const devices = (await navigator.mediaDevices?.enumerateDevices()) ?? [];
-  return devices.some(({ kind }) => kind === 'videoinput');
+  return devices.some((device) => device.kind === kind);
 }
 
 /** Opens the first webcam as the back camera and the last as the front, cropped to the canvas. */
@@ -21,7 +21,7 @@ export async function openWebcamSource(facing: CameraFacing): Promise<CaptureSou
   const webcam = devices.filter(({ kind }) => kind === 'videoinput').at(facing === 'back' ? 0 : -1);
   const stream = await navigator.mediaDevices.getUserMedia({
     video: { deviceId: webcam?.deviceId, width: 1920, height: 1080, frameRate: 30 },
-    audio: devices.some(({ kind }) => kind === 'audioinput'),
+    audio: await hasDevice('audioinput'),
   });
   const video = Object.assign(document.createElement('video'), {
     srcObject: stream,

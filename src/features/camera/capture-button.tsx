@@ -1,57 +1,71 @@
 import { type ReactElement, useRef } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { DARK_PALETTE, DISABLED_OPACITY } from '@/constants/theme';
+import { Touchable } from '@/components/touchable';
+import { DARK_PALETTE } from '@/constants/theme';
 
 /** A shorter press toggles recording; a longer one records until it is released. */
 const HOLD_THRESHOLD_MS = 250;
+/** An `onPress` that arrives this soon after a release belongs to that press. */
+const MAX_CLICK_DELAY_MS = 500;
+/** A finger that drifts off the button keeps holding it. */
+const PRESS_RETENTION_OFFSET = 1000;
 const TRANSITION = { duration: 160 };
 
 interface CaptureButtonProps {
-  isRecording: boolean;
+  label: string;
+  isActive: boolean;
   disabled: boolean;
-  onStart(): void;
-  onStop(): void;
+  onToggle(): void;
+  onHoldEnd(): void;
+}
+
+/** The time of the touch or key itself, so that a busy JS thread cannot turn a tap into a hold. */
+function getEventTimeMs(event: GestureResponderEvent): number {
+  return event.nativeEvent.timestamp ?? event.timeStamp;
 }
 
 export function CaptureButton({
-  isRecording,
+  label,
+  isActive,
   disabled,
-  onStart,
-  onStop,
+  onToggle,
+  onHoldEnd,
 }: CaptureButtonProps): ReactElement {
-  const pressStartMsRef = useRef<number | null>(null);
-  const toggleRecording = isRecording ? onStop : onStart;
+  const pressStartMsRef = useRef(0);
+  const clickDeadlineMsRef = useRef(-Infinity);
   const discStyle = useAnimatedStyle(() => ({
-    width: withTiming(isRecording ? 30 : 60, TRANSITION),
-    height: withTiming(isRecording ? 30 : 60, TRANSITION),
-    borderRadius: withTiming(isRecording ? 8 : 30, TRANSITION),
+    width: withTiming(isActive ? 30 : 60, TRANSITION),
+    height: withTiming(isActive ? 30 : 60, TRANSITION),
+    borderRadius: withTiming(isActive ? 8 : 30, TRANSITION),
   }));
 
   return (
-    <Pressable
-      role="button"
-      aria-label={isRecording ? 'Stop recording' : 'Start recording'}
+    <Touchable
+      aria-label={label}
       testID="capture-button"
       disabled={disabled}
-      pressRetentionOffset={1000}
-      style={[styles.ring, disabled && { opacity: DISABLED_OPACITY }]}
-      onPressIn={() => {
-        pressStartMsRef.current = performance.now();
-        toggleRecording();
+      cancelable={false}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
+      // The microphone would record the touch sound.
+      android_disableSound
+      style={styles.ring}
+      onPressIn={(event) => {
+        pressStartMsRef.current = getEventTimeMs(event);
+        clickDeadlineMsRef.current = Infinity;
+        onToggle();
       }}
-      onPressOut={() => {
-        if (performance.now() - (pressStartMsRef.current ?? Infinity) >= HOLD_THRESHOLD_MS)
-          onStop();
+      onPressOut={(event) => {
+        clickDeadlineMsRef.current = performance.now() + MAX_CLICK_DELAY_MS;
+        if (getEventTimeMs(event) - pressStartMsRef.current >= HOLD_THRESHOLD_MS) onHoldEnd();
       }}
       onPress={() => {
-        // A screen reader activates the button without a press-in.
-        if (pressStartMsRef.current === null) toggleRecording();
-        pressStartMsRef.current = null;
+        // TalkBack and Android keyboards activate the button without a press-in.
+        if (performance.now() > clickDeadlineMsRef.current) onToggle();
       }}>
       <Animated.View style={[styles.disc, discStyle]} />
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -64,6 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: 38,
     borderWidth: 4,
     borderColor: DARK_PALETTE.white,
+    backgroundColor: DARK_PALETTE.videoControl,
   },
-  disc: { backgroundColor: DARK_PALETTE.accent },
+  disc: { backgroundColor: DARK_PALETTE.accent, pointerEvents: 'none' },
 });

@@ -1,14 +1,38 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
+import { SPEED_LABELS } from '@/constants/speeds';
 import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { Segment, Speed } from '@/domain/records';
 import { getRemainingOutputMs, sumEffectiveMs } from '@/domain/timeline';
-import { useSampledValue } from '@/hooks/use-sampled-value';
-import { formatTimecode } from '@/utils/format';
+import { formatSeconds } from '@/utils/format';
+
+/** Share of the bar that one character of a label needs on the narrowest screen. */
+const CHARACTER_SHARE = 0.025;
+
+interface SegmentBlockProps {
+  speed: Speed;
+  /** Share of the bar, from 0 to 1. */
+  share: number;
+}
+
+const SegmentBlock = memo(function SegmentBlock({ speed, share }: SegmentBlockProps): ReactElement {
+  const label = SPEED_LABELS[speed];
+  return (
+    <View
+      testID="progress-block"
+      style={[styles.block, { width: `${100 * share}%`, backgroundColor: SPEED_COLORS[speed] }]}>
+      {share >= label.length * CHARACTER_SHARE && (
+        <AppText color="black" isBold allowFontScaling={false} style={styles.label}>
+          {label}
+        </AppText>
+      )}
+    </View>
+  );
+});
 
 interface CaptureProgressBarProps {
   segments: readonly Segment[];
@@ -36,58 +60,39 @@ export function CaptureProgressBar({
       aria-valuemin={0}
       aria-valuemax={MAX_PROJECT_DURATION_MS}
       aria-valuenow={MAX_PROJECT_DURATION_MS - remainingMs}
-      style={styles.track}>
-      {segments.map(({ id, effectiveMs, speed: segmentSpeed }) => (
-        <View key={id} style={{ flex: effectiveMs, backgroundColor: SPEED_COLORS[segmentSpeed] }}>
-          <View style={styles.divider} />
-        </View>
-      ))}
-      <Animated.View
-        style={[
-          styles.liveBlock,
-          { flex: remainingMs, backgroundColor: SPEED_COLORS[speed] },
-          liveStyle,
-        ]}
-      />
-    </View>
-  );
-}
-
-export function CaptureTimer({
-  liveDurationMs,
-}: {
-  liveDurationMs: SharedValue<number>;
-}): ReactElement {
-  const durationMs = useSampledValue(liveDurationMs, 100);
-  return (
-    <View role="timer" style={styles.timer}>
-      <AppText variant="detail" isBold isNumeric testID="capture-timer">
-        {formatTimecode(durationMs)}
-      </AppText>
+      aria-valuetext={`${formatSeconds(storedDurationMs)} of ${formatSeconds(MAX_PROJECT_DURATION_MS)}`}
+      style={styles.outline}>
+      <View style={styles.track}>
+        {segments.map((segment) => (
+          <SegmentBlock
+            key={segment.id}
+            speed={segment.speed}
+            share={segment.effectiveMs / (storedDurationMs + remainingMs)}
+          />
+        ))}
+        <Animated.View
+          style={[styles.liveBlock, { backgroundColor: SPEED_COLORS[speed] }, liveStyle]}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {
-    height: 6,
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderRadius: RADII.pill,
-    backgroundColor: DARK_PALETTE.videoControl,
-  },
-  divider: {
-    position: 'absolute',
-    right: 0,
-    width: 1.5,
-    height: '100%',
-    backgroundColor: DARK_PALETTE.white,
-  },
-  liveBlock: { transformOrigin: 'left' },
-  timer: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs + SPACING.xxs,
+  // The dark outline separates the blocks from footage of their own colour.
+  outline: {
+    padding: SPACING.xxs,
     borderRadius: RADII.pill,
     backgroundColor: DARK_PALETTE.backdrop,
   },
+  track: {
+    height: 12,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+    backgroundColor: DARK_PALETTE.surfacePressed,
+  },
+  block: { alignItems: 'center', borderRightWidth: 1, borderColor: DARK_PALETTE.black },
+  label: { fontSize: 10, lineHeight: 12 },
+  liveBlock: { flex: 1, transformOrigin: 'left' },
 });

@@ -13,16 +13,24 @@ import type { Segment } from '@/domain/records';
 import { SPEED_FACTORS } from '@/domain/timeline';
 import { formatSeconds } from '@/utils/format';
 
+import { LiveEffects } from './live-effects';
+
 interface ClipReviewProps {
   segment: Segment;
+  colorFilterId: string | null;
   onClose(): void;
   onDelete(): void;
 }
 
 /** Plays one recorded clip in place of the camera, and offers to delete it. */
-export function ClipReview({ segment, onClose, onDelete }: ClipReviewProps): ReactElement {
+export function ClipReview({
+  segment,
+  colorFilterId,
+  onClose,
+  onDelete,
+}: ClipReviewProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { order, effectiveMs, speed } = segment;
+  const { order, effectiveMs, speed, blur, vignette } = segment;
   return (
     <>
       <ScreenHeader
@@ -37,6 +45,7 @@ export function ClipReview({ segment, onClose, onDelete }: ClipReviewProps): Rea
           speedFactor={SPEED_FACTORS[speed]}
           isPaused={isConfirming}
         />
+        <LiveEffects colorFilterId={colorFilterId} blur={blur} vignette={vignette} />
       </PortraitFrame>
       <Button
         label="Delete Clip"

@@ -1,6 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
@@ -11,6 +11,53 @@ import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 import { formatSeconds } from '@/utils/format';
 
+import { CLIP_STRIP_HEIGHT } from './camera-layout';
+
+const THUMBNAIL_WIDTH = 48;
+const ITEM_WIDTH = THUMBNAIL_WIDTH + SPACING.sm;
+const MAX_FONT_SCALE = 1.2;
+
+interface ClipThumbnailProps {
+  segment: Segment;
+  disabled: boolean;
+  onSelect(segmentId: string): void;
+}
+
+const ClipThumbnail = memo(function ClipThumbnail({
+  segment: { id, order, thumbnailUri, effectiveMs, speed },
+  disabled,
+  onSelect,
+}: ClipThumbnailProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={`Clip ${order + 1}, ${formatSeconds(effectiveMs)}, ${SPEED_LABELS[speed]}`}
+      testID="clip-thumbnail"
+      disabled={disabled}
+      style={styles.item}
+      onPress={() => onSelect(id)}>
+      <StoredImage path={thumbnailUri} style={styles.thumbnail}>
+        <AppText
+          variant="caption"
+          color="black"
+          isBold
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.speed, { backgroundColor: SPEED_COLORS[speed] }]}>
+          {SPEED_LABELS[speed]}
+        </AppText>
+        <AppText
+          variant="caption"
+          isBold
+          isCentered
+          isNumeric
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.duration}>
+          {formatSeconds(effectiveMs)}
+        </AppText>
+      </StoredImage>
+    </Touchable>
+  );
+});
+
 interface ClipStripProps {
   segments: readonly Segment[];
   isBusy: boolean;
@@ -19,42 +66,29 @@ interface ClipStripProps {
 }
 
 export function ClipStrip({ segments, isBusy, onSelect, onNext }: ClipStripProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<Segment>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [segments.length]);
   return (
     <View style={styles.strip}>
       {segments.length === 0 ? (
         <AppText variant="detail" style={styles.hint}>
-          {isBusy ? 'Recording your first clip…' : 'Tap or hold to record'}
+          {isBusy ? 'Your clips will appear here' : 'Tap or hold to record'}
         </AppText>
       ) : (
-        <ScrollView
-          ref={scrollRef}
+        // Inverted, so that the newest clips are in view and are the first to be rendered.
+        <FlatList
+          ref={listRef}
           horizontal
+          inverted
+          data={[...segments].reverse()}
+          windowSize={3}
+          getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.clips}
-          onContentSizeChange={() => scrollRef.current?.scrollToEnd()}>
-          {segments.map(({ id, thumbnailUri, effectiveMs, speed }, index) => (
-            <Touchable
-              key={id}
-              aria-label={`Clip ${index + 1}, ${formatSeconds(effectiveMs)}, ${SPEED_LABELS[speed]}`}
-              testID="clip-thumbnail"
-              disabled={isBusy}
-              onPress={() => onSelect(id)}>
-              <StoredImage path={thumbnailUri} style={styles.thumbnail}>
-                <AppText
-                  variant="caption"
-                  color="black"
-                  isBold
-                  style={[styles.speed, { backgroundColor: SPEED_COLORS[speed] }]}>
-                  {SPEED_LABELS[speed]}
-                </AppText>
-                <AppText variant="caption" isBold isCentered isNumeric style={styles.duration}>
-                  {formatSeconds(effectiveMs)}
-                </AppText>
-              </StoredImage>
-            </Touchable>
-          ))}
-        </ScrollView>
+          renderItem={({ item }) => (
+            <ClipThumbnail segment={item} disabled={isBusy} onSelect={onSelect} />
+          )}
+        />
       )}
       <IconButton
         icon={ArrowRight}
@@ -71,18 +105,20 @@ export function ClipStrip({ segments, isBusy, onSelect, onNext }: ClipStripProps
 
 const styles = StyleSheet.create({
   strip: {
-    height: 80,
+    height: CLIP_STRIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.card,
+    paddingRight: SPACING.sm,
+    overflow: 'hidden',
+    borderRadius: RADII.thumbnail + SPACING.xs,
     backgroundColor: DARK_PALETTE.backdrop,
   },
-  hint: { flex: 1, paddingLeft: SPACING.sm },
-  clips: { gap: SPACING.sm },
+  hint: { flex: 1, paddingLeft: SPACING.md },
+  clips: { flexGrow: 1, justifyContent: 'flex-end' },
+  item: { width: ITEM_WIDTH, alignItems: 'center' },
   thumbnail: {
-    width: 48,
+    width: THUMBNAIL_WIDTH,
     height: 64,
     justifyContent: 'space-between',
     borderRadius: RADII.thumbnail,

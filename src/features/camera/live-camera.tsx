@@ -1,18 +1,17 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import type { CameraFacing } from '@/domain/records';
+import type { CameraPreviewProps } from '@/services/camera';
 import { useServices } from '@/services/services';
 import { tryOperation } from '@/utils/log-error';
 
 import type { CaptureController } from './capture-controller';
 
-interface LiveCameraProps {
+interface LiveCameraProps extends Pick<CameraPreviewProps, 'facing' | 'isTorchOn' | 'zoomFactor'> {
   controller: CaptureController;
-  facing: CameraFacing;
 }
 
 /** Mounts the camera once the audio session allows recording, and reports its lifecycle. */
-export function LiveCamera({ controller, facing }: LiveCameraProps): ReactElement | null {
+export function LiveCamera({ controller, ...previewProps }: LiveCameraProps): ReactElement | null {
   const { camera } = useServices();
   const [isAudioPrepared, setIsAudioPrepared] = useState(false);
   const { dispatchEvent, setCameraHandle } = controller;
@@ -28,8 +27,8 @@ export function LiveCamera({ controller, facing }: LiveCameraProps): ReactElemen
   if (!isAudioPrepared) return null;
   return (
     <camera.Preview
+      {...previewProps}
       ref={setCameraHandle}
-      facing={facing}
       onReady={() => dispatchEvent({ type: 'cameraReady' })}
       onError={() => dispatchEvent({ type: 'cameraFailed' })}
     />

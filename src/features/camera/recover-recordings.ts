@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 
 import { parseRecordingName, type RecordingDescriptor } from './recording-name';
-import { addRecordedSegment, moveRecording } from './store-recording';
+import { addRecordedSegment, isCreatedSince, moveRecording } from './store-recording';
 
 type RecoveryServices = Pick<Services, 'fileStorage' | 'camera' | 'createId'>;
 
@@ -24,16 +24,18 @@ function createDefaultDescriptor(projectId: string): RecordingDescriptor {
   };
 }
 
-/** Pairs files left in the camera's cache with start markers, newest with newest. */
+/** Pairs each file left in the camera's cache with the last start marker that precedes it. */
 async function moveCachedRecordings({
   fileStorage,
   camera,
   createId,
 }: RecoveryServices): Promise<void> {
   const markerPaths = (await fileStorage.listFiles(DIRECTORIES.started)).sort();
-  for (const cacheUri of (await camera.listCachedRecordings()).reverse()) {
-    const descriptor = parseRecordingName(markerPaths.pop() ?? '');
-    await moveRecording(fileStorage, cacheUri, descriptor ?? createDefaultDescriptor(createId()));
+  let descriptors = markerPaths.flatMap((path) => parseRecordingName(path) ?? []);
+  for (const recording of (await camera.listCachedRecordings()).reverse()) {
+    descriptors = descriptors.filter(({ startedAtMs }) => isCreatedSince(recording, startedAtMs));
+    const descriptor = descriptors.pop() ?? createDefaultDescriptor(createId());
+    await moveRecording(fileStorage, recording.cacheUri, descriptor);
   }
   for (const path of markerPaths) await tryDeleteFile(fileStorage, path);
 }

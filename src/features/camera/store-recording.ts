@@ -3,6 +3,7 @@ import { createSegment } from '@/domain/record-factories';
 import { fitSegment, SPEED_FACTORS } from '@/domain/timeline';
 import { probeVideo } from '@/render/probe';
 import { RenderError } from '@/render/render-error';
+import type { CachedRecording } from '@/services/camera';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { editProject } from '@/store/project-actions';
@@ -18,6 +19,11 @@ export type StoredRecording =
 /** Path of the marker that identifies a recording while it is still in the camera's cache. */
 export function getStartMarkerPath(descriptor: RecordingDescriptor): string {
   return `${DIRECTORIES.started}/${formatRecordingName(descriptor)}`;
+}
+
+/** Compares whole seconds, the resolution of Android's file times. */
+export function isCreatedSince({ createdAtMs }: CachedRecording, startedAtMs: number): boolean {
+  return Math.floor(createdAtMs / 1000) >= Math.floor(startedAtMs / 1000);
 }
 
 /** Moves a finished recording from the cache to app storage, and returns its path. */

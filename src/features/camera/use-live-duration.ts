@@ -10,7 +10,7 @@ import {
 
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 
-import type { CaptureActivity } from './capture-machine';
+import type { CaptureActivity } from './capture-state';
 
 /** The project's output duration with the running recording, advanced on the UI thread. */
 export function useLiveDuration(
@@ -19,13 +19,17 @@ export function useLiveDuration(
 ): SharedValue<number> {
   const liveDurationMs = useSharedValue(storedDurationMs);
   useEffect(() => {
-    if (activity.phase === 'idle') return liveDurationMs.set(storedDurationMs);
-    const remainingMs = activity.attempt.startMs + activity.attempt.limitMs - performance.now();
-    if (remainingMs <= 0) return liveDurationMs.set(MAX_PROJECT_DURATION_MS);
-    if (activity.phase !== 'recording') return cancelAnimation(liveDurationMs);
+    if ('cause' in activity) {
+      if (activity.cause === 'limit') liveDurationMs.set(MAX_PROJECT_DURATION_MS);
+      else cancelAnimation(liveDurationMs);
+      return;
+    }
+    liveDurationMs.set(storedDurationMs);
+    if (activity.phase === 'idle') return;
+    const { startMs, limitMs } = activity.attempt;
     liveDurationMs.set(
       withTiming(MAX_PROJECT_DURATION_MS, {
-        duration: remainingMs,
+        duration: startMs + limitMs - performance.now(),
         easing: Easing.linear,
         reduceMotion: ReduceMotion.Never,
       }),

@@ -2,7 +2,7 @@ import { setAudioModeAsync } from 'expo-audio';
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Camera, CameraPreviewProps } from '../camera';
 import { convertPermission } from './permission';
@@ -10,8 +10,25 @@ import { convertPermission } from './permission';
 const VIDEO_BITRATE = 8_000_000;
 /** Where expo-camera writes recordings, inside the cache directory. */
 const CACHE_DIRECTORY_NAME = 'Camera';
+/** expo-camera's `zoom` is relative to the lens's maximum, which it does not report. */
+const TYPICAL_MAX_ZOOM_FACTORS = { ios: 100, android: 10 };
 
-function DeviceCameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps): ReactElement {
+/** iOS magnifies by `maximum ** zoom`, and Android by `maximum * zoom`. */
+function convertZoomFactor(zoomFactor: number): number {
+  if (zoomFactor <= 1) return 0;
+  return Platform.OS === 'ios'
+    ? Math.log(zoomFactor) / Math.log(TYPICAL_MAX_ZOOM_FACTORS.ios)
+    : zoomFactor / TYPICAL_MAX_ZOOM_FACTORS.android;
+}
+
+function DeviceCameraPreview({
+  ref,
+  facing,
+  isTorchOn,
+  zoomFactor,
+  onReady,
+  onError,
+}: CameraPreviewProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
   useImperativeHandle(
     ref,
@@ -29,6 +46,8 @@ function DeviceCameraPreview({ ref, facing, onReady, onError }: CameraPreviewPro
       ref={viewRef}
       mode="video"
       facing={facing}
+      enableTorch={isTorchOn}
+      zoom={convertZoomFactor(zoomFactor)}
       videoQuality="1080p"
       videoBitrate={VIDEO_BITRATE}
       style={StyleSheet.absoluteFill}
@@ -48,17 +67,20 @@ export const deviceCamera: Camera = {
     camera: convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
     microphone: convertPermission(await ExpoCamera.requestMicrophonePermissionsAsync()),
   }),
-  prepareAudioSession: () =>
-    setAudioModeAsync({
+  async prepareAudioSession() {
+    // Android has no session to restore, and there the call turns the speakerphone on.
+    if (Platform.OS !== 'ios') return;
+    await setAudioModeAsync({
       allowsRecording: true,
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
-    }),
+    });
+  },
   async listCachedRecordings() {
     const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
     return (directory.exists ? directory.list() : [])
       .filter((entry) => entry instanceof File)
-      .sort((first, second) => (first.lastModified ?? 0) - (second.lastModified ?? 0))
-      .map(({ uri }) => uri);
+      .map((file) => ({ cacheUri: file.uri, createdAtMs: file.creationTime ?? Date.now() }))
+      .sort((first, second) => first.createdAtMs - second.createdAtMs);
   },
 };

@@ -1,0 +1,103 @@
+import { memo, type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+
+import { AppText } from '@/components/app-text';
+import { Touchable } from '@/components/touchable';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
+import { listAssets } from '@/domain/catalogue';
+import { useServices } from '@/services/services';
+
+import { FilterLayers } from './live-effects';
+
+export const FILTER_STRIP_HEIGHT = 68;
+const OPTION_WIDTH = 60;
+const SWATCH_SIZE = 44;
+const OPTIONS = [{ id: null, name: 'None' }, ...listAssets('filter')];
+
+/** A small landscape with sky, highlight, skin and foliage tones, as the filter changes it. */
+const FilterSwatch = memo(function FilterSwatch({ id }: { id: string | null }): ReactElement {
+  return (
+    <View style={styles.swatch}>
+      <Svg width={SWATCH_SIZE} height={SWATCH_SIZE} viewBox="0 0 44 44">
+        <Rect width={44} height={44} fill="#7DB7E3" />
+        <Circle cx={29} cy={14} r={6} fill="#FBF1D5" />
+        <Path d="M0 30L14 15L30 32L44 26V44H0z" fill="#D29873" />
+        <Path d="M0 35Q14 28 24 33T44 30V44H0z" fill="#3F7D58" />
+      </Svg>
+      <FilterLayers colorFilterId={id} />
+    </View>
+  );
+});
+
+interface FilterStripProps {
+  selectedId: string | null;
+  onSelect(colorFilterId: string | null): void;
+}
+
+export function FilterStrip({ selectedId, onSelect }: FilterStripProps): ReactElement {
+  const { haptics } = useServices();
+  const scrollRef = useRef<ScrollView>(null);
+  const selectedCenter = (OPTIONS.findIndex(({ id }) => id === selectedId) + 0.5) * OPTION_WIDTH;
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Filter"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.options}
+      onLayout={({ nativeEvent: { layout } }) =>
+        scrollRef.current?.scrollTo({
+          x: Math.max(0, selectedCenter - layout.width / 2),
+          animated: false,
+        })
+      }>
+      {OPTIONS.map(({ id, name }) => {
+        const isSelected = id === selectedId;
+        return (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            style={styles.option}
+            onPress={() => {
+              if (isSelected) return;
+              haptics.playPattern('selection');
+              onSelect(id);
+            }}>
+            <View style={[styles.ring, isSelected && styles.selectedRing]}>
+              <FilterSwatch id={id} />
+            </View>
+            <AppText
+              variant="caption"
+              color={isSelected ? 'black' : 'white'}
+              isBold
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.name, isSelected && styles.selectedName]}>
+              {name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: SPACING.xs },
+  option: { width: OPTION_WIDTH, alignItems: 'center', gap: SPACING.xxs },
+  ring: { padding: 3, borderRadius: RADII.pill, backgroundColor: DARK_PALETTE.videoControl },
+  selectedRing: { backgroundColor: DARK_PALETTE.white },
+  swatch: { overflow: 'hidden', borderRadius: SWATCH_SIZE / 2, isolation: 'isolate' },
+  name: {
+    fontSize: 10,
+    paddingHorizontal: SPACING.xs + 1,
+    overflow: 'hidden',
+    borderRadius: RADII.thumbnail,
+    backgroundColor: DARK_PALETTE.backdrop,
+  },
+  selectedName: { backgroundColor: DARK_PALETTE.white },
+});

@@ -1,0 +1,127 @@
+import { BlurView } from 'expo-blur';
+import { memo, type ReactElement, useId } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { AppText } from '@/components/app-text';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
+import { findAsset } from '@/domain/catalogue';
+import { getFilterLayers } from '@/domain/color-filters';
+import type { Project, Segment } from '@/domain/records';
+
+import { CAPTURE_HEADER_HEIGHT } from './camera-layout';
+
+const BLUR_INTENSITY = 24;
+/** Share of a layer's opacity that is kept when it is drawn without its blend mode. */
+const TINT_STRENGTH = 0.25;
+const VIGNETTE_STOPS = [
+  { offset: 0.4, opacity: 0 },
+  { offset: 0.7, opacity: 0.3 },
+  { offset: 1, opacity: 0.85 },
+];
+
+type FilterProps = Pick<Project, 'colorFilterId'>;
+type LiveEffectsProps = FilterProps & Pick<Segment, 'blur' | 'vignette'>;
+
+/** Blends a colour filter with the earlier children of its parent. */
+export function FilterLayers({ colorFilterId }: FilterProps): ReactElement[] {
+  return getFilterLayers(colorFilterId).map(({ color, opacity, blendMode }, index) => (
+    <View
+      key={index}
+      testID="filter-layer"
+      style={[styles.layer, { backgroundColor: color, opacity, mixBlendMode: blendMode }]}
+    />
+  ));
+}
+
+function FilterTints({ colorFilterId }: FilterProps): ReactElement[] {
+  // The hue of a saturation layer never reaches the picture.
+  const layers = getFilterLayers(colorFilterId).filter(
+    ({ blendMode }) => blendMode !== 'saturation',
+  );
+  return layers.map(({ color, opacity }, index) => (
+    <View
+      key={index}
+      testID="filter-tint"
+      style={[styles.layer, { backgroundColor: color, opacity: opacity * TINT_STRENGTH }]}
+    />
+  ));
+}
+
+function Vignette(): ReactElement {
+  const gradientId = useId();
+  return (
+    <View testID="vignette-layer" style={styles.layer}>
+      <Svg width="100%" height="100%" viewBox="-100 -100 200 200" preserveAspectRatio="none">
+        <Defs>
+          <RadialGradient
+            id={gradientId}
+            cx={0}
+            cy={0}
+            r={100 * Math.SQRT2}
+            gradientUnits="userSpaceOnUse">
+            {VIGNETTE_STOPS.map(({ offset, opacity }) => (
+              <Stop
+                key={offset}
+                offset={offset}
+                stopColor={DARK_PALETTE.black}
+                stopOpacity={opacity}
+              />
+            ))}
+          </RadialGradient>
+        </Defs>
+        <Rect x={-100} y={-100} width={200} height={200} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+/** Android's preview is a SurfaceView, whose pixels blend modes and blur cannot read. */
+function ApproximateEffects({ colorFilterId, blur, vignette }: LiveEffectsProps): ReactElement {
+  const names = [findAsset('filter', colorFilterId)?.name, blur && 'Blur'].filter(Boolean);
+  return (
+    <>
+      {blur && <View testID="blur-tint" style={[styles.layer, styles.blurTint]} />}
+      <FilterTints colorFilterId={colorFilterId} />
+      {vignette && <Vignette />}
+      {names.length > 0 && (
+        <View style={styles.label}>
+          <AppText variant="footnote" isBold>
+            {names.join(' + ')}
+          </AppText>
+          <AppText variant="caption">The exact look shows after Next</AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Draws effects over the picture that precedes it in the same parent, in the export's order. */
+export const LiveEffects = memo(function LiveEffects(props: LiveEffectsProps): ReactElement {
+  if (Platform.OS === 'android') return <ApproximateEffects {...props} />;
+  return (
+    <>
+      {props.blur && (
+        <BlurView testID="blur-layer" intensity={BLUR_INTENSITY} style={styles.layer} />
+      )}
+      <FilterLayers colorFilterId={props.colorFilterId} />
+      {props.vignette && <Vignette />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  blurTint: { opacity: 0.3, backgroundColor: DARK_PALETTE.secondaryText },
+  label: {
+    position: 'absolute',
+    top: CAPTURE_HEADER_HEIGHT + SPACING.sm,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.button,
+    backgroundColor: DARK_PALETTE.backdrop,
+    pointerEvents: 'none',
+  },
+});
