@@ -14,6 +14,7 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** Shown below the circle, over video. */
   caption?: string;
+  captionTestId?: string;
   /** A short value shown on the circle's lower edge. */
   badge?: string;
   variant?: 'plain' | 'surface' | 'video' | 'accent';
@@ -26,6 +27,7 @@ export function IconButton({
   icon: Icon,
   label,
   caption,
+  captionTestId,
   badge,
   variant = 'plain',
   size = MIN_TARGET_SIZE,
@@ -62,6 +64,7 @@ export function IconButton({
           color="white"
           isBold
           maxFontSizeMultiplier={1.2}
+          testID={captionTestId}
           style={styles.caption}>
           {caption}
         </AppText>

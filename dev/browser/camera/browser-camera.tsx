@@ -72,10 +72,10 @@ function BrowserCameraPreview({
     ref,
     () => ({
       async startRecording(maxDurationSeconds) {
-        const source = await sourceRef.current;
-        if (!source || !canvasRef.current) return null;
+        const audioTracks = await (await sourceRef.current)?.getAudioTracks();
+        if (!audioTracks || !canvasRef.current) return null;
         const [videoTrack] = canvasRef.current.captureStream().getVideoTracks();
-        const recorder = new MediaRecorder(new MediaStream([videoTrack, ...source.audioTracks]), {
+        const recorder = new MediaRecorder(new MediaStream([videoTrack, ...audioTracks]), {
           mimeType: MIME_TYPE,
           videoBitsPerSecond: VIDEO_BITRATE,
         });

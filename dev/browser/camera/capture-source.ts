@@ -5,7 +5,7 @@ import { createSyntheticSound, SOUND_SAMPLE_RATE } from './synthetic-sound';
 
 /** A picture and sound that the browser camera previews and records. */
 export interface CaptureSource {
-  audioTracks: MediaStreamTrack[];
+  getAudioTracks(): Promise<MediaStreamTrack[]>;
   drawFrame(context: CanvasRenderingContext2D, timeMs: number): void;
   close(): void;
 }
@@ -30,7 +30,7 @@ export async function openWebcamSource(facing: CameraFacing): Promise<CaptureSou
   });
   await video.play();
   return {
-    audioTracks: stream.getAudioTracks(),
+    getAudioTracks: async () => stream.getAudioTracks(),
     drawFrame(context) {
       const { width, height } = context.canvas;
       const scale = Math.max(width / video.videoWidth, height / video.videoHeight);
@@ -57,7 +57,11 @@ export async function openSyntheticSource(facing: CameraFacing): Promise<Capture
   player.connect(destination);
   player.start();
   return {
-    audioTracks: destination.stream.getAudioTracks(),
+    async getAudioTracks() {
+      // The context is suspended when the page was loaded on the Camera, before any gesture.
+      await audioContext.resume();
+      return destination.stream.getAudioTracks();
+    },
     drawFrame: (context, timeMs) => drawSyntheticScene(context, facing, timeMs),
     close: () => void audioContext.close(),
   };

@@ -102,7 +102,11 @@ export const LiveEffects = memo(function LiveEffects(props: LiveEffectsProps): R
   return (
     <>
       {props.blur && (
-        <BlurView testID="blur-layer" intensity={BLUR_INTENSITY} style={styles.layer} />
+        <BlurView
+          testID="blur-layer"
+          intensity={BLUR_INTENSITY}
+          style={[styles.layer, styles.blur]}
+        />
       )}
       <FilterLayers colorFilterId={props.colorFilterId} />
       {props.vignette && <Vignette />}
@@ -112,6 +116,8 @@ export const LiveEffects = memo(function LiveEffects(props: LiveEffectsProps): R
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  // In a browser expo-blur also saturates by 180%, which the export does not.
+  blur: Platform.select({ web: { filter: `saturate(${1 / 1.8})` }, default: {} }),
   blurTint: { opacity: 0.3, backgroundColor: DARK_PALETTE.secondaryText },
   label: {
     position: 'absolute',
