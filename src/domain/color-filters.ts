@@ -1,6 +1,15 @@
 /** Modes that both canvas `globalCompositeOperation` and React Native `mixBlendMode` support. */
 export type BlendMode =
-  'multiply' | 'screen' | 'overlay' | 'soft-light' | 'color' | 'saturation' | 'lighten' | 'darken';
+  | 'multiply'
+  | 'screen'
+  | 'overlay'
+  | 'soft-light'
+  | 'color'
+  | 'saturation'
+  | 'lighten'
+  | 'darken'
+  | 'color-burn'
+  | 'color-dodge';
 
 export interface FilterLayer {
   color: string;
@@ -15,45 +24,61 @@ export interface FilterLayer {
  * saturation: it turns the noise in near-greys into patches of colour.
  */
 const COLOR_FILTERS: Record<string, readonly FilterLayer[]> = {
-  warm: [{ color: '#FF8F3C', opacity: 0.3, blendMode: 'overlay' }],
-  cool: [{ color: '#3C88FF', opacity: 0.3, blendMode: 'overlay' }],
+  warm: [{ color: '#FF8A3C', opacity: 0.25, blendMode: 'overlay' }],
+  cool: [{ color: '#508CFF', opacity: 0.24, blendMode: 'overlay' }],
+  // A grey burn and dodge stretch the tonal range, which raises chroma and keeps hue.
   vivid: [
-    { color: '#FFFFFF', opacity: 0.48, blendMode: 'overlay' },
-    { color: '#000000', opacity: 1, blendMode: 'soft-light' },
+    { color: '#C8C8C8', opacity: 0.55, blendMode: 'color-burn' },
+    { color: '#303030', opacity: 0.7, blendMode: 'color-dodge' },
   ],
   fade: [
-    { color: '#D8CFC0', opacity: 0.5, blendMode: 'multiply' },
-    { color: '#706E78', opacity: 0.55, blendMode: 'screen' },
+    { color: '#D8CFC0', opacity: 0.45, blendMode: 'multiply' },
+    { color: '#706E78', opacity: 0.45, blendMode: 'screen' },
   ],
   golden: [
-    { color: '#FFD460', opacity: 0.4, blendMode: 'overlay' },
-    { color: '#FFD470', opacity: 0.42, blendMode: 'multiply' },
+    { color: '#50400C', opacity: 0.5, blendMode: 'color-dodge' },
+    { color: '#FFDC8C', opacity: 0.42, blendMode: 'multiply' },
   ],
   rose: [
-    { color: '#FFB8D0', opacity: 0.35, blendMode: 'multiply' },
-    { color: '#FF6496', opacity: 0.22, blendMode: 'screen' },
+    { color: '#FFB8D0', opacity: 0.28, blendMode: 'multiply' },
+    { color: '#FF6496', opacity: 0.17, blendMode: 'screen' },
   ],
   mint: [
-    { color: '#58E0B4', opacity: 0.22, blendMode: 'overlay' },
-    { color: '#28B496', opacity: 0.18, blendMode: 'screen' },
+    { color: '#FFFFFF', opacity: 0.16, blendMode: 'overlay' },
+    { color: '#B4FFE6', opacity: 0.42, blendMode: 'multiply' },
   ],
   dusk: [
-    { color: '#E09A9A', opacity: 0.6, blendMode: 'multiply' },
-    { color: '#4020C0', opacity: 0.4, blendMode: 'screen' },
+    { color: '#D8A094', opacity: 0.5, blendMode: 'multiply' },
+    { color: '#3020B0', opacity: 0.26, blendMode: 'screen' },
   ],
   ocean: [
-    { color: '#88C4D0', opacity: 0.42, blendMode: 'multiply' },
-    { color: '#006890', opacity: 0.32, blendMode: 'screen' },
+    { color: '#CCEAF8', opacity: 0.62, blendMode: 'color-burn' },
+    { color: '#A8D8F0', opacity: 0.3, blendMode: 'multiply' },
   ],
-  sepia: [{ color: '#8A6E4C', opacity: 0.95, blendMode: 'color' }],
+  sepia: [{ color: '#86704F', opacity: 0.92, blendMode: 'color' }],
   mono: [{ color: '#808080', opacity: 1, blendMode: 'color' }],
   noir: [
     { color: '#808080', opacity: 1, blendMode: 'color' },
-    { color: '#000000', opacity: 1, blendMode: 'soft-light' },
-    { color: '#FFFFFF', opacity: 0.35, blendMode: 'overlay' },
+    { color: '#ACACAC', opacity: 0.5, blendMode: 'color-burn' },
   ],
 };
 
 export function getFilterLayers(colorFilterId: string | null): readonly FilterLayer[] {
   return colorFilterId === null ? [] : (COLOR_FILTERS[colorFilterId] ?? []);
 }
+
+const VIGNETTE_INNER_RADIUS = 0.3;
+const VIGNETTE_CORNER_OPACITY = 0.75;
+const VIGNETTE_STOP_COUNT = 17;
+
+/** Stops of a black elliptical gradient. Offset 0 is the picture's centre and 1 its corners. */
+export const VIGNETTE_STOPS: readonly { offset: number; opacity: number }[] = Array.from(
+  { length: VIGNETTE_STOP_COUNT },
+  (_, index) => {
+    const progress = index / (VIGNETTE_STOP_COUNT - 1);
+    return {
+      offset: 1 - (1 - VIGNETTE_INNER_RADIUS) * (1 - progress),
+      opacity: VIGNETTE_CORNER_OPACITY * Math.sin((progress ** 1.25 * Math.PI) / 2) ** 2,
+    };
+  },
+);
