@@ -7,11 +7,13 @@ import type { CanvasContext } from '../compositor/canvas';
 import { applyBlur, halveResolution } from './blur';
 import { trimCanvasCache } from './canvas-cache';
 import { applyColorFilter, applyVignette } from './color-grade';
+import { drawOccasionFrame } from './frames/draw-occasion-frame';
 import { createRect, fitRect, type Size } from './geometry';
 import { applyMotion } from './motions';
 import type { Painter } from './painter';
 import { createSamplePainter, getDisplaySize } from './sources';
 import { applySplit } from './splits';
+import { applyStyle } from './styles/apply-style';
 
 export type PictureEffects = EffectSelection & Pick<VideoClip, 'blur' | 'vignette'>;
 
@@ -25,8 +27,7 @@ function createPicturePainter(
   paint = applyColorFilter(paint, effects.colorFilterId);
   if (effects.vignette) paint = applyVignette(paint);
   if (effects.blur) paint = halveResolution(paint);
-  paint = applyMotion(paint, effects.motionId, timeMs);
-  return applySplit(paint, effects.splitId, getDisplaySize(sample));
+  return applyMotion(paint, effects.motionId, timeMs);
 }
 
 function drawLetterboxed(context: CanvasContext, paint: Painter, sourceSize: Size): void {
@@ -49,8 +50,15 @@ export function drawPicture(
   effects: PictureEffects,
   timeMs: number,
 ): void {
-  const paint = createPicturePainter(sample, effects, timeMs);
-  if (effects.splitId === 'none') drawLetterboxed(context, paint, getDisplaySize(sample));
-  else paint(context, createRect(context.canvas));
+  const sourceSize = getDisplaySize(sample);
+  const paintPicture = createPicturePainter(sample, effects, timeMs);
+  const paintLayout = applyStyle(
+    applySplit(paintPicture, effects.splitId, sourceSize),
+    effects.styleId,
+    effects.frameId !== null,
+  );
+  if (paintLayout === paintPicture) drawLetterboxed(context, paintPicture, sourceSize);
+  else paintLayout(context, createRect(context.canvas));
+  drawOccasionFrame(context, effects.frameId);
   trimCanvasCache();
 }

@@ -78,7 +78,7 @@ const MOTIONS = new Map<string | null, Motion>([
   ['zoom', { periodMs: 3200, drawPhase: drawZoom }],
   ['rotate', { periodMs: 4000, drawPhase: drawRotation }],
   ['scroll', { periodMs: 3200, drawPhase: drawScroll }],
-  ['grid-box', { periodMs: 4000, drawPhase: drawGridBox }],
+  ['grid-box', { periodMs: 5400, drawPhase: drawGridBox }],
 ]);
 
 export function applyMotion(paint: Painter, motionId: string | null, timeMs: number): Painter {
