@@ -4,9 +4,12 @@ import { RECORD_TYPES } from './persistence';
 
 /** Returns the values of a record's `*Uri` fields. */
 export function listRecordPaths(record: object): string[] {
-  return Object.entries(record).flatMap(([field, value]) =>
-    typeof value === 'string' && field.endsWith('Uri') ? value : [],
-  );
+  const paths: string[] = [];
+  for (const field in record) {
+    const value: unknown = record[field as keyof object];
+    if (typeof value === 'string' && field.endsWith('Uri')) paths.push(value);
+  }
+  return paths;
 }
 
 export function collectReferencedPaths(records: Records): Set<string> {

@@ -21,12 +21,17 @@ const COLLECTED_DIRECTORIES = [
   DIRECTORIES.posts,
 ];
 
+/** The listings are requested before any screen exists, so they hold no file of this run. */
 async function deleteUnreferencedFiles(
   fileStorage: FileStorage,
-  directory: string,
-  referencedPaths: ReadonlySet<string>,
+  store: RecordStore,
+  directories: readonly string[],
 ): Promise<void> {
-  for (const path of await fileStorage.listFiles(directory)) {
+  const listings = await Promise.all(
+    directories.map((directory) => fileStorage.listFiles(directory)),
+  );
+  const referencedPaths = collectReferencedPaths(store.getState());
+  for (const path of listings.flat()) {
     if (!referencedPaths.has(path)) await tryDeleteFile(fileStorage, path);
   }
 }
@@ -44,13 +49,9 @@ export async function openRecordStore(services: Services): Promise<RecordStore> 
     await store.updateRecords(() => ({}));
   }
 
-  const referencedPaths = collectReferencedPaths(store.getState());
-  await Promise.all(
-    [DIRECTORIES.temporary, ...(hasBackup ? [] : COLLECTED_DIRECTORIES)].map((directory) =>
-      tryOperation(`Cleaning ${directory}`, () =>
-        deleteUnreferencedFiles(services.fileStorage, directory, referencedPaths),
-      ),
-    ),
+  const directories = [DIRECTORIES.temporary, ...(hasBackup ? [] : COLLECTED_DIRECTORIES)];
+  void tryOperation('Deleting unreferenced files', () =>
+    deleteUnreferencedFiles(services.fileStorage, store, directories),
   );
   void createMissingThumbnails(services, store);
   return store;
