@@ -6,12 +6,13 @@ import { throwIfAborted } from '@/render/render-error';
 
 import { callApp } from '../app-bridge';
 import { writeMp4Output } from '../bridge-files';
-import { type CanvasContext, resizeCanvas } from '../compositor/canvas';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { createCompositor } from '../compositor/compositor';
 import { selectEncoderSettings } from './encoder-settings';
 import { TimelineReader } from './timeline-reader';
 
-const PROGRESS_INTERVAL_FRAME_COUNT = 5;
+const PROGRESS_INTERVAL_FRAME_COUNT = 10;
+const DISPLAY_SIZE = { width: 360, height: 640 } as const;
 
 function getFrameIndex(timeMs: number): number {
   return Math.round((timeMs * OUTPUT_FRAME_RATE) / 1000);
@@ -21,9 +22,9 @@ function getFrameTimeMs(frameIndex: number): number {
   return (frameIndex * 1000) / OUTPUT_FRAME_RATE;
 }
 
-/** Draws every output frame on `context` and encodes it, at a constant frame rate. */
+/** Draws and encodes every output frame at a constant rate, and shows some on `displayContext`. */
 export async function renderVideo(
-  context: CanvasContext,
+  displayContext: CanvasContext,
   plan: VideoPlan,
   outputId: number,
   { signal, onProgress }: RequestContext,
@@ -32,7 +33,9 @@ export async function renderVideo(
     selectEncoderSettings(plan.height),
     createCompositor(plan),
   ]);
-  resizeCanvas(context, width, height);
+  // A displayed canvas would also be copied to the screen, at full size, after every frame.
+  const context = createCanvasContext(width, height, { alpha: false });
+  resizeCanvas(displayContext, DISPLAY_SIZE.width, DISPLAY_SIZE.height);
   const frameCount = getFrameIndex(plan.durationMs);
   const timelineReader = new TimelineReader();
   try {
@@ -49,14 +52,19 @@ export async function renderVideo(
           const sample = await timelineReader.getFrame(clip, elapsedMs, plan.clips[clipIndex + 1]);
           throwIfAborted(signal);
           compositor.drawFrame(context, sample, clipIndex, getFrameTimeMs(index));
+          if (index % PROGRESS_INTERVAL_FRAME_COUNT === 0) {
+            displayContext.drawImage(context.canvas, 0, 0, DISPLAY_SIZE.width, DISPLAY_SIZE.height);
+            onProgress(index / frameCount);
+          }
           // Tells the Export screen that the canvas now has a picture to show.
           if (index === 0) void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
           await source.add(index / OUTPUT_FRAME_RATE, 1 / OUTPUT_FRAME_RATE);
-          if (index % PROGRESS_INTERVAL_FRAME_COUNT === 0) onProgress(index / frameCount);
         }
       }
     });
   } finally {
     timelineReader.closeReaders();
+    // iOS limits total canvas memory, and frees a canvas only when it is collected or emptied.
+    resizeCanvas(context, 0, 0);
   }
 }
