@@ -12,12 +12,12 @@ import {
 import { isCancellationError } from '@/render/render-error';
 
 import { callApp } from '../app-bridge';
-import { mixAudio } from '../audio/mix-audio';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { type Compositor, createCompositor } from '../compositor/compositor';
 import { drawPicture } from '../effects/draw-picture';
 import { TimelineReader } from '../video/timeline-reader';
 import { AudioClock } from './audio-clock';
+import { SoundLoader } from './sound-loader';
 
 const SMALL_PREVIEW_SIZE = { width: 540, height: 960 } as const;
 const THUMBNAIL_SIZE = { width: 162, height: 288 } as const;
@@ -25,17 +25,13 @@ const THUMBNAIL_SIZE = { width: 162, height: 288 } as const;
 const THUMBNAIL_TIME_MS = 1000;
 const REPORT_INTERVAL_MS = 100;
 
-function reportError(error: unknown): void {
-  if (!isCancellationError(error)) void callApp('reportPreviewError', serializeError(error));
-}
-
 /** Plays a plan in a loop. The picture follows the audio clock, and drops frames when behind. */
 export class PreviewPlayer {
   private readonly clock = new AudioClock();
+  private readonly soundLoader = new SoundLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
   private scene: { plan: VideoPlan; compositor: Compositor } | null = null;
   private requestedPlan: VideoPlan | null = null;
-  private audioPlanJson = '';
   private lastSample: VideoSample | null = null;
   private lastFrameIndex = -1;
   /** Resolvers of the requests that the next drawn frame satisfies. */
@@ -47,12 +43,9 @@ export class PreviewPlayer {
 
   /** Resolves once the picture is drawn; the sound loads in the background. */
   async loadPlan(video: VideoPlan, audio: AudioPlan): Promise<void> {
-    if (this.requestedPlan?.durationMs !== video.durationMs) {
-      this.clock.setSound(null);
-      this.clock.seekToTime(Math.min(this.clock.timeMs, video.durationMs));
-    }
     this.requestedPlan = video;
-    this.loadSound(audio).catch(reportError);
+    this.soundLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
+    if (this.clock.timeMs > video.durationMs) this.clock.seekToTime(video.durationMs);
     const compositor = await createCompositor(video);
     if (this.requestedPlan !== video) return;
     this.scene = { plan: video, compositor };
@@ -67,7 +60,10 @@ export class PreviewPlayer {
   setPlaying(isPlaying: boolean): void {
     this.clock.setPlaying(isPlaying);
     const reportPlayback = (): void =>
-      void callApp('reportPlayback', { timeMs: this.clock.timeMs, isPlaying });
+      void callApp('reportPlayback', {
+        timeMs: this.clock.timeMs,
+        isPlaying: this.clock.isRunning,
+      });
     window.clearInterval(this.reportIntervalId);
     if (isPlaying) this.reportIntervalId = window.setInterval(reportPlayback, REPORT_INTERVAL_MS);
     reportPlayback();
@@ -83,12 +79,10 @@ export class PreviewPlayer {
     return { base64: context.canvas.toDataURL('image/jpeg', 0.85).split(',')[1] };
   }
 
-  private async loadSound(plan: AudioPlan): Promise<void> {
-    const planJson = JSON.stringify(plan);
-    if (planJson === this.audioPlanJson) return;
-    this.audioPlanJson = planJson;
-    const pcm = await mixAudio(plan);
-    if (planJson === this.audioPlanJson) this.clock.setSound(pcm);
+  private reportError(error: unknown): void {
+    if (isCancellationError(error)) return;
+    this.setPlaying(false);
+    void callApp('reportPreviewError', serializeError(error));
   }
 
   private requestDraw(): Promise<void> {
@@ -112,8 +106,7 @@ export class PreviewPlayer {
       try {
         await this.drawAtTime(timeMs);
       } catch (error) {
-        if (!isCancellationError(error)) this.setPlaying(false);
-        reportError(error);
+        this.reportError(error);
       }
       requests.forEach((resolve) => resolve());
       // Decoded frames can be ready at once; without this, a slow draw would starve the page.
