@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DARK_PALETTE, RADII, VIDEO_ASPECT_RATIO } from '@/constants/theme';
@@ -7,7 +7,8 @@ interface PortraitFrameProps {
   /** Applied to the outer view, which must have no padding. */
   style?: StyleProp<ViewStyle>;
   borderRadius?: number;
-  children: ReactNode;
+  /** A function receives the size of the box in pt. */
+  children: ReactNode | ((size: { width: number; height: number }) => ReactNode);
 }
 
 /** The largest 9:16 box that fits the available space. */
@@ -17,6 +18,7 @@ export function PortraitFrame({
   children,
 }: PortraitFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const size = useMemo(() => ({ width, height: width / VIDEO_ASPECT_RATIO }), [width]);
   return (
     <View
       style={[styles.container, style]}
@@ -24,8 +26,8 @@ export function PortraitFrame({
         // A covered screen reports an empty layout.
         if (layout.width > 0) setWidth(Math.min(layout.width, layout.height * VIDEO_ASPECT_RATIO));
       }}>
-      <View style={[styles.frame, { width, height: width / VIDEO_ASPECT_RATIO, borderRadius }]}>
-        {children}
+      <View style={[styles.frame, size, { borderRadius }]}>
+        {typeof children === 'function' ? children(size) : children}
       </View>
     </View>
   );

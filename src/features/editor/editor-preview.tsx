@@ -11,32 +11,37 @@ import type { Composition } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { describeRenderError } from '@/utils/error-messages';
 
+import type { FrameSize } from './overlay-geometry';
 import type { PreviewPlanState } from './use-preview-plan';
 
 interface EditorPreviewProps {
   composition: Composition;
   preview: PreviewPlanState;
-  /** Drawn over the picture. */
-  children?: ReactNode;
+  /** Returns the views that lie over the picture. */
+  renderLayer(frame: FrameSize): ReactNode;
 }
 
 export function EditorPreview({
   composition,
-  preview: { drawnComposition, error, engineKey, restartEngine },
-  children,
+  preview: { isReady, error, engineKey, restartEngine },
+  renderLayer,
 }: EditorPreviewProps): ReactElement {
   const { openScreen } = useScreenNavigation();
   return (
     <>
       <PortraitFrame>
-        <EngineSurface key={engineKey} />
-        {!error && children}
-        {!drawnComposition && !error && (
-          <ActivityIndicator
-            aria-label="Loading preview"
-            color={DARK_PALETTE.text}
-            style={styles.spinner}
-          />
+        {(frame) => (
+          <>
+            <EngineSurface key={engineKey} />
+            {isReady && renderLayer(frame)}
+            {!isReady && !error && (
+              <ActivityIndicator
+                aria-label="Loading preview"
+                color={DARK_PALETTE.text}
+                style={styles.spinner}
+              />
+            )}
+          </>
         )}
       </PortraitFrame>
       {error && (

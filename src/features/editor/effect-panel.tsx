@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { OPTION_TILE_WIDTH, OptionTile } from '@/components/option-tile';
 import { SPACING } from '@/constants/theme';
 import { type AssetType, listAssets } from '@/domain/catalogue';
 import { type Composition, type EffectSelection, effectSelectionSchema } from '@/domain/records';
@@ -11,7 +12,6 @@ import { useRecordStore } from '@/store/use-records';
 
 import type { EffectToolId } from './editor-store';
 import { createErrorLogger } from './log-engine-error';
-import { OPTION_TILE_WIDTH, OptionTile } from './option-tile';
 import { TOOL_NAMES } from './tools';
 
 interface EffectTool {

@@ -1,45 +1,129 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Layers from 'lucide-react-native/icons/layers';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Touchable } from '@/components/touchable';
+import { ConfirmDialog } from '@/components/dialog';
+import { IconButton } from '@/components/icon-button';
+import { Touchable, type TouchableProps } from '@/components/touchable';
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
-import type { Composition } from '@/domain/records';
+import type { Composition, Overlay } from '@/domain/records';
+import { describeOverlay } from '@/features/overlays/describe-overlay';
+import { editProject } from '@/store/project-actions';
+import { useRecordStore } from '@/store/use-records';
 
 import { useEditorState } from './editor-store';
 import { findSegmentAtTime } from './timeline-layout';
+import { TOOL_NAMES } from './tools';
 import type { PreviewPlayback } from './use-preview-playback';
 
-interface SelectionActionsProps {
-  composition: Composition;
-  playback: PreviewPlayback;
-}
-
-/** The buttons beside the time display. */
-export function SelectionActions({ composition, playback }: SelectionActionsProps): ReactElement {
-  const { selectedToolId, selectSegment } = useEditorState((state) => state);
+function PillButton({
+  icon: Icon,
+  label,
+  ...touchableProps
+}: TouchableProps & { icon: LucideIcon; label: string }): ReactElement {
   return (
-    <Touchable
-      aria-label="Edit Clip"
-      aria-expanded={selectedToolId === 'clip'}
-      testID="edit-clip-button"
-      style={styles.pillTarget}
-      onPress={() =>
-        selectSegment(findSegmentAtTime(composition.segments, playback.playheadMs.get()).id)
-      }>
+    <Touchable aria-label={label} {...touchableProps} style={styles.pillTarget}>
       <View style={styles.pill}>
-        <SlidersHorizontal size={16} color={DARK_PALETTE.text} />
-        <AppText variant="footnote" isBold maxFontSizeMultiplier={1.2}>
-          Edit Clip
+        <Icon size={16} color={DARK_PALETTE.text} />
+        <AppText variant="footnote" isBold maxFontSizeMultiplier={1.1}>
+          {label}
         </AppText>
       </View>
     </Touchable>
   );
 }
 
+/** The buttons beside the time display while an overlay is selected. */
+export function OverlayActions({ overlay }: { overlay: Overlay }): ReactElement {
+  const store = useRecordStore();
+  const { selectTool, editText, clearSelection } = useEditorState((state) => state);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isText = overlay.kind === 'text';
+
+  function deleteOverlay(): void {
+    clearSelection();
+    void editProject(store, overlay.projectId, ({ overlays }) => ({
+      overlays: overlays.filter(({ id }) => id !== overlay.id),
+    }));
+  }
+
+  return (
+    <>
+      {isText && (
+        <IconButton
+          icon={Pencil}
+          label="Edit Text"
+          testID="edit-text-button"
+          onPress={() => editText(overlay.id)}
+        />
+      )}
+      <IconButton
+        icon={Trash}
+        label={`Delete ${describeOverlay(overlay)}`}
+        testID="delete-overlay-button"
+        onPress={isText ? () => setIsConfirming(true) : deleteOverlay}
+      />
+      <IconButton
+        icon={Layers}
+        label={TOOL_NAMES.layers}
+        testID="layers-button"
+        onPress={() => selectTool('layers')}
+      />
+      <IconButton icon={Check} label="Deselect" testID="deselect-button" onPress={clearSelection} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Delete this text?"
+          message="It will be removed from your video."
+          confirmLabel="Delete"
+          onConfirm={deleteOverlay}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ProjectActionsProps {
+  composition: Composition;
+  playback: PreviewPlayback;
+}
+
+/** The buttons beside the time display while no overlay is selected. */
+export function ProjectActions({
+  composition: { segments, overlays },
+  playback: { playheadMs },
+}: ProjectActionsProps): ReactElement {
+  const { selectedToolId, selectTool, selectSegment } = useEditorState((state) => state);
+  return (
+    <>
+      {overlays.length > 0 && (
+        <PillButton
+          icon={Layers}
+          label={TOOL_NAMES.layers}
+          aria-expanded={selectedToolId === 'layers'}
+          testID="layers-button"
+          onPress={() => selectTool('layers')}
+        />
+      )}
+      <PillButton
+        icon={SlidersHorizontal}
+        label={TOOL_NAMES.clip}
+        aria-expanded={selectedToolId === 'clip'}
+        testID="edit-clip-button"
+        onPress={() => selectSegment(findSegmentAtTime(segments, playheadMs.get()).id)}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  pillTarget: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  pillTarget: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', marginLeft: SPACING.sm },
   pill: {
     height: 32,
     flexDirection: 'row',

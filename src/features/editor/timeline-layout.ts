@@ -3,7 +3,7 @@ import { getOutputStartTimesMs } from '@/domain/timeline';
 
 export const TRACK_HEIGHT = 44;
 /** Room on each side of the track for a range handle. */
-export const TRACK_INSET = 16;
+export const TRACK_INSET = 12;
 export const TIMELINE_HEIGHT = 56;
 
 const TILE_WIDTH = 28;

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     height: TRACK_HEIGHT + 2 * OUTLINE_WIDTH,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: SPACING.sm,
-    borderColor: DARK_PALETTE.accent,
+    borderColor: DARK_PALETTE.white,
     pointerEvents: 'none',
   },
   playhead: {

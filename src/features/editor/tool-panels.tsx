@@ -1,22 +1,40 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
 import { SPACING } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
 import { MusicPanel } from '@/features/music/music-panel';
+import { AnimatedPanel } from '@/features/overlays/animated-panel';
+import { StickerPanel } from '@/features/overlays/sticker-panel';
+import { TextComposer } from '@/features/overlays/text-composer';
+import { useRecordStore } from '@/store/use-records';
 
 import { ClipPanel, ClipStepper } from './clip-panel';
 import { type PanelId, useEditorState } from './editor-store';
 import { EffectPanel } from './effect-panel';
+import { LayersPanel } from './layers-panel';
+import { isShownAtPlayhead } from './overlay-geometry';
 import { SHEET_HEADER_HEIGHT, ToolSheet } from './tool-sheet';
 import { TOOL_TABS_HEIGHT } from './tool-tabs';
 import { TOOL_NAMES } from './tools';
+import { dependsOnTime } from './use-editor-preview';
+import { commitOverlay } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
 
-const OPTION_ROW_HEIGHT = 132;
-const CONTENT_HEIGHTS: Partial<Record<PanelId, number>> = { clip: 60, music: 200, stickers: 220 };
+function getContentHeight(panelId: PanelId, windowHeight: number): number {
+  switch (panelId) {
+    case 'clip':
+      return 60;
+    case 'music':
+      return 200;
+    case 'stickers':
+      return Math.max(240, Math.round(windowHeight / 3));
+    default:
+      return 132;
+  }
+}
 
 interface ToolPanelsProps {
   composition: Composition;
@@ -26,85 +44,110 @@ interface ToolPanelsProps {
   sheetInset: SharedValue<number>;
 }
 
-/** The bottom sheet, with the panel of the selected tool. */
+/** The selected tool: a panel in the bottom sheet, or the Text Composer over the whole screen. */
 export function ToolPanels({
   composition,
   playback,
   canPlay,
   sheetInset,
-}: ToolPanelsProps): ReactElement | null {
-  const editorState = useEditorState((state) => state);
-  const { selectedToolId, clearSelection } = editorState;
+}: ToolPanelsProps): ReactElement {
+  const store = useRecordStore();
+  const { height: windowHeight } = useWindowDimensions();
+  const { selectedToolId, selectedSegmentId, selectedOverlayId, selectOverlay, clearSelection } =
+    useEditorState((state) => state);
   const isOpen = selectedToolId !== null && selectedToolId !== 'text';
   // The last selection stays on the sheet while it slides out.
-  const [displayedState, setDisplayedState] = useState(isOpen ? editorState : null);
-  if (isOpen && displayedState !== editorState) setDisplayedState(editorState);
-  const panelId = (displayedState?.selectedToolId ?? null) as PanelId | null;
+  const [panel, setPanel] = useState<{ id: PanelId; segmentId: string | null } | null>(null);
+  if (isOpen && (panel?.id !== selectedToolId || panel.segmentId !== selectedSegmentId)) {
+    setPanel({ id: selectedToolId, segmentId: selectedSegmentId });
+  }
 
-  const contentHeight = (panelId && CONTENT_HEIGHTS[panelId]) ?? OPTION_ROW_HEIGHT;
-  const openInset = panelId
-    ? SHEET_HEADER_HEIGHT + contentHeight + SPACING.xs - TOOL_TABS_HEIGHT
-    : 0;
+  const contentHeight = panel ? getContentHeight(panel.id, windowHeight) : 0;
+  const openInset = panel ? SHEET_HEADER_HEIGHT + contentHeight + SPACING.xs - TOOL_TABS_HEIGHT : 0;
   const animatedIndex = useSharedValue(-1);
   useAnimatedReaction(
     () => (1 + animatedIndex.get()) * openInset,
     (inset) => sheetInset.set(inset),
   );
 
-  const startPlayback = (): void => playback.setPlaying(canPlay);
-  // The mixer is set by ear, and the system's file picker pauses the preview.
-  const startMixerPlayback = useEffectEvent(startPlayback);
+  // The mixer is set by ear. Picking a music file pauses the preview, so a new file resumes it.
+  const setPlaying = useEffectEvent(playback.setPlaying);
   useEffect(() => {
-    if (selectedToolId === 'music' && canPlay) startMixerPlayback();
+    if (selectedToolId === 'music' && canPlay) setPlaying(true);
+    if (selectedToolId === 'text') setPlaying(false);
   }, [canPlay, composition.musicUri, selectedToolId]);
 
-  if (panelId === null) return null;
+  function revealOverlay(overlayId: string, { isNew = false } = {}): void {
+    // `composition` lacks an overlay that was added in the same event.
+    const overlay = store.getState().overlays.find(({ id }) => id === overlayId);
+    if (!overlay) return;
+    selectOverlay(overlayId);
+    commitOverlay(store, overlayId);
+    playback.setPlaying(canPlay && isNew && dependsOnTime(overlay));
+    if (!isShownAtPlayhead(overlay, playback.playheadMs.get(), playback.durationMs)) {
+      playback.seekToTime(overlay.startMs);
+    }
+  }
 
-  const { segments } = composition;
-  const segmentIndex = segments.findIndex(({ id }) => id === displayedState?.selectedSegmentId);
+  const { segments, overlays } = composition;
+  const segmentIndex = segments.findIndex(({ id }) => id === panel?.segmentId);
   const clipProps = { segments, index: Math.max(0, segmentIndex), playback };
+  const pickerProps = { composition, onAdded: (id: string) => revealOverlay(id, { isNew: true }) };
 
-  function renderPanel(id: PanelId): ReactElement | null {
-    switch (id) {
+  function renderPanel(panelId: PanelId): ReactElement {
+    switch (panelId) {
       case 'clip':
         return <ClipPanel {...clipProps} />;
       case 'music':
         return <MusicPanel composition={composition} />;
-      case 'layers':
       case 'stickers':
+        return <StickerPanel {...pickerProps} />;
       case 'animated':
-        return null;
+        return <AnimatedPanel {...pickerProps} />;
+      case 'layers':
+        return <LayersPanel overlays={overlays} onSelect={revealOverlay} />;
       default:
         return (
           <EffectPanel
-            key={id}
-            toolId={id}
+            key={panelId}
+            toolId={panelId}
             composition={composition}
             isPreviewLoaded={canPlay}
-            onApplied={id === 'motion' ? startPlayback : undefined}
+            onApplied={panelId === 'motion' ? () => playback.setPlaying(canPlay) : undefined}
           />
         );
     }
   }
 
   return (
-    <ToolSheet
-      isOpen={isOpen}
-      title={
-        panelId === 'clip' ? (
-          <ClipStepper {...clipProps} />
-        ) : (
-          <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
-            {TOOL_NAMES[panelId]}
-          </AppText>
-        )
-      }
-      contentHeight={contentHeight}
-      animatedIndex={animatedIndex}
-      onDismiss={clearSelection}
-      onClosed={() => setDisplayedState(null)}>
-      {renderPanel(panelId)}
-    </ToolSheet>
+    <>
+      {panel && (
+        <ToolSheet
+          isOpen={isOpen}
+          title={
+            panel.id === 'clip' ? (
+              <ClipStepper {...clipProps} />
+            ) : (
+              <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
+                {TOOL_NAMES[panel.id]}
+              </AppText>
+            )
+          }
+          contentHeight={contentHeight}
+          animatedIndex={animatedIndex}
+          onDismiss={clearSelection}
+          onClosed={() => setPanel(null)}>
+          {renderPanel(panel.id)}
+        </ToolSheet>
+      )}
+      {selectedToolId === 'text' && (
+        <TextComposer
+          composition={composition}
+          overlayId={selectedOverlayId}
+          onClose={selectOverlay}
+        />
+      )}
+    </>
   );
 }
 

@@ -89,7 +89,10 @@ export function ToolSheet({
           if (isOpen) onDismiss();
           onClosed();
         }}>
-        <View testID="tool-panel" aria-hidden={!isOpen} style={{ height: contentHeight }}>
+        <View
+          testID="tool-panel"
+          aria-hidden={!isOpen}
+          style={{ height: contentHeight, pointerEvents: isOpen ? 'auto' : 'none' }}>
           {children}
         </View>
       </BottomSheet>

@@ -17,6 +17,8 @@ export interface PreviewPlanState {
   /** The composition that the engine drew last; null until its first frame. */
   drawnComposition: Composition | null;
   error: RenderError | null;
+  /** True when the engine shows a picture. */
+  isReady: boolean;
   /** The `key` of the engine surface. */
   engineKey: number;
   restartEngine(): void;
@@ -77,5 +79,6 @@ export function usePreviewPlan(
     setEngineKey((key) => key + 1);
   }, []);
 
-  return { drawnComposition, error, engineKey, restartEngine };
+  const isReady = drawnComposition !== null && error === null;
+  return { drawnComposition, error, isReady, engineKey, restartEngine };
 }

@@ -22,6 +22,7 @@ const SEEK_DEBOUNCE_MS = 200;
 export interface PreviewPlayback {
   /** Output time of the previewed frame. */
   playheadMs: SharedValue<number>;
+  durationMs: number;
   isPlaying: boolean;
   /** True while playback waits for its sound. */
   isBuffering: boolean;
@@ -60,9 +61,7 @@ export function usePreviewPlayback(durationMs: number): PreviewPlayback {
 
   const sendSeek = useCallback(
     (timeMs: number) => {
-      setPausedTimeMs(null);
       clearTimeout(debounceIdRef.current);
-      debounceIdRef.current = setTimeout(() => setPausedTimeMs(timeMs), SEEK_DEBOUNCE_MS);
       pendingSeekCountRef.current++;
       engineClient
         .sendRequest('seekPreview', { timeMs })
@@ -79,6 +78,7 @@ export function usePreviewPlayback(durationMs: number): PreviewPlayback {
       // The next report then places the playhead instead of animating it.
       if (reportedTimeMsRef.current !== null) reportedTimeMsRef.current = Infinity;
       sendSeek(timeMs);
+      setPausedTimeMs(timeMs);
     },
     [playheadMs, sendSeek],
   );
@@ -96,6 +96,8 @@ export function usePreviewPlayback(durationMs: number): PreviewPlayback {
       // A report may have moved the playhead since the UI thread set it.
       if (sendPlaying(false)) playheadMs.set(timeMs);
       sendSeek(timeMs);
+      setPausedTimeMs(null);
+      debounceIdRef.current = setTimeout(() => setPausedTimeMs(timeMs), SEEK_DEBOUNCE_MS);
     },
     [playheadMs, sendPlaying, sendSeek],
   );
@@ -133,6 +135,7 @@ export function usePreviewPlayback(durationMs: number): PreviewPlayback {
 
   return {
     playheadMs,
+    durationMs,
     isPlaying: status !== 'paused',
     isBuffering: status === 'buffering',
     pausedTimeMs: status === 'paused' ? pausedTimeMs : null,

@@ -2,11 +2,11 @@ import { Image } from 'expo-image';
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { OptionTile } from '@/components/option-tile';
 import { StoredImage } from '@/components/stored-image';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { listAssets } from '@/domain/catalogue';
 import type { Composition } from '@/domain/records';
-import { OptionTile } from '@/features/editor/option-tile';
 
 import { type OverlayContent, useAddOverlay } from './use-add-overlay';
 import { useOverlayPicture } from './use-overlay-picture';

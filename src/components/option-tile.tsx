@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Touchable, type TouchableProps } from '@/components/touchable';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Touchable, type TouchableProps } from './touchable';
 
 export const OPTION_TILE_WIDTH = 66;
 
@@ -39,7 +40,7 @@ export function OptionTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: OPTION_TILE_WIDTH, alignItems: 'center', gap: SPACING.xs },
+  tile: { width: OPTION_TILE_WIDTH, alignItems: 'center', gap: SPACING.xs },
   outline: {
     padding: SPACING.xxs,
     borderWidth: 1.5,
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     height: 96,
     overflow: 'hidden',
     borderRadius: RADII.thumbnail,
-    backgroundColor: DARK_PALETTE.surface,
+    backgroundColor: DARK_PALETTE.hairline,
     pointerEvents: 'none',
   },
 });

@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Overlay } from '@/domain/records';
+
+import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
+import { dependsOnTime, type EditorPreviewState } from './use-editor-preview';
+import type { OverlayEditing } from './use-overlay-editing';
+import { useOverlayBitmap } from './use-overlay-requests';
+import type { PreviewPlayback } from './use-preview-playback';
+
+interface OverlayBitmapViewProps {
+  overlay: Overlay;
+  frame: FrameSize;
+  editing: OverlayEditing;
+  playback: PreviewPlayback;
+  preview: EditorPreviewState;
+}
+
+/** An overlay's bitmap, transformed on the UI thread. */
+export function OverlayBitmapView({
+  overlay,
+  frame,
+  editing: { liveOverlays },
+  playback: { playheadMs, pausedTimeMs, durationMs },
+  preview: { drawnComposition, reportBitmapDisplayed },
+}: OverlayBitmapViewProps): ReactElement {
+  const bitmap = useOverlayBitmap(overlay, dependsOnTime(overlay) ? pausedTimeMs : 0);
+  const drawnOverlay = drawnComposition?.overlays.find(({ id }) => id === overlay.id);
+
+  const animatedStyle = useAnimatedStyle(() => {
+    // While the engine draws the overlay too, the bitmap covers that copy exactly.
+    const shown = drawnOverlay ?? liveOverlays.get()[overlay.id] ?? overlay;
+    return {
+      opacity: isShownAtPlayhead(shown, playheadMs.get(), durationMs) ? 1 : 0,
+      transform: [
+        { translateX: (shown.x - 0.5) * frame.width },
+        { translateY: (shown.y - 0.5) * frame.height },
+        { rotate: `${shown.rotation}rad` },
+        { scale: shown.scale },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View aria-hidden style={[styles.layer, animatedStyle]}>
+      {bitmap && (
+        <Image
+          testID="overlay-bitmap"
+          source={{ uri: bitmap.uri }}
+          accessibilityLabel=""
+          allowDownscaling={false}
+          cachePolicy="none"
+          contentFit="fill"
+          style={{ width: bitmap.width * frame.width, height: bitmap.height * frame.width }}
+          onDisplay={() => reportBitmapDisplayed(overlay.id)}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

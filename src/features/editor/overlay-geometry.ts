@@ -1,0 +1,131 @@
+import { clamp } from 'react-native-reanimated';
+
+import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
+import type { Overlay } from '@/domain/records';
+import type { OverlaySize } from '@/render/bridge/protocol';
+
+/** An overlay's centre stays this fraction of the frame away from each edge. */
+const EDGE_MARGIN = 0.04;
+const QUARTER_TURN = Math.PI / 2;
+/** A rotation this close to a quarter turn becomes one, so that text is easy to level. */
+const ROTATION_SNAP_RADIANS = 0.05;
+
+export type OverlayTransform = Pick<Overlay, 'x' | 'y' | 'scale' | 'rotation'>;
+export type OverlaySizes = Record<string, OverlaySize | undefined>;
+
+/** In pt, from the top left corner of the preview. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** In pt. */
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
+/** A rectangle around the centre `x`, `y`. */
+export interface RotatedBox extends Point, FrameSize {
+  rotation: number;
+}
+
+/** Keeps an overlay on screen, and within the scale limits. */
+export function constrainTransform({ x, y, scale, rotation }: OverlayTransform): OverlayTransform {
+  'worklet';
+  const levelRotation = Math.round(rotation / QUARTER_TURN) * QUARTER_TURN;
+  return {
+    x: clamp(x, EDGE_MARGIN, 1 - EDGE_MARGIN),
+    y: clamp(y, EDGE_MARGIN, 1 - EDGE_MARGIN),
+    scale: clamp(scale, MIN_OVERLAY_SCALE, MAX_OVERLAY_SCALE),
+    rotation: Math.abs(rotation - levelRotation) < ROTATION_SNAP_RADIANS ? levelRotation : rotation,
+  };
+}
+
+function rotatePoint({ x, y }: Point, radians: number): Point {
+  'worklet';
+  const cosine = Math.cos(radians);
+  const sine = Math.sin(radians);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Returns the box of an overlay on the preview, enlarged to a touch target. */
+export function getTouchBox(
+  { x, y, scale, rotation }: OverlayTransform,
+  size: OverlaySize,
+  frame: FrameSize,
+): RotatedBox {
+  'worklet';
+  return {
+    x: x * frame.width,
+    y: y * frame.height,
+    width: Math.max(MIN_TARGET_SIZE, size.width * scale * frame.width),
+    height: Math.max(MIN_TARGET_SIZE, size.height * scale * frame.width),
+    rotation,
+  };
+}
+
+function containsPoint(box: RotatedBox, point: Point): boolean {
+  'worklet';
+  const { x, y } = rotatePoint({ x: point.x - box.x, y: point.y - box.y }, -box.rotation);
+  return Math.abs(x) <= box.width / 2 && Math.abs(y) <= box.height / 2;
+}
+
+/** Returns the bottom right corner of `box`, moved inside `frame` as far as a handle needs. */
+export function getHandlePosition(box: RotatedBox, frame: FrameSize): Point {
+  'worklet';
+  const corner = rotatePoint({ x: box.width / 2, y: box.height / 2 }, box.rotation);
+  const margin = MIN_TARGET_SIZE / 2;
+  return {
+    x: clamp(box.x + corner.x, margin, frame.width - margin),
+    y: clamp(box.y + corner.y, margin, frame.height - margin),
+  };
+}
+
+/** Scales and rotates `transform` around its centre as a handle moves from `start` to `end`. */
+export function applyHandleDrag(
+  transform: OverlayTransform,
+  frame: FrameSize,
+  start: Point,
+  end: Point,
+): OverlayTransform {
+  'worklet';
+  const [from, to] = [start, end].map((point) => {
+    const x = point.x - transform.x * frame.width;
+    const y = point.y - transform.y * frame.height;
+    return { distance: Math.max(MIN_TARGET_SIZE / 4, Math.hypot(x, y)), angle: Math.atan2(y, x) };
+  });
+  return constrainTransform({
+    ...transform,
+    scale: (transform.scale * to.distance) / from.distance,
+    rotation: transform.rotation + to.angle - from.angle,
+  });
+}
+
+/** The end of the video shows its last frame, so a range that reaches it includes it. */
+export function isShownAtPlayhead(
+  { startMs, endMs }: Overlay,
+  playheadMs: number,
+  durationMs: number,
+): boolean {
+  'worklet';
+  return startMs <= playheadMs && Math.min(playheadMs, durationMs - 1) < endMs;
+}
+
+/** Returns the front overlay at `point`. Animations fill the frame, so they are never hit. */
+export function findOverlayAtPoint(
+  overlays: readonly Overlay[],
+  sizes: OverlaySizes,
+  frame: FrameSize,
+  point: Point,
+): Overlay | undefined {
+  'worklet';
+  return overlays
+    .filter((overlay) => {
+      const size = sizes[overlay.id];
+      if (!size || overlay.kind === 'animated') return false;
+      return containsPoint(getTouchBox(overlay, size, frame), point);
+    })
+    .sort((first, second) => second.z - first.z)[0];
+}

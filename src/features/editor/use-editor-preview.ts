@@ -1,0 +1,53 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Composition, Overlay } from '@/domain/records';
+
+import { type PreviewPlanState, usePreviewPlan } from './use-preview-plan';
+import type { PreviewPlayback } from './use-preview-playback';
+
+export interface EditorPreviewState extends PreviewPlanState {
+  /** The overlays that React Native shows as bitmaps over the engine's picture. */
+  bitmapOverlays: Overlay[];
+  reportBitmapDisplayed(overlayId: string): void;
+}
+
+export function dependsOnTime({ kind }: Overlay): boolean {
+  return kind === 'gif' || kind === 'animated';
+}
+
+/**
+ * Previews `composition`, with `selectedOverlay` as a bitmap that gestures move without the bridge.
+ * The two views cannot change in the same frame, so they overlap instead of leaving a gap: the
+ * engine omits an overlay after its bitmap is displayed, and the bitmap goes after the engine has
+ * drawn the overlay again. An overlay that moves by itself is a bitmap only on a paused frame.
+ */
+export function useEditorPreview(
+  composition: Composition,
+  selectedOverlay: Overlay | undefined,
+  { pausedTimeMs, playheadMs }: PreviewPlayback,
+): EditorPreviewState {
+  const [displayedIds, setDisplayedIds] = useState<readonly string[]>([]);
+  const isMoving = selectedOverlay && dependsOnTime(selectedOverlay) && pausedTimeMs === null;
+  const bitmapId = isMoving ? undefined : selectedOverlay?.id;
+  const omittedId = displayedIds.find((id) => id === bitmapId);
+
+  const engineComposition = useMemo(
+    () => ({ ...composition, overlays: composition.overlays.filter(({ id }) => id !== omittedId) }),
+    [composition, omittedId],
+  );
+  const plan = usePreviewPlan(engineComposition, playheadMs);
+
+  const isDrawPending = plan.drawnComposition !== engineComposition;
+  const keptIds = displayedIds.filter((id) => plan.isReady && (id === omittedId || isDrawPending));
+  if (keptIds.length < displayedIds.length) setDisplayedIds(keptIds);
+
+  const reportBitmapDisplayed = useCallback(
+    (overlayId: string) =>
+      setDisplayedIds((ids) => (ids.includes(overlayId) ? ids : [...ids, overlayId])),
+    [],
+  );
+  const bitmapOverlays = composition.overlays.filter(
+    ({ id }) => id === bitmapId || keptIds.includes(id),
+  );
+  return { ...plan, bitmapOverlays, reportBitmapDisplayed };
+}

@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import { patchRecord } from '@/domain/composition';
+import { getNextZ } from '@/domain/overlay-rules';
+import type { Overlay } from '@/domain/records';
+import { editProject } from '@/store/project-actions';
+import type { RecordStore } from '@/store/record-store';
+import { useRecordStore } from '@/store/use-records';
+
+import type { OverlayTransform } from './overlay-geometry';
+import type { RangeEdge, TimeRange } from './overlay-range';
+
+export type OverlayChanges = Partial<OverlayTransform & TimeRange>;
+
+export type GestureName = 'pan' | 'pinch' | 'rotation' | 'handle' | RangeEdge;
+
+/** The methods are worklets. Gestures can overlap; the store is written when the last one ends. */
+export interface OverlayEditing {
+  /** The overlays by id, with the changes of the running gestures. */
+  liveOverlays: SharedValue<Record<string, Overlay>>;
+  /**
+   * Returns the id of the overlay that the gesture edits: `overlayId`, unless it is a pinch or a
+   * rotation that joins running gestures. Any other gesture replaces those.
+   */
+  beginGesture(name: GestureName, overlayId: string | null): string | null;
+  /** `getChanges` receives the overlay as it was when this gesture began, and as it is now. */
+  updateGesture(
+    name: GestureName,
+    getChanges: (initial: Overlay, current: Overlay) => OverlayChanges,
+  ): void;
+  endGesture(name: GestureName): void;
+}
+
+/** Stores `changes` and brings the overlay to the front. Nothing is written if nothing differs. */
+export function commitOverlay(
+  store: RecordStore,
+  overlayId: string,
+  changes: OverlayChanges = {},
+): void {
+  const storedOverlays = store.getState().overlays;
+  const overlay = storedOverlays.find(({ id }) => id === overlayId);
+  if (!overlay) return;
+  const otherOverlays = storedOverlays.filter(
+    (other) => other !== overlay && other.projectId === overlay.projectId,
+  );
+  const edited = { ...overlay, ...changes, z: Math.max(overlay.z, getNextZ(otherOverlays)) };
+  if (JSON.stringify(edited) === JSON.stringify(overlay)) return;
+  void editProject(store, overlay.projectId, ({ overlays }) => ({
+    overlays: patchRecord(overlays, overlayId, edited),
+  }));
+}
+
+/** Mirrors `overlays` on the UI thread, where gestures change them. */
+export function useOverlayEditing(overlays: readonly Overlay[]): OverlayEditing {
+  const store = useRecordStore();
+  const liveOverlays = useSharedValue<Record<string, Overlay>>({});
+  /** The edited overlay as it was when each running gesture began. */
+  const initialOverlays = useSharedValue<Partial<Record<GestureName, Overlay>>>({});
+
+  useEffect(() => {
+    const storedOverlays = Object.fromEntries(overlays.map((overlay) => [overlay.id, overlay]));
+    scheduleOnUI(() => {
+      const id = Object.values(initialOverlays.get()).at(0)?.id;
+      const editedOverlays = id && storedOverlays[id] ? { [id]: liveOverlays.get()[id] } : {};
+      liveOverlays.set({ ...storedOverlays, ...editedOverlays });
+    });
+  }, [initialOverlays, liveOverlays, overlays]);
+
+  const commitChanges = useCallback(
+    (overlayId: string, changes: OverlayChanges) => commitOverlay(store, overlayId, changes),
+    [store],
+  );
+
+  return useMemo<OverlayEditing>(
+    () => ({
+      liveOverlays,
+      beginGesture: (name, overlayId) => {
+        'worklet';
+        const joined = name === 'pinch' || name === 'rotation' ? initialOverlays.get() : {};
+        const id = Object.values(joined).at(0)?.id ?? overlayId;
+        const overlay = id === null ? undefined : liveOverlays.get()[id];
+        initialOverlays.set(overlay ? { ...joined, [name]: overlay } : {});
+        return id;
+      },
+      updateGesture: (name, getChanges) => {
+        'worklet';
+        const initial = initialOverlays.get()[name];
+        const current = initial && liveOverlays.get()[initial.id];
+        if (!current) return;
+        const changed = { ...current, ...getChanges(initial, current) };
+        liveOverlays.set({ ...liveOverlays.get(), [current.id]: changed });
+      },
+      endGesture: (name) => {
+        'worklet';
+        const running = { ...initialOverlays.get() };
+        const current = running[name] && liveOverlays.get()[running[name].id];
+        delete running[name];
+        initialOverlays.set(running);
+        if (!current || Object.keys(running).length > 0) return;
+        const { id, x, y, scale, rotation, startMs, endMs } = current;
+        scheduleOnRN(commitChanges, id, { x, y, scale, rotation, startMs, endMs });
+      },
+    }),
+    [commitChanges, initialOverlays, liveOverlays],
+  );
+}
