@@ -1,4 +1,14 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+  XML,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -22,7 +32,13 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // WRITE_EXTERNAL_STORAGE stays: without it, expo-media-library refuses to save on Android 10-12.
+    blockedPermissions: [
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       backgroundColor: '#000000',
@@ -52,4 +68,50 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Only a debug build uses the network, to load its code from Metro. */
+const withOfflineRelease: ConfigPlugin = (baseConfig) =>
+  withDangerousMod(baseConfig, [
+    'android',
+    async (modConfig) => {
+      const { platformProjectRoot } = modConfig.modRequest;
+      await XML.writeXMLAsync({
+        path: path.join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'),
+        xml: {
+          manifest: {
+            $: {
+              'xmlns:android': 'http://schemas.android.com/apk/res/android',
+              'xmlns:tools': 'http://schemas.android.com/tools',
+            },
+            'uses-permission': [
+              { $: { 'android:name': 'android.permission.INTERNET', 'tools:node': 'remove' } },
+            ],
+          },
+        },
+      });
+      return modConfig;
+    },
+  ]);
+
+/** Android's WebView otherwise reports usage statistics to Google. */
+const withWebViewMetricsOptOut: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (modConfig) => {
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults),
+      'android.webkit.WebView.MetricsOptOut',
+      'true',
+    );
+    return modConfig;
+  });
+
+/** Android's AsyncStorage otherwise refuses writes once all records total 6 MB. */
+const withAsyncStorageLimit: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (modConfig) => {
+    modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '256',
+    );
+    return modConfig;
+  });
+
+export default withOfflineRelease(withWebViewMetricsOptOut(withAsyncStorageLimit(config)));
