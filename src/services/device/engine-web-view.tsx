@@ -36,12 +36,17 @@ export const EngineWebView = memo(function EngineWebView({
         originWhitelist={ORIGIN_WHITELIST}
         allowsInlineMediaPlayback
         mediaPlaybackRequiresUserAction={false}
+        fraudulentWebsiteWarningEnabled={false}
         scrollEnabled={false}
         automaticallyAdjustContentInsets={false}
         style={styles.webView}
         onShouldStartLoadWithRequest={isEngineRequest}
         onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
-        onError={onCrash}
+        onError={(event) => {
+          // The default is a white page with the error's domain and code.
+          event.preventDefault();
+          onCrash();
+        }}
         onContentProcessDidTerminate={onCrash}
         onRenderProcessGone={onCrash}
       />
