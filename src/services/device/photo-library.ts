@@ -11,6 +11,7 @@ import { convertPermission } from './permission';
 
 const IS_ADD_ONLY = true;
 
+/** Add-only is the storage permission on Android 10 to 12, and always granted from Android 13. */
 export const devicePhotoLibrary: PhotoLibrary = {
   getPermission: async () => convertPermission(await getPermissionsAsync(IS_ADD_ONLY)),
   requestPermission: async () => convertPermission(await requestPermissionsAsync(IS_ADD_ONLY)),

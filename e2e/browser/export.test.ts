@@ -1,0 +1,162 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
+import { expect } from '@playwright/test';
+
+import { formatVideoFileName } from '@/domain/file-paths';
+
+import { downloadVideo, getControl, seedProject } from '../support/app-actions';
+import { test } from '../support/browser-fixture';
+import { generateClip } from '../support/generate-media';
+import {
+  decodeFrames,
+  getDecodeErrors,
+  getPixel,
+  probeFile,
+  readFrameIndex,
+} from '../support/inspect-video';
+
+const SOURCE_METADATA = { location: '+48.8577+002.2950/', make: 'Acme Phones', title: 'Private' };
+
+/** Opens the Export screen of a new one-second project, and returns the list of downloads. */
+async function openExport(page, devOptions = {}, segmentFields = {}) {
+  const sourcePath = generateClip({
+    seconds: 1,
+    color: 'red',
+    extension: '.mov',
+    outputArgs: Object.entries(SOURCE_METADATA).flatMap((entry) => ['-metadata', entry.join('=')]),
+  });
+  const projectId = await seedProject(page, { segments: [{ sourcePath, ...segmentFields }] });
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await page.goto(`/export?${new URLSearchParams({ projectId, ...devOptions })}`);
+  return downloads;
+}
+
+function expectStatus(page, expectedStatus) {
+  return expect
+    .poll(async () => (await readStoredRecords(page)).projects[0].status)
+    .toBe(expectedStatus);
+}
+
+test('acceptance check 9: permission refused', async ({ page }) => {
+  const downloads = await openExport(page, { photoLibrary: 'denied' });
+  await getControl(page, 'save-to-library-button').click();
+
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText('needs permission to add videos to your photo library');
+  await expect(dialog.getByRole('button', { name: 'Share' })).toBeVisible();
+  await getControl(page, 'open-settings-button').click();
+
+  await expect(getControl(page, 'notice')).toContainText('system settings');
+  await expect(getControl(page, 'save-to-library-button')).toHaveText('Save to Library');
+  expect(downloads).toEqual([]);
+  expect((await readStoredRecords(page)).projects[0].savedToLibraryAt).toBeNull();
+});
+
+// A trim that starts between keyframes cannot be copied.
+for (const [mode, firstFrameIndex, width, height] of [
+  ['copied', 0, 360, 640],
+  ['transcoded', 9, 720, 1280],
+]) {
+  test(`saves a ${mode} video as a dated, upright MP4 without source metadata`, async ({
+    page,
+  }) => {
+    const startTimeMs = Date.now();
+    await openExport(page, {}, { trimStartMs: (firstFrameIndex * 1000) / 30 });
+    const videoPath = await downloadVideo(page);
+
+    const { format, streams, video, audio } = probeFile(videoPath);
+    const creationTime = new Date(format.tags.creation_time);
+    expect(path.basename(videoPath)).toMatch(/^Takelet-\d{4}-\d\d-\d\d-\d{6}\.mp4$/);
+    expect(path.basename(videoPath)).toBe(formatVideoFileName(creationTime));
+    expect(creationTime.getTime()).toBeGreaterThan(startTimeMs - 1000);
+    expect(creationTime.getTime()).toBeLessThanOrEqual(Date.now());
+
+    expect(streams).toHaveLength(2);
+    expect(video).toMatchObject({ codec_tag_string: 'avc1', width, height });
+    expect(video.pix_fmt).toMatch(/^yuvj?420p$/);
+    expect(audio).toMatchObject({ codec_name: 'aac', profile: 'LC' });
+    const content = readFileSync(videoPath);
+    expect(content.indexOf('moov')).toBeLessThan(content.indexOf('mdat'));
+    expect(Object.values(SOURCE_METADATA).filter((value) => content.includes(value))).toEqual([]);
+    expect(Object.keys(format.tags).sort()).toEqual([
+      'compatible_brands',
+      'creation_time',
+      'major_brand',
+      'minor_version',
+    ]);
+
+    const frames = decodeFrames(videoPath);
+    expect(getDecodeErrors(videoPath)).toBe('');
+    expect(getPixel(frames[0], 0.5, 0.5)[0]).toBeGreaterThan(200);
+    expect([frames[0], frames.at(-1)].map(readFrameIndex)).toEqual([firstFrameIndex, 29]);
+    await expect(getControl(page, 'video-summary')).toContainText(`0:01 · ${width}×${height} · `);
+  });
+}
+
+test('keeps the video and Saved across a restart, and shares the same file', async ({ page }) => {
+  await openExport(page);
+  const savedPath = await downloadVideo(page);
+  const savedContent = readFileSync(savedPath);
+  await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
+
+  await page.reload();
+  await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
+  const sharedPath = await downloadVideo(page, 'share-button');
+  expect(path.basename(sharedPath)).toBe(path.basename(savedPath));
+  expect(readFileSync(sharedPath).equals(savedContent)).toBe(true);
+});
+
+test('shows the frames of a transcode, and leaves no file after Cancel', async ({ page }) => {
+  const segment = { sourcePath: generateClip({ seconds: 10 }), speed: 'slow' };
+  const projectId = await seedProject(page, { splitId: 'nine', segments: Array(3).fill(segment) });
+  await page.goto(`/export?projectId=${projectId}`);
+  await expect(page.locator('iframe')).toBeVisible();
+  await expect(getControl(page, 'export-cover')).toHaveCount(0);
+
+  await getControl(page, 'cancel-export-button').click();
+  await expectStatus(page, 'draft');
+  // A complete audio track may stay cached for the next export.
+  await expect
+    .poll(() => listStoredFiles(page))
+    .not.toContainEqual(expect.stringMatching(/^(renders\/|temporary\/(?!audio))/));
+});
+
+test('blocks the export under 200 MB of free space', async ({ page }) => {
+  await openExport(page, { freeSpaceMb: '199' });
+  await expect(page.getByText('needs at least 200 MB of free space')).toBeVisible();
+  await expectStatus(page, 'draft');
+});
+
+test('finishes a failed export on Retry', async ({ page }) => {
+  await openExport(page, { renderer: 'failing' });
+  await expect(page.getByRole('heading', { name: 'Could not export' })).toBeVisible();
+  await expectStatus(page, 'failed');
+
+  await getControl(page, 'retry-button').dblclick();
+  await expect(getControl(page, 'save-to-library-button')).toBeVisible();
+  await expectStatus(page, 'rendered');
+});
+
+test('explains unavailable sharing and a failing library', async ({ page }) => {
+  const downloads = await openExport(page, { sharing: 'unavailable', photoLibrary: 'failing' });
+  await getControl(page, 'share-button').click();
+  await expect(getControl(page, 'notice')).toHaveText('Sharing is not available on this device.');
+
+  await getControl(page, 'save-to-library-button').click();
+  await expect(page.getByRole('dialog')).toContainText('It is still safe in Takelet.');
+  expect(downloads).toEqual([]);
+});
+
+test('exports and saves a video while records cannot be written', async ({ page }) => {
+  await openExport(page, { storage: 'failing' });
+  const [videoPath] = await Promise.all([
+    downloadVideo(page),
+    expect(getControl(page, 'notice')).toContainText('Could not save'),
+  ]);
+  expect(getDecodeErrors(videoPath)).toBe('');
+  await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
+  await expectStatus(page, 'draft');
+});
