@@ -1,29 +1,18 @@
+import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
-// Shared, because constructing a formatter costs far more than formatting with it.
-const MONTH_DAY_FORMAT = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
-const FULL_DATE_FORMAT = new Intl.DateTimeFormat(undefined, {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-});
-const WEEKDAY_TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
-  weekday: 'long',
-  hour: 'numeric',
-  minute: '2-digit',
-});
-
-/** Formats as `Today`, `Yesterday`, `Jan 5` or `Dec 30, 2025`, with dates in the device's locale. */
+/** Formats as `Today`, `Yesterday`, `Jan 5` or `Dec 30, 2025`. */
 export function formatDay(dateTime: string): string {
-  const date = new Date(dateTime);
-  if (isToday(date)) return 'Today';
-  if (isYesterday(date)) return 'Yesterday';
-  return (isThisYear(date) ? MONTH_DAY_FORMAT : FULL_DATE_FORMAT).format(date);
+  if (isToday(dateTime)) return 'Today';
+  if (isYesterday(dateTime)) return 'Yesterday';
+  return format(dateTime, isThisYear(dateTime) ? 'MMM d' : 'MMM d, yyyy');
 }
 
-/** Formats as `Friday 6:15 PM`, in the device's locale. */
+/** Formats as `Friday, 6:15 PM`, with the clock format of the device's locale. */
 export function formatWeekdayTime(dateTime: string): string {
-  return WEEKDAY_TIME_FORMAT.format(new Date(dateTime));
+  const date = new Date(dateTime);
+  const time = date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return `${format(date, 'EEEE')}, ${time}`;
 }

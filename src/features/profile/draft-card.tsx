@@ -1,10 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useReducer } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
 import type { Project, Segment } from '@/domain/records';
+import { useAppStateListener } from '@/hooks/use-app-state';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { formatCount, formatDuration } from '@/utils/format';
 import { formatDay, formatWeekdayTime } from '@/utils/format-date';
@@ -25,6 +26,9 @@ export const DraftCard = memo(function DraftCard({
 }: DraftCardProps): ReactElement {
   const { openScreen } = useScreenNavigation();
   const missingCount = useMissingFileCount(segments.map(({ fileUri }) => fileUri));
+  // The day is relative to the current date, which can change while the app is in the background.
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useAppStateListener(forceRender);
   const title = formatWeekdayTime(project.updatedAt);
   const details = [
     formatCount(segments.length, 'clip'),

@@ -19,8 +19,8 @@ import { PendingExports } from './pending-exports';
 import { PostRow } from './post-row';
 import { ProfileSummary } from './profile-summary';
 
-/** Enough rows of either tab to fill the first screen of a tall phone. */
-const INITIAL_ROW_COUNTS: Record<HomeTab, number> = { videos: 3, drafts: 8 };
+/** Enough rows of either tab to fill one screen of a tall phone. */
+const BATCH_ROW_COUNTS: Record<HomeTab, number> = { videos: 3, drafts: 8 };
 /** In screens. It bounds the number of decoded thumbnails. */
 const LIST_WINDOW_SIZE = 7;
 
@@ -76,7 +76,8 @@ export function HomeList({
       testID="home-list"
       data={selectedTab === 'videos' ? postRows : draftRows}
       renderItem={renderRow}
-      initialNumToRender={INITIAL_ROW_COUNTS[selectedTab]}
+      initialNumToRender={BATCH_ROW_COUNTS[selectedTab]}
+      maxToRenderPerBatch={BATCH_ROW_COUNTS[selectedTab]}
       windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       ListHeaderComponent={
