@@ -1,0 +1,160 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { normalizeComposition } from '@/domain/composition';
+import { DIRECTORIES } from '@/domain/file-paths';
+import { createEmptyComposition, createSegment } from '@/domain/record-factories';
+import {
+  type Composition,
+  type Post,
+  type Profile,
+  projectSchema,
+  type Segment,
+} from '@/domain/records';
+import { computeRenderHash } from '@/render/render-hash';
+import type { Services } from '@/services/services';
+import { loadRecords } from '@/store/persistence';
+import { createRecordStore } from '@/store/record-store';
+import { storeThumbnail } from '@/store/thumbnail-actions';
+import { findUnusedVideoPath } from '@/utils/file-operations';
+
+import { addCachedBlob } from './blob-cache';
+import { encodeSampleVideo, type SampleShot } from './sample-video';
+
+const ID_PREFIX = 'sample-';
+const THUMBNAIL_SIZE = 640;
+const POST_INTERVAL_MINUTES = 1130;
+const LIKED_SHOT_INDEXES = [0, 1, 5];
+const AVATAR_SHOT_INDEX = 1;
+
+/** One post each, newest first. */
+const SHOTS: SampleShot[] = [
+  { facing: 'back', durationSeconds: 4 },
+  { facing: 'front', durationSeconds: 3 },
+  {
+    facing: 'back',
+    durationSeconds: 2,
+    crop: { x: 205, y: 200, zoom: 2.4 },
+    tint: { blendMode: 'multiply', colors: ['#4A3AA8', '#C879C9', '#FFA97A', '#5A55B5'] },
+  },
+  {
+    facing: 'back',
+    durationSeconds: 3,
+    crop: { x: 20, y: 190, zoom: 1.8 },
+    tint: { blendMode: 'color', colors: ['#FF5E62', '#FFB347', '#FF7E3F', '#B0308C'] },
+  },
+  { facing: 'back', durationSeconds: 2, crop: { x: 115, y: 50, zoom: 2.2 } },
+  {
+    facing: 'back',
+    durationSeconds: 2,
+    crop: { x: 100, y: 300, zoom: 2.8 },
+    tint: { blendMode: 'soft-light', colors: ['#FFD9A0', '#7CFF6B', '#00C060'] },
+  },
+];
+
+const DRAFTS = [
+  { shotIndexes: [4, 1, 0], ageMinutes: 25 },
+  { shotIndexes: [3, 2], ageMinutes: 1490 },
+  { shotIndexes: [1, 5, 0, 3], ageMinutes: 5570 },
+];
+
+type SampleSource = Pick<Segment, 'fileUri' | 'sourceDurationMs'> & { thumbnailUri: string };
+
+async function storeSource(services: Services, shot: SampleShot): Promise<SampleSource> {
+  const fileUri = `${DIRECTORIES.imports}/${services.createId()}.mp4`;
+  const cacheUri = addCachedBlob(await encodeSampleVideo(shot), '.mp4');
+  await services.fileStorage.moveFromCache(cacheUri, fileUri);
+  const range = { startMs: 0, endMs: shot.durationSeconds * 1000 };
+  const thumbnailUri = await storeThumbnail(services, fileUri, range, THUMBNAIL_SIZE);
+  return { fileUri, thumbnailUri, sourceDurationMs: range.endMs };
+}
+
+function createComposition(name: string, sources: SampleSource[], ageMinutes: number): Composition {
+  const projectId = `${ID_PREFIX}${name}`;
+  return normalizeComposition({
+    ...createEmptyComposition(projectId),
+    updatedAt: subMinutes(new Date(), ageMinutes).toISOString(),
+    segments: sources.map((source, index) =>
+      createSegment({ id: `${projectId}-${index}`, projectId, ...source }),
+    ),
+  });
+}
+
+async function copyImage(
+  services: Services,
+  sourcePath: string,
+  directory: string,
+): Promise<string> {
+  const path = `${directory}/${services.createId()}.jpg`;
+  await services.fileStorage.copyFile(sourcePath, path);
+  return path;
+}
+
+/** `composition` is `source` alone, so a copy of that file is its finished video. */
+async function storePost(
+  services: Services,
+  composition: Composition,
+  source: SampleSource,
+  liked: boolean,
+): Promise<Post> {
+  const { fileStorage } = services;
+  const createdAt = composition.updatedAt;
+  const videoUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.posts, new Date(createdAt));
+  await fileStorage.copyFile(source.fileUri, videoUri);
+  return {
+    id: services.createId(),
+    projectId: composition.id,
+    videoUri,
+    thumbnailUri: await copyImage(services, source.thumbnailUri, DIRECTORIES.thumbnails),
+    durationMs: composition.totalDurationMs,
+    liked,
+    likeCount: liked ? 1 : 0,
+    renderHash: computeRenderHash(composition),
+    savedToLibraryAt: null,
+    createdAt,
+  };
+}
+
+async function storeProfile(services: Services, avatarSourcePath: string): Promise<Profile> {
+  return {
+    id: services.createId(),
+    displayName: 'Maya Lindqvist',
+    bio: 'Small films from the coast, a minute at a time. Boats, balloons and the odd hello.',
+    avatarUri: await copyImage(services, avatarSourcePath, DIRECTORIES.avatars),
+    createdAt: new Date().toISOString(),
+  };
+}
+
+/**
+ * Adds sample posts and drafts to the stored records, and a profile if there is none. It does
+ * nothing while a sample project remains. Call it before the app opens the records.
+ */
+export async function addSampleData(services: Services): Promise<void> {
+  const { records } = await loadRecords(services.keyValueStore);
+  if (records.segments.some(({ projectId }) => projectId.startsWith(ID_PREFIX))) return;
+
+  const sources = await Promise.all(SHOTS.map((shot) => storeSource(services, shot)));
+  const postedCompositions = sources.map((source, index) =>
+    createComposition(`post-${index}`, [source], 90 + index * POST_INTERVAL_MINUTES),
+  );
+  const draftCompositions = DRAFTS.map(({ shotIndexes, ageMinutes }, index) => {
+    const draftSources = shotIndexes.map((shotIndex) => sources[shotIndex]);
+    return createComposition(`draft-${index}`, draftSources, ageMinutes);
+  });
+  const compositions = [...postedCompositions, ...draftCompositions];
+  const posts = await Promise.all(
+    postedCompositions.map((composition, index) =>
+      storePost(services, composition, sources[index], LIKED_SHOT_INDEXES.includes(index)),
+    ),
+  );
+  const profile =
+    records.profiles.at(0) ??
+    (await storeProfile(services, sources[AVATAR_SHOT_INDEX].thumbnailUri));
+
+  await createRecordStore(services, records).updateRecords(() => ({
+    segments: [...records.segments, ...compositions.flatMap(({ segments }) => segments)],
+    // Parsing drops the fields that only a composition has.
+    projects: [...records.projects, ...compositions.map((item) => projectSchema.parse(item))],
+    posts: [...records.posts, ...posts],
+    profiles: [profile],
+  }));
+}
