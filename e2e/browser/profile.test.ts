@@ -1,0 +1,95 @@
+import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
+import { generateMedia } from '@dev/node/ffmpeg';
+import { expect } from '@playwright/test';
+
+import { collectReferencedPaths } from '@/store/file-references';
+
+import { getControl, seedProject } from '../support/app-actions';
+import { test } from '../support/browser-fixture';
+import { expectAccessible } from '../support/expect-accessible';
+import { generateClip } from '../support/generate-media';
+
+test('acceptance check 1: first launch', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto('/');
+
+  await expect(page.getByRole('heading', { name: 'No videos yet' })).toBeVisible();
+  await expect(page.getByText('0 posts · 0 likes')).toBeVisible();
+  for (const name of ['Record', 'Import', 'Open camera', 'Edit Profile', 'About']) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+  await expect(page.getByText(/log ?in|sign ?(in|up)|account/i)).toHaveCount(0);
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('acceptance check 10: post, like and delete', async ({ page }) => {
+  const projectId = await seedProject(page, {
+    segments: [{ sourcePath: generateClip({ seconds: 1 }) }],
+  });
+  await page.goto(`/export?projectId=${projectId}`);
+  await getControl(page, 'post-button').dblclick();
+
+  const tile = getControl(page, 'post-tile');
+  await expect(tile.locator('img')).toHaveJSProperty('naturalHeight', 640);
+  const { posts, segments } = await readStoredRecords(page);
+  expect(posts).toHaveLength(1);
+  const postPaths = [posts[0].videoUri, posts[0].thumbnailUri];
+  expect(await listStoredFiles(page)).toEqual(expect.arrayContaining(postPaths));
+
+  await tile.click();
+  await expect
+    .poll(() => page.locator('video').evaluate((video) => video.currentTime))
+    .toBeGreaterThan(0);
+  await expect(getControl(page, 'like-count')).toHaveText('0');
+  await getControl(page, 'like-button').click();
+  await expect(getControl(page, 'like-count')).toHaveText('1');
+  await expectAccessible(page);
+
+  await page.goto('/');
+  await expect(page.getByText('1 post · 1 like')).toBeVisible();
+  await tile.click();
+  await getControl(page, 'delete-button').click();
+  await getControl(page, 'confirm-button').click();
+
+  await expect(page.getByRole('heading', { name: 'No videos yet' })).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+  for (const path of postPaths) await expect.poll(() => listStoredFiles(page)).not.toContain(path);
+  expect(await listStoredFiles(page)).toContain(segments[0].fileUri);
+  expect((await readStoredRecords(page)).posts).toEqual([]);
+});
+
+test('sample data is added once, and keeps an edited profile and a draft', async ({ page }) => {
+  const projectId = await seedProject(page, {
+    segments: [{ sourcePath: generateClip({ seconds: 1 }) }],
+  });
+  const photoPath = generateMedia(
+    ['-f', 'lavfi', '-i', 'testsrc2=s=2048x1536', '-frames:v', '1'],
+    '.jpg',
+  );
+  await page.goto('/profile');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Add Photo' }).click(),
+  ]);
+  await fileChooser.setFiles(photoPath);
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 512);
+  await page.getByLabel('Display name').fill('Ada 🎬');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Ada 🎬')).toBeVisible();
+  const { profiles } = await readStoredRecords(page);
+
+  await page.goto('/?sampleData=1');
+  await expect(getControl(page, 'post-tile')).toHaveCount(6, { timeout: 60_000 });
+  const records = await readStoredRecords(page);
+  expect(records.profiles).toEqual(profiles);
+  expect(records.projects.map(({ id }) => id)).toContain(projectId);
+
+  await page.goto('/?sampleData=1');
+  await page.getByRole('tab', { name: 'Drafts, 4' }).click();
+  await expect(getControl(page, 'draft-card')).toHaveCount(4);
+  await expectAccessible(page);
+  expect(await readStoredRecords(page)).toEqual(records);
+  expect(await listStoredFiles(page)).toEqual([...collectReferencedPaths(records)].sort());
+});
