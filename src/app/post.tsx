@@ -1,0 +1,1 @@
+export { PostViewerScreen as default } from '@/features/posts/post-viewer-screen';
