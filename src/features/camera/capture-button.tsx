@@ -23,7 +23,8 @@ interface CaptureButtonProps {
 
 /** The time of the touch or key itself, so that a busy JS thread cannot turn a tap into a hold. */
 function getEventTimeMs(event: GestureResponderEvent): number {
-  return event.nativeEvent.timestamp ?? event.timeStamp;
+  // In a browser, a key release is a DOM event, which has no `nativeEvent`.
+  return event.nativeEvent?.timestamp ?? event.timeStamp;
 }
 
 export function CaptureButton({
