@@ -30,10 +30,12 @@ export interface RecordingFaults {
   settleDelayMs?: number;
   /** The promise rejects although the file is playable, as on Android with a full disk. */
   rejectsAtEnd?: boolean;
+  /** An unmount resolves the promise, as on Android. Otherwise it rejects, as on iOS. */
+  resolvesOnUnmount?: boolean;
 }
 
 interface FakeCameraView extends CameraHandle {
-  /** Rejects a running recording, and leaves its file in the cache. */
+  /** Ends a running recording, and leaves its file in the cache. */
   unmountView(): void;
 }
 
@@ -56,7 +58,7 @@ function createCameraView(camera: FakeCamera, fileStorage: MemoryFileStorage): F
 
   async function recordFile(maxDurationSeconds: number): Promise<string> {
     const { startDelayMs = 0, overshootMs = 0, settleDelayMs = 0 } = camera.faults;
-    const { selfStopMs = Infinity, rejectsEarlyStop } = camera.faults;
+    const { selfStopMs = Infinity, rejectsEarlyStop, resolvesOnUnmount } = camera.faults;
     let { lostStopCount = 0, rejectsAtEnd } = camera.faults;
     const requestedAtMs = Date.now();
     const firstFrameMs = requestedAtMs + startDelayMs;
@@ -73,7 +75,7 @@ function createCameraView(camera: FakeCamera, fileStorage: MemoryFileStorage): F
           else endWriting();
         },
         unmountView() {
-          rejectsAtEnd = true;
+          rejectsAtEnd ||= !resolvesOnUnmount;
           endWriting();
         },
       };

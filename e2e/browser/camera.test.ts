@@ -1,6 +1,8 @@
 import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
 
+import { formatTimecode } from '@/utils/format';
+
 import { exportVideo, getControl, openCamera, recordClip } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { decodeAudio, measureRms, sliceSamples } from '../support/inspect-audio';
@@ -9,28 +11,120 @@ import {
   getDecodeErrors,
   getDominantChannel,
   getMeanColor,
+  getPixel,
   listFrameTimesMs,
   probeFile,
 } from '../support/inspect-video';
+
+/** How far a recording may differ from the time between two taps on a loaded machine. */
+const TAP_TOLERANCE_MS = 1500;
+
+/** The front scene has a green plant at its right edge, and a red wall at its left. */
+function getEdgeChannels(frame) {
+  return [0.02, 0.97].map((x) => getDominantChannel(getPixel(frame, x, 0.72)));
+}
+
+async function readDurations(page) {
+  return (await readStoredRecords(page)).segments.map(({ effectiveMs }) => effectiveMs);
+}
+
+test('acceptance check 2: recording limit', async ({ page }) => {
+  await openCamera(page);
+  await recordClip(page, 25_000);
+  await recordClip(page, 25_000);
+  await getControl(page, 'capture-button').click();
+  // The third clip would run for 20 s, but it ends without a tap.
+  await expect(getControl(page, 'clip-thumbnail')).toHaveCount(3, { timeout: 20_000 });
+
+  await expect(getControl(page, 'capture-timer')).toHaveText('1:00.0');
+  await expect(page.getByText('All 60 seconds are used')).toBeVisible();
+  await expect(getControl(page, 'capture-button')).toBeDisabled();
+  const bar = await page.getByRole('progressbar', { name: 'Recorded time' }).boundingBox();
+  const lastBlock = await getControl(page, 'progress-block').last().boundingBox();
+  expect(bar.x + bar.width - lastBlock.x - lastBlock.width).toBeLessThan(3);
+
+  const [firstMs, secondMs, thirdMs] = await readDurations(page);
+  expect(Math.abs(firstMs - 25_000)).toBeLessThan(TAP_TOLERANCE_MS);
+  expect(Math.abs(secondMs - 25_000)).toBeLessThan(TAP_TOLERANCE_MS);
+  expect(firstMs + secondMs + thirdMs).toBe(60_000);
+});
+
+test('acceptance check 3: slow speed', async ({ page }) => {
+  await openCamera(page);
+  await getControl(page, 'speed-slow').click();
+  await expect(getControl(page, 'remaining-time')).toHaveText('30.0s left to film');
+  await recordClip(page, 10_000);
+
+  const [{ speed, sourceDurationMs, effectiveMs }] = (await readStoredRecords(page)).segments;
+  expect(speed).toBe('slow');
+  expect(Math.abs(sourceDurationMs - 10_000)).toBeLessThan(TAP_TOLERANCE_MS);
+  expect(effectiveMs).toBe(2 * sourceDurationMs);
+  await expect(getControl(page, 'capture-timer')).toHaveText(formatTimecode(effectiveMs));
+
+  await getControl(page, 'next-button').click();
+  const videoPath = await exportVideo(page);
+  expect(getDecodeErrors(videoPath)).toBe('');
+  expect(Math.abs(probeFile(videoPath).durationMs - effectiveMs)).toBeLessThan(34);
+  expect(listFrameTimesMs(videoPath).at(-1)).toBeGreaterThan(effectiveMs - 1000);
+  const lastSecond = sliceSamples(decodeAudio(videoPath), effectiveMs - 1000, effectiveMs);
+  expect(measureRms(lastSecond)).toBeGreaterThan(0.01);
+});
 
 test('acceptance check 4: front and back joined', async ({ page }) => {
   await openCamera(page);
   await recordClip(page, 2000);
   await getControl(page, 'switch-camera-button').click();
   await recordClip(page, 2000);
+  const previewPath = test.info().outputPath('preview.png');
+  await getControl(page, 'viewfinder').screenshot({ path: previewPath });
   await getControl(page, 'next-button').click();
   const videoPath = await exportVideo(page);
 
-  const { projects, segments } = await readStoredRecords(page);
-  const joinMs = segments[0].effectiveMs;
+  const [backMs, frontMs] = await readDurations(page);
+  const frames = decodeFrames(videoPath);
   expect(getDecodeErrors(videoPath)).toBe('');
-  expect(Math.abs(probeFile(videoPath).durationMs - projects[0].totalDurationMs)).toBeLessThan(34);
-  expect(decodeFrames(videoPath).map((frame) => getDominantChannel(getMeanColor(frame)))).toEqual(
-    listFrameTimesMs(videoPath).map((timeMs) => (timeMs < joinMs - 0.5 ? 'blue' : 'red')),
+  expect(Math.abs(probeFile(videoPath).durationMs - backMs - frontMs)).toBeLessThan(34);
+  expect(frames.map((frame) => getDominantChannel(getMeanColor(frame)))).toEqual(
+    listFrameTimesMs(videoPath).map((timeMs) => (timeMs < backMs - 0.5 ? 'blue' : 'red')),
   );
   const samples = decodeAudio(videoPath);
-  expect(measureRms(sliceSamples(samples, 0, joinMs))).toBeGreaterThan(0.01);
-  expect(measureRms(sliceSamples(samples, joinMs, projects[0].totalDurationMs))).toBeGreaterThan(
-    0.01,
-  );
+  expect(measureRms(sliceSamples(samples, 0, backMs))).toBeGreaterThan(0.01);
+  expect(measureRms(sliceSamples(samples, backMs, backMs + frontMs))).toBeGreaterThan(0.01);
+
+  // Only the live preview is mirrored.
+  expect(getEdgeChannels(frames.at(-1))).toEqual(['red', 'green']);
+  expect(getEdgeChannels(decodeFrames(previewPath)[0])).toEqual(['green', 'red']);
+});
+
+test('acceptance check 5: undo', async ({ page }) => {
+  await openCamera(page);
+  for (let index = 0; index < 3; index++) await recordClip(page, 1200);
+  const [firstMs, secondMs, thirdMs] = await readDurations(page);
+
+  await getControl(page, 'undo-button').click();
+  await expect(getControl(page, 'clip-thumbnail')).toHaveCount(2);
+  await expect(getControl(page, 'capture-timer')).toHaveText(formatTimecode(firstMs + secondMs));
+  await expect.poll(() => readDurations(page)).toEqual([firstMs, secondMs]);
+
+  await getControl(page, 'redo-button').click();
+  await expect.poll(() => readDurations(page)).toEqual([firstMs, secondMs, thirdMs]);
+});
+
+test('records by a held mouse button, by keys and by a bare click event', async ({ page }) => {
+  await page.goto('/camera?camera=synthetic');
+  const button = getControl(page, 'capture-button');
+  const thumbnails = getControl(page, 'clip-thumbnail');
+  await button.click({ delay: 1200 });
+  await expect(thumbnails).toHaveCount(1);
+
+  await button.press('Space', { delay: 1200 });
+  await expect(thumbnails).toHaveCount(2);
+
+  // A click that follows a release closely counts as part of that press.
+  await page.waitForTimeout(600);
+  await button.dispatchEvent('click');
+  await page.waitForTimeout(1200);
+  await button.press('Enter');
+  await expect(thumbnails).toHaveCount(3);
+  await expect(button).toHaveAccessibleName('Start recording');
 });

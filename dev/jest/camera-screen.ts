@@ -1,0 +1,32 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectComposition } from '@/domain/composition';
+
+import { createFakeServices } from '../fakes/fake-services';
+import { advanceTime, renderApp } from './render-app';
+import { readStoredRecords, seedProject } from './seed-records';
+
+export async function pressButton(testId, waitMs = 0) {
+  fireEvent.press(screen.getByTestId(testId));
+  await advanceTime(waitMs);
+}
+
+export async function recordClip(durationMs) {
+  await pressButton('capture-button', durationMs);
+  await pressButton('capture-button', 100);
+}
+
+/** Opens the Camera on a stored project with the fields of `project`, or on a new one. */
+export async function renderCamera(project = null, services = createFakeServices()) {
+  const query = project ? `?projectId=${await seedProject(services, project)}` : '';
+  const { store, view } = await renderApp(services, `/camera${query}`);
+  return {
+    services,
+    store,
+    view,
+    async readComposition() {
+      const records = await readStoredRecords(services);
+      return selectComposition(records, records.projects[0]?.id);
+    },
+  };
+}

@@ -1,0 +1,194 @@
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { pressButton, recordClip, renderCamera } from '@dev/jest/camera-screen';
+import { videoPlayers } from '@dev/jest/native-video';
+import { advanceTime, changeAppState } from '@dev/jest/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+const backListeners = new Set();
+
+beforeEach(() => {
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  });
+});
+
+const EXITS = [
+  ['Close', () => pressButton('close-button'), '/'],
+  ['Next', () => pressButton('next-button'), '/editor'],
+  ...(Platform.OS === 'android'
+    ? [['Back', () => act(async () => [...backListeners].at(-1)()), '/']]
+    : []),
+];
+
+describe('during a recording', () => {
+  it.each(EXITS)(
+    '%s stores the clip before it leaves',
+    async (_, requestExit, expectedPathname) => {
+      const { services, view, readComposition } = await renderCamera();
+      services.camera.faults = { settleDelayMs: 500 };
+      await pressButton('capture-button', 2000);
+      await requestExit();
+      await requestExit();
+      expect(view.getPathname()).toBe('/camera');
+
+      await advanceTime(600);
+      expect(view.getPathname()).toBe(expectedPathname);
+      expect((await readComposition()).segments).toMatchObject([{ effectiveMs: 2000 }]);
+      expect(services.camera.previewProps).toBeNull();
+    },
+  );
+
+  it.each([
+    ['before', {}],
+    ['after', { selfStopMs: 2000 }],
+  ])('an interruption %s the camera stops keeps the clip once', async (_, faults) => {
+    const { services, readComposition } = await renderCamera();
+    services.camera.faults = faults;
+    await pressButton('capture-button', 2000);
+    await changeAppState(Platform.select({ ios: 'inactive', android: 'background' }));
+    await advanceTime(1000);
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect((await readComposition()).segments).toMatchObject([{ effectiveMs: 2000 }]);
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+  });
+
+  it('the controls that would end or alter it are locked, and haptics mark both ends', async () => {
+    const { services } = await renderCamera({ segments: [{}, {}] });
+    const playPattern = jest.spyOn(services.haptics, 'playPattern');
+    const lockedIds = [
+      'switch-camera-button',
+      'speed-slow',
+      'blur-button',
+      'vignette-button',
+      'countdown-button',
+      'undo-button',
+      'camera-import-button',
+    ];
+    await pressButton('undo-button');
+
+    await pressButton('capture-button', 1000);
+    for (const id of [...lockedIds, 'redo-button', 'clip-thumbnail'])
+      expect(screen.getByTestId(id)).toBeDisabled();
+    expect(screen.getByTestId('torch-button')).toBeEnabled();
+    expect(playPattern.mock.calls).toEqual([['impact']]);
+
+    await pressButton('capture-button', 100);
+    for (const id of lockedIds) expect(screen.getByTestId(id)).toBeEnabled();
+    expect(playPattern.mock.calls).toEqual([['impact'], ['impact']]);
+  });
+
+  it('Next stays on the Camera when the only clip is too short', async () => {
+    const { view } = await renderCamera();
+    await pressButton('capture-button', 100);
+    await pressButton('next-button', 500);
+    expect(view.getPathname()).toBe('/camera');
+    expect(screen.getByTestId('notice')).toHaveTextContent('That clip was too short to keep.');
+  });
+});
+
+it.each(['camera', 'microphone'])(
+  'explains a missing %s permission, and checks again on return',
+  async (name) => {
+    const services = createFakeServices();
+    const { permissions } = services.camera;
+    const openSettings = jest.spyOn(services.systemSettings, 'openSettings');
+    services.camera.permissions = {
+      ...permissions,
+      [name]: { isGranted: false, canAskAgain: false },
+    };
+    await renderCamera(null, services);
+    expect(screen.getByText(`Allow ${name} access`)).toBeOnTheScreen();
+    expect(services.camera.previewProps).toBeNull();
+
+    await pressButton('open-settings-button');
+    expect(openSettings).toHaveBeenCalledTimes(1);
+    await changeAppState('background');
+    services.camera.permissions = permissions;
+    await changeAppState('active');
+    expect(screen.getByTestId('capture-button')).toBeEnabled();
+  },
+);
+
+it('offers to try again when the camera fails', async () => {
+  const { services } = await renderCamera();
+  act(() => services.camera.previewProps.onError());
+  expect(screen.getByTestId('capture-button')).toBeDisabled();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try Again' }));
+  await advanceTime();
+  expect(screen.getByTestId('capture-button')).toBeEnabled();
+});
+
+it('offers Redo until another clip is kept, and then deletes the undone file', async () => {
+  const { services, readComposition } = await renderCamera({ segments: [{}, {}] });
+  const { segments } = await readComposition();
+  await pressButton('undo-button');
+  expect((await readComposition()).totalDurationMs).toBe(2000);
+  await recordClip(400);
+  await pressButton('redo-button');
+  expect((await readComposition()).segments).toEqual(segments);
+
+  await pressButton('undo-button');
+  await recordClip(1000);
+  expect(screen.getByTestId('redo-button')).toBeDisabled();
+  expect(services.fileStorage.files.has(segments[1].fileUri)).toBe(false);
+});
+
+it('plays a tapped clip at its speed, deletes it, and releases the player before recording', async () => {
+  const { services, readComposition } = await renderCamera({ segments: [{ speed: 'slow' }, {}] });
+  const [first, second] = (await readComposition()).segments;
+  fireEvent.press(screen.getByRole('button', { name: 'Clip 1, 4.0s, 0.5×' }));
+  await advanceTime();
+  const player = videoPlayers.at(-1);
+  expect(player).toMatchObject({ playing: true, playbackRate: 0.5 });
+  expect(services.camera.previewProps).toBeNull();
+
+  const preparations = [];
+  services.camera.prepareAudioSession = async () => {
+    preparations.push({
+      isReleased: player.isReleased,
+      previewProps: services.camera.previewProps,
+    });
+  };
+  await pressButton('delete-button');
+  await pressButton('confirm-button');
+  expect((await readComposition()).segments).toEqual([{ ...second, order: 0 }]);
+  expect(services.fileStorage.files.has(first.fileUri)).toBe(false);
+  expect(preparations).toEqual([{ isReleased: true, previewProps: null }]);
+  expect(screen.getByTestId('capture-button')).toBeEnabled();
+});
+
+it('shows effects on the preview, and stores blur and vignette per clip', async () => {
+  const { readComposition } = await renderCamera();
+  await pressButton('blur-button');
+  await pressButton('vignette-button');
+  await pressButton('filters-button');
+  fireEvent.press(screen.getByRole('radio', { name: 'Sepia' }));
+  expect(screen.getByTestId('vignette-layer')).toBeOnTheScreen();
+  await pressButton('filters-button');
+
+  const layerIds = new Set(
+    screen.getAllByTestId(/^(blur|filter)-(layer|tint)$/).map(({ props }) => props.testID),
+  );
+  expect([...layerIds]).toEqual(
+    Platform.select({ ios: ['blur-layer', 'filter-layer'], android: ['blur-tint', 'filter-tint'] }),
+  );
+  expect(screen.queryAllByText('Sepia + Blur')).toHaveLength(
+    Platform.select({ ios: 0, android: 1 }),
+  );
+
+  await recordClip(1000);
+  await pressButton('blur-button');
+  await recordClip(1000);
+  expect(await readComposition()).toMatchObject({
+    colorFilterId: 'sepia',
+    segments: [
+      { blur: true, vignette: true },
+      { blur: false, vignette: true },
+    ],
+  });
+});

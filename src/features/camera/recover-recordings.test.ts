@@ -1,0 +1,119 @@
+import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { createCaptureFixture, getNoticeMessage, PROJECT_ID } from '@dev/jest/camera-controller';
+
+import { selectDrafts } from '@/domain/composition';
+import { openRecordStore } from '@/features/startup/open-record-store';
+import { editProject } from '@/store/project-actions';
+
+import { createUndoHistory } from './undo-history';
+
+const SETTINGS = { speed: 'slow', camera: 'front', blur: true, vignette: true };
+
+/** The next call never settles, which leaves storage as a kill at that call would. */
+function killAtNextCall(service, methodName) {
+  jest.spyOn(service, methodName).mockReturnValueOnce(new Promise(() => undefined));
+}
+
+async function restartApp(services) {
+  await jest.advanceTimersByTimeAsync(100);
+  const store = await openRecordStore(services);
+  await jest.advanceTimersByTimeAsync(100);
+  return store.getState();
+}
+
+function listDirectories({ fileStorage }) {
+  const paths = [...fileStorage.files.keys(), ...fileStorage.cachedFiles.keys()];
+  return paths.map((path) => path.split('/')[0]).sort();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
+
+it.each([
+  ['the move', 'fileStorage', 'moveFromCache'],
+  ['the probe', 'fileStorage', 'openReader'],
+  ['the record', 'keyValueStore', 'setItem'],
+])(
+  'recovers a segment with its settings after a kill before %s',
+  async (_, serviceName, methodName) => {
+    const { services, recordSegment } = await createCaptureFixture({ recordedMs: 1000 });
+    await jest.advanceTimersByTimeAsync(100);
+    killAtNextCall(services[serviceName], methodName);
+    await recordSegment(2000, SETTINGS);
+
+    const records = await restartApp(services);
+    expect(getNoticeMessage()).toBe('Recovered 1 clip into Drafts.');
+    expect(records.segments).toMatchObject([{ order: 0 }, { ...SETTINGS, order: 1 }]);
+    expect(selectDrafts(records)).toMatchObject([{ id: PROJECT_ID, totalDurationMs: 5000 }]);
+    expect(listDirectories(services)).toEqual([
+      'recordings',
+      'recordings',
+      'thumbnails',
+      'thumbnails',
+    ]);
+    expect((await restartApp(services)).segments).toEqual(records.segments);
+  },
+);
+
+it('does not give a cached file the settings of a later attempt that wrote none', async () => {
+  const { services, recordSegment } = await createCaptureFixture();
+  jest.spyOn(services.fileStorage, 'moveFromCache').mockRejectedValueOnce(new Error('EIO'));
+  await recordSegment(2000, SETTINGS);
+  expect(getNoticeMessage()).toMatch(/Reopen Takelet/);
+  services.camera.faults = { startDelayMs: 600, rejectsEarlyStop: true };
+  await recordSegment(100, { speed: 'fast' });
+
+  expect((await restartApp(services)).segments).toMatchObject([SETTINGS]);
+  expect(listDirectories(services)).toEqual(['recordings', 'thumbnails']);
+});
+
+it('recovers a segment into a new draft when its project has been filled', async () => {
+  const { services, recordSegment } = await createCaptureFixture({ recordedMs: 57_000 });
+  jest.spyOn(services.fileStorage, 'moveFromCache').mockRejectedValueOnce(new Error('EIO'));
+  await recordSegment(2000);
+  await recordSegment(3000);
+
+  const drafts = selectDrafts(await restartApp(services));
+  expect(drafts.map(({ totalDurationMs }) => totalDurationMs)).toEqual([2000, 60_000]);
+});
+
+it('recovers a cached file that has no marker, and deletes a truncated one', async () => {
+  const { services } = await createCaptureFixture();
+  const bytes = await createVideoBytes(2000);
+  services.fileStorage.addCachedFile('Camera/1000.mp4', bytes);
+  services.fileStorage.addCachedFile('Camera/5000.mp4', bytes.slice(0, bytes.length / 3));
+
+  expect((await restartApp(services)).segments).toMatchObject([{ effectiveMs: 2000 }]);
+  expect(listDirectories(services)).toEqual(['recordings', 'thumbnails']);
+});
+
+it.each([
+  ['an undone segment', ['undoSegment'], []],
+  ['a redone segment', ['undoSegment', 'redoSegment'], ['recordings', 'thumbnails']],
+])('leaves %s as the user did', async (_, actionNames, expectedDirectories) => {
+  const { services, store, recordSegment } = await createCaptureFixture();
+  await recordSegment(2000);
+  const history = createUndoHistory(services, store, PROJECT_ID);
+  for (const actionName of actionNames) {
+    history[actionName]();
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  expect(listDirectories(services)).toContain('recordings');
+
+  expect((await restartApp(services)).segments).toEqual(store.getState().segments);
+  expect(listDirectories(services)).toEqual(expectedDirectories);
+});
+
+it('does not recover a deleted segment whose file outlived a kill', async () => {
+  const { services, store, recordSegment } = await createCaptureFixture();
+  await recordSegment(2000);
+  killAtNextCall(services.fileStorage, 'deleteFile');
+  void editProject(store, PROJECT_ID, () => ({ segments: [] }));
+  await jest.advanceTimersByTimeAsync(100);
+  expect(listDirectories(services)).toContain('recordings');
+
+  expect((await restartApp(services)).segments).toEqual([]);
+  expect(listDirectories(services)).toEqual([]);
+});
