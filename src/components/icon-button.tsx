@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import { AppText } from './app-text';
+import { ControlCaption } from './control-caption';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -48,27 +48,12 @@ export function IconButton({
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
         <Icon size={size > 48 ? 28 : 22} color={color} fill={isIconFilled ? color : 'none'} />
         {badge !== undefined && (
-          <AppText
-            variant="caption"
-            color="black"
-            isBold
-            maxFontSizeMultiplier={1.2}
-            style={[styles.caption, styles.badge]}>
+          <ControlCaption isHighlighted style={styles.badge}>
             {badge}
-          </AppText>
+          </ControlCaption>
         )}
       </View>
-      {caption !== undefined && (
-        <AppText
-          variant="caption"
-          color="white"
-          isBold
-          maxFontSizeMultiplier={1.2}
-          testID={captionTestId}
-          style={styles.caption}>
-          {caption}
-        </AppText>
-      )}
+      {caption !== undefined && <ControlCaption testID={captionTestId}>{caption}</ControlCaption>}
     </Touchable>
   );
 }
@@ -82,12 +67,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xxs,
   },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-  caption: {
-    fontSize: 10,
-    paddingHorizontal: SPACING.xs + 1,
-    borderRadius: RADII.thumbnail,
-    overflow: 'hidden',
-    backgroundColor: DARK_PALETTE.backdrop,
-  },
-  badge: { position: 'absolute', bottom: -SPACING.xs, backgroundColor: DARK_PALETTE.white },
+  badge: { position: 'absolute', bottom: -SPACING.xs },
 });

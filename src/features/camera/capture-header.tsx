@@ -84,6 +84,7 @@ export function CaptureHeader({
             testID="torch-button"
             disabled={options.facing === 'front'}
             isOn={options.isTorchOn}
+            isIconFilled={options.isTorchOn}
             onToggle={(isTorchOn) => onChangeOptions({ isTorchOn })}
           />
         </View>

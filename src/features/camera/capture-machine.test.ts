@@ -1,5 +1,5 @@
 import { createCaptureFixture } from '@dev/jest/camera-controller';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SPEEDS } from '@/constants/speeds';
 import { SPEED_FACTORS } from '@/domain/timeline';

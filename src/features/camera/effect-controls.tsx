@@ -1,6 +1,6 @@
 import Blend from 'lucide-react-native/icons/blend';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Droplet from 'lucide-react-native/icons/droplet';
-import Focus from 'lucide-react-native/icons/focus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,7 +37,7 @@ export function EffectControls({
           onToggle={(blur) => onChangeOptions({ blur })}
         />
         <ToggleButton
-          icon={Focus}
+          icon={CircleDot}
           label="Vignette"
           caption="Vignette"
           testID="vignette-button"
@@ -52,7 +52,6 @@ export function EffectControls({
           testID="filters-button"
           aria-expanded={isStripOpen}
           variant={isStripOpen || hasFilter ? 'accent' : 'video'}
-          isIconFilled={hasFilter}
           onPress={() => setIsStripOpen(!isStripOpen)}
         />
       </View>

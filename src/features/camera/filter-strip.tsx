@@ -2,7 +2,7 @@ import { memo, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { AppText } from '@/components/app-text';
+import { ControlCaption } from '@/components/control-caption';
 import { Touchable } from '@/components/touchable';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import { listAssets } from '@/domain/catalogue';
@@ -70,15 +70,7 @@ export function FilterStrip({ selectedId, onSelect }: FilterStripProps): ReactEl
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <FilterSwatch id={id} />
             </View>
-            <AppText
-              variant="caption"
-              color={isSelected ? 'black' : 'white'}
-              isBold
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={[styles.name, isSelected && styles.selectedName]}>
-              {name}
-            </AppText>
+            <ControlCaption isHighlighted={isSelected}>{name}</ControlCaption>
           </Touchable>
         );
       })}
@@ -92,12 +84,4 @@ const styles = StyleSheet.create({
   ring: { padding: 3, borderRadius: RADII.pill, backgroundColor: DARK_PALETTE.videoControl },
   selectedRing: { backgroundColor: DARK_PALETTE.white },
   swatch: { overflow: 'hidden', borderRadius: SWATCH_SIZE / 2, isolation: 'isolate' },
-  name: {
-    fontSize: 10,
-    paddingHorizontal: SPACING.xs + 1,
-    overflow: 'hidden',
-    borderRadius: RADII.thumbnail,
-    backgroundColor: DARK_PALETTE.backdrop,
-  },
-  selectedName: { backgroundColor: DARK_PALETTE.white },
 });

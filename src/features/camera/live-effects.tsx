@@ -6,19 +6,17 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '@/components/app-text';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import { findAsset } from '@/domain/catalogue';
-import { getFilterLayers } from '@/domain/color-filters';
+import { getFilterLayers, VIGNETTE_STOPS } from '@/domain/color-filters';
 import type { Project, Segment } from '@/domain/records';
 
 import { CAPTURE_HEADER_HEIGHT } from './camera-layout';
 
-const BLUR_INTENSITY = 24;
+/** Close to the export's blur radius on a preview that is 390 pt wide. */
+const BLUR_INTENSITY = 32;
 /** Share of a layer's opacity that is kept when it is drawn without its blend mode. */
-const TINT_STRENGTH = 0.25;
-const VIGNETTE_STOPS = [
-  { offset: 0.4, opacity: 0 },
-  { offset: 0.7, opacity: 0.3 },
-  { offset: 1, opacity: 0.85 },
-];
+const TINT_STRENGTH = 0.4;
+/** These change contrast or chroma, and do not move the picture toward the layer's colour. */
+const TONAL_BLEND_MODES: readonly string[] = ['saturation', 'color-burn', 'color-dodge'];
 
 type FilterProps = Pick<Project, 'colorFilterId'>;
 type LiveEffectsProps = FilterProps & Pick<Segment, 'blur' | 'vignette'>;
@@ -35,9 +33,8 @@ export function FilterLayers({ colorFilterId }: FilterProps): ReactElement[] {
 }
 
 function FilterTints({ colorFilterId }: FilterProps): ReactElement[] {
-  // The hue of a saturation layer never reaches the picture.
   const layers = getFilterLayers(colorFilterId).filter(
-    ({ blendMode }) => blendMode !== 'saturation',
+    ({ blendMode }) => !TONAL_BLEND_MODES.includes(blendMode),
   );
   return layers.map(({ color, opacity }, index) => (
     <View

@@ -7,14 +7,13 @@ interface ToggleButtonProps extends IconButtonProps {
   onToggle(isOn: boolean): void;
 }
 
-/** A round switch over video. Its icon is filled when on, so that colour is not the only sign. */
+/** A round switch over video. It is translucent when off, and solid when on. */
 export function ToggleButton({ isOn, onToggle, ...buttonProps }: ToggleButtonProps): ReactElement {
   return (
     <IconButton
       role="switch"
       aria-checked={isOn}
       variant={isOn ? 'accent' : 'video'}
-      isIconFilled={isOn}
       onPress={() => onToggle(!isOn)}
       {...buttonProps}
     />
