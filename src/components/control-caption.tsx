@@ -10,7 +10,11 @@ interface ControlCaptionProps extends TextProps {
 }
 
 /** A control's small label, on a pill that keeps it legible over any video. */
-export function ControlCaption({ isHighlighted, style, ...textProps }: ControlCaptionProps): ReactElement {
+export function ControlCaption({
+  isHighlighted,
+  style,
+  ...textProps
+}: ControlCaptionProps): ReactElement {
   return (
     <AppText
       variant="caption"

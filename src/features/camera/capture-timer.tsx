@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm + SPACING.xs,
     paddingVertical: 3,
     borderRadius: RADII.pill,
     backgroundColor: DARK_PALETTE.backdrop,

@@ -101,5 +101,5 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  effects: { flex: 1, pointerEvents: 'box-none' },
+  effects: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

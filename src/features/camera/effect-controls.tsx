@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
 
-import { FILTER_STRIP_HEIGHT, FilterStrip } from './filter-strip';
+import { FilterStrip } from './filter-strip';
 import { ToggleButton } from './toggle-button';
 import type { CaptureOptionsProps } from './use-capture-options';
 
@@ -25,7 +25,13 @@ export function EffectControls({
   const [isStripOpen, setIsStripOpen] = useState(false);
   const hasFilter = options.colorFilterId !== null;
   return (
-    <>
+    <View style={styles.row}>
+      {isStripOpen && (
+        <FilterStrip
+          selectedId={options.colorFilterId}
+          onSelect={(colorFilterId) => onChangeOptions({ colorFilterId })}
+        />
+      )}
       <View style={styles.rail}>
         <ToggleButton
           icon={Droplet}
@@ -55,30 +61,19 @@ export function EffectControls({
           onPress={() => setIsStripOpen(!isStripOpen)}
         />
       </View>
-      <View style={styles.strip}>
-        {isStripOpen && (
-          <FilterStrip
-            selectedId={options.colorFilterId}
-            onSelect={(colorFilterId) => onChangeOptions({ colorFilterId })}
-          />
-        )}
-      </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The top margin clears the toast. On a very short screen the rail wraps into a second column.
-  rail: {
-    flex: 1,
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    marginTop: SPACING.xxl,
-    marginHorizontal: SPACING.sm,
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  strip: { height: FILTER_STRIP_HEIGHT, pointerEvents: 'box-none' },
+  rail: { alignItems: 'center', gap: SPACING.md },
 });

@@ -10,9 +10,8 @@ import { useServices } from '@/services/services';
 
 import { FilterLayers } from './live-effects';
 
-export const FILTER_STRIP_HEIGHT = 68;
-const OPTION_WIDTH = 60;
-const SWATCH_SIZE = 44;
+const OPTION_WIDTH = 58;
+const SWATCH_SIZE = 40;
 const OPTIONS = [{ id: null, name: 'None' }, ...listAssets('filter')];
 
 /** A small landscape with sky, highlight, skin and foliage tones, as the filter changes it. */
@@ -46,6 +45,7 @@ export function FilterStrip({ selectedId, onSelect }: FilterStripProps): ReactEl
       role="radiogroup"
       aria-label="Filter"
       showsHorizontalScrollIndicator={false}
+      style={styles.strip}
       contentContainerStyle={styles.options}
       onLayout={({ nativeEvent: { layout } }) =>
         scrollRef.current?.scrollTo({
@@ -79,9 +79,10 @@ export function FilterStrip({ selectedId, onSelect }: FilterStripProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  options: { paddingHorizontal: SPACING.xs },
+  strip: { flex: 1, borderRadius: RADII.card, backgroundColor: DARK_PALETTE.videoControl },
+  options: { paddingVertical: SPACING.xs + SPACING.xxs },
   option: { width: OPTION_WIDTH, alignItems: 'center', gap: SPACING.xxs },
-  ring: { padding: 3, borderRadius: RADII.pill, backgroundColor: DARK_PALETTE.videoControl },
+  ring: { padding: 3, borderRadius: RADII.pill },
   selectedRing: { backgroundColor: DARK_PALETTE.white },
   swatch: { overflow: 'hidden', borderRadius: SWATCH_SIZE / 2, isolation: 'isolate' },
 });

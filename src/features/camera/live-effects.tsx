@@ -113,8 +113,8 @@ export const LiveEffects = memo(function LiveEffects(props: LiveEffectsProps): R
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  // In a browser expo-blur also saturates by 180%, which the export does not.
-  blur: Platform.select({ web: { filter: `saturate(${1 / 1.8})` }, default: {} }),
+  // In a browser expo-blur also raises saturation, which the export does not.
+  blur: Platform.select({ web: { filter: 'saturate(0.7)' }, default: {} }),
   blurTint: { opacity: 0.3, backgroundColor: DARK_PALETTE.secondaryText },
   label: {
     position: 'absolute',
