@@ -4,12 +4,33 @@ export const videoPlayers = [];
 /** expo-video's native player. Like the real one, it throws when it is called after release. */
 class VideoPlayer extends globalThis.expo.SharedObject {
   playing = false;
+  currentTime = 0;
   isReleased = false;
+  hasItem = false;
 
   constructor(source) {
     super();
-    this.source = source;
+    this.attachItem(source);
     videoPlayers.push(this);
+  }
+
+  /** iOS attaches the item later, on the main thread. */
+  attachItem(source) {
+    this.source = source;
+    setTimeout(() => {
+      this.hasItem = source !== null;
+      this.emit('sourceChange', { source });
+    });
+  }
+
+  get playbackRate() {
+    return this.rate ?? 1;
+  }
+
+  /** Starts playback, as on iOS. */
+  set playbackRate(rate) {
+    this.rate = rate;
+    this.play();
   }
 
   requireUnreleased() {
@@ -28,7 +49,18 @@ class VideoPlayer extends globalThis.expo.SharedObject {
 
   async replaceAsync(source) {
     this.requireUnreleased();
-    this.source = source;
+    this.attachItem(source);
+  }
+
+  async generateThumbnailsAsync(times, { maxHeight }) {
+    this.requireUnreleased();
+    this.thumbnails = (this.hasItem ? times : []).map((requestedTime) => ({
+      requestedTime,
+      width: (maxHeight * 9) / 16,
+      height: maxHeight,
+      release: jest.fn(),
+    }));
+    return this.thumbnails;
   }
 
   release() {

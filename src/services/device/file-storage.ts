@@ -1,6 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { readAsStringAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileReader, FileStorage } from '../storage';
 
@@ -55,7 +55,9 @@ export const deviceFileStorage: FileStorage = {
   getFreeByteCount: async () => Paths.availableDiskSpace,
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
-    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+    // `Directory.list` blocks the JS thread, and creates a native object for each entry.
+    const names = directory.exists ? await readDirectoryAsync(directory.uri) : [];
+    return names.map((name) => `${directoryPath}/${name}`);
   },
   openReader: async (path) => createReader(getDocumentFile(path)),
   async openWriter(path) {

@@ -50,9 +50,18 @@ export function createDeviceKeyValueStore(createId: () => string): KeyValueStore
       const isSplit = parts.length > 1 || value.startsWith(MANIFEST_PREFIX);
       const storedValue = isSplit ? `${MANIFEST_PREFIX}${createId()}:${parts.length}` : value;
       const partKeys = listPartKeys(key, storedValue);
-      for (const [index, partKey] of partKeys.entries())
-        await AsyncStorage.setItem(partKey, parts[index]);
-      await AsyncStorage.setItem(key, storedValue);
+      try {
+        for (const [index, partKey] of partKeys.entries())
+          await AsyncStorage.setItem(partKey, parts[index]);
+        await AsyncStorage.setItem(key, storedValue);
+      } catch (error) {
+        // The parts of a failed write would keep a full database full.
+        if (isSplit)
+          await tryOperation(`Deleting new parts of ${key}`, () =>
+            AsyncStorage.multiRemove(partKeys),
+          );
+        throw error;
+      }
       await deleteStaleParts(key, partKeys);
     },
     async removeItem(key) {

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 import {
   type ImagePickerOptions,
   launchImageLibraryAsync,
@@ -6,8 +7,16 @@ import {
 } from 'expo-image-picker';
 
 import { getFileName } from '@/domain/file-paths';
+import { tryOperation } from '@/utils/log-error';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { MediaPicker, PickedFile } from '../media';
+
+const PICKER_CACHE_DIRECTORY = 'ImagePicker';
+const VIDEO_NAME_PATTERN = /\.(mp4|mov|m4v|3gp)$/i;
+
+/** A conversion outlives its screen, and its clean-up must not delete a later selection. */
+const enqueueTask = createSerialQueue();
 
 async function pickFromLibrary(options: ImagePickerOptions): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({ shouldDownloadFromNetwork: true, ...options });
@@ -18,15 +27,39 @@ async function pickFromLibrary(options: ImagePickerOptions): Promise<PickedFile[
   }));
 }
 
-export const deviceMediaPicker: MediaPicker = {
-  pickVideos: () =>
-    pickFromLibrary({
+/**
+ * The picker reports neither the full-size original that it keeps beside each converted video on
+ * iOS, nor the copies that it made before one file failed the selection.
+ */
+function deleteUnreportedCopies(reportedFiles: readonly PickedFile[]): Promise<boolean> {
+  return tryOperation('Deleting picker copies', async () => {
+    const directory = new Directory(Paths.cache, PICKER_CACHE_DIRECTORY);
+    const reportedNames = reportedFiles.map(({ cacheUri }) => Paths.basename(cacheUri));
+    for (const entry of directory.exists ? directory.list() : []) {
+      if (VIDEO_NAME_PATTERN.test(entry.name) && !reportedNames.includes(entry.name))
+        entry.delete();
+    }
+  });
+}
+
+async function pickVideos(): Promise<PickedFile[]> {
+  let files: PickedFile[] = [];
+  try {
+    files = await pickFromLibrary({
       mediaTypes: ['videos'],
       allowsMultipleSelection: true,
       orderedSelection: true,
       // iOS then converts HDR to SDR, which WebKit would draw washed out.
       videoExportPreset: VideoExportPreset.H264_1920x1080,
-    }),
+    });
+    return files;
+  } finally {
+    await deleteUnreportedCopies(files);
+  }
+}
+
+export const deviceMediaPicker: MediaPicker = {
+  pickVideos: () => enqueueTask(pickVideos),
   pickImage: async () => (await pickFromLibrary({ mediaTypes: ['images'] })).at(0) ?? null,
   async pickDocument(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory: true });

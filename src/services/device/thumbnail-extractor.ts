@@ -1,50 +1,91 @@
-import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer } from 'expo-video';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+
+import { createCachedFiles } from '@/utils/cached-files';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { ThumbnailExtractor } from '../media';
-import { getDocumentFile } from './file-storage';
+import { deviceFileStorage } from './file-storage';
 
 const JPEG_QUALITY = 0.8;
+const SOURCE_TIMEOUT_MS = 10_000;
 
-async function saveJpeg(context: ImageManipulatorContext): Promise<string> {
-  const image = await context.renderAsync().finally(() => context.release());
+/** Each player holds one of the device's few hardware decoders. */
+const enqueueTask = createSerialQueue();
+
+async function saveJpeg(source: string | VideoThumbnail, maxSize: number): Promise<string> {
+  const context = ImageManipulator.manipulate(source);
+  const nativeObjects: { release(): void }[] = [context];
   try {
+    let image = await context.renderAsync();
+    nativeObjects.push(image);
+    if (Math.max(image.width, image.height) > maxSize) {
+      const size = image.width > image.height ? { width: maxSize } : { height: maxSize };
+      image = await context.resize(size).renderAsync();
+      nativeObjects.push(image);
+    }
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
   } finally {
-    image.release();
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
+  }
+}
+
+/**
+ * On iOS a player returns no thumbnails until its item is attached, which is when `sourceChange`
+ * fires. `replaceAsync` resolves before that.
+ */
+function waitForSource(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(() => {
+      subscription.remove();
+      reject(new Error(`The player's source did not load in ${SOURCE_TIMEOUT_MS} ms`));
+    }, SOURCE_TIMEOUT_MS);
+    const subscription = player.addListener('sourceChange', () => {
+      subscription.remove();
+      clearTimeout(timeoutId);
+      resolve();
+    });
+  });
+}
+
+/**
+ * The player is never played, muted or given to a view. On iOS each of those would switch the
+ * audio session to playback, and silence the camera.
+ */
+async function generateThumbnails(
+  videoPath: string,
+  timesMs: readonly number[],
+  maxSize: number,
+): Promise<VideoThumbnail[]> {
+  const uri = await deviceFileStorage.resolveUri(videoPath);
+  if (uri === null) throw new Error(`videoPath (${videoPath}) does not exist`);
+  const player = createVideoPlayer(uri);
+  try {
+    await waitForSource(player);
+    return await player.generateThumbnailsAsync(
+      timesMs.map((timeMs) => timeMs / 1000),
+      { maxWidth: maxSize, maxHeight: maxSize },
+    );
+  } finally {
+    player.release();
   }
 }
 
 export const deviceThumbnailExtractor: ThumbnailExtractor = {
   async extractFrames(videoPath, timesMs, maxSize) {
-    const player = createVideoPlayer(null);
+    const thumbnails = await enqueueTask(() => generateThumbnails(videoPath, timesMs, maxSize));
     try {
-      // On iOS, a player returns no thumbnails until its item has loaded.
-      await player.replaceAsync(getDocumentFile(videoPath).uri);
-      const thumbnails = await player.generateThumbnailsAsync(
-        timesMs.map((timeMs) => timeMs / 1000),
-        { maxWidth: maxSize, maxHeight: maxSize },
-      );
       if (thumbnails.length !== timesMs.length) {
         throw new Error(
           `Expected ${timesMs.length} thumbnails of ${videoPath}, got ${thumbnails.length}`,
         );
       }
-      return await Promise.all(
-        thumbnails.map((thumbnail) =>
-          saveJpeg(ImageManipulator.manipulate(thumbnail)).finally(() => thumbnail.release()),
-        ),
+      return await createCachedFiles(deviceFileStorage, thumbnails, (thumbnail) =>
+        saveJpeg(thumbnail, maxSize),
       );
     } finally {
-      player.release();
+      thumbnails.forEach((thumbnail) => thumbnail.release());
     }
   },
-  async scaleImage(cacheUri, maxSize) {
-    const context = ImageManipulator.manipulate(cacheUri);
-    const original = await context.renderAsync();
-    const scale = Math.min(1, maxSize / Math.max(original.width, original.height));
-    const width = Math.round(original.width * scale);
-    original.release();
-    return saveJpeg(context.resize({ width }));
-  },
+  scaleImage: saveJpeg,
 };

@@ -1,0 +1,46 @@
+import { Directory, File } from 'expo-file-system';
+
+// jest-expo uses expo-file-system's own in-memory native module, but replaces the whole legacy API
+// with empty functions. This gives the legacy calls that the app makes the same files.
+const legacyApi = jest.requireMock('expo-file-system/legacy');
+legacyApi.readDirectoryAsync.mockImplementation(async (uri) =>
+  new Directory(uri).list().map(({ name }) => name),
+);
+legacyApi.readAsStringAsync.mockImplementation(
+  async (uri, { encoding = 'utf8', position = 0, length = Infinity } = {}) => {
+    if (position >= 2 ** 31) throw new RangeError(`position (${position}) is not a 32-bit integer`);
+    const bytes = new File(uri).bytesSync().subarray(position, position + length);
+    return Buffer.from(bytes).toString(encoding);
+  },
+);
+
+/** Writes a file as a native module would, and returns its URI. */
+export function writeNativeFile(directory, path, bytes = Uint8Array.of(0)) {
+  const file = new File(directory, path);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+  return file.uri;
+}
+
+/** Returns the URIs of all files below `directory`. */
+export function listNativeFiles(directory) {
+  return directory
+    .list()
+    .flatMap((entry) => (entry instanceof File ? entry.uri : listNativeFiles(entry)));
+}
+
+export function emptyNativeDirectory(directory) {
+  directory.list().forEach((entry) => entry.delete());
+}
+
+// On a phone, a write past the end leaves a gap of zeros. The package's mock appends instead.
+const openFile = File.prototype.open;
+File.prototype.open = function (mode) {
+  const handle = openFile.call(this, mode);
+  const writeBytes = handle.writeBytes.bind(handle);
+  handle.writeBytes = (bytes) => {
+    if (handle.offset > handle.size) writeBytes(new Uint8Array(handle.offset - handle.size));
+    writeBytes(bytes);
+  };
+  return handle;
+};
