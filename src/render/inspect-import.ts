@@ -2,7 +2,9 @@ import type { FileStorage } from '@/services/storage';
 
 import type { EngineClient } from './bridge/engine-client';
 import { getFileId } from './create-plan';
+import { isFileTruncated } from './detect-truncation';
 import { probeVideo, type VideoSourceInfo } from './probe';
+import { RenderError } from './render-error';
 
 /** Rejects with a `RenderError` if the mounted engine cannot decode the file's `tracks`. */
 export async function checkFileDecodes(
@@ -19,7 +21,7 @@ export async function checkFileDecodes(
   );
 }
 
-/** Probes a video and checks that this device decodes it. Rejects with a `RenderError`. */
+/** Probes a video and checks that it is complete and decodable. Rejects with a `RenderError`. */
 export async function inspectImportedVideo(
   fileStorage: FileStorage,
   engineClient: EngineClient,
@@ -27,6 +29,9 @@ export async function inspectImportedVideo(
   signal?: AbortSignal,
 ): Promise<VideoSourceInfo> {
   const source = await probeVideo(fileStorage, path);
+  if (await isFileTruncated(fileStorage, path)) {
+    throw new RenderError('fileDamaged', `${path} is truncated`, path);
+  }
   const tracks = { hasVideo: true, hasAudio: source.audio !== null };
   await checkFileDecodes(engineClient, path, tracks, signal);
   return source;
