@@ -1,9 +1,11 @@
-import { VideoSampleSink } from 'mediabunny';
+import type { InputVideoTrack } from 'mediabunny';
 
 import { readInput, requireVideoTrack } from '@/render/media-input';
 import type { ThumbnailExtractor } from '@/services/media';
 import type { FileStorage } from '@/services/storage';
+import { createCachedFiles } from '@/utils/cached-files';
 
+import { decodeSamples } from '../../engine/video/decode-samples';
 import { addCachedBlob, getCachedBlob } from './blob-cache';
 
 async function encodeJpeg(
@@ -20,24 +22,29 @@ async function encodeJpeg(
   return addCachedBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }), '.jpg');
 }
 
+async function extractFrame(
+  track: InputVideoTrack,
+  seconds: number,
+  maxSize: number,
+): Promise<string> {
+  for await (const sample of await decodeSamples(track, seconds, Infinity)) {
+    const size = { width: sample.displayWidth, height: sample.displayHeight };
+    return encodeJpeg(size, maxSize, (context) =>
+      sample.drawWithFit(context, { fit: 'fill' }),
+    ).finally(() => sample.close());
+  }
+  throw new Error(`No frame at ${seconds} s`);
+}
+
 export function createBrowserThumbnailExtractor(fileStorage: FileStorage): ThumbnailExtractor {
   return {
     extractFrames: (videoPath, timesMs, maxSize) =>
       readInput(fileStorage, videoPath, async (input) => {
         const track = await requireVideoTrack(input, videoPath);
         const originSeconds = Math.max(0, await track.getFirstTimestamp());
-        const timestamps = timesMs.map((timeMs) => originSeconds + timeMs / 1000);
-        const cacheUris: string[] = [];
-        for await (const sample of new VideoSampleSink(track).samplesAtTimestamps(timestamps)) {
-          if (!sample) throw new Error(`No frame at ${timesMs[cacheUris.length]} ms`);
-          const size = { width: sample.displayWidth, height: sample.displayHeight };
-          cacheUris.push(
-            await encodeJpeg(size, maxSize, (context) =>
-              sample.drawWithFit(context, { fit: 'fill' }),
-            ).finally(() => sample.close()),
-          );
-        }
-        return cacheUris;
+        return createCachedFiles(fileStorage, timesMs, (timeMs) =>
+          extractFrame(track, originSeconds + timeMs / 1000, maxSize),
+        );
       }),
     async scaleImage(cacheUri, maxSize) {
       const bitmap = await createImageBitmap(getCachedBlob(cacheUri));

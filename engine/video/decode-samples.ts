@@ -1,0 +1,131 @@
+import {
+  BufferSource,
+  BufferTarget,
+  type EncodedPacket,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  Input,
+  type InputVideoTrack,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  type VideoCodec,
+  type VideoSample,
+  VideoSampleSink,
+} from 'mediabunny';
+
+import { TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
+
+const LENGTH_BYTE_COUNT = 4;
+const PREFIX_NAL_UNIT_TYPE = 14;
+
+/**
+ * Android slow-motion recordings with temporal layers can store each H.264 frame as one prefix
+ * NAL unit that holds the slices behind start codes. The demuxer finds no keyframe in such a file.
+ */
+function hasNestedNalUnits({ data }: EncodedPacket, codec: VideoCodec): boolean {
+  return (
+    codec === 'avc' &&
+    (data[LENGTH_BYTE_COUNT] & 0x1f) === PREFIX_NAL_UNIT_TYPE &&
+    new DataView(data.buffer, data.byteOffset).getUint32(0) === data.length - LENGTH_BYTE_COUNT
+  );
+}
+
+/** Gives each nested NAL unit its own length field, and drops the prefix unit. */
+function flattenNalUnits(data: Uint8Array): Uint8Array {
+  const units: Uint8Array[] = [];
+  let end = data.length;
+  for (let index = end - 3; index > LENGTH_BYTE_COUNT; index--) {
+    if (data[index] !== 0 || data[index + 1] !== 0 || data[index + 2] !== 1) continue;
+    units.unshift(data.subarray(index + 3, end));
+    end = data[index - 1] === 0 ? index - 1 : index;
+  }
+  const bytes = new Uint8Array(data.length + units.length);
+  let offset = 0;
+  for (const unit of units) {
+    new DataView(bytes.buffer).setUint32(offset, unit.length);
+    bytes.set(unit, offset + LENGTH_BYTE_COUNT);
+    offset += LENGTH_BYTE_COUNT + unit.length;
+  }
+  return bytes.subarray(0, offset);
+}
+
+/** An edit list gives hidden frames negative timestamps, which WebKit's decoder corrupts. */
+function needsRewrite(keyPacket: EncodedPacket, codec: VideoCodec): boolean {
+  return keyPacket.timestamp < 0 || hasNestedNalUnits(keyPacket, codec);
+}
+
+/** Returns an in-memory file of the frames from `keyPacket` until `endSeconds`, starting at 0. */
+async function rewriteGroup(
+  track: InputVideoTrack,
+  codec: VideoCodec,
+  keyPacket: EncodedPacket,
+  endSeconds: number,
+): Promise<Input> {
+  const target = new BufferTarget();
+  const output = new Output({ format: new Mp4OutputFormat(), target });
+  const source = new EncodedVideoPacketSource(codec);
+  output.addVideoTrack(source, {
+    rotation: await track.getRotation(),
+    flip: await track.getFlip(),
+  });
+  await output.start();
+  const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
+  // The next keyframe is included, because the last frames of an open group refer to it.
+  for await (const packet of new EncodedPacketSink(track).packets(keyPacket)) {
+    if (packet.timestamp > endSeconds) break;
+    const timestamp = packet.timestamp - keyPacket.timestamp;
+    const data = hasNestedNalUnits(packet, codec) ? flattenNalUnits(packet.data) : packet.data;
+    if (timestamp >= 0) await source.add(packet.clone({ data, timestamp }), { decoderConfig });
+  }
+  await output.finalize();
+  return new Input({
+    formats: [MP4],
+    source: new BufferSource(target.buffer ?? new ArrayBuffer(0)),
+  });
+}
+
+/** Rewrites and decodes one group of pictures at a time, which bounds the memory used. */
+async function* decodeRewrittenSamples(
+  track: InputVideoTrack,
+  codec: VideoCodec,
+  firstKeyPacket: EncodedPacket,
+  startSeconds: number,
+  endSeconds: number,
+): AsyncGenerator<VideoSample, void> {
+  let keyPacket = firstKeyPacket;
+  while (needsRewrite(keyPacket, codec)) {
+    const offsetSeconds = keyPacket.timestamp;
+    const nextKeyPacket = await new EncodedPacketSink(track).getNextKeyPacket(keyPacket);
+    const groupEndSeconds = nextKeyPacket?.timestamp ?? Infinity;
+    const input = await rewriteGroup(track, codec, keyPacket, groupEndSeconds);
+    try {
+      const samples = new VideoSampleSink((await input.getVideoTracks())[0]).samples(
+        startSeconds - offsetSeconds,
+        Math.min(endSeconds, groupEndSeconds - TIMESTAMP_TOLERANCE_MS / 1000) - offsetSeconds,
+      );
+      for await (const sample of samples) {
+        sample.setTimestamp(sample.timestamp + offsetSeconds);
+        yield sample;
+      }
+    } finally {
+      input.dispose();
+    }
+    if (!nextKeyPacket || groupEndSeconds >= endSeconds) return;
+    keyPacket = nextKeyPacket;
+  }
+  yield* new VideoSampleSink(track).samples(keyPacket.timestamp, endSeconds);
+}
+
+/** Returns the frames of `track`, from the one shown at `startSeconds` until `endSeconds`. */
+export async function decodeSamples(
+  track: InputVideoTrack,
+  startSeconds: number,
+  endSeconds: number,
+): Promise<AsyncGenerator<VideoSample, void>> {
+  const codec = await track.getCodec();
+  const keyPacket = await new EncodedPacketSink(track).getKeyPacket(startSeconds);
+  return codec && keyPacket && needsRewrite(keyPacket, codec)
+    ? decodeRewrittenSamples(track, codec, keyPacket, startSeconds, endSeconds)
+    : new VideoSampleSink(track).samples(startSeconds, endSeconds);
+}
