@@ -11,9 +11,9 @@ import { SPEED_LABELS } from '@/constants/speeds';
 import { RADII, SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
-import { formatSeconds, formatTimecode } from '@/utils/format';
+import { formatSeconds } from '@/utils/format';
 
-import { getClipName } from './import-messages';
+import { formatFrameTime, getClipName } from './import-messages';
 import { TRIM_BAR_HEIGHT, TrimBar } from './trim-bar';
 import type { Direction } from './trim-range';
 import type { ClipActions } from './use-clip-selection';
@@ -45,7 +45,7 @@ export const ClipCard = memo(function ClipCard({
   const { id, order, speed, trimStartMs, trimEndMs, effectiveMs } = segment;
   const position = order + 1;
   const title = `${getClipName(segment)}${speed === 'medium' ? '' : ` · ${SPEED_LABELS[speed]}`}`;
-  const times = `${formatSeconds(effectiveMs)} · ${formatTimecode(trimStartMs)}–${formatTimecode(trimEndMs)}`;
+  const times = `${formatSeconds(effectiveMs)} · ${formatFrameTime(trimStartMs)}–${formatFrameTime(trimEndMs)}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const borderColor = isSelected ? palette.accent : palette.surface;
 
