@@ -77,6 +77,11 @@ export function createMemoryFileStorage(): MemoryFileStorage {
       cachedFiles.delete(cacheUri);
     },
     deleteFromCache: async (cacheUri) => void cachedFiles.delete(cacheUri),
+    async clearCache() {
+      for (const cacheUri of cachedFiles.keys()) {
+        if (!cacheUri.includes('/Camera/')) cachedFiles.delete(cacheUri);
+      }
+    },
   };
   return storage;
 }

@@ -75,6 +75,8 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
     async moveFromCache(cacheUri, destinationPath) {
       fs.renameSync(fileURLToPath(cacheUri), prepareDestination(destinationPath));
     },
+    // Node has no pickers, and so no cache directory.
+    clearCache: async () => undefined,
     async deleteFromCache(cacheUri) {
       fs.rmSync(fileURLToPath(cacheUri), { force: true });
     },

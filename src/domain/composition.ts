@@ -115,17 +115,23 @@ export function selectDrafts({ projects, posts }: Pick<Records, 'projects' | 'po
 
 /**
  * Restores the invariants between record types, which are written one key at a time. Segments are
- * authoritative: a project exists exactly when it has one. No project stays in `rendering`.
+ * authoritative: each has a project, and a project without one is dropped unless
+ * `keepsEmptyProjects`. No project stays in `rendering`.
  */
-export function reconcileRecords(records: Records): Records {
+export function reconcileRecords(records: Records, keepsEmptyProjects: boolean): Records {
   const storedProjects = new Map(records.projects.map((project) => [project.id, project]));
   const overlaysByProject = groupByProjectId(records.overlays);
-  const projects = [...groupByProjectId(records.segments)].map(([id, segments]): Project => {
+  const segmentsByProject = groupByProjectId(records.segments);
+  const projectIds = new Set([
+    ...segmentsByProject.keys(),
+    ...(keepsEmptyProjects ? storedProjects.keys() : []),
+  ]);
+  const projects = [...projectIds].map((id): Project => {
     const project = storedProjects.get(id) ?? createProject({ id });
     return {
       ...project,
       status: getNextStatus(project.status, 'cancel'),
-      totalDurationMs: sumEffectiveMs(segments),
+      totalDurationMs: sumEffectiveMs(segmentsByProject.get(id) ?? []),
     };
   });
   const overlays = projects.flatMap(({ id, totalDurationMs }) =>

@@ -39,4 +39,6 @@ export interface FileStorage {
   deleteFile(path: string): Promise<void>;
   moveFromCache(cacheUri: string, destinationPath: string): Promise<void>;
   deleteFromCache(cacheUri: string): Promise<void>;
+  /** Deletes what the pickers and the thumbnail extractor left in the cache. Recordings stay. */
+  clearCache(): Promise<void>;
 }

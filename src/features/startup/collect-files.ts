@@ -1,0 +1,68 @@
+import { DIRECTORIES } from '@/domain/file-paths';
+import type { Services } from '@/services/services';
+import type { FileStorage } from '@/services/storage';
+import { collectReferencedPaths } from '@/store/file-references';
+import type { RecordStore } from '@/store/record-store';
+import { tryDeleteFile } from '@/utils/file-operations';
+import { tryOperation } from '@/utils/log-error';
+
+/** Directories in which a file without a record is garbage. Recordings are recovered instead. */
+const COLLECTED_DIRECTORIES = [
+  DIRECTORIES.imports,
+  DIRECTORIES.thumbnails,
+  DIRECTORIES.media,
+  DIRECTORIES.avatars,
+  DIRECTORIES.renders,
+  DIRECTORIES.posts,
+];
+/** Listing more files than this would visibly delay Home. */
+const MAX_BLOCKING_FILE_COUNT = 1000;
+const DEFERRED_LISTING_DELAY_MS = 3000;
+/** Holds, one per line, the paths that the last deferred listing found unreferenced. */
+const CANDIDATES_KEY = 'takelet.unreferencedPaths';
+
+async function listCollectedFiles(fileStorage: FileStorage): Promise<string[]> {
+  const listings = COLLECTED_DIRECTORIES.map((directory) => fileStorage.listFiles(directory));
+  return (await Promise.all(listings)).flat();
+}
+
+function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): string[] {
+  if (paths.length === 0) return [];
+  const referencedPaths = collectReferencedPaths(store.getState());
+  return paths.filter((path) => !referencedPaths.has(path));
+}
+
+export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
+  for (const path of await fileStorage.listFiles(DIRECTORIES.temporary))
+    await tryDeleteFile(fileStorage, path);
+  await fileStorage.clearCache();
+}
+
+/**
+ * Deletes files that no record refers to. That is safe only before any screen can write a file, so
+ * a large library is listed after start-up, and its garbage is deleted by the next start-up.
+ */
+export async function deleteUnreferencedFiles(
+  { fileStorage, keyValueStore }: Pick<Services, 'fileStorage' | 'keyValueStore'>,
+  store: RecordStore,
+): Promise<void> {
+  async function storeCandidates(): Promise<void> {
+    const paths = selectUnreferencedPaths(store, await listCollectedFiles(fileStorage));
+    if (paths.length === 0) await keyValueStore.removeItem(CANDIDATES_KEY);
+    else await keyValueStore.setItem(CANDIDATES_KEY, paths.join('\n'));
+  }
+
+  const { segments, posts } = store.getState();
+  const isDeferred = 2 * (segments.length + posts.length) > MAX_BLOCKING_FILE_COUNT;
+  const candidatePaths = isDeferred
+    ? ((await keyValueStore.getItem(CANDIDATES_KEY))?.split('\n') ?? [])
+    : await listCollectedFiles(fileStorage);
+  for (const path of selectUnreferencedPaths(store, candidatePaths))
+    await tryDeleteFile(fileStorage, path);
+  if (isDeferred) {
+    setTimeout(
+      () => void tryOperation('Listing files', storeCandidates),
+      DEFERRED_LISTING_DELAY_MS,
+    );
+  }
+}

@@ -1,0 +1,210 @@
+import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { seedProject } from '@dev/jest/seed-records';
+import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
+
+import { createCaptureController } from '@/features/camera/capture-controller';
+import { exportProject } from '@/features/export/export-project';
+import { importVideos } from '@/features/import/import-videos';
+import { createPost, deletePost } from '@/features/posts/post-actions';
+import { probeVideo } from '@/render/probe';
+import { collectReferencedPaths } from '@/store/file-references';
+import { dismissNotice, useNoticeStore } from '@/store/notice-store';
+import { deleteProject, editProject } from '@/store/project-actions';
+
+import { openRecordStore } from './open-record-store';
+
+const { signal } = new AbortController();
+
+async function settleWithTimers(promise) {
+  const [[result]] = await Promise.all([
+    Promise.allSettled([promise]),
+    jest.advanceTimersByTimeAsync(5000),
+  ]);
+  return result;
+}
+
+async function startApp(services) {
+  return (await settleWithTimers(openRecordStore(services))).value;
+}
+
+function listSegments({ segments }, projectId) {
+  return segments.filter((segment) => segment.projectId === projectId);
+}
+
+/** A device with a posted project, a rendered one, and one that was edited after its export. */
+async function createUsedDevice() {
+  const services = createFakeServices();
+  const projectIds = ['posted', 'rendered', 'edited'];
+  for (const id of projectIds) {
+    await seedProject(services, {
+      id,
+      segments: [{ sourceDurationMs: 600 }, { sourceDurationMs: 700 }],
+    });
+  }
+  const store = await startApp(services);
+  for (const id of projectIds)
+    await settleWithTimers(exportProject(services, store, id, jest.fn(), signal));
+  await createPost(services, store, 'posted');
+  await editProject(store, 'edited', ({ segments }) => ({ segments: [...segments].reverse() }));
+  return { services, records: store.getState() };
+}
+
+/** `runAction` resolves with false, or rejects, when its caller has a failure to show. */
+const SCENARIOS = {
+  record: {
+    async runAction(services, store) {
+      const bytes = await createVideoBytes(1000);
+      const controller = createCaptureController(services, store, 'edited', jest.fn());
+      const stopped = new Promise((stopRecording) => {
+        const startRecording = () =>
+          stopped.then(() => services.fileStorage.addCachedFile(`Camera/${Date.now()}.mp4`, bytes));
+        controller.setCameraHandle({ startRecording, stopRecording });
+      });
+      controller.dispatchEvent({ type: 'cameraMounted' });
+      controller.dispatchEvent({ type: 'cameraReady' });
+      controller.startRecording(
+        { speed: 'slow', camera: 'front', blur: false, vignette: false },
+        0,
+      );
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      services.isRecordingFinished = true;
+      await controller.finishRecording();
+    },
+    isApplied: ({ segments }) =>
+      segments.filter(({ sourceDurationMs }) => sourceDurationMs === 1000).length === 1,
+  },
+  import: {
+    async runAction(services, store) {
+      const connection = services.engineClient.connectEngine((message) =>
+        engine.receiveMessage(message),
+      );
+      const engine = createFakeEnginePeer(connection.receiveMessage);
+      await engine.sendRequest('reportReady', { isSupported: true });
+      const cacheUri = services.fileStorage.addCachedFile(
+        'picked.mp4',
+        await createVideoBytes(900),
+      );
+      const job = { services, store, projectId: 'imported', signal };
+      const { refusals } = await importVideos(
+        job,
+        [{ cacheUri, name: 'picked.mp4', byteCount: 1 }],
+        jest.fn(),
+      );
+      return refusals.length === 0;
+    },
+    isApplied: (records) => listSegments(records, 'imported').length === 1,
+  },
+  export: {
+    runAction: (services, store) => exportProject(services, store, 'edited', jest.fn(), signal),
+    isApplied: ({ projects }) => projects.find(({ id }) => id === 'edited').status === 'rendered',
+  },
+  post: {
+    runAction: (services, store) => createPost(services, store, 'rendered'),
+    isApplied: ({ posts }) => posts.length === 2,
+  },
+  'delete a post': {
+    runAction: (_, store) => deletePost(store, store.getState().posts[0]),
+    isApplied: ({ posts }) => posts.length === 0,
+    isTarget: (record) => 'videoUri' in record,
+  },
+  'delete a draft': {
+    runAction: (_, store) => deleteProject(store, 'edited'),
+    isApplied: (records) => listSegments(records, 'edited').length === 0,
+    isTarget: (record) => record.projectId === 'edited',
+  },
+};
+
+/** Restarts on `device`, and checks that nothing was lost and that nothing is left over. */
+async function expectIntactAfterRestart(device, initialRecords, scenario, mustBeApplied) {
+  const records = (await startApp(device)).getState();
+  const { segments, posts, projects } = records;
+  if (mustBeApplied) expect(scenario.isApplied(records)).toBe(true);
+
+  const expectedIds = [...initialRecords.segments, ...initialRecords.posts]
+    .filter((record) => !(scenario.isApplied(records) && scenario.isTarget?.(record)))
+    .map(({ id }) => id);
+  expect([...segments, ...posts].map(({ id }) => id)).toEqual(expect.arrayContaining(expectedIds));
+  expect(projects.map(({ status }) => status)).not.toContain('rendering');
+
+  const referencedPaths = collectReferencedPaths(records);
+  expect(new Set(device.fileStorage.files.keys())).toEqual(referencedPaths);
+  expect([...device.fileStorage.cachedFiles.keys()]).toEqual([]);
+  for (const path of referencedPaths) {
+    if (path.endsWith('.mp4')) await probeVideo(device.fileStorage, path);
+  }
+}
+
+async function annotateFailure(description, promise) {
+  await promise.catch((error) => {
+    throw new Error(`${description}: ${error.message}`);
+  });
+}
+
+let initial;
+beforeAll(async () => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
+  initial = await createUsedDevice();
+});
+
+describe.each(Object.entries(SCENARIOS))('%s', (_, scenario) => {
+  it('survives a kill at every storage call', async () => {
+    const services = cloneDevice(initial.services);
+    const store = await startApp(services);
+    const snapshots = [];
+    interceptStorageCalls(services, (call) =>
+      snapshots.push([call, cloneDevice(services), services.isRecordingFinished]),
+    );
+    await settleWithTimers(scenario.runAction(services, store));
+
+    expect(snapshots.length).toBeGreaterThan(2);
+    for (const [call, device, mustBeApplied] of [
+      ...snapshots,
+      ['exit', cloneDevice(services), true],
+    ]) {
+      await annotateFailure(
+        `Kill at ${call}`,
+        expectIntactAfterRestart(device, initial.records, scenario, mustBeApplied),
+      );
+    }
+  });
+
+  it('survives a failure of every storage call, and reports those that matter', async () => {
+    for (let failingIndex = 0; ; failingIndex++) {
+      const services = cloneDevice(initial.services);
+      const store = await startApp(services);
+      const calls = [];
+      interceptStorageCalls(services, (call) => {
+        if (calls.push(call) - 1 === failingIndex) throw new Error('No space left on device');
+      });
+      dismissNotice();
+      const { status, value } = await settleWithTimers(scenario.runAction(services, store));
+      if (failingIndex >= calls.length) return expect(failingIndex).toBeGreaterThan(2);
+
+      const isReported =
+        status === 'rejected' || value === false || useNoticeStore.getState().notice !== null;
+      const mustBeApplied = services.isRecordingFinished || !isReported;
+      await annotateFailure(
+        `Failure of ${calls[failingIndex]}`,
+        expectIntactAfterRestart(cloneDevice(services), initial.records, scenario, mustBeApplied),
+      );
+    }
+  });
+});
+
+it('survives a kill at every storage call of the recovery itself', async () => {
+  const services = cloneDevice(initial.services);
+  services.fileStorage.addCachedFile(`Camera/${Date.now()}.mp4`, await createVideoBytes(1000));
+  const snapshots = [];
+  interceptStorageCalls(services, (call) => snapshots.push([call, cloneDevice(services)]));
+  await startApp(services);
+
+  for (const [call, device] of snapshots) {
+    await annotateFailure(
+      `Kill at ${call}`,
+      expectIntactAfterRestart(device, initial.records, SCENARIOS.record, true),
+    );
+  }
+});
