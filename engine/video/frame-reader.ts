@@ -1,15 +1,10 @@
-import {
-  EncodedPacketSink,
-  type Input,
-  type InputVideoTrack,
-  type VideoSample,
-  VideoSampleSink,
-} from 'mediabunny';
+import { EncodedPacketSink, type Input, type InputVideoTrack, type VideoSample } from 'mediabunny';
 
 import { TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
 import { convertToRenderError, createCancellationError, RenderError } from '@/render/render-error';
 
 import { openVideoInput } from '../bridge-files';
+import { decodeSamples } from './decode-samples';
 
 /** A longer jump forward restarts at a keyframe when there is one in between. */
 const MAX_SEQUENTIAL_SKIP_SECONDS = 0.5;
@@ -65,7 +60,7 @@ export class FrameReader {
           this.fileId,
         );
       }
-      this.samples = new VideoSampleSink(track).samples(seconds, this.endMs / 1000);
+      this.samples = await decodeSamples(track, seconds, this.endMs / 1000);
       this.currentSample = await this.readSample();
       this.nextSample = await this.readSample();
     }

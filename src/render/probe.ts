@@ -57,9 +57,8 @@ export async function inspectVideo(input: Input, path: string): Promise<VideoSou
     const codecId = String(await track.getInternalCodecId());
     throw new RenderError('unsupportedCodec', `${path} has unknown video codec ${codecId}`, path);
   }
-  // The index of a truncated file lists packets whose data is absent.
   if (!(await new EncodedPacketSink(track).getPacket(Infinity))) {
-    throw new RenderError('fileDamaged', `${path} is truncated or has no video packets`, path);
+    throw new RenderError('fileDamaged', `${path} has no video packets`, path);
   }
   const originMs = Math.max(0, await track.getFirstTimestamp()) * 1000;
   const pixelAspectRatio = await track.getPixelAspectRatio();

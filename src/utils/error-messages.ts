@@ -4,6 +4,9 @@ import type { RenderError, RenderErrorCode } from '@/render/render-error';
 
 import { formatByteCount } from './format';
 
+export const ENGINE_UNSUPPORTED_MESSAGE =
+  'Video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.';
+
 const FILE_PROBLEMS: Partial<Record<RenderErrorCode, string>> = {
   fileMissing: 'is no longer on this device',
   readFailed: 'could not be read',
@@ -38,7 +41,7 @@ export function describeRenderError(error: RenderError, composition: Composition
     case 'writeFailed':
       return 'The video could not be written. Check that this device has free space and try again.';
     case 'engineUnsupported':
-      return 'Video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.';
+      return ENGINE_UNSUPPORTED_MESSAGE;
     default:
       return 'Something went wrong while working on the video. Your clips are safe.';
   }
