@@ -10,10 +10,18 @@ export interface Size {
   height: number;
 }
 
+/** The different pictures that an artwork shows. */
+export interface FrameSequence {
+  count: number;
+  getIndex(elapsedMs: number): number;
+}
+
+export const SINGLE_FRAME: FrameSequence = { count: 1, getIndex: () => 0 };
+
 /** The content of an overlay at scale 1, without its position, rotation and time range. */
 export interface Artwork extends Size {
-  /** True when the picture does not depend on time. */
-  isStatic: boolean;
+  /** Null when the picture changes continuously. */
+  frames: FrameSequence | null;
   /** Draws with the top left corner at the origin. The caller restores the state of `context`. */
   drawContent(context: CanvasContext, elapsedMs: number): void;
 }

@@ -36,15 +36,16 @@ function evictSurplusEntries(): void {
 function createArtwork({ bitmaps, endTimesMs, ...size }: DecodedAnimation): Artwork {
   const { width, height } = fitSize(size, DEFAULT_LENGTH);
   const loopMs = endTimesMs[endTimesMs.length - 1];
+  function getIndex(elapsedMs: number): number {
+    const loopTimeMs = (Math.max(0, elapsedMs) + FRAME_TIME_EPSILON_MS) % loopMs;
+    return endTimesMs.findIndex((endMs) => loopTimeMs < endMs);
+  }
   return {
     width,
     height,
-    isStatic: bitmaps.length === 1,
-    drawContent(context, elapsedMs) {
-      const loopTimeMs = (Math.max(0, elapsedMs) + FRAME_TIME_EPSILON_MS) % loopMs;
-      const frameIndex = endTimesMs.findIndex((endMs) => loopTimeMs < endMs);
-      context.drawImage(bitmaps[frameIndex], 0, 0, width, height);
-    },
+    frames: { count: bitmaps.length, getIndex },
+    drawContent: (context, elapsedMs) =>
+      context.drawImage(bitmaps[getIndex(elapsedMs)], 0, 0, width, height),
   };
 }
 

@@ -5,8 +5,8 @@ import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compos
 import { type Artwork, REFERENCE_SIZE, type Size } from './artwork';
 import { loadArtworks } from './load-artworks';
 
-/** Static overlays beyond this many raster pixels, of 4 bytes each, are drawn on every frame. */
-const MAX_RASTER_PIXEL_COUNT = 16_000_000;
+/** Overlays beyond this many raster pixels, of 4 bytes each, are resampled on every frame. */
+const MAX_RASTER_PIXEL_COUNT = 24_000_000;
 
 interface LoadedOverlay {
   overlay: OverlayPlan;
@@ -20,14 +20,21 @@ interface Bounds extends Size {
   top: number;
 }
 
-/** A static overlay at its final scale and rotation, which each frame copies without resampling. */
+/** An overlay at its final scale and rotation, which is copied without resampling. */
 interface Raster extends Bounds {
-  context: CanvasContext;
+  /** By the artwork's frame index. Each is drawn when it is first shown. */
+  frames: Map<number, CanvasContext>;
+  /** Summed over all of the artwork's frames. */
+  pixelCount: number;
 }
 
 /** The rasters of the layer that drew last, by key. The next layer takes over those it shares. */
 const rasters = new Map<string, Raster>();
 let rasterOwner: { layer: readonly LoadedOverlay[]; canvasWidth: number } | null = null;
+
+function countFrames({ artwork }: LoadedOverlay): number {
+  return artwork.frames?.count ?? 0;
+}
 
 function getPixelScale({ scale }: OverlayPlan, canvas: Size): number {
   return (scale * canvas.width) / REFERENCE_SIZE.width;
@@ -37,7 +44,7 @@ function drawTransformed(
   context: CanvasContext,
   { overlay, artwork }: LoadedOverlay,
   canvas: Size,
-  timeMs: number,
+  elapsedMs: number,
 ): void {
   const pixelScale = getPixelScale(overlay, canvas);
   context.save();
@@ -45,7 +52,7 @@ function drawTransformed(
   context.rotate(overlay.rotation);
   context.scale(pixelScale, pixelScale);
   context.translate(-artwork.width / 2, -artwork.height / 2);
-  artwork.drawContent(context, timeMs - overlay.startMs);
+  artwork.drawContent(context, elapsedMs);
   context.restore();
 }
 
@@ -68,27 +75,43 @@ function updateRasters(layer: readonly LoadedOverlay[], canvas: Size): void {
   if (isSameSize && rasterOwner?.layer === layer) return;
   rasterOwner = { layer, canvasWidth: canvas.width };
 
-  let pixelCount = 0;
+  let totalPixelCount = 0;
   for (const [key, raster] of rasters) {
     if (isSameSize && layer.some((loaded) => loaded.key === key)) {
-      pixelCount += raster.width * raster.height;
+      totalPixelCount += raster.pixelCount;
     } else {
       // WebKit counts a canvas against its memory limit until it is collected or resized.
-      resizeCanvas(raster.context, 0, 0);
+      raster.frames.forEach((frame) => resizeCanvas(frame, 0, 0));
       rasters.delete(key);
     }
   }
-  for (const loaded of layer) {
-    if (!loaded.artwork.isStatic || rasters.has(loaded.key)) continue;
+  // The fewer frames an overlay has, the more drawing each pixel of its raster saves.
+  const candidates = [...layer].sort((first, second) => countFrames(first) - countFrames(second));
+  for (const loaded of candidates) {
+    if (rasters.has(loaded.key)) continue;
     const bounds = computeBounds(loaded, canvas);
-    const area = bounds.width * bounds.height;
-    if (area === 0 || pixelCount + area > MAX_RASTER_PIXEL_COUNT) continue;
-    pixelCount += area;
-    const context = createCanvasContext(bounds.width, bounds.height);
-    context.translate(-bounds.left, -bounds.top);
-    drawTransformed(context, loaded, canvas, loaded.overlay.startMs);
-    rasters.set(loaded.key, { ...bounds, context });
+    const pixelCount = bounds.width * bounds.height * countFrames(loaded);
+    if (pixelCount === 0 || totalPixelCount + pixelCount > MAX_RASTER_PIXEL_COUNT) continue;
+    totalPixelCount += pixelCount;
+    rasters.set(loaded.key, { ...bounds, pixelCount, frames: new Map() });
   }
+}
+
+function drawOverlay(context: CanvasContext, loaded: LoadedOverlay, timeMs: number): void {
+  const elapsedMs = timeMs - loaded.overlay.startMs;
+  const raster = rasters.get(loaded.key);
+  const frameIndex = loaded.artwork.frames?.getIndex(elapsedMs);
+  if (!raster || frameIndex === undefined) {
+    return drawTransformed(context, loaded, context.canvas, elapsedMs);
+  }
+  let frame = raster.frames.get(frameIndex);
+  if (!frame) {
+    frame = createCanvasContext(raster.width, raster.height);
+    frame.translate(-raster.left, -raster.top);
+    drawTransformed(frame, loaded, context.canvas, elapsedMs);
+    raster.frames.set(frameIndex, frame);
+  }
+  context.drawImage(frame.canvas, raster.left, raster.top);
 }
 
 /** Loads `overlays`, and returns a function that draws those visible at `timeMs`, in order. */
@@ -103,10 +126,7 @@ export async function createOverlayLayer(
   return (context, timeMs) => {
     updateRasters(layer, context.canvas);
     for (const loaded of layer) {
-      if (!isOverlayVisible(loaded.overlay, timeMs)) continue;
-      const raster = rasters.get(loaded.key);
-      if (raster) context.drawImage(raster.context.canvas, raster.left, raster.top);
-      else drawTransformed(context, loaded, context.canvas, timeMs);
+      if (isOverlayVisible(loaded.overlay, timeMs)) drawOverlay(context, loaded, timeMs);
     }
   };
 }

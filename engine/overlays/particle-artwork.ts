@@ -100,7 +100,7 @@ export function createParticleArtwork(assetId: string, seedText: string): Artwor
   const seed = Array.from(seedText, (character) => character.charCodeAt(0)).reduce(mixHash, 1);
   return {
     ...REFERENCE_SIZE,
-    isStatic: false,
+    frames: null,
     drawContent(context, elapsedMs) {
       for (const [groupIndex, group] of groups.entries()) {
         for (let index = 0; index < group.count; index++) {

@@ -59,8 +59,8 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
     {
       ...DEFAULTS,
       shapes: CONFETTI,
-      count: 96,
-      radius: [14, 30],
+      count: 72,
+      radius: [16, 34],
       lifeMs: [6400, 3400],
       sway: 26,
       spinHz: 0.7,
@@ -81,8 +81,8 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
     {
       ...DEFAULTS,
       shapes: SNOW_DOTS,
-      count: 96,
-      radius: [5, 17],
+      count: 80,
+      radius: [6, 19],
       lifeMs: [15_000, 7000],
       opacity: [0.7, 1],
       sway: 22,
@@ -90,7 +90,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
     {
       ...DEFAULTS,
       shapes: SNOW_CRYSTALS,
-      count: 12,
+      count: 9,
       radius: [24, 52],
       lifeMs: [11_000, 7000],
       opacity: [0.8, 1],
@@ -102,7 +102,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
     {
       ...DEFAULTS,
       shapes: FLOWERS,
-      count: 22,
+      count: 18,
       radius: [32, 82],
       lifeMs: [11_000, 6400],
       sway: 36,
@@ -113,8 +113,8 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
     {
       ...DEFAULTS,
       shapes: PETALS,
-      count: 44,
-      radius: [20, 50],
+      count: 36,
+      radius: [24, 54],
       lifeMs: [10_000, 5400],
       opacity: [0.85, 1],
       sway: 70,
@@ -127,7 +127,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
     {
       ...DEFAULTS,
       shapes: KISSES,
-      count: 13,
+      count: 11,
       motion: 'stamp',
       radius: [58, 128],
       lifeMs: [2200, 2900],

@@ -6,7 +6,7 @@ import type { OverlayPlan } from '@/render/plan';
 
 import { callApp } from '../app-bridge';
 import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
-import { type Artwork, REFERENCE_SIZE, type Size } from './artwork';
+import { type Artwork, REFERENCE_SIZE, SINGLE_FRAME, type Size } from './artwork';
 import { type TextLine, wrapText } from './wrap-text';
 
 /** Text is laid out at this size and then transformed, so it wraps alike on every canvas. */
@@ -116,7 +116,7 @@ export async function loadTextArtwork(overlay: OverlayPlan): Promise<Artwork> {
   return {
     width: layout.width * layout.scale,
     height: layout.height * layout.scale,
-    isStatic: true,
+    frames: SINGLE_FRAME,
     drawContent: (context) => drawText(context, layout, appearance),
   };
 }

@@ -1,7 +1,7 @@
 import { cacheAsync } from '@/domain/cache-async';
 
 import { callApp } from '../app-bridge';
-import { type Artwork, fitSize } from './artwork';
+import { type Artwork, fitSize, SINGLE_FRAME } from './artwork';
 
 /** The longer side at scale 1, in reference pixels. */
 const DEFAULT_LENGTHS = { sticker: 440, emoji: 300 };
@@ -25,7 +25,7 @@ export async function loadVectorArtwork(type: VectorType, id: string): Promise<A
   return {
     width,
     height,
-    isStatic: true,
+    frames: SINGLE_FRAME,
     drawContent: (context) => context.drawImage(image, 0, 0, width, height),
   };
 }
