@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createOverlay } from '@/domain/record-factories';
+
+import { advanceTime, renderApp } from './render-app';
+import { seedProject } from './seed-records';
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await advanceTime();
+}
+
+export function pressByRole(role, name) {
+  return pressElement(screen.getByRole(role, { name }));
+}
+
+/** Opens a tool in the Editor of a new 2 s project that has `stickerCount` stickers. */
+export async function openEditorTool(services, toolId, stickerCount = 0) {
+  const projectId = services.createId();
+  const overlays = Array.from({ length: stickerCount }, (_, z) =>
+    createOverlay({
+      id: services.createId(),
+      projectId,
+      kind: 'sticker',
+      assetId: 'gift',
+      endMs: 2000,
+      z,
+    }),
+  );
+  await seedProject(services, { id: projectId, overlays });
+  const app = await renderApp(services, `/editor?projectId=${projectId}`);
+  await advanceTime(100);
+  await pressElement(screen.getByTestId(`tool-${toolId}`));
+  return app;
+}

@@ -1,0 +1,48 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { createGifBytes } from '@dev/fakes/gif-bytes';
+import { expect } from '@playwright/test';
+
+import { exportVideo, getControl, openEditor, seedProject } from '../support/app-actions';
+import { test } from '../support/browser-fixture';
+import { generateClip } from '../support/generate-media';
+import { decodeFrames, getDominantChannel, getPixel } from '../support/inspect-video';
+
+async function importFile(page, name, bytes) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getControl(page, 'import-gif-button').click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'image/gif', buffer: Buffer.from(bytes) });
+}
+
+test('a picked emoji and an imported GIF are in the exported video', async ({ page }) => {
+  const sourcePath = generateClip({ seconds: 1, color: 'green' });
+  await openEditor(page, await seedProject(page, { segments: [{ sourcePath }] }));
+
+  await getControl(page, 'tool-stickers').click();
+  await page.getByRole('tab', { name: 'GIF' }).click();
+  await importFile(page, 'notes.gif', 'plain text');
+  await expect(getControl(page, 'notice')).toHaveText('“notes.gif” is not a GIF or WebP file.');
+  const frames = [
+    { color: 'red', delayMs: 100 },
+    { color: 'blue', delayMs: 400 },
+  ];
+  await importFile(page, 'flag.gif', createGifBytes(16, 16, frames));
+
+  await getControl(page, 'tool-stickers').click();
+  await page.getByRole('tab', { name: 'Emoji' }).click();
+  await page.getByRole('tab', { name: 'Food' }).click();
+  await expect(getControl(page, 'emoji-red-apple').locator('svg')).toBeVisible();
+  const { violations } = await new AxeBuilder({ page })
+    .include('[data-testid=tool-panel]')
+    .analyze();
+  expect(violations).toEqual([]);
+  await getControl(page, 'emoji-red-apple').click();
+
+  const videoFrames = decodeFrames(await exportVideo(page));
+  const readColors = (y) => videoFrames.map((frame) => getDominantChannel(getPixel(frame, 0.5, y)));
+  expect(readColors(0.5)).toEqual(
+    Array.from({ length: 30 }, (_, index) => (index % 15 < 3 ? 'red' : 'blue')),
+  );
+  expect(readColors(0.32)).toEqual(Array(30).fill('red'));
+});

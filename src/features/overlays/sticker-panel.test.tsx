@@ -1,0 +1,79 @@
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { createGifBytes } from '@dev/fakes/gif-bytes';
+import { openEditorTool, pressByRole, pressElement } from '@dev/jest/open-editor-tool';
+import { readStoredRecords } from '@dev/jest/seed-records';
+import { screen } from '@testing-library/react-native';
+
+const FRAME = { color: 'red', delayMs: 250 };
+const GIF_BYTES = createGifBytes(4, 4, [FRAME, FRAME]);
+
+async function importFile(name, bytes) {
+  const services = createFakeServices();
+  const cacheUri = services.fileStorage.addCachedFile(name, bytes);
+  services.mediaPicker.pickDocument = async () => ({ cacheUri, name, byteCount: null });
+  const { view } = await openEditorTool(services, 'stickers');
+  await pressByRole('tab', 'GIF');
+  await pressElement(screen.getByTestId('import-gif-button'));
+  return { services, view };
+}
+
+it.each([
+  ['sticker', 'wow', 'stickers', []],
+  ['emoji', 'grapes', 'stickers', ['Emoji', 'Food']],
+  ['gif', 'laughing', 'stickers', ['GIF']],
+  ['animated', 'snow', 'animated', []],
+])('adds the %s %s on top, for the whole video', async (kind, assetId, toolId, tabNames) => {
+  const services = createFakeServices();
+  await openEditorTool(services, toolId, 1);
+  for (const tabName of tabNames) await pressByRole('tab', tabName);
+  await pressElement(screen.getByTestId(`${kind}-${assetId}`));
+
+  const [previous, added] = (await readStoredRecords(services)).overlays;
+  expect(added).toMatchObject({ kind, assetId, startMs: 0, endMs: 2000, z: 1 });
+  // An animation fills the frame, so it stays centred.
+  expect(added.y === previous.y).toBe(kind === 'animated');
+});
+
+it('refuses the 31st overlay', async () => {
+  const services = createFakeServices();
+  await openEditorTool(services, 'stickers', 30);
+  await pressElement(screen.getByTestId('sticker-wow'));
+
+  expect(screen.getByTestId('notice')).toHaveTextContent(/up to 30/);
+  expect((await readStoredRecords(services)).overlays).toHaveLength(30);
+});
+
+it('lists an imported GIF in other projects, and keeps its file for a draft after removal', async () => {
+  const { services, view } = await importFile('cat.gif', GIF_BYTES);
+  const { mediaItems, overlays } = await readStoredRecords(services);
+  expect(mediaItems).toMatchObject([{ kind: 'gif', name: 'cat.gif', durationMs: 500 }]);
+  expect(overlays).toMatchObject([{ kind: 'gif', fileUri: mediaItems[0].fileUri }]);
+  view.unmount();
+
+  await openEditorTool(services, 'stickers');
+  await pressByRole('tab', 'GIF');
+  await pressByRole('button', 'Edit imported files');
+  await pressByRole('button', 'Remove cat.gif');
+  await pressElement(screen.getByTestId('confirm-button'));
+
+  expect(screen.getByTestId('gif-laughing')).toBeOnTheScreen();
+  expect(await readStoredRecords(services)).toMatchObject({ mediaItems: [], overlays });
+  expect(services.fileStorage.files.get(overlays[0].fileUri)).toEqual(GIF_BYTES);
+});
+
+it.each([
+  ['photo.gif', 'is not a GIF or WebP file', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)],
+  ['empty.gif', 'is not a GIF or WebP file', () => new Uint8Array()],
+  ['truncated.gif', 'is damaged', () => GIF_BYTES.subarray(0, -4)],
+  ['truncated.webp', 'is damaged', () => Buffer.from('RIFF\x40\0\0\0WEBPVP8X')],
+  ['large.gif', 'is larger than 10 MB', () => new Uint8Array(10_000_001)],
+  ['wide.gif', 'is wider or taller than 2048 pixels', () => createGifBytes(2049, 1, [FRAME])],
+  ['long.gif', 'has more than 300 frames', () => createGifBytes(1, 1, Array(301).fill(FRAME))],
+])('refuses %s, which %s, and keeps no copy', async (name, cause, createBytes) => {
+  const { services } = await importFile(name, createBytes());
+
+  expect(screen.getByTestId('notice')).toHaveTextContent(`“${name}” ${cause}.`);
+  expect(await readStoredRecords(services)).toMatchObject({ mediaItems: [], overlays: [] });
+  expect(await services.fileStorage.listFiles('media')).toEqual([]);
+  expect(services.fileStorage.cachedFiles.size).toBe(0);
+});
