@@ -1,9 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type Font, openSync } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
-import { listAssets } from '@/domain/catalogue';
 import type { Component } from '@/features/about/notices';
 
 import { ROOT_DIRECTORY } from '../project-files';
@@ -18,6 +17,7 @@ interface PackageManifest {
   author?: string | { name: string };
   repository?: string | { url: string };
   dependencies?: Record<string, string>;
+  devDependencies?: Record<string, string>;
 }
 
 /** Dependencies that never reach a phone. */
@@ -82,13 +82,17 @@ function describePackage(directory: string): LicensedComponent {
   };
 }
 
-function getFontPackageName(fontId: string): string {
-  return `@expo-google-fonts/${fontId}`;
+/** Returns the packages of the text fonts and of the lettering in frames and styles. */
+function listFontPackageNames(): string[] {
+  const { dependencies, devDependencies } = readManifest(ROOT_DIRECTORY);
+  return Object.keys({ ...dependencies, ...devDependencies }).filter((name) =>
+    name.startsWith('@expo-google-fonts/'),
+  );
 }
 
-/** Returns the production dependencies, direct and indirect, except the text fonts. */
+/** Returns the production dependencies, direct and indirect, except the fonts. */
 function listLibraries(): LicensedComponent[] {
-  const fontPackageNames = listAssets('font').map(({ id }) => getFontPackageName(id));
+  const fontPackageNames = listFontPackageNames();
   // Iterating a set also visits the elements that are added meanwhile.
   const directories = new Set([ROOT_DIRECTORY]);
   for (const directory of directories) {
@@ -107,14 +111,19 @@ function listLibraries(): LicensedComponent[] {
 
 /** A font package's MIT licence covers only its JavaScript, which the app does not use. */
 function listFonts(): LicensedComponent[] {
-  return listAssets('font').map(({ id, name, file }) => {
-    const font = openSync(path.join(ROOT_DIRECTORY, String(file))) as Font;
-    const { license } = readManifest(findPackageDirectory(getFontPackageName(id)));
+  return listFontPackageNames().map((packageName) => {
+    const directory = findPackageDirectory(packageName);
+    const [fontFile] = readdirSync(directory, { recursive: true, encoding: 'utf8' })
+      .filter((file) => file.endsWith('.ttf'))
+      .sort();
+    const font = createFont(readFileSync(path.join(directory, fontFile))) as Font;
+    const { family } = JSON.parse(readPackageFile(`${packageName}/metadata.json`));
+    const { license } = readManifest(directory);
     const isOpenFont = /OFL|openfontlicense/.test(font.getName('licenseURL', 'en') ?? '');
     return {
-      name: `${name} (font)`,
+      name: `${family} (font)`,
       licenseId: isOpenFont ? 'OFL-1.1' : license.replace(/^MIT( AND )?/, ''),
-      attribution: collapseWhitespace(font.copyright.split(/[\r\n]{2}/)[0]),
+      attribution: collapseWhitespace((font.copyright ?? '').split(/[\r\n]{2}/)[0]),
       sourceUrl: null,
     };
   });
