@@ -20,7 +20,7 @@ async function allowMissing<T>(request: Promise<T>): Promise<T | null> {
 }
 
 /** App storage in the browser's origin private file system. */
-export function createOpfsFileStorage(): FileStorage {
+export function createOpfsFileStorage(): FileStorage & { clearCache(): Promise<void> } {
   const directories = new Map<string, Promise<FileSystemDirectoryHandle>>();
   const objectUrls = new Map<string, string>();
 
@@ -107,5 +107,7 @@ export function createOpfsFileStorage(): FileStorage {
       deleteCachedBlob(cacheUri);
     },
     deleteFromCache: async (cacheUri) => deleteCachedBlob(cacheUri),
+    // The blob cache does not outlive the page.
+    clearCache: async () => undefined,
   };
 }

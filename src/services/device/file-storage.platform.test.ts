@@ -53,3 +53,12 @@ it('reports a missing file without throwing, except when it is opened', async ()
   await expect(storage.deleteFromCache(`${Paths.cache.uri}a.mp4`)).resolves.toBeUndefined();
   await expect(storage.openReader('imports/a.mp4')).rejects.toThrow();
 });
+
+it('clears the copies of pickers and thumbnails from the cache, but no recording', async () => {
+  const [recordingUri] = ['Camera', 'ImagePicker', 'DocumentPicker', 'ImageManipulator'].map(
+    (directory) => writeNativeFile(Paths.cache, `${directory}/a`),
+  );
+  await storage.clearCache();
+  await storage.clearCache();
+  expect(listNativeFiles(Paths.cache)).toEqual([recordingUri]);
+});

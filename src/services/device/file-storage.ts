@@ -7,6 +7,13 @@ import type { FileReader, FileStorage } from '../storage';
 /** `position` of the legacy API is a 32-bit integer on Android. */
 const MAX_LEGACY_POSITION = 2 ** 31 - 1;
 
+/** Where the Expo packages leave their files, relative to the cache directory. */
+export const CACHE_DIRECTORIES = {
+  imagePicker: 'ImagePicker',
+  documentPicker: 'DocumentPicker',
+  imageManipulator: 'ImageManipulator',
+} as const;
+
 /** Resolved on each call, because the iOS container path changes on update. */
 export function getDocumentFile(path: string): File {
   return new File(Paths.document, path);
@@ -18,8 +25,8 @@ function prepareDestination(path: string): File {
   return file;
 }
 
-function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 function createReader(file: File): FileReader {
@@ -43,7 +50,7 @@ function createReader(file: File): FileReader {
   };
 }
 
-export const deviceFileStorage: FileStorage = {
+export const deviceFileStorage: FileStorage & { clearCache(): Promise<void> } = {
   async resolveUri(path) {
     const file = getDocumentFile(path);
     return file.exists ? file.uri : null;
@@ -80,4 +87,9 @@ export const deviceFileStorage: FileStorage = {
   moveFromCache: async (cacheUri, destinationPath) =>
     new File(cacheUri).move(prepareDestination(destinationPath)),
   deleteFromCache: async (cacheUri) => deleteIfPresent(new File(cacheUri)),
+  async clearCache() {
+    for (const name of Object.values(CACHE_DIRECTORIES)) {
+      deleteIfPresent(new Directory(Paths.cache, name));
+    }
+  },
 };

@@ -11,8 +11,8 @@ import { tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { MediaPicker, PickedFile } from '../media';
+import { CACHE_DIRECTORIES } from './file-storage';
 
-const PICKER_CACHE_DIRECTORY = 'ImagePicker';
 const VIDEO_NAME_PATTERN = /\.(mp4|mov|m4v|3gp)$/i;
 
 /** A conversion outlives its screen, and its clean-up must not delete a later selection. */
@@ -33,7 +33,7 @@ async function pickFromLibrary(options: ImagePickerOptions): Promise<PickedFile[
  */
 function deleteUnreportedCopies(reportedFiles: readonly PickedFile[]): Promise<boolean> {
   return tryOperation('Deleting picker copies', async () => {
-    const directory = new Directory(Paths.cache, PICKER_CACHE_DIRECTORY);
+    const directory = new Directory(Paths.cache, CACHE_DIRECTORIES.imagePicker);
     const reportedNames = reportedFiles.map(({ cacheUri }) => Paths.basename(cacheUri));
     for (const entry of directory.exists ? directory.list() : []) {
       if (VIDEO_NAME_PATTERN.test(entry.name) && !reportedNames.includes(entry.name))
