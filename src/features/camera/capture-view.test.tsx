@@ -1,3 +1,4 @@
+import { createVideoBytes } from '@dev/fakes/video-bytes';
 import { pressButton, recordClip, renderCamera } from '@dev/jest/camera-screen';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -129,13 +130,36 @@ it('zooms each camera by a pinch or a screen reader action, from 1 to 8', async 
   expect(services.camera.previewProps.zoomFactor).toBe(Math.SQRT2);
 });
 
-it('opens Import for the same project, without the camera', async () => {
-  const { services, view, readComposition } = await renderCamera({});
-  services.mediaPicker.pickVideos = () => new Promise(() => undefined);
+it('imports a first clip into the project that has the chosen filter, and records after it', async () => {
+  const { services, view, readComposition } = await renderCamera();
+  const cacheUri = services.fileStorage.addCachedFile('a.mp4', await createVideoBytes(2000));
+  services.mediaPicker.pickVideos = async () => [{ cacheUri, name: 'a.mp4', byteCount: null }];
+  await pressButton('filters-button');
+  fireEvent.press(screen.getByRole('radio', { name: 'Warm' }));
   await pressButton('camera-import-button');
+  await advanceTime(1000);
   expect(view.getPathname()).toBe('/import');
-  expect(view.getSearchParams()).toMatchObject({ projectId: (await readComposition()).id });
   expect(services.camera.previewProps).toBeNull();
+
+  await pressButton('back-button');
+  await recordClip(1000);
+  expect(await readComposition()).toMatchObject({
+    colorFilterId: 'warm',
+    segments: [{ sourceType: 'import' }, { sourceType: 'camera' }],
+  });
+});
+
+it('can undo and redo the only clip of the Editor below it', async () => {
+  const { view, readComposition } = await renderCamera({});
+  await pressButton('next-button', 100);
+  await pressButton('add-clip-button', 100);
+  await pressButton('undo-button', 100);
+  expect(view.getPathname()).toBe('/camera');
+
+  await pressButton('redo-button');
+  await pressButton('next-button', 100);
+  expect(view.getPathname()).toBe('/editor');
+  expect((await readComposition()).totalDurationMs).toBe(2000);
 });
 
 it('mounts few of 110 thumbnails, and does not re-render the screen as time passes', async () => {
