@@ -1,6 +1,6 @@
 import type { CanvasContext } from '../compositor/canvas';
 import { FULL_TURN, scaleSize } from './geometry';
-import { type Painter, paintOffscreen } from './painter';
+import { drawInArea, type Painter, paintOffscreen } from './painter';
 import { createCanvasPainter } from './sources';
 
 type Picture = CanvasContext['canvas'];
@@ -86,12 +86,8 @@ export function applyMotion(paint: Painter, motionId: string | null, timeMs: num
   if (!motion) return paint;
   return (context, area) => {
     const picture = paintOffscreen('motion', area, paint);
-    context.save();
-    context.translate(area.x, area.y);
-    context.beginPath();
-    context.rect(0, 0, area.width, area.height);
-    context.clip();
-    motion.drawPhase(context, picture, (timeMs / motion.periodMs) % 1);
-    context.restore();
+    drawInArea(context, area, () =>
+      motion.drawPhase(context, picture, (timeMs / motion.periodMs) % 1),
+    );
   };
 }

@@ -27,3 +27,18 @@ export function drawRegion(
 ): void {
   context.drawImage(image, crop.x, crop.y, crop.width, crop.height, x, y, width, height);
 }
+
+/** Calls `drawContent` clipped to `area`, with the origin at its top left corner. */
+export function drawInArea(context: CanvasContext, area: Rect, drawContent: () => void): void {
+  context.save();
+  context.translate(area.x, area.y);
+  context.beginPath();
+  context.rect(0, 0, area.width, area.height);
+  context.clip();
+  try {
+    drawContent();
+  } finally {
+    // The context outlives a failed frame, such as one whose sample was closed.
+    context.restore();
+  }
+}

@@ -1,8 +1,10 @@
 import type { VideoSample } from 'mediabunny';
 
+import { FULL_HD_SIZE } from '@/render/plan';
+
 import type { CanvasContext } from '../compositor/canvas';
 import { createRect, fitRect, type Rect, scaleSize, type Size } from './geometry';
-import { drawRegion, type Painter, paintOffscreen } from './painter';
+import { drawInArea, drawRegion, type Painter, paintOffscreen } from './painter';
 
 /** Each output pixel then averages 64 source pixels; more makes no visible difference. */
 const MAX_HALVING_COUNT = 2;
@@ -30,20 +32,46 @@ export function getDisplaySize(sample: VideoSample): Size {
   return { width: sample.displayWidth, height: sample.displayHeight };
 }
 
-export function createSamplePainter(sample: VideoSample): Painter {
-  return createCropPainter(getDisplaySize(sample), (context, crop, { x, y, width, height }) => {
-    context.save();
+function drawSampleRegion(
+  context: CanvasContext,
+  sample: VideoSample,
+  crop: Rect,
+  area: Rect,
+): void {
+  const scaleX = area.width / crop.width;
+  const scaleY = area.height / crop.height;
+  // WebKit ignores the source rectangle when it draws a VideoFrame, so the crop is a clip.
+  drawInArea(context, area, () => {
     if (sample.hasAlpha !== false) {
       context.fillStyle = '#000000';
-      context.fillRect(x, y, width, height);
+      context.fillRect(0, 0, area.width, area.height);
     }
     // Phones record rotated frames. At 1:1, filtering them costs time and changes no pixel.
     context.imageSmoothingEnabled =
-      crop.width !== width ||
+      scaleX !== 1 ||
       sample.squarePixelWidth !== sample.visibleRect.width ||
       sample.squarePixelHeight !== sample.visibleRect.height;
-    sample.draw(context, crop.x, crop.y, crop.width, crop.height, x, y, width, height);
-    context.restore();
+    context.scale(scaleX, scaleY);
+    sample.draw(context, -crop.x, -crop.y);
+  });
+}
+
+/** The painter converts the video frame once per call. */
+export function createSamplePainter(sample: VideoSample): Painter {
+  return createCropPainter(getDisplaySize(sample), (context, crop, area) => {
+    // Chromium copies an upright frame and halves the copy in less time than it halves the frame.
+    const isCopyFaster =
+      sample.rotation === 0 &&
+      crop.width >= 2 * area.width &&
+      crop.width * crop.height <= FULL_HD_SIZE.width * FULL_HD_SIZE.height;
+    if (isCopyFaster) {
+      const copy = paintOffscreen('source', crop, (scratch, scratchArea) =>
+        drawSampleRegion(scratch, sample, crop, scratchArea),
+      );
+      drawRegion(context, copy, createRect(copy), area);
+    } else {
+      drawSampleRegion(context, sample, crop, area);
+    }
   });
 }
 
