@@ -36,16 +36,16 @@ const COLOR_FILTERS: Record<string, readonly FilterLayer[]> = {
     { color: '#706E78', opacity: 0.45, blendMode: 'screen' },
   ],
   golden: [
-    { color: '#50400C', opacity: 0.5, blendMode: 'color-dodge' },
-    { color: '#FFDC8C', opacity: 0.42, blendMode: 'multiply' },
+    { color: '#503810', opacity: 0.5, blendMode: 'color-dodge' },
+    { color: '#FFD48C', opacity: 0.42, blendMode: 'multiply' },
   ],
   rose: [
     { color: '#FFB8D0', opacity: 0.28, blendMode: 'multiply' },
     { color: '#FF6496', opacity: 0.17, blendMode: 'screen' },
   ],
   mint: [
-    { color: '#FFFFFF', opacity: 0.16, blendMode: 'overlay' },
-    { color: '#B4FFE6', opacity: 0.42, blendMode: 'multiply' },
+    { color: '#88F0E8', opacity: 0.2, blendMode: 'overlay' },
+    { color: '#D0FFEE', opacity: 0.28, blendMode: 'multiply' },
   ],
   dusk: [
     { color: '#D8A094', opacity: 0.5, blendMode: 'multiply' },
