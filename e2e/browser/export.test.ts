@@ -8,6 +8,7 @@ import { formatVideoFileName } from '@/domain/file-paths';
 
 import { downloadVideo, getControl, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
+import { expectAccessible } from '../support/expect-accessible';
 import { generateClip } from '../support/generate-media';
 import {
   decodeFrames,
@@ -47,6 +48,7 @@ test('acceptance check 9: permission refused', async ({ page }) => {
   const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText('needs permission to add videos to your photo library');
   await expect(dialog.getByRole('button', { name: 'Share' })).toBeVisible();
+  await expectAccessible(page);
   await getControl(page, 'open-settings-button').click();
 
   await expect(getControl(page, 'notice')).toContainText('system settings');
@@ -104,6 +106,7 @@ test('keeps the video and Saved across a restart, and shares the same file', asy
 
   await page.reload();
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
+  await expectAccessible(page);
   const sharedPath = await downloadVideo(page, 'share-button');
   expect(path.basename(sharedPath)).toBe(path.basename(savedPath));
   expect(readFileSync(sharedPath).equals(savedContent)).toBe(true);

@@ -97,6 +97,21 @@ it('shares Saved with a post, which keeps it when an edit and an export reset it
   });
 });
 
+it('saves the file of a post from the Post Viewer, and marks its project too', async () => {
+  const services = createServices();
+  const { store, getProject } = await openExport(services);
+  await pressButton('Post to Profile');
+  const [post] = store.getState().posts;
+  await navigateTo(`/post?postId=${post.id}`);
+
+  await pressButton('Save to Library');
+  await pressButton('Saving', SAVE_DURATION_MS);
+
+  expect(services.photoLibrary.saveVideo.mock.calls).toEqual([[post.videoUri]]);
+  expect(getSaveButton()).toHaveTextContent('Saved');
+  expect(getProject().savedToLibraryAt).not.toBeNull();
+});
+
 describe('after leaving the screen', () => {
   async function leaveDuringSave(services) {
     const app = await openExport(services);
