@@ -1,3 +1,4 @@
+import { chars } from '@iconify-json/fluent-emoji-flat';
 import emojiData from 'emojibase-data/en/compact.json';
 
 import type { CatalogueEntry } from '@/domain/catalogue';
@@ -23,8 +24,10 @@ const CATEGORIES = [
 export function listEmojiEntries(): CatalogueEntry[] {
   return [...emojiData]
     .sort((first, second) => (first.order ?? 0) - (second.order ?? 0))
-    .flatMap(({ label, group }): CatalogueEntry[] => {
-      const id = convertToId(label);
+    .flatMap(({ label, group, hexcode }): CatalogueEntry[] => {
+      // The art's names are mostly Unicode's labels; its code point table lacks sequences.
+      const labelId = convertToId(label);
+      const id = hasEmoji(labelId) ? labelId : chars[hexcode.toLowerCase()];
       const category = group === undefined ? null : CATEGORIES[group];
       if (!category || !hasEmoji(id)) return [];
       const name = label[0].toUpperCase() + label.slice(1);

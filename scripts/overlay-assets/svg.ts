@@ -8,12 +8,14 @@ const INTRINSIC_LENGTH = 1024;
 export type ViewBox = readonly [left: number, top: number, width: number, height: number];
 
 export function hasEmoji(name: string): boolean {
-  return name in icons.icons;
+  return name in icons.icons || icons.aliases?.[name]?.hFlip === true;
 }
 
 export function getEmojiMarkup(name: string): string {
   if (!hasEmoji(name)) throw new RangeError(`name (${name}) is not a Fluent emoji`);
-  return icons.icons[name].body;
+  const alias = icons.aliases?.[name];
+  if (!alias) return icons.icons[name].body;
+  return `<g transform="matrix(-1 0 0 1 ${EMOJI_SIZE} 0)">${getEmojiMarkup(alias.parent)}</g>`;
 }
 
 /** Returns one line that starts with `<svg id`, as `readAssetSvg` expects. */
