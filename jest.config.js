@@ -32,7 +32,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test that renders the app also waits for its transpilation.
+  testTimeout: 180_000,
   // Every test runs under the iOS preset. A `*.platform.test` file also runs under Android's.
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
