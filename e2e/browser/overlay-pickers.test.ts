@@ -23,6 +23,13 @@ test('a picked emoji and an imported GIF are in the exported video', async ({ pa
   await page.getByRole('tab', { name: 'GIF' }).click();
   await importFile(page, 'notes.gif', 'plain text');
   await expect(getControl(page, 'notice')).toHaveText('“notes.gif” is not a GIF or WebP file.');
+  // A valid container around pixel data that only the engine's decoder can reject.
+  await importFile(
+    page,
+    'corrupt.webp',
+    'RIFF\x14\0\0\0WEBPVP8L\x08\0\0\0\x2f\x0f\0\0\0\x7f\x7f\x7f',
+  );
+  await expect(getControl(page, 'notice')).toHaveText('“corrupt.webp” is damaged.');
   const frames = [
     { color: 'red', delayMs: 100 },
     { color: 'blue', delayMs: 400 },

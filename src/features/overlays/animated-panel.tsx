@@ -65,7 +65,7 @@ export function AnimatedPanel({ composition, onAdded }: AnimatedPanelProps): Rea
 
 const styles = StyleSheet.create({
   options: { paddingHorizontal: SPACING.sm },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.videoControl },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.backdrop },
   // Only the centre of the frame, so that the particles are large enough to recognise.
   particles: { position: 'absolute', left: '-60%', top: '-60%', width: '220%', height: '220%' },
 });

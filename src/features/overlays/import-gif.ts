@@ -9,7 +9,7 @@ import {
   parseAnimatedImage,
 } from '@/domain/animated-image';
 import type { MediaItem } from '@/domain/records';
-import { RenderError } from '@/render/render-error';
+import { convertToRenderError } from '@/render/render-error';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
@@ -18,6 +18,8 @@ import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
 import { formatByteCount } from '@/utils/format';
 import { logError } from '@/utils/log-error';
+
+import { planOverlays } from './plan-overlays';
 
 const MAX_FILE_SIZE = formatByteCount(MAX_ANIMATION_BYTE_COUNT);
 
@@ -33,9 +35,10 @@ const REFUSAL_CAUSES: Record<AnimationErrorCode, string> = {
 
 function describeCause(error: unknown): string {
   if (error instanceof AnimationError) return REFUSAL_CAUSES[error.code];
-  return error instanceof RenderError && error.code === 'writeFailed'
-    ? 'could not be added. Check that this device has free space'
-    : 'could not be read';
+  const { code } = convertToRenderError(error, 'readFailed');
+  if (code === 'fileDamaged') return REFUSAL_CAUSES.damaged;
+  const advice = code === 'writeFailed' ? 'Check that this device has free space' : 'Try again';
+  return `could not be added. ${advice}`;
 }
 
 async function readLoopDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
@@ -55,9 +58,13 @@ export async function importGif(services: Services, store: RecordStore): Promise
   try {
     file = await services.mediaPicker.pickDocument(['image/gif', 'image/webp']);
     if (!file) return null;
-    return await importMediaItem(services, store, 'gif', file, (path) =>
-      readLoopDurationMs(services.fileStorage, path),
-    );
+    return await importMediaItem(services, store, 'gif', file, async (fileUri) => {
+      const durationMs = await readLoopDurationMs(services.fileStorage, fileUri);
+      // Measuring decodes every frame, which finds damaged pixel data and fills the engine's cache.
+      const { plans, files } = planOverlays([{ kind: 'gif', fileUri }]);
+      await services.engineClient.sendRequest('measureOverlays', { overlays: plans }, { files });
+      return durationMs;
+    });
   } catch (error) {
     if (!(error instanceof AnimationError)) logError('Importing a GIF', error);
     displayNotice(

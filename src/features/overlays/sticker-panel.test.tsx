@@ -9,8 +9,11 @@ const GIF_BYTES = createGifBytes(4, 4, [FRAME, FRAME]);
 
 async function importFile(name, bytes) {
   const services = createFakeServices();
-  const cacheUri = services.fileStorage.addCachedFile(name, bytes);
-  services.mediaPicker.pickDocument = async () => ({ cacheUri, name, byteCount: null });
+  services.mediaPicker.pickDocument = async () => ({
+    cacheUri: services.fileStorage.addCachedFile(name, bytes),
+    name,
+    byteCount: null,
+  });
   const { view } = await openEditorTool(services, 'stickers');
   await pressByRole('tab', 'GIF');
   await pressElement(screen.getByTestId('import-gif-button'));

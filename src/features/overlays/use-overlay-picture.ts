@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { createOverlay } from '@/domain/record-factories';
 import type { OverlaySize } from '@/render/bridge/protocol';
 import { isCancellationError } from '@/render/render-error';
 import { useServices } from '@/services/services';
 import { logError } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
+import { planOverlays } from './plan-overlays';
 import type { OverlayContent } from './use-add-overlay';
 
 export interface OverlayPicture extends OverlaySize {
@@ -23,9 +23,9 @@ export function useOverlayPicture(content: OverlayContent): OverlayPicture | nul
     // One request runs at a time, so fast typing skips the contents in between.
     enqueueTask(async () => {
       if (!isCurrent) return;
-      const overlay = createOverlay({ id: 'picture', projectId: 'picture', endMs: 1, ...content });
+      const [overlay] = planOverlays([content]).plans;
       const { base64, ...size } = await engineClient.sendRequest('renderOverlayBitmap', {
-        overlay: { ...overlay, fileId: null },
+        overlay,
         timeMs: 0,
       });
       setPicture({ ...size, uri: `data:image/png;base64,${base64}` });

@@ -1,0 +1,20 @@
+import { createOverlay } from '@/domain/record-factories';
+import { getFileId } from '@/render/create-plan';
+import type { FileTable, OverlayPlan } from '@/render/plan';
+
+import type { OverlayContent } from './use-add-overlay';
+
+/** Describes overlays for a request to the engine. They need not belong to a project yet. */
+export function planOverlays(contents: readonly OverlayContent[]): {
+  plans: OverlayPlan[];
+  files: FileTable;
+} {
+  const paths = contents.flatMap(({ fileUri }) => fileUri ?? []);
+  return {
+    plans: contents.map((content) => ({
+      ...createOverlay({ id: 'unsaved', projectId: 'unsaved', endMs: 1, ...content }),
+      fileId: content.fileUri ? getFileId(content.fileUri) : null,
+    })),
+    files: Object.fromEntries(paths.map((path) => [getFileId(path), path])),
+  };
+}
