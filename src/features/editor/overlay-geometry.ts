@@ -83,14 +83,30 @@ export function getHandlePosition(box: RotatedBox, frame: FrameSize): Point {
   };
 }
 
-/** Scales and rotates `transform` around its centre as a handle moves from `start` to `end`. */
+export function isOnHandle(
+  transform: OverlayTransform,
+  size: OverlaySize,
+  frame: FrameSize,
+  point: Point,
+): boolean {
+  'worklet';
+  const center = getHandlePosition(getTouchBox(transform, size, frame), frame);
+  return containsPoint(
+    { ...center, width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, rotation: 0 },
+    point,
+  );
+}
+
+/** Scales and rotates `transform` around its centre as its corner handle moves by `offset`. */
 export function applyHandleDrag(
   transform: OverlayTransform,
+  size: OverlaySize,
   frame: FrameSize,
-  start: Point,
-  end: Point,
+  offset: Point,
 ): OverlayTransform {
   'worklet';
+  const start = getHandlePosition(getTouchBox(transform, size, frame), frame);
+  const end = { x: start.x + offset.x, y: start.y + offset.y };
   const [from, to] = [start, end].map((point) => {
     const x = point.x - transform.x * frame.width;
     const y = point.y - transform.y * frame.height;

@@ -9,9 +9,11 @@ import type { Overlay } from '@/domain/records';
 import { useEditorState } from './editor-store';
 import { OverlayBitmapView } from './overlay-bitmap-view';
 import {
+  applyHandleDrag,
   constrainTransform,
   findOverlayAtPoint,
   type FrameSize,
+  isOnHandle,
   isShownAtPlayhead,
   type Point,
 } from './overlay-geometry';
@@ -48,6 +50,8 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
   const selectedSize = selectedOverlay && sizes[selectedOverlay.id];
   /** The selection before the current touch. */
   const previousOverlayId = useSharedValue<string | null>(null);
+  /** Where the current touch began, for as long as it is one finger on the corner handle. */
+  const handleOrigin = useSharedValue<Point | null>(null);
 
   const handleOverlayTouch = (overlayId: string): void => {
     playback.setPlaying(false);
@@ -69,13 +73,22 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     );
   };
 
-  const beginAtPoint = (name: GestureName, point: Point): void => {
+  const findTarget = (point: Point): { overlay?: Overlay; part: 'handle' | 'body' | 'none' } => {
     'worklet';
     const touchableOverlays = listTouchableOverlays();
-    const target =
-      findOverlayAtPoint(touchableOverlays, sizes, frame, point) ??
-      touchableOverlays.find(({ id }) => id === selectedOverlayId);
-    const overlayId = beginGesture(name, target?.id ?? null);
+    const selected = touchableOverlays.find(({ id }) => id === selectedOverlayId);
+    if (selected && selectedSize && isOnHandle(selected, selectedSize, frame, point)) {
+      return { overlay: selected, part: 'handle' };
+    }
+    const overlay = findOverlayAtPoint(touchableOverlays, sizes, frame, point);
+    return overlay ? { overlay, part: 'body' } : { overlay: selected, part: 'none' };
+  };
+
+  const beginAtPoint = (name: GestureName, point: Point): void => {
+    'worklet';
+    const { overlay, part } = findTarget(point);
+    handleOrigin.set(name === 'pan' && part === 'handle' ? point : null);
+    const overlayId = beginGesture(name, overlay?.id ?? null);
     if (overlayId !== null) scheduleOnRN(handleOverlayTouch, overlayId);
   };
 
@@ -83,19 +96,23 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     .withTestId('overlay-pan')
     .averageTouches(true)
     .minDistance(MAX_TAP_DISTANCE)
-    .onBegin((event) => {
+    .onBegin(({ x, y }) => {
       previousOverlayId.set(selectedOverlayId);
-      beginAtPoint('pan', event);
+      beginAtPoint('pan', { x, y });
     })
-    .onUpdate(({ translationX, translationY }) =>
-      updateGesture('pan', ({ x, y }, current) =>
-        constrainTransform({
-          ...current,
-          x: x + translationX / frame.width,
-          y: y + translationY / frame.height,
-        }),
-      ),
-    )
+    .onUpdate(({ x, y, translationX, translationY, numberOfPointers }) => {
+      if (numberOfPointers > 1) handleOrigin.set(null);
+      const origin = handleOrigin.get();
+      updateGesture('pan', (initial, current) =>
+        origin && selectedSize
+          ? applyHandleDrag(initial, selectedSize, frame, { x: x - origin.x, y: y - origin.y })
+          : constrainTransform({
+              ...current,
+              x: initial.x + translationX / frame.width,
+              y: initial.y + translationY / frame.height,
+            }),
+      );
+    })
     .onFinalize(() => endGesture('pan'));
   const pinch = Gesture.Pinch()
     .withTestId('overlay-pinch')
@@ -118,8 +135,13 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
   const tap = Gesture.Tap()
     .withTestId('overlay-tap')
     .onStart((event) => {
-      const overlay = findOverlayAtPoint(listTouchableOverlays(), sizes, frame, event);
-      scheduleOnRN(handleTap, overlay?.id ?? null, previousOverlayId.get());
+      const { overlay, part } = findTarget(event);
+      if (part === 'handle') return;
+      scheduleOnRN(
+        handleTap,
+        overlay && part === 'body' ? overlay.id : null,
+        previousOverlayId.get(),
+      );
     });
 
   return (

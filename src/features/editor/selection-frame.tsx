@@ -1,14 +1,7 @@
 import MoveDiagonal2 from 'lucide-react-native/icons/move-diagonal-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
@@ -18,7 +11,6 @@ import type { OverlaySize } from '@/render/bridge/protocol';
 import { useRecordStore } from '@/store/use-records';
 
 import {
-  applyHandleDrag,
   constrainTransform,
   type FrameSize,
   getHandlePosition,
@@ -49,43 +41,22 @@ interface SelectionFrameProps {
   playback: PreviewPlayback;
 }
 
-/** The outline of the selected overlay, and the corner handle that scales and rotates it. */
+/**
+ * The outline of the selected overlay and its corner handle. The view below takes the handle's
+ * touches, so that a finger on the handle can still be half of a pinch.
+ */
 export function SelectionFrame({
   overlay,
   size,
   frame,
-  editing: { liveOverlays, beginGesture, updateGesture, endGesture },
-  playback: { playheadMs, durationMs, setPlaying },
+  editing: { liveOverlays },
+  playback: { playheadMs, durationMs },
 }: SelectionFrameProps): ReactElement {
   const store = useRecordStore();
   const liveOverlay = useDerivedValue(() => liveOverlays.get()[overlay.id] ?? overlay);
-  const touchOrigin = useSharedValue({ x: 0, y: 0 });
-  const [isShown, setIsShown] = useState(true);
-  useAnimatedReaction(
-    () => isShownAtPlayhead(liveOverlay.get(), playheadMs.get(), durationMs),
-    (current, previous) => {
-      if (current !== previous) scheduleOnRN(setIsShown, current);
-    },
-  );
-
-  const pan = Gesture.Pan()
-    .withTestId('overlay-handle-pan')
-    .minDistance(0)
-    .onBegin(({ absoluteX, absoluteY }) => {
-      touchOrigin.set({ x: absoluteX, y: absoluteY });
-      beginGesture('handle', overlay.id);
-      scheduleOnRN(setPlaying, false);
-    })
-    .onUpdate(({ absoluteX, absoluteY }) =>
-      updateGesture('handle', (initial) => {
-        const start = getHandlePosition(getTouchBox(initial, size, frame), frame);
-        const { x, y } = touchOrigin.get();
-        const end = { x: start.x + absoluteX - x, y: start.y + absoluteY - y };
-        return applyHandleDrag(initial, frame, start, end);
-      }),
-    )
-    .onFinalize(() => endGesture('handle'));
-
+  const layerStyle = useAnimatedStyle(() => ({
+    opacity: isShownAtPlayhead(liveOverlay.get(), playheadMs.get(), durationMs) ? 1 : 0,
+  }));
   const outlineStyle = useAnimatedStyle(() => {
     const { x, y, width, height, rotation } = getTouchBox(liveOverlay.get(), size, frame);
     return {
@@ -105,38 +76,36 @@ export function SelectionFrame({
 
   const scalePercent = Math.round(100 * overlay.scale);
   return (
-    <View style={[styles.layer, !isShown && styles.hidden]}>
+    <Animated.View style={[styles.layer, layerStyle]}>
       <Animated.View testID="overlay-outline" style={[styles.outline, outlineStyle]} />
-      <GestureDetector gesture={pan}>
-        <Animated.View
-          testID="overlay-handle"
-          accessible
-          accessibilityRole="adjustable"
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          aria-label={`Size of ${describeOverlay(overlay)}`}
-          aria-valuemin={100 * MIN_OVERLAY_SCALE}
-          aria-valuemax={100 * MAX_OVERLAY_SCALE}
-          aria-valuenow={scalePercent}
-          aria-valuetext={`${scalePercent}%`}
-          style={[styles.handleTarget, handleStyle]}
-          onAccessibilityAction={({ nativeEvent }) => {
-            const action = ACCESSIBILITY_STEPS.find(({ name }) => name === nativeEvent.actionName);
-            if (!action) return;
-            const stepped = { ...overlay, [action.field]: overlay[action.field] + action.step };
-            commitOverlay(store, overlay.id, constrainTransform(stepped));
-          }}>
-          <View style={styles.handle}>
-            <MoveDiagonal2 size={14} color={DARK_PALETTE.black} />
-          </View>
-        </Animated.View>
-      </GestureDetector>
-    </View>
+
+      <Animated.View
+        testID="overlay-handle"
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        aria-label={`Size of ${describeOverlay(overlay)}`}
+        aria-valuemin={100 * MIN_OVERLAY_SCALE}
+        aria-valuemax={100 * MAX_OVERLAY_SCALE}
+        aria-valuenow={scalePercent}
+        aria-valuetext={`${scalePercent}%`}
+        style={[styles.handleTarget, handleStyle]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const action = ACCESSIBILITY_STEPS.find(({ name }) => name === nativeEvent.actionName);
+          if (!action) return;
+          const stepped = { ...overlay, [action.field]: overlay[action.field] + action.step };
+          commitOverlay(store, overlay.id, constrainTransform(stepped));
+        }}>
+        <View style={styles.handle}>
+          <MoveDiagonal2 size={14} color={DARK_PALETTE.black} />
+        </View>
+      </Animated.View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   outline: {
     position: 'absolute',
     borderWidth: 1.5,
@@ -146,7 +115,6 @@ const styles = StyleSheet.create({
     outlineWidth: 1,
     outlineStyle: 'solid',
     outlineColor: DARK_PALETTE.videoControl,
-    pointerEvents: 'none',
   },
   handleTarget: {
     position: 'absolute',
@@ -162,6 +130,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: DARK_PALETTE.white,
     boxShadow: `0 0 3px ${DARK_PALETTE.backdrop}`,
-    pointerEvents: 'none',
   },
 });

@@ -14,7 +14,7 @@ import type { RangeEdge, TimeRange } from './overlay-range';
 
 export type OverlayChanges = Partial<OverlayTransform & TimeRange>;
 
-export type GestureName = 'pan' | 'pinch' | 'rotation' | 'handle' | RangeEdge;
+export type GestureName = 'pan' | 'pinch' | 'rotation' | RangeEdge;
 
 /** The methods are worklets. Gestures can overlap; the store is written when the last one ends. */
 export interface OverlayEditing {
