@@ -1,0 +1,32 @@
+const MOVE_STEP_COUNT = 20;
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/**
+ * Puts real fingers on the page and moves them. `getPoints` maps the progress, 0 to 1, to one point
+ * per finger. Returns a function that lifts them.
+ */
+export async function moveFingers(page, getPoints) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: getPoints(step / MOVE_STEP_COUNT).map((point, id) => ({ ...point, id })),
+    });
+  }
+  return async () => {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  };
+}
+
+/** Drags one finger from `start` by `deltaX` and `deltaY`. */
+export async function dragFinger(page, start, deltaX, deltaY = 0) {
+  const liftFinger = await moveFingers(page, (progress) => [
+    { x: start.x + progress * deltaX, y: start.y + progress * deltaY },
+  ]);
+  await liftFinger();
+}

@@ -1,0 +1,156 @@
+import { advanceTime } from '@dev/jest/render-app';
+import {
+  fireAndSettle,
+  performAction,
+  performGesture,
+  performTap,
+  pressControl,
+  renderEditor,
+} from '@dev/jest/render-editor';
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+const CENTER = { x: 135, y: 240 };
+const STICKER = { id: 'sticker', kind: 'sticker', assetId: 'star' };
+const TEXT = { id: 'text', kind: 'text', text: 'Hello' };
+const SNOW = { id: 'snow', kind: 'animated', assetId: 'snow' };
+
+function performDrag(testId, start, end) {
+  return performGesture(testId, [
+    { state: State.BEGAN, ...start },
+    { state: State.ACTIVE, ...start },
+    { state: State.ACTIVE, ...end },
+    { state: State.END, ...end },
+  ]);
+}
+
+async function tapPreview(point) {
+  await performGesture('overlay-pan', [
+    { state: State.BEGAN, ...point },
+    { state: State.FAILED, ...point },
+  ]);
+  await performTap('overlay-tap', point);
+}
+
+function displayBitmap() {
+  return fireAndSettle(queryBitmap(), 'display');
+}
+
+function queryBitmap() {
+  return screen.queryByTestId('overlay-bitmap', { includeHiddenElements: true });
+}
+
+function listDrawnIds({ getLastRequest }) {
+  return getLastRequest('loadPreview').video.overlays.map(({ id }) => id);
+}
+
+it('writes a drag to the store only when it ends, and keeps the overlay on screen', async () => {
+  const { store, readProject } = await renderEditor({ overlays: [STICKER] });
+  const initialRecords = store.getState();
+  const getHandlers = () => getByGestureTestId('overlay-pan').handlers;
+  act(() => getHandlers().onBegin(CENTER));
+  await advanceTime(50);
+  act(() => getHandlers().onUpdate({ translationX: 5000, translationY: -120 }));
+  await advanceTime(50);
+  expect(store.getState()).toBe(initialRecords);
+
+  act(() => getHandlers().onFinalize({}));
+  await advanceTime(50);
+  expect((await readProject()).overlays).toMatchObject([{ x: 0.96, y: 0.25 }]);
+});
+
+it('scales and rotates with the corner handle', async () => {
+  const { readProject } = await renderEditor({ overlays: [STICKER] });
+  await tapPreview(CENTER);
+  // The corner starts at (54, 54) from the centre and ends at (-108, 108).
+  await performDrag('overlay-pan', { x: 189, y: 294 }, { x: 27, y: 348 });
+  expect((await readProject()).overlays).toMatchObject([
+    { x: 0.5, y: 0.5, scale: expect.closeTo(2), rotation: expect.closeTo(Math.PI / 2) },
+  ]);
+});
+
+it('moves, scales and rotates with accessibility actions', async () => {
+  const { readProject } = await renderEditor({ overlays: [STICKER] });
+  await tapPreview(CENTER);
+  for (const action of ['increment', 'moveLeft', 'moveDown', 'rotateRight']) {
+    await performAction('overlay-handle', action);
+  }
+  expect((await readProject()).overlays).toMatchObject([
+    { x: 0.4, y: 0.6, scale: 1.25, rotation: Math.PI / 12 },
+  ]);
+});
+
+it('selects a covered overlay outside its range from Layers, and brings it to the front', async () => {
+  const editor = await renderEditor({ overlays: [{ ...TEXT, startMs: 1500 }, STICKER, SNOW] });
+  await pressControl('layers-button');
+  await fireAndSettle(screen.getByLabelText('Hello, 1.5s to 2.0s'), 'press');
+
+  expect(screen.getByTestId('range-display')).toHaveTextContent('Shown 1.5s – 2.0s');
+  expect(editor.getLastRequest('seekPreview')).toEqual({ timeMs: 1500 });
+  expect(listDrawnIds(editor)).toEqual(['sticker', 'snow', 'text']);
+});
+
+it('shows an overlay throughout both hand-overs between the engine and the bitmap', async () => {
+  const editor = await renderEditor({ overlays: [STICKER] });
+  await tapPreview(CENTER);
+  expect(listDrawnIds(editor)).toEqual(['sticker']);
+  await displayBitmap();
+  expect(listDrawnIds(editor)).toEqual([]);
+
+  let finishDraw;
+  editor.engine.loadPreview.mockReturnValue(new Promise((resolve) => (finishDraw = resolve)));
+  await tapPreview({ x: 5, y: 5 });
+  expect(listDrawnIds(editor)).toEqual(['sticker']);
+  expect(queryBitmap()).not.toBeNull();
+  finishDraw();
+  await advanceTime(50);
+  expect(queryBitmap()).toBeNull();
+});
+
+it('returns a selected animation to the engine while the preview plays', async () => {
+  const editor = await renderEditor({ overlays: [SNOW] });
+  await pressControl('layers-button');
+  await pressControl('layer-tile');
+  await displayBitmap();
+  expect(listDrawnIds(editor)).toEqual([]);
+
+  await pressControl('play-button');
+  expect(listDrawnIds(editor)).toEqual(['snow']);
+  expect(queryBitmap()).toBeNull();
+  expect(screen.getByTestId('overlay-handle')).toBeOnTheScreen();
+});
+
+it('sets the range by drag and by accessibility action, and keeps it from crossing', async () => {
+  const { readProject, getLastRequest } = await renderEditor({
+    segments: [{ sourceDurationMs: 12_000 }],
+    overlays: [STICKER],
+  });
+  await tapPreview(CENTER);
+  await performDrag('range-endMs-pan', { absoluteX: 300 }, { absoluteX: 148.7 });
+  await performAction('range-start-handle', 'increment');
+  expect((await readProject()).overlays).toMatchObject([{ startMs: 1000, endMs: 4400 }]);
+
+  await performDrag('range-startMs-pan', { absoluteX: 0 }, { absoluteX: 900 });
+  expect((await readProject()).overlays).toMatchObject([{ startMs: 4300, endMs: 4400 }]);
+  expect(getLastRequest('seekPreview')).toEqual({ timeMs: 4300 });
+});
+
+it('reopens a text on the second tap', async () => {
+  await renderEditor({ overlays: [TEXT] });
+  await tapPreview(CENTER);
+  expect(screen.queryByDisplayValue('Hello')).toBeNull();
+  await tapPreview(CENTER);
+  expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
+});
+
+it('deletes a sticker at once, and a text after a question', async () => {
+  const { readProject } = await renderEditor({ overlays: [TEXT, STICKER] });
+  for (let count = 0; count < 2; count++) {
+    await tapPreview(CENTER);
+    await pressControl('delete-overlay-button');
+    expect((await readProject()).overlays).toMatchObject([TEXT]);
+  }
+  await pressControl('confirm-button');
+  expect((await readProject()).overlays).toEqual([]);
+});
