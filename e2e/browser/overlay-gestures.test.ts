@@ -55,7 +55,7 @@ for (const viewport of [
     page,
   }) => {
     await page.setViewportSize(viewport);
-    await openBlackProject(page, 0.5, [{ ...GREEN_BOX, endMs: 500 }]);
+    await openBlackProject(page, 0.5, [{ ...GREEN_BOX, endMs: 500, scale: 0.8 }]);
     const measurePreview = async () =>
       measureShape(await captureEditorPreview(page, ANALYSIS_SIZE));
     const initialShape = await measurePreview();
@@ -74,7 +74,7 @@ for (const viewport of [
     );
     await expect.poll(async () => (await measurePreview()).y).toBeLessThan(0.35);
     const gestureShape = await measurePreview();
-    expect((await readStoredRecords(page)).overlays).toMatchObject([{ y: 0.5, scale: 1 }]);
+    expect((await readStoredRecords(page)).overlays).toMatchObject([{ y: 0.5, scale: 0.8 }]);
     await liftFingers();
     await getControl(page, 'deselect-button').tap();
     await expect(page.getByTestId('overlay-bitmap')).toHaveCount(0);

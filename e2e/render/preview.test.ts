@@ -155,6 +155,36 @@ test('plays the same sound as the export', async ({ renderer }) => {
   expect(measureRms(differences)).toBeLessThan(0.05 * measureRms(previewSamples));
 });
 
+test('starts a video of many clips on a partial mix, and continues on the full mix', async ({
+  renderer,
+}) => {
+  const segments = Array.from({ length: 30 }, () => ({ fileUri: generateClip() }));
+  const { page } = renderer.session;
+  await loadFromStart(renderer, { segments: segments.slice(0, 1) });
+  await playPreview(renderer, ({ soundStartCount }) => soundStartCount > 0);
+  let loading;
+  await playPreview(renderer, ({ soundStartCount }) => {
+    loading ??= renderer.loadPreview({ segments });
+    return soundStartCount === 3;
+  });
+  await loading;
+
+  const peaks = await page.evaluate(() =>
+    window.previewLog.buffers
+      .slice(1)
+      .map((buffer) =>
+        [5, 35].map((seconds) =>
+          Math.max(...buffer.getChannelData(0).subarray(48_000 * seconds, 48_000 * seconds + 480)),
+        ),
+      ),
+  );
+  const tonePeak = expect.closeTo(0.25, 1);
+  expect(peaks).toEqual([
+    [tonePeak, 0],
+    [tonePeak, tonePeak],
+  ]);
+});
+
 test('drops frames at 3 MB/s while the sound and its clock keep running', async ({ renderer }) => {
   // At 2x and in base64, 20 Mbit/s needs more than twice the bandwidth of the link.
   const fileUri = generateClip({

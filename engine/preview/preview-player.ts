@@ -59,11 +59,11 @@ export class PreviewPlayer {
 
   setPlaying(isPlaying: boolean): void {
     this.clock.setPlaying(isPlaying);
-    const reportPlayback = (): void =>
-      void callApp('reportPlayback', {
-        timeMs: this.clock.timeMs,
-        isPlaying: this.clock.isRunning,
-      });
+    const reportPlayback = (): void => {
+      this.soundLoader.enforcePartialRange();
+      const { timeMs, isRunning } = this.clock;
+      void callApp('reportPlayback', { timeMs, isPlaying: isRunning });
+    };
     window.clearInterval(this.reportIntervalId);
     if (isPlaying) this.reportIntervalId = window.setInterval(reportPlayback, REPORT_INTERVAL_MS);
     reportPlayback();

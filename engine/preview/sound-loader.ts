@@ -3,11 +3,18 @@ import type { AudioPlan } from '@/render/plan';
 import { mixAudio } from '../audio/mix-audio';
 import type { AudioClock } from './audio-clock';
 
+/** How far a partial mix reaches past the clock. The full mix has this long to finish. */
+const PARTIAL_MIX_MS = 8000;
+/** A partial mix of a larger share of the clips does not repay decoding them twice. */
+const MAX_PARTIAL_CLIP_SHARE = 0.25;
+
 /** Supplies a clock with the mix of the latest plan. */
 export class SoundLoader {
   private planKey = '';
   private timelineKey = '';
-  private lastMix: Promise<unknown> = Promise.resolve();
+  private lastTask: Promise<unknown> = Promise.resolve();
+  /** The output range in which the clock's sound is complete; null when that is all of it. */
+  private partialRange: { startMs: number; endMs: number } | null = null;
 
   constructor(private readonly clock: AudioClock) {}
 
@@ -16,20 +23,51 @@ export class SoundLoader {
     const planKey = JSON.stringify(plan);
     if (planKey === this.planKey) return;
     this.planKey = planKey;
+    const isCurrent = (): boolean => planKey === this.planKey;
     // The previous mix plays on while volumes change, but not under a different picture.
     const timelineKey = JSON.stringify([plan.durationMs, plan.clips]);
-    if (timelineKey !== this.timelineKey) this.clock.setSound(null);
+    const isNewTimeline = timelineKey !== this.timelineKey;
     this.timelineKey = timelineKey;
+    if (isNewTimeline) this.clock.setSound(null);
 
-    const mix = this.lastMix.then(() => (planKey === this.planKey ? mixAudio(plan) : null));
-    this.lastMix = Promise.allSettled([mix]);
+    const task = this.lastTask.then(async () => {
+      if (isNewTimeline && isCurrent()) await this.loadPartialMix(plan, isCurrent);
+      const pcm = isCurrent() && (await mixAudio(plan));
+      if (!pcm || !isCurrent()) return;
+      this.partialRange = null;
+      this.clock.setSound(pcm);
+    });
+    this.lastTask = Promise.allSettled([task]);
     try {
-      const pcm = await mix;
-      if (pcm && planKey === this.planKey) this.clock.setSound(pcm);
+      await task;
     } catch (error) {
-      if (planKey !== this.planKey) return;
+      if (!isCurrent()) return;
       this.planKey = '';
       throw error;
     }
+  }
+
+  /** Makes the clock wait for the full mix once it is outside the partial one. */
+  enforcePartialRange(): void {
+    const { timeMs } = this.clock;
+    const range = this.partialRange;
+    if (!range || (timeMs >= range.startMs && timeMs < range.endMs)) return;
+    this.partialRange = null;
+    this.clock.setSound(null);
+  }
+
+  /** Mixes only the clips just ahead of the clock, so that a video of many clips starts sooner. */
+  private async loadPartialMix(plan: AudioPlan, isCurrent: () => boolean): Promise<void> {
+    const startMs = this.clock.timeMs;
+    const endMs = startMs + PARTIAL_MIX_MS;
+    const clips = plan.clips.filter(
+      ({ outputStartMs, outputEndMs }) => outputEndMs > startMs && outputStartMs < endMs,
+    );
+    if (clips.length >= MAX_PARTIAL_CLIP_SHARE * plan.clips.length) return;
+    const pcm = await mixAudio({ ...plan, clips });
+    if (!isCurrent()) return;
+    this.partialRange = { startMs, endMs };
+    this.clock.setSound(pcm);
+    this.enforcePartialRange();
   }
 }

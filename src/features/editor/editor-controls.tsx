@@ -50,6 +50,7 @@ export function EditorControls({
           label={isPlaying ? 'Pause' : 'Play'}
           isIconFilled
           testID="play-button"
+          style={styles.playButton}
           disabled={!canPlay && !isPlaying}
           onPress={() => setPlaying(!isPlaying)}
         />
@@ -83,5 +84,7 @@ export function EditorControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  // Above the touch target of a range handle at the start of the timeline.
+  playButton: { zIndex: 1 },
   statusRow: { paddingTop: SPACING.xxs, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
 });

@@ -1,5 +1,5 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +36,8 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
   const preview = useEditorPreview(composition, selectedOverlay, playback);
   useAudioPreparation(composition, preview.isReady);
   useHardwareBack(selectedToolId || selectedOverlay ? clearSelection : closeScreen);
+  // Another screen can remove the selected clip or overlay.
+  useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
 
   return (
     <>

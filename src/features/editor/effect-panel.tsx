@@ -9,9 +9,9 @@ import { type Composition, type EffectSelection, effectSelectionSchema } from '@
 import { useServices } from '@/services/services';
 import { editProject } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
+import { createErrorLogger } from '@/utils/log-engine-error';
 
 import type { EffectToolId } from './editor-store';
-import { createErrorLogger } from './log-engine-error';
 import { TOOL_NAMES } from './tools';
 
 interface EffectTool {
@@ -56,24 +56,17 @@ export function EffectPanel({
 
   const [thumbnailUris, setThumbnailUris] = useState<Record<number, string | undefined>>({});
   // The requests leave together, so that all options show one frame also during playback.
-  const requestThumbnails = useEffectEvent((signal: AbortSignal) =>
+  const requestThumbnails = useEffectEvent(() =>
     Promise.all(
       options.map(async ({ id }, index) => {
         const effects = effectSelectionSchema.parse({ ...composition, [field]: id });
-        const { base64 } = await engineClient.sendRequest(
-          'renderEffectThumbnail',
-          { effects },
-          { signal },
-        );
+        const { base64 } = await engineClient.sendRequest('renderEffectThumbnail', { effects });
         setThumbnailUris((uris) => ({ ...uris, [index]: `data:image/jpeg;base64,${base64}` }));
       }),
     ),
   );
   useEffect(() => {
-    if (!isPreviewLoaded) return;
-    const controller = new AbortController();
-    requestThumbnails(controller.signal).catch(createErrorLogger('Drawing effect thumbnails'));
-    return () => controller.abort();
+    if (isPreviewLoaded) requestThumbnails().catch(createErrorLogger('Drawing effect thumbnails'));
   }, [isPreviewLoaded]);
 
   function selectOption(id: string | null): void {

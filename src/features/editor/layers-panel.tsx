@@ -8,9 +8,8 @@ import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import type { Overlay } from '@/domain/records';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
+import { useOverlayBitmap } from '@/hooks/use-overlay-requests';
 import { formatSeconds } from '@/utils/format';
-
-import { useOverlayBitmap } from './use-overlay-requests';
 
 interface LayerTileProps {
   overlay: Overlay;

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Overlay } from '@/domain/records';
+import { useOverlayBitmap } from '@/hooks/use-overlay-requests';
 
 import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
 import { dependsOnTime, type EditorPreviewState } from './use-editor-preview';
 import type { OverlayEditing } from './use-overlay-editing';
-import { useOverlayBitmap } from './use-overlay-requests';
 import type { PreviewPlayback } from './use-preview-playback';
 
 interface OverlayBitmapViewProps {

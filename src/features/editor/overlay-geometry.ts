@@ -3,6 +3,7 @@ import { clamp } from 'react-native-reanimated';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import type { Overlay } from '@/domain/records';
+import type { OverlaySizes } from '@/hooks/use-overlay-requests';
 import type { OverlaySize } from '@/render/bridge/protocol';
 
 /** An overlay's centre stays this fraction of the frame away from each edge. */
@@ -12,7 +13,6 @@ const QUARTER_TURN = Math.PI / 2;
 const ROTATION_SNAP_RADIANS = 0.05;
 
 export type OverlayTransform = Pick<Overlay, 'x' | 'y' | 'scale' | 'rotation'>;
-export type OverlaySizes = Record<string, OverlaySize | undefined>;
 
 /** In pt, from the top left corner of the preview. */
 export interface Point {

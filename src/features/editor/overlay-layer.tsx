@@ -20,7 +20,6 @@ import {
 import { SelectionFrame } from './selection-frame';
 import type { EditorPreviewState } from './use-editor-preview';
 import type { GestureName, OverlayEditing } from './use-overlay-editing';
-import { useOverlaySizes } from './use-overlay-requests';
 import type { PreviewPlayback } from './use-preview-playback';
 
 const MAX_TAP_DISTANCE = 4;
@@ -45,7 +44,7 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
   const { selectedToolId, selectedOverlayId, selectOverlay, editText } = useEditorState(
     (state) => state,
   );
-  const sizes = useOverlaySizes(overlays);
+  const sizes = preview.overlaySizes;
   const selectedOverlay = overlays.find(({ id }) => id === selectedOverlayId);
   const selectedSize = selectedOverlay && sizes[selectedOverlay.id];
   /** The selection before the current touch. */

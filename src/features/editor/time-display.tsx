@@ -21,17 +21,18 @@ interface RangeDisplayProps {
 function useLiveEdge(
   { overlay, editing: { liveOverlays } }: RangeDisplayProps,
   edge: RangeEdge,
-): string {
+): number {
   const timeMs = useDerivedValue(() => (liveOverlays.get()[overlay.id] ?? overlay)[edge]);
-  return formatSeconds(useSampledValue(timeMs, 100));
+  return useSampledValue(timeMs, 100);
 }
 
 function RangeDisplay(props: RangeDisplayProps): ReactElement {
-  const start = useLiveEdge(props, 'startMs');
-  const end = useLiveEdge(props, 'endMs');
+  const startMs = useLiveEdge(props, 'startMs');
+  const endMs = useLiveEdge(props, 'endMs');
+  const isSampled = endMs > 0;
   return (
     <AppText testID="range-display" variant="caption" color="accentText" {...TEXT_PROPS}>
-      {`Shown ${start} – ${end}`}
+      Shown {isSampled && `${formatSeconds(startMs)} – ${formatSeconds(endMs)}`}
     </AppText>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -52,6 +53,7 @@ export function ToolPanels({
   sheetInset,
 }: ToolPanelsProps): ReactElement {
   const store = useRecordStore();
+  const isFocused = useIsFocused();
   const { height: windowHeight } = useWindowDimensions();
   const { selectedToolId, selectedSegmentId, selectedOverlayId, selectOverlay, clearSelection } =
     useEditorState((state) => state);
@@ -61,6 +63,8 @@ export function ToolPanels({
   if (isOpen && (panel?.id !== selectedToolId || panel.segmentId !== selectedSegmentId)) {
     setPanel({ id: selectedToolId, segmentId: selectedSegmentId });
   }
+  // A covered screen may not run the closing animation.
+  if (!isFocused && !isOpen && panel) setPanel(null);
 
   const contentHeight = panel ? getContentHeight(panel.id, windowHeight) : 0;
   const openInset = panel ? SHEET_HEADER_HEIGHT + contentHeight + SPACING.xs - TOOL_TABS_HEIGHT : 0;

@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import type { Composition } from '@/domain/records';
 import { useServices } from '@/services/services';
-
-import { createErrorLogger } from './log-engine-error';
+import { createErrorLogger } from '@/utils/log-engine-error';
 
 const DEBOUNCE_MS = 600;
 

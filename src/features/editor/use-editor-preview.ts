@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Composition, Overlay } from '@/domain/records';
+import { type OverlaySizes, useOverlaySizes } from '@/hooks/use-overlay-requests';
 
 import { type PreviewPlanState, usePreviewPlan } from './use-preview-plan';
 import type { PreviewPlayback } from './use-preview-playback';
@@ -8,6 +9,7 @@ import type { PreviewPlayback } from './use-preview-playback';
 export interface EditorPreviewState extends PreviewPlanState {
   /** The overlays that React Native shows as bitmaps over the engine's picture. */
   bitmapOverlays: Overlay[];
+  overlaySizes: OverlaySizes;
   reportBitmapDisplayed(overlayId: string): void;
 }
 
@@ -36,6 +38,8 @@ export function useEditorPreview(
     [composition, omittedId],
   );
   const plan = usePreviewPlan(engineComposition, playheadMs);
+  // Measuring also has the engine load the fonts and art while the app still probes the clips.
+  const overlaySizes = useOverlaySizes(composition.overlays, plan.engineKey);
 
   const isDrawPending = plan.drawnComposition !== engineComposition;
   const keptIds = displayedIds.filter((id) => plan.isReady && (id === omittedId || isDrawPending));
@@ -49,5 +53,5 @@ export function useEditorPreview(
   const bitmapOverlays = composition.overlays.filter(
     ({ id }) => id === bitmapId || keptIds.includes(id),
   );
-  return { ...plan, bitmapOverlays, reportBitmapDisplayed };
+  return { ...plan, bitmapOverlays, overlaySizes, reportBitmapDisplayed };
 }

@@ -1,5 +1,6 @@
 import { isCancellationError } from '@/render/render-error';
-import { logError } from '@/utils/log-error';
+
+import { logError } from './log-error';
 
 /** Returns the rejection handler of an engine request whose failure the preview itself reports. */
 export function createErrorLogger(operation: string): (error: unknown) => void {

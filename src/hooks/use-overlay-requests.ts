@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Overlay } from '@/domain/records';
@@ -5,9 +6,10 @@ import type { OverlaySize } from '@/render/bridge/protocol';
 import { getFileId } from '@/render/create-plan';
 import type { FileTable, OverlayPlan } from '@/render/plan';
 import { useServices } from '@/services/services';
+import { createErrorLogger } from '@/utils/log-engine-error';
+import { createSerialQueue } from '@/utils/serial-queue';
 
-import { createErrorLogger } from './log-engine-error';
-import type { OverlaySizes } from './overlay-geometry';
+export type OverlaySizes = Record<string, OverlaySize | undefined>;
 
 export interface OverlayBitmap extends OverlaySize {
   uri: string;
@@ -24,9 +26,10 @@ function planOverlays(overlays: readonly Overlay[]): { plans: OverlayPlan[]; fil
   };
 }
 
-/** Has the engine measure `overlays`, and again only when the content of one changes. */
-export function useOverlaySizes(overlays: readonly Overlay[]): OverlaySizes {
+/** Has each engine, named by `engineKey`, measure `overlays` whenever their content changes. */
+export function useOverlaySizes(overlays: readonly Overlay[], engineKey: number): OverlaySizes {
   const { engineClient } = useServices();
+  const isFocused = useIsFocused();
   const [sizesById, setSizesById] = useState<OverlaySizes>({});
   const contentKey = JSON.stringify(
     overlays.map(({ x, y, scale, rotation, startMs, endMs, z, ...content }) => content),
@@ -41,10 +44,11 @@ export function useOverlaySizes(overlays: readonly Overlay[]): OverlaySizes {
       .catch(createErrorLogger('Measuring overlays'));
   });
   useEffect(() => {
+    if (!isFocused) return;
     const controller = new AbortController();
     measureOverlays(controller.signal);
     return () => controller.abort();
-  }, [contentKey]);
+  }, [contentKey, engineKey, isFocused]);
   return sizesById;
 }
 
@@ -52,16 +56,23 @@ export function useOverlaySizes(overlays: readonly Overlay[]): OverlaySizes {
 export function useOverlayBitmap(overlay: Overlay, timeMs: number | null): OverlayBitmap | null {
   const { engineClient } = useServices();
   const [bitmap, setBitmap] = useState<OverlayBitmap | null>(null);
+  const [enqueueTask] = useState(createSerialQueue);
   useEffect(() => {
-    if (timeMs === null) return;
-    const controller = new AbortController();
-    const { plans, files } = planOverlays([overlay]);
-    const options = { files, signal: controller.signal };
-    engineClient
-      .sendRequest('renderOverlayBitmap', { overlay: plans[0], timeMs }, options)
-      .then(({ base64, ...size }) => setBitmap({ ...size, uri: `data:image/png;base64,${base64}` }))
-      .catch(createErrorLogger('Drawing an overlay bitmap'));
-    return () => controller.abort();
-  }, [engineClient, overlay, timeMs]);
+    let isCurrent = true;
+    // One request runs at a time, so rapid changes skip the pictures in between.
+    enqueueTask(async () => {
+      if (!isCurrent || timeMs === null) return;
+      const { plans, files } = planOverlays([overlay]);
+      const { base64, ...size } = await engineClient.sendRequest(
+        'renderOverlayBitmap',
+        { overlay: plans[0], timeMs },
+        { files },
+      );
+      setBitmap({ ...size, uri: `data:image/png;base64,${base64}` });
+    }).catch(createErrorLogger('Drawing an overlay bitmap'));
+    return () => {
+      isCurrent = false;
+    };
+  }, [engineClient, enqueueTask, overlay, timeMs]);
   return bitmap;
 }
