@@ -1,3 +1,5 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
 import { expect } from '@playwright/test';
 
 import { generateClip, generateTone } from '../support/generate-media';
@@ -111,13 +113,24 @@ test('scrubbing in both directions shows the right frame at each speed @webkit',
     frames.push([timeMs, getDominantChannel(getPixel(frame, 0.5, 0.5)), readFrameIndex(frame)]);
   }
   expect(frames).toEqual(expectedFrames);
+});
 
-  await Promise.all(
-    [2900, 100, 2100, 700, 1200].map((timeMs) =>
-      renderer.engineClient.sendRequest('seekPreview', { timeMs }),
-    ),
+test('a fast scrub ends on the exact frame @webkit', async ({ renderer }) => {
+  await loadFromStart(renderer, { segments: createMixedSpeedSegments() });
+  const errors = [];
+  const removeListener = renderer.engineClient.addListener(
+    ({ error }) => error && errors.push(error),
   );
-  expect(readFrameIndex(await renderer.capturePreview())).toBe(51);
+  const seeks = [];
+  for (let index = 1; index <= 53; index++) {
+    seeks.push(renderer.engineClient.sendRequest('seekPreview', { timeMs: (1300 * index) % 3000 }));
+    await waitForTimeout(5);
+  }
+  await Promise.all(seeks);
+  removeListener();
+
+  expect(errors).toEqual([]);
+  expect(readFrameIndex(await renderer.capturePreview())).toBe(84);
 });
 
 test('plays through the joins and the loop with no black frame and no gap in the sound', async ({

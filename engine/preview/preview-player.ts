@@ -17,6 +17,7 @@ import { type Compositor, createCompositor } from '../compositor/compositor';
 import { drawPicture } from '../effects/draw-picture';
 import { TimelineReader } from '../video/timeline-reader';
 import { AudioClock } from './audio-clock';
+import { KeyframeReader } from './keyframe-reader';
 import { SoundLoader } from './sound-loader';
 
 const SMALL_PREVIEW_SIZE = { width: 540, height: 960 } as const;
@@ -24,18 +25,30 @@ const THUMBNAIL_SIZE = { width: 162, height: 288 } as const;
 /** A time at which every motion effect has visibly moved. */
 const THUMBNAIL_TIME_MS = 1000;
 const REPORT_INTERVAL_MS = 100;
+/** Seeks that queue up and move further than this are a scrub that exact frames cannot follow. */
+const FAST_SCRUB_FRAME_COUNT = 15;
+/** A fast scrub has ended when no seek follows for this long. */
+const FAST_SCRUB_TIMEOUT_MS = 80;
+
+type Accuracy = 'exact' | 'keyframe';
+
+function getFrameIndex(timeMs: number): number {
+  return Math.floor((timeMs * OUTPUT_FRAME_RATE) / 1000);
+}
 
 /** Plays a plan in a loop. The picture follows the audio clock, and drops frames when behind. */
 export class PreviewPlayer {
   private readonly clock = new AudioClock();
   private readonly soundLoader = new SoundLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
+  private readonly keyframeReader = new KeyframeReader();
   private scene: { plan: VideoPlan; compositor: Compositor } | null = null;
   private requestedPlan: VideoPlan | null = null;
   private lastSample: VideoSample | null = null;
   private lastFrameIndex = -1;
   /** Resolvers of the requests that the next drawn frame satisfies. */
   private drawRequests: (() => void)[] = [];
+  private lastRequestAtMs = 0;
   private isDrawing = false;
   private reportIntervalId: number | undefined;
 
@@ -88,6 +101,7 @@ export class PreviewPlayer {
   private requestDraw(): Promise<void> {
     return new Promise((resolve) => {
       this.drawRequests.push(resolve);
+      this.lastRequestAtMs = performance.now();
       if (!this.isDrawing) void this.runDrawLoop();
     });
   }
@@ -95,19 +109,12 @@ export class PreviewPlayer {
   private async runDrawLoop(): Promise<void> {
     this.isDrawing = true;
     while (this.drawRequests.length > 0 || this.clock.isPlaying) {
+      const skippedCount = Math.abs(getFrameIndex(this.clock.timeMs) - this.lastFrameIndex);
+      if (this.drawRequests.length > 1 && skippedCount > FAST_SCRUB_FRAME_COUNT) {
+        await this.followFastScrub();
+      }
       const requests = this.drawRequests.splice(0);
-      const { timeMs } = this.clock;
-      const frameIndex = Math.floor((timeMs * OUTPUT_FRAME_RATE) / 1000);
-      if (requests.length === 0 && frameIndex === this.lastFrameIndex) {
-        await new Promise(requestAnimationFrame);
-        continue;
-      }
-      this.lastFrameIndex = frameIndex;
-      try {
-        await this.drawAtTime(timeMs);
-      } catch (error) {
-        this.reportError(error);
-      }
+      if (requests.length > 0 || skippedCount > 0) await this.drawAtClock('exact');
       requests.forEach((resolve) => resolve());
       // Decoded frames can be ready at once; without this, a slow draw would starve the page.
       if (this.clock.isPlaying) await new Promise(requestAnimationFrame);
@@ -115,22 +122,54 @@ export class PreviewPlayer {
     this.isDrawing = false;
   }
 
-  private async drawAtTime(clockTimeMs: number): Promise<void> {
+  /** Shows keyframes for as long as seeks keep arriving. */
+  private async followFastScrub(): Promise<void> {
+    while (
+      !this.clock.isPlaying &&
+      performance.now() - this.lastRequestAtMs < FAST_SCRUB_TIMEOUT_MS
+    ) {
+      if (getFrameIndex(this.clock.timeMs) !== this.lastFrameIndex)
+        await this.drawAtClock('keyframe');
+      else await new Promise(requestAnimationFrame);
+    }
+    this.keyframeReader.close();
+  }
+
+  private async readSample(
+    { clips }: VideoPlan,
+    clipIndex: number,
+    timeMs: number,
+    accuracy: Accuracy,
+  ): Promise<VideoSample> {
+    const clip = clips[clipIndex];
+    const elapsedMs = timeMs - clip.outputStartMs;
+    if (accuracy === 'keyframe') {
+      // Their read-ahead would compete for the bridge.
+      this.timelineReader.closeReaders();
+      const keyframe = await this.keyframeReader.getKeyframe(clip, elapsedMs);
+      if (keyframe) return keyframe;
+    }
+    const nextClip = this.clock.isPlaying ? (clips[clipIndex + 1] ?? clips[0]) : undefined;
+    return this.timelineReader.getFrame(clip, elapsedMs, nextClip);
+  }
+
+  /** Reports a failure to the app instead of rejecting. */
+  private async drawAtClock(accuracy: Accuracy): Promise<void> {
+    this.lastFrameIndex = getFrameIndex(this.clock.timeMs);
     if (!this.scene) return;
     const { plan, compositor } = this.scene;
-    const timeMs = Math.min(clockTimeMs, plan.durationMs - 1);
+    const timeMs = Math.min(this.clock.timeMs, plan.durationMs - 1);
     const clipIndex = findClipIndex(plan.clips, timeMs);
-    const clip = plan.clips[clipIndex];
-    const nextClip = this.clock.isPlaying
-      ? (plan.clips[clipIndex + 1] ?? plan.clips[0])
-      : undefined;
-    const sample = await this.timelineReader.getFrame(clip, timeMs - clip.outputStartMs, nextClip);
-
-    const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
-    const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
-    resizeCanvas(this.context, width, height);
-    compositor.drawFrame(this.context, sample, clipIndex, timeMs);
-    this.lastSample?.close();
-    this.lastSample = sample.clone();
+    try {
+      const sample = await this.readSample(plan, clipIndex, timeMs, accuracy);
+      const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
+      const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
+      resizeCanvas(this.context, width, height);
+      compositor.drawFrame(this.context, sample, clipIndex, timeMs);
+      this.lastSample?.close();
+      this.lastSample = sample.clone();
+    } catch (error) {
+      this.reportError(error);
+    }
   }
 }

@@ -1,0 +1,45 @@
+import { EncodedPacketSink, type Input, type VideoSample, VideoSampleSink } from 'mediabunny';
+
+import { type ClipTiming, TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
+import { classifyErrors } from '@/render/render-error';
+
+import { openVideoInput } from '../bridge-files';
+
+/** Decodes single keyframes, which cost one packet each where an exact frame costs dozens. */
+export class KeyframeReader {
+  private file: { fileId: string; input: Input } | null = null;
+  private keyframe: { timestamp: number; sample: VideoSample | null } | null = null;
+
+  /**
+   * Returns the last keyframe up to `elapsedMs` of output time into `clip`, which stays open until
+   * the next call or `close`. Returns null if the trim removes that keyframe.
+   */
+  getKeyframe(clip: ClipTiming, elapsedMs: number): Promise<VideoSample | null> {
+    const { fileId, sourceStartMs, speedFactor } = clip;
+    if (this.file?.fileId !== fileId) this.close();
+    const { input } = (this.file ??= { fileId, input: openVideoInput(fileId) });
+    return classifyErrors('fileDamaged', fileId, async () => {
+      const track = await input.getPrimaryVideoTrack();
+      if (!track) return null;
+      const seconds = (sourceStartMs + elapsedMs * speedFactor + TIMESTAMP_TOLERANCE_MS) / 1000;
+      const packet = await new EncodedPacketSink(track).getKeyPacket(seconds, {
+        metadataOnly: true,
+      });
+      if (!packet || packet.timestamp * 1000 < sourceStartMs - TIMESTAMP_TOLERANCE_MS) return null;
+
+      const { timestamp } = packet;
+      if (this.keyframe?.timestamp !== timestamp) {
+        const sample = await new VideoSampleSink(track).getSample(timestamp);
+        this.keyframe?.sample?.close();
+        this.keyframe = { timestamp, sample };
+      }
+      return this.keyframe.sample;
+    });
+  }
+
+  close(): void {
+    this.keyframe?.sample?.close();
+    this.file?.input.dispose();
+    this.file = this.keyframe = null;
+  }
+}
