@@ -1,10 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
 
 import { getControl, openEditor, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { captureEditorPreview, openPanel } from '../support/editor-actions';
+import { expectAccessible } from '../support/expect-accessible';
 import { generateClip } from '../support/generate-media';
 import { getDominantChannel, getPixel, readFrameIndex } from '../support/inspect-video';
 import { dragFinger } from '../support/touch';
@@ -69,13 +69,6 @@ test('changes the speed of a tapped clip, and Back keeps the draft', async ({ pa
 test('each panel leaves the preview and its controls usable on a small screen', async ({
   page,
 }) => {
-  async function expectAccessible() {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .exclude('iframe')
-      .analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-  }
   await page.setViewportSize({ width: 360, height: 640 });
   await openTwoClips(page, { overlays: [{ kind: 'text', text: 'Hello', endMs: 4000 }] });
 
@@ -89,7 +82,7 @@ test('each panel leaves the preview and its controls usable on a small screen', 
     const edges = boxes.flatMap(({ y, height }) => [y, y + height]);
     expect(edges).toEqual([...edges].sort((first, second) => first - second));
     expect(boxes[1].height).toBeGreaterThan(180);
-    if (['tool-filters', 'edit-clip-button'].includes(testId)) await expectAccessible();
+    if (['tool-filters', 'edit-clip-button'].includes(testId)) await expectAccessible(page);
 
     await dragFinger(page, { x: 280, y: boxes[4].y + 4 }, 0, 634 - boxes[4].y);
     await expect(getControl(page, 'tool-panel')).toHaveCount(0);
@@ -98,5 +91,5 @@ test('each panel leaves the preview and its controls usable on a small screen', 
   await openPanel(page, 'layers-button');
   await getControl(page, 'layer-tile').tap();
   await expect(getControl(page, 'tool-panel')).toHaveCount(0);
-  await expectAccessible();
+  await expectAccessible(page);
 });

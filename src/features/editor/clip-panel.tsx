@@ -110,7 +110,9 @@ export function ClipPanel({ segments, index, playback }: ClipPanelProps): ReactE
         label="Trim"
         aria-label="Trim and reorder clips"
         testID="trim-clips-button"
-        onPress={() => openScreen('/import', { projectId: segment.projectId })}
+        onPress={() =>
+          openScreen('/import', { projectId: segment.projectId, segmentId: segment.id })
+        }
       />
     </View>
   );

@@ -154,6 +154,7 @@ describe('clips', () => {
     const { view, readProject } = await renderEditor();
     await pressControl('edit-clip-button');
     await pressControl(testId);
-    expect(view.getPathnameWithParams()).toBe(`${pathname}?projectId=${(await readProject()).id}`);
+    expect(view.getPathname()).toBe(pathname);
+    expect(view.getSearchParams()).toMatchObject({ projectId: (await readProject()).id });
   });
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -19,7 +19,7 @@ import {
 } from './overlay-geometry';
 import { SelectionFrame } from './selection-frame';
 import type { EditorPreviewState } from './use-editor-preview';
-import type { GestureName, OverlayEditing } from './use-overlay-editing';
+import type { OverlayEditing } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
 
 const MAX_TAP_DISTANCE = 4;
@@ -39,7 +39,7 @@ interface OverlayLayerProps {
  */
 export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): ReactElement {
   const { frame, editing, playback, preview } = layerProps;
-  const { liveOverlays, beginGesture, updateGesture, endGesture } = editing;
+  const { liveOverlays, beginGesture, joinGesture, updateGesture, endGesture } = editing;
   const { playheadMs, durationMs } = playback;
   const { selectedToolId, selectedOverlayId, selectOverlay, editText } = useEditorState(
     (state) => state,
@@ -83,24 +83,34 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     return overlay ? { overlay, part: 'body' } : { overlay: selected, part: 'none' };
   };
 
-  const beginAtPoint = (name: GestureName, point: Point): void => {
+  const beginPan = ({ id }: Overlay): void => {
     'worklet';
-    const { overlay, part } = findTarget(point);
-    handleOrigin.set(name === 'pan' && part === 'handle' ? point : null);
-    const overlayId = beginGesture(name, overlay?.id ?? null);
-    if (overlayId !== null) scheduleOnRN(handleOverlayTouch, overlayId);
+    beginGesture('pan', id);
+    scheduleOnRN(handleOverlayTouch, id);
   };
 
   const pan = Gesture.Pan()
     .withTestId('overlay-pan')
     .averageTouches(true)
     .minDistance(MAX_TAP_DISTANCE)
-    .onBegin(({ x, y }) => {
+    .onBegin(({ x, y, numberOfPointers }) => {
       previousOverlayId.set(selectedOverlayId);
-      beginAtPoint('pan', { x, y });
+      const { overlay, part } = findTarget({ x, y });
+      handleOrigin.set(part === 'handle' && numberOfPointers < 2 ? { x, y } : null);
+      if (overlay) beginPan(overlay);
     })
-    .onUpdate(({ x, y, translationX, translationY, numberOfPointers }) => {
-      if (numberOfPointers > 1) handleOrigin.set(null);
+    .onTouchesDown(({ allTouches, state }) => {
+      if (allTouches.length !== 2) return;
+      handleOrigin.set(null);
+      // Two fingers can be on either side of the overlay that they mean.
+      const [first, second] = allTouches;
+      const { overlay, part } = findTarget({
+        x: (first.x + second.x) / 2,
+        y: (first.y + second.y) / 2,
+      });
+      if (overlay && part !== 'none' && state !== State.ACTIVE) beginPan(overlay);
+    })
+    .onUpdate(({ x, y, translationX, translationY }) => {
       const origin = handleOrigin.get();
       updateGesture('pan', (initial, current) =>
         origin && selectedSize
@@ -115,7 +125,7 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     .onFinalize(() => endGesture('pan'));
   const pinch = Gesture.Pinch()
     .withTestId('overlay-pinch')
-    .onStart(({ focalX, focalY }) => beginAtPoint('pinch', { x: focalX, y: focalY }))
+    .onStart(() => joinGesture('pinch'))
     .onUpdate((event) =>
       updateGesture('pinch', ({ scale }, current) =>
         constrainTransform({ ...current, scale: scale * event.scale }),
@@ -124,7 +134,7 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     .onEnd(() => endGesture('pinch'));
   const rotate = Gesture.Rotation()
     .withTestId('overlay-rotation')
-    .onStart(({ anchorX, anchorY }) => beginAtPoint('rotation', { x: anchorX, y: anchorY }))
+    .onStart(() => joinGesture('rotation'))
     .onUpdate((event) =>
       updateGesture('rotation', ({ rotation }, current) =>
         constrainTransform({ ...current, rotation: rotation + event.rotation }),

@@ -20,11 +20,10 @@ export type GestureName = 'pan' | 'pinch' | 'rotation' | RangeEdge;
 export interface OverlayEditing {
   /** The overlays by id, with the changes of the running gestures. */
   liveOverlays: SharedValue<Record<string, Overlay>>;
-  /**
-   * Returns the id of the overlay that the gesture edits: `overlayId`, unless it is a pinch or a
-   * rotation that joins running gestures. Any other gesture replaces those.
-   */
-  beginGesture(name: GestureName, overlayId: string | null): string | null;
+  /** Starts a gesture on `overlayId`, in place of the running ones. */
+  beginGesture(name: GestureName, overlayId: string): void;
+  /** Starts a gesture on the overlay of the running ones, if there are any. */
+  joinGesture(name: GestureName): void;
   /** `getChanges` receives the overlay as it was when this gesture began, and as it is now. */
   updateGesture(
     name: GestureName,
@@ -78,11 +77,14 @@ export function useOverlayEditing(overlays: readonly Overlay[]): OverlayEditing 
       liveOverlays,
       beginGesture: (name, overlayId) => {
         'worklet';
-        const joined = name === 'pinch' || name === 'rotation' ? initialOverlays.get() : {};
-        const id = Object.values(joined).at(0)?.id ?? overlayId;
-        const overlay = id === null ? undefined : liveOverlays.get()[id];
-        initialOverlays.set(overlay ? { ...joined, [name]: overlay } : {});
-        return id;
+        const overlay = liveOverlays.get()[overlayId];
+        initialOverlays.set(overlay ? { [name]: overlay } : {});
+      },
+      joinGesture: (name) => {
+        'worklet';
+        const running = initialOverlays.get();
+        const id = Object.values(running).at(0)?.id;
+        if (id) initialOverlays.set({ ...running, [name]: liveOverlays.get()[id] });
       },
       updateGesture: (name, getChanges) => {
         'worklet';
