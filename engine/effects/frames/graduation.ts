@@ -117,6 +117,6 @@ export function drawGraduationFrame(context: CanvasContext): void {
     );
   });
   drawPlaced(context, [540, 1770], () => drawBanner(context, GOLD, '#8C5F1A'));
-  drawCaption(context, { id: 'graduation', x: 540, y: 1799, width: 620, colors: [NAVY] });
+  drawCaption(context, { id: 'graduation', x: 540, y: 1801, width: 580, colors: [NAVY] });
   drawPlaced(context, [540, 1645, 0.9, -5], drawDiploma);
 }

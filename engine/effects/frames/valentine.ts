@@ -107,8 +107,8 @@ export function drawValentineFrame(context: CanvasContext): void {
   drawCaption(context, {
     id: 'valentine',
     x: 540,
-    y: 1804,
-    width: 620,
+    y: 1806,
+    width: 590,
     colors: ['#FFFFFF', '#FFE3EC'],
   });
   repeatAtPlacements(
