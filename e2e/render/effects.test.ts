@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { generateMedia } from '@dev/node/ffmpeg';
 import { expect } from '@playwright/test';
 
 import { listAssets } from '@/domain/catalogue';
@@ -222,6 +223,28 @@ test('motions leave no empty pixel throughout their period @webkit', async ({ re
       });
       expect(minValue, `${id} at ${timeMs} ms`).toBeGreaterThan(245);
     }
+  }
+});
+
+test('a rotated recording is drawn upright, whole or cropped @webkit', async ({ renderer }) => {
+  // Rotated, it has the size of the preview, so it is drawn at 1:1.
+  const sourcePath = generateStillClip('testsrc=s=960x540:r=30', 1.1);
+  for (const degrees of [90, 270]) {
+    const fileUri = generateMedia([
+      '-i',
+      sourcePath,
+      '-c',
+      'copy',
+      '-metadata:s:v',
+      `rotate=${degrees}`,
+    ]);
+    const [expected] = decodeFrames(fileUri);
+    const whole = await previewEffects(renderer, fileUri, {});
+    expect(compareFrames(whole, expected)).toBeLessThan(EXPORT_TOLERANCE);
+    const tiles = await previewEffects(renderer, fileUri, { splitId: 'two' });
+    expect(
+      compareFrames(cropFrame(tiles, 0, 0, 36, 32), cropFrame(expected, 0, 16, 36, 32)),
+    ).toBeLessThan(EXPORT_TOLERANCE);
   }
 });
 
