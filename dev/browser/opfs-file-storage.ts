@@ -20,7 +20,7 @@ async function allowMissing<T>(request: Promise<T>): Promise<T | null> {
 }
 
 /** App storage in the browser's origin private file system. */
-export function createOpfsFileStorage(): FileStorage & { clearCache(): Promise<void> } {
+export function createOpfsFileStorage(): FileStorage {
   const directories = new Map<string, Promise<FileSystemDirectoryHandle>>();
   const objectUrls = new Map<string, string>();
 

@@ -22,7 +22,7 @@ export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
   const { segments, selectedSegment, actions } = selection;
   const store = useRecordStore();
   const listRef = useRef<FlatList<Segment>>(null);
-  const laidOutCountRef = useRef(segments.length);
+  const laidOutCountRef = useRef(0);
 
   const handleMove = useCallback(
     (segment: Segment, direction: Direction) => {
@@ -33,8 +33,15 @@ export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
     [store, actions],
   );
 
-  function scrollToAddedClip(): void {
-    if (segments.length > laidOutCountRef.current) listRef.current?.scrollToEnd();
+  function scrollToSelectedClip(): void {
+    if (!selectedSegment) return;
+    const index = segments.indexOf(selectedSegment);
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
+
+  function handleContentSizeChange(): void {
+    if (laidOutCountRef.current === 0) scrollToSelectedClip();
+    else if (segments.length > laidOutCountRef.current) listRef.current?.scrollToEnd();
     laidOutCountRef.current = segments.length;
   }
 
@@ -47,7 +54,8 @@ export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
       maxToRenderPerBatch={4}
       windowSize={5}
       getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
-      onContentSizeChange={scrollToAddedClip}
+      onLayout={scrollToSelectedClip}
+      onContentSizeChange={handleContentSizeChange}
       renderItem={({ item, index }) => (
         <View style={styles.row}>
           <ClipCard

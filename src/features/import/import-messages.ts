@@ -1,7 +1,7 @@
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { Segment } from '@/domain/records';
 import type { RenderError } from '@/render/render-error';
-import { describeFileProblem } from '@/utils/error-messages';
+import { describeFileProblem, ENGINE_UNSUPPORTED_MESSAGE } from '@/utils/error-messages';
 import { formatSeconds, formatTimecode } from '@/utils/format';
 
 import type { TrimEdge } from './trim-range';
@@ -38,7 +38,7 @@ export function describeRefusal(fileName: string, cause: RefusalCause): string {
     case 'writeFailed':
       return `${subject} could not be saved. Check that this device has free space.`;
     case 'engineUnsupported':
-      return `${subject} can’t be opened because video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.`;
+      return `${subject} can’t be opened. ${ENGINE_UNSUPPORTED_MESSAGE}`;
     default:
       return describeFileProblem(subject, cause) ?? `${subject} could not be checked. Try again.`;
   }

@@ -35,9 +35,10 @@ const REMOVAL_MESSAGES: Record<Segment['sourceType'], string> = {
 /**
  * Adds, trims, reorders and removes the clips of the project `projectId`, or of a new one without
  * that parameter. With `pick=1` the picker opens at once, and cancelling it closes the screen.
+ * `segmentId` is the clip to select first.
  */
 export function ImportScreen(): ReactElement {
-  const params = useLocalSearchParams<{ projectId?: string; pick?: string }>();
+  const params = useLocalSearchParams<{ projectId?: string; segmentId?: string; pick?: string }>();
   const { createId } = useServices();
   const [projectId] = useState(() => params.projectId ?? createId());
   const [opensPicker] = useState(params.pick === '1');
@@ -45,7 +46,10 @@ export function ImportScreen(): ReactElement {
   const router = useRouter();
   const { closeScreen, continueToScreen } = useScreenNavigation();
   const store = useRecordStore();
-  const selection = useClipSelection(useComposition(projectId)?.segments ?? []);
+  const selection = useClipSelection(
+    useComposition(projectId)?.segments ?? [],
+    params.segmentId ?? null,
+  );
   const { segments, selectedSegment, previewMode, actions } = selection;
   const { state, startImport, dismissRefusals } = useVideoImport(projectId, opensPicker);
   const [segmentToRemove, setSegmentToRemove] = useState<Segment | null>(null);

@@ -25,7 +25,7 @@ export function RefusalList({ refusals, onDismiss }: RefusalListProps): ReactEle
       <View style={styles.titleRow}>
         <TriangleAlert size={18} color={palette.warning} />
         <AppText variant="detail" isBold style={styles.title}>
-          Not added
+          {refusals.length > 1 ? `${refusals.length} files not added` : 'Not added'}
         </AppText>
         <IconButton icon={X} label="Dismiss" onPress={onDismiss} />
       </View>

@@ -84,7 +84,7 @@ export function TrimBar({ segment, actions }: TrimBarProps): ReactElement {
         <Animated.View style={[maskStyle, styles.endMask, endMaskStyle]} />
         <Animated.View style={[styles.frame, frameStyle]}>
           <TrimHandle segment={segment} actions={actions} edge="trimStartMs" />
-          <View style={[styles.range, { borderColor: palette.accent }]} />
+          <View testID="trim-range" style={[styles.range, { borderColor: palette.accent }]} />
           <TrimHandle segment={segment} actions={actions} edge="trimEndMs" />
         </Animated.View>
       </View>

@@ -34,10 +34,16 @@ export interface ClipSelection {
   actions: ClipActions;
 }
 
-export function useClipSelection(storedSegments: readonly Segment[]): ClipSelection {
+export function useClipSelection(
+  storedSegments: readonly Segment[],
+  initialSegmentId: string | null,
+): ClipSelection {
   const services = useServices();
   const store = useRecordStore();
-  const [state, setState] = useState<SelectionState>({ segmentId: null, previewMode: 'playing' });
+  const [state, setState] = useState<SelectionState>({
+    segmentId: initialSegmentId,
+    previewMode: 'playing',
+  });
 
   const actions = useMemo((): ClipActions => {
     // Each frame step starts from the result of the previous one.

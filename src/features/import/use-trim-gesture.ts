@@ -31,28 +31,31 @@ export function useTrimGesture(
   pointsPerMs: number,
   { selectClip, previewTrim, commitTrim }: ClipActions,
 ): { gesture: PanGesture; range: SharedValue<TrimRange> } {
-  const [phase, setPhase] = useState<'idle' | 'dragging' | 'committing'>('idle');
+  // Unlike `isDragging`, this lasts until the released range is stored.
+  const [isTrimming, setIsTrimming] = useState(false);
+  const isDragging = useSharedValue(false);
   const range = useSharedValue<TrimRange>({ trimStartMs, trimEndMs });
   const origin = useSharedValue({ x: 0, trimStartMs, trimEndMs });
   const target = useSharedValue<TrimTarget>('range');
 
   useEffect(() => {
-    if (phase === 'idle') range.set({ trimStartMs, trimEndMs });
-  }, [phase, range, trimStartMs, trimEndMs]);
+    if (!isTrimming) range.set({ trimStartMs, trimEndMs });
+  }, [isTrimming, range, trimStartMs, trimEndMs]);
 
   useEffect(() => {
-    if (phase !== 'dragging') return;
-    const updatePreview = (): void => previewTrim(id, target.get(), range.get());
+    if (!isTrimming) return;
+    const updatePreview = (): void => {
+      if (isDragging.get()) previewTrim(id, target.get(), range.get());
+    };
     const intervalId = setInterval(updatePreview, PREVIEW_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [phase, id, previewTrim, target, range]);
+  }, [isTrimming, isDragging, id, previewTrim, target, range]);
 
   const gesture = useMemo(() => {
     const finishDrag = async (movedTarget: TrimTarget, result: TrimRange | null): Promise<void> => {
-      setPhase('committing');
       if (result) await commitTrim(id, { target: movedTarget, range: result });
       selectClip(id);
-      setPhase('idle');
+      setIsTrimming(false);
     };
     return Gesture.Pan()
       .withTestId(`trim-gesture-${id}`)
@@ -63,16 +66,29 @@ export function useTrimGesture(
         target.set(findTarget(x, range.get(), pointsPerMs));
       })
       .onStart(() => {
-        scheduleOnRN(setPhase, 'dragging');
+        isDragging.set(true);
+        scheduleOnRN(setIsTrimming, true);
       })
       .onUpdate(({ x }) => {
         const source = { ...origin.get(), sourceDurationMs, speed };
         range.set(shiftTrim(source, target.get(), (x - source.x) / pointsPerMs));
       })
       .onEnd((_, isReleased) => {
+        isDragging.set(false);
         scheduleOnRN(finishDrag, target.get(), isReleased ? range.get() : null);
       });
-  }, [id, sourceDurationMs, speed, pointsPerMs, selectClip, commitTrim, range, origin, target]);
+  }, [
+    id,
+    sourceDurationMs,
+    speed,
+    pointsPerMs,
+    selectClip,
+    commitTrim,
+    range,
+    origin,
+    target,
+    isDragging,
+  ]);
 
   return { gesture, range };
 }

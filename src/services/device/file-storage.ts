@@ -50,7 +50,7 @@ function createReader(file: File): FileReader {
   };
 }
 
-export const deviceFileStorage: FileStorage & { clearCache(): Promise<void> } = {
+export const deviceFileStorage: FileStorage = {
   async resolveUri(path) {
     const file = getDocumentFile(path);
     return file.exists ? file.uri : null;
