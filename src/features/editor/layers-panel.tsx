@@ -8,7 +8,7 @@ import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import type { Overlay } from '@/domain/records';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
-import { useOverlayBitmap } from '@/hooks/use-overlay-requests';
+import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 import { formatSeconds } from '@/utils/format';
 
 interface LayerTileProps {

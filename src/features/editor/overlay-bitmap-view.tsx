@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Overlay } from '@/domain/records';
-import { useOverlayBitmap } from '@/hooks/use-overlay-requests';
+import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 
 import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
 import { dependsOnTime, type EditorPreviewState } from './use-editor-preview';

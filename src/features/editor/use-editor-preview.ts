@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { Composition, Overlay } from '@/domain/records';
-import { type OverlaySizes, useOverlaySizes } from '@/hooks/use-overlay-requests';
+import { type OverlaySizes, useOverlaySizes } from '@/features/overlays/use-overlay-requests';
 
 import { type PreviewPlanState, usePreviewPlan } from './use-preview-plan';
 import type { PreviewPlayback } from './use-preview-playback';

@@ -3,27 +3,17 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Overlay } from '@/domain/records';
 import type { OverlaySize } from '@/render/bridge/protocol';
-import { getFileId } from '@/render/create-plan';
-import type { FileTable, OverlayPlan } from '@/render/plan';
 import { useServices } from '@/services/services';
 import { createErrorLogger } from '@/utils/log-engine-error';
 import { createSerialQueue } from '@/utils/serial-queue';
+
+import { planOverlays } from './plan-overlays';
+import type { OverlayContent } from './use-add-overlay';
 
 export type OverlaySizes = Record<string, OverlaySize | undefined>;
 
 export interface OverlayBitmap extends OverlaySize {
   uri: string;
-}
-
-function planOverlays(overlays: readonly Overlay[]): { plans: OverlayPlan[]; files: FileTable } {
-  const paths = overlays.flatMap(({ fileUri }) => fileUri ?? []);
-  return {
-    plans: overlays.map((overlay) => ({
-      ...overlay,
-      fileId: overlay.fileUri && getFileId(overlay.fileUri),
-    })),
-    files: Object.fromEntries(paths.map((path) => [getFileId(path), path])),
-  };
 }
 
 /** Has each engine, named by `engineKey`, measure `overlays` whenever their content changes. */
@@ -52,8 +42,11 @@ export function useOverlaySizes(overlays: readonly Overlay[], engineKey: number)
   return sizesById;
 }
 
-/** Returns the engine's picture of `overlay` at `timeMs`; the previous one until that arrives. */
-export function useOverlayBitmap(overlay: Overlay, timeMs: number | null): OverlayBitmap | null {
+/** Has the engine draw the memoized `overlay`. The last bitmap stays while `timeMs` is null. */
+export function useOverlayBitmap(
+  overlay: OverlayContent,
+  timeMs: number | null,
+): OverlayBitmap | null {
   const { engineClient } = useServices();
   const [bitmap, setBitmap] = useState<OverlayBitmap | null>(null);
   const [enqueueTask] = useState(createSerialQueue);
