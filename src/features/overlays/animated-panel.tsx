@@ -9,15 +9,16 @@ import { listAssets } from '@/domain/catalogue';
 import type { Composition } from '@/domain/records';
 
 import { type OverlayContent, useAddOverlay } from './use-add-overlay';
-import { useOverlayPicture } from './use-overlay-picture';
+import { useOverlayBitmap } from './use-overlay-requests';
 
 const ANIMATIONS = listAssets('animated');
 /** Gives about the resolution of a tile's enlarged picture on a 3x screen. */
 const PICTURE_SCALE = 0.35;
 
 function AnimationPicture({ assetId }: { assetId: string }): ReactElement {
-  const picture = useOverlayPicture(
+  const picture = useOverlayBitmap(
     useMemo((): OverlayContent => ({ kind: 'animated', assetId, scale: PICTURE_SCALE }), [assetId]),
+    0,
   );
   return (
     <View style={styles.scrim}>

@@ -36,10 +36,14 @@ it('previews and stores the text with each chosen property', async () => {
     shadowColor: '#FFE600',
     align: 'right',
   };
-  expect(sendRequest).toHaveBeenCalledWith('renderOverlayBitmap', {
-    overlay: expect.objectContaining(expectedFields),
-    timeMs: 0,
-  });
+  expect(sendRequest).toHaveBeenCalledWith(
+    'renderOverlayBitmap',
+    {
+      overlay: expect.objectContaining(expectedFields),
+      timeMs: 0,
+    },
+    { files: {} },
+  );
   await pressElement(screen.getByTestId('text-done-button'));
 
   expect(screen.queryByTestId('text-composer')).toBeNull();

@@ -8,7 +8,7 @@ import { MAX_TEXT_LENGTH, type TextAppearance } from '@/domain/overlay-rules';
 import { truncateCharacters } from '@/domain/text';
 
 import type { OverlayContent } from './use-add-overlay';
-import { useOverlayPicture } from './use-overlay-picture';
+import { useOverlayBitmap } from './use-overlay-requests';
 
 const SAMPLE_TEXT = 'Your text';
 
@@ -29,7 +29,7 @@ export function TextPreview({ text, appearance, backgroundPath }: TextPreviewPro
     }),
     [appearance, text],
   );
-  const picture = useOverlayPicture(content);
+  const picture = useOverlayBitmap(content, 0);
   return (
     <StoredImage path={backgroundPath} style={styles.background}>
       <View style={styles.scrim} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
