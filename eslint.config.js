@@ -23,6 +23,7 @@ const IMPORT_ZONES = [
       './domain',
       './render/plan.ts',
       './render/render-error.ts',
+      './render/run-tasks.ts',
       './render/bridge/protocol.ts',
       './render/bridge/rpc-peer.ts',
     ],

@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@exodus/bytes',
   '@noble/hashes',
   'mediabunny',
+  'p-map',
 ];
 
 function createProject(platform, testMatch) {

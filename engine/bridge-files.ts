@@ -1,17 +1,22 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import {
+  AudioSource,
   CustomSource,
   Input,
   MATROSKA,
   MP4,
   Mp4OutputFormat,
+  NullTarget,
   Output,
   QTFF,
   StreamTarget,
   type StreamTargetChunk,
+  type Target,
+  type VideoSource,
   WEBM,
 } from 'mediabunny';
 
+import { OUTPUT_FRAME_RATE } from '@/render/plan';
 import { isCancellationError } from '@/render/render-error';
 
 import { callApp } from './app-bridge';
@@ -46,10 +51,30 @@ export function openVideoInput(fileId: string): Input {
   });
 }
 
-/** Writes an MP4 to the app. `addTracks` adds the tracks, starts `output` and feeds them. */
-export async function writeMp4Output(
+/** Runs a one-track MP4 output while `feedSource` runs, and releases its encoder on failure. */
+async function runOutput(
+  target: Target,
+  source: VideoSource | AudioSource,
+  feedSource: () => Promise<void>,
+): Promise<void> {
+  const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target });
+  if (source instanceof AudioSource) output.addAudioTrack(source);
+  else output.addVideoTrack(source, { frameRate: OUTPUT_FRAME_RATE });
+  try {
+    await output.start();
+    await feedSource();
+  } catch (error) {
+    await Promise.allSettled([output.cancel()]);
+    throw error;
+  }
+  await output.finalize();
+}
+
+/** Writes to the app an MP4 of the media that `feedSource` adds to `source`. */
+export function writeMp4Output(
   outputId: number,
-  addTracks: (output: Output) => Promise<void>,
+  source: VideoSource | AudioSource,
+  feedSource: () => Promise<void>,
 ): Promise<void> {
   const stream = new WritableStream<StreamTargetChunk>({
     async write({ position, data }) {
@@ -57,22 +82,13 @@ export async function writeMp4Output(
     },
   });
   const target = new StreamTarget(stream, { chunked: true, chunkSize: OUTPUT_CHUNK_BYTE_COUNT });
-  await runOutput(
-    new Output({ format: new Mp4OutputFormat({ fastStart: false }), target }),
-    addTracks,
-  );
+  return runOutput(target, source, feedSource);
 }
 
-/** Finalizes `output` after `addTracks`, or releases its encoders if that fails. */
-export async function runOutput(
-  output: Output,
-  addTracks: (output: Output) => Promise<void>,
+/** Encodes what `feedSource` adds to `source`, whose `onEncodedPacket` receives the result. */
+export function runEncoder(
+  source: VideoSource | AudioSource,
+  feedSource: () => Promise<void>,
 ): Promise<void> {
-  try {
-    await addTracks(output);
-  } catch (error) {
-    await Promise.allSettled([output.cancel()]);
-    throw error;
-  }
-  await output.finalize();
+  return runOutput(new NullTarget(), source, feedSource);
 }

@@ -5,17 +5,24 @@ import { buildSync } from 'esbuild';
 
 import { ROOT_DIRECTORY, writeProjectFile } from './project-files';
 
-const { outputFiles } = buildSync({
-  absWorkingDir: ROOT_DIRECTORY,
-  entryPoints: ['engine/main.ts'],
-  bundle: true,
-  minify: true,
-  format: 'iife',
-  target: 'safari16',
-  legalComments: 'none',
-  write: false,
+function bundleScript(entryPath: string, define: Record<string, string> = {}): string {
+  const { outputFiles } = buildSync({
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: [entryPath],
+    define,
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: 'safari16',
+    legalComments: 'none',
+    write: false,
+  });
+  return outputFiles[0].text;
+}
+
+const script = bundleScript('engine/main.ts', {
+  PIXEL_WORKER_SCRIPT: JSON.stringify(bundleScript('engine/video/pixel-worker.ts')),
 });
-const script = outputFiles[0].text;
 const scriptHash = createHash('sha256').update(script).digest('base64');
 
 const contentSecurityPolicy = [

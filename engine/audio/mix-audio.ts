@@ -1,3 +1,5 @@
+import pMap from 'p-map';
+
 import type { AudioPlan, ClipTiming } from '@/render/plan';
 
 import { decodeAudioRange } from './decode-audio';
@@ -49,14 +51,9 @@ async function writeClipAudio(clip: ClipTiming, track: StereoPcm): Promise<void>
 
 const buildVoiceTrack = memoizeLatest(async (clips: ClipTiming[], durationMs: number) => {
   const track = createSilence(countSamples(durationMs));
-  const remainingClips = [...clips];
-  await Promise.all(
-    Array.from({ length: CONCURRENT_DECODE_COUNT }, async () => {
-      for (let clip = remainingClips.shift(); clip; clip = remainingClips.shift()) {
-        await writeClipAudio(clip, track);
-      }
-    }),
-  );
+  await pMap(clips, (clip) => writeClipAudio(clip, track), {
+    concurrency: CONCURRENT_DECODE_COUNT,
+  });
   return track;
 });
 

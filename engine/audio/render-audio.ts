@@ -3,9 +3,6 @@ import {
   AudioSampleSource,
   EncodedAudioPacketSource,
   type EncodedPacket,
-  Mp4OutputFormat,
-  NullTarget,
-  Output,
   Quality,
 } from 'mediabunny';
 
@@ -13,7 +10,7 @@ import type { RequestContext } from '@/render/bridge/rpc-peer';
 import type { AudioPlan } from '@/render/plan';
 import { throwIfAborted } from '@/render/render-error';
 
-import { runOutput, writeMp4Output } from '../bridge-files';
+import { runEncoder, writeMp4Output } from '../bridge-files';
 import { mixAudio } from './mix-audio';
 import { getPcmRange, SAMPLE_RATE, type StereoPcm } from './pcm';
 
@@ -68,10 +65,7 @@ async function encodePart(
     },
   });
 
-  const format = new Mp4OutputFormat({ fastStart: false });
-  await runOutput(new Output({ format, target: new NullTarget() }), async (output) => {
-    output.addAudioTrack(source);
-    await output.start();
+  await runEncoder(source, async () => {
     const batchLength = BATCH_PACKET_COUNT * PACKET_LENGTH;
     for (let start = 0; start < input[0].length; start += batchLength) {
       throwIfAborted(signal);
@@ -113,10 +107,8 @@ export async function renderAudio(
     ),
   );
 
-  await writeMp4Output(outputId, async (output) => {
-    const source = new EncodedAudioPacketSource('aac');
-    output.addAudioTrack(source);
-    await output.start();
+  const source = new EncodedAudioPacketSource('aac');
+  await writeMp4Output(outputId, source, async () => {
     for (const { packets } of parts) {
       for (const packet of packets) await source.add(packet, parts[0].metadata);
     }

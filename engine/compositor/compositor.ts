@@ -9,7 +9,13 @@ import type { CanvasContext } from './canvas';
 /** Draws the Editor preview and the export, at any 9:16 canvas size. */
 export interface Compositor {
   /** A pure function of the plan, the clip's decoded `sample` and the output time. */
-  drawFrame(context: CanvasContext, sample: VideoSample, clipIndex: number, timeMs: number): void;
+  drawFrame(
+    context: CanvasContext,
+    sample: VideoSample,
+    clipIndex: number,
+    timeMs: number,
+    pixels?: ImageData | null,
+  ): void;
 }
 
 /** Resolves once every resource that `plan` needs is loaded. */
@@ -20,9 +26,9 @@ export async function createCompositor({
 }: VideoPlan): Promise<Compositor> {
   const drawOverlays = await createOverlayLayer(overlays);
   return {
-    drawFrame(context, sample, clipIndex, timeMs) {
+    drawFrame(context, sample, clipIndex, timeMs, pixels) {
       const { blur, vignette } = clips[clipIndex];
-      drawPicture(context, sample, { ...effects, blur, vignette }, timeMs);
+      drawPicture(context, sample, { ...effects, blur, vignette }, timeMs, pixels);
       drawOverlays(context, timeMs);
     },
   };

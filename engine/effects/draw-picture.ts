@@ -11,19 +11,18 @@ import { drawOccasionFrame } from './frames/draw-occasion-frame';
 import { createRect, fitRect, type Size } from './geometry';
 import { applyMotion } from './motions';
 import type { Painter } from './painter';
-import { createSamplePainter, getDisplaySize } from './sources';
+import { createPixelPainter, createSamplePainter, getDisplaySize } from './sources';
 import { applySplit } from './splits';
 import { applyStyle } from './styles/apply-style';
 
 export type PictureEffects = EffectSelection & Pick<VideoClip, 'blur' | 'vignette'>;
 
 function createPicturePainter(
-  sample: VideoSample,
+  paintSource: Painter,
   effects: PictureEffects,
   timeMs: number,
 ): Painter {
-  let paint = createSamplePainter(sample);
-  if (effects.blur) paint = applyBlur(paint);
+  let paint = effects.blur ? applyBlur(paintSource) : paintSource;
   paint = applyColorFilter(paint, effects.colorFilterId);
   if (effects.vignette) paint = applyVignette(paint);
   if (effects.blur) paint = halveResolution(paint);
@@ -42,16 +41,19 @@ function drawLetterboxed(context: CanvasContext, paint: Painter, sourceSize: Siz
 
 /**
  * Fills a 9:16 canvas with `sample` and its effects at output time `timeMs`. The picture is fitted
- * on black, unless a split or a style crops it to its tiles or window.
+ * on black, unless a split or a style crops it to its tiles or window. `pixels` is the upright
+ * content of `sample`, if it is already in memory.
  */
 export function drawPicture(
   context: CanvasContext,
   sample: VideoSample,
   effects: PictureEffects,
   timeMs: number,
+  pixels: ImageData | null = null,
 ): void {
   const sourceSize = getDisplaySize(sample);
-  const paintPicture = createPicturePainter(sample, effects, timeMs);
+  const paintSource = pixels ? createPixelPainter(pixels) : createSamplePainter(sample);
+  const paintPicture = createPicturePainter(paintSource, effects, timeMs);
   const paintLayout = applyStyle(
     applySplit(paintPicture, effects.splitId, sourceSize),
     effects.styleId,

@@ -1,15 +1,11 @@
 import type { VideoSample } from 'mediabunny';
 
-import { FULL_HD_SIZE } from '@/render/plan';
-
 import type { CanvasContext } from '../compositor/canvas';
 import { createRect, fitRect, type Rect, scaleSize, type Size } from './geometry';
 import { drawInArea, drawRegion, type Painter, paintOffscreen } from './painter';
 
 /** Each output pixel then averages 64 source pixels; more makes no visible difference. */
 const MAX_HALVING_COUNT = 2;
-const MAX_COPIED_PIXEL_COUNT = FULL_HD_SIZE.width * FULL_HD_SIZE.height;
-const STRIP_ROW_COUNT = 270;
 
 /** Returns a painter that crops the source to the aspect ratio of the area and scales it. */
 function createCropPainter(
@@ -58,45 +54,19 @@ function drawSampleRegion(
   });
 }
 
-/**
- * Draws a whole frame that is rotated by 90 or 270 degrees, at 1:1. The rotation reads the frame
- * by columns, which a software rasteriser does faster in strips that fit the CPU cache.
- */
-function drawQuarterTurn(context: CanvasContext, sample: VideoSample, area: Rect): void {
-  const copy = paintOffscreen('source', { width: area.height, height: area.width }, (scratch) =>
-    sample.drawWithFit(scratch, { fit: 'fill', rotation: 0, flip: false }),
-  );
-  context.save();
-  context.imageSmoothingEnabled = false;
-  context.translate(area.x + area.width / 2, area.y + area.height / 2);
-  if (sample.flip) context.scale(-1, 1);
-  const sine = sample.rotation === 90 ? 1 : -1;
-  context.transform(0, sine, -sine, 0, 0, 0);
-  context.translate(-copy.width / 2, -copy.height / 2);
-  for (let y = 0; y < copy.height; y += STRIP_ROW_COUNT) {
-    const strip = { x: 0, y, width: copy.width, height: STRIP_ROW_COUNT };
-    drawInArea(context, strip, () => context.drawImage(copy, 0, -y));
-  }
-  context.restore();
-}
-
 /** The painter converts the video frame once per call. */
 export function createSamplePainter(sample: VideoSample): Painter {
-  const { width, height } = getDisplaySize(sample);
-  const canCopy = width * height <= MAX_COPIED_PIXEL_COUNT && sample.hasAlpha === false;
-  return createCropPainter({ width, height }, (context, crop, area) => {
-    if (canCopy && sample.rotation % 180 !== 0 && area.width === width && area.height === height) {
-      drawQuarterTurn(context, sample, area);
-    } else if (canCopy && sample.rotation === 0 && crop.width >= 2 * area.width) {
-      // Chromium copies a frame and halves the copy in less time than it halves the frame.
-      const copy = paintOffscreen('source', crop, (scratch, scratchArea) =>
-        drawSampleRegion(scratch, sample, crop, scratchArea),
-      );
-      drawRegion(context, copy, createRect(copy), area);
-    } else {
-      drawSampleRegion(context, sample, crop, area);
-    }
-  });
+  return createCropPainter(getDisplaySize(sample), (context, crop, area) =>
+    drawSampleRegion(context, sample, crop, area),
+  );
+}
+
+export function createPixelPainter(pixels: ImageData): Painter {
+  const putPixels: Painter = (context, { x, y }) => context.putImageData(pixels, x, y);
+  return (context, area) => {
+    if (area.width === pixels.width && area.height === pixels.height) putPixels(context, area);
+    else createCanvasPainter(paintOffscreen('source', pixels, putPixels))(context, area);
+  };
 }
 
 export function createCanvasPainter(canvas: CanvasContext['canvas']): Painter {

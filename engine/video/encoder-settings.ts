@@ -1,16 +1,9 @@
-import {
-  CanvasSource,
-  Mp4OutputFormat,
-  NullTarget,
-  Output,
-  Quality,
-  type VideoEncodingConfig,
-} from 'mediabunny';
+import { canEncodeVideo, CanvasSource, Quality, type VideoEncodingConfig } from 'mediabunny';
 
 import { FULL_HD_SIZE, HD_SIZE, OUTPUT_FRAME_RATE } from '@/render/plan';
 import { RenderError } from '@/render/render-error';
 
-import { runOutput } from '../bridge-files';
+import { runEncoder } from '../bridge-files';
 import { createCanvasContext } from '../compositor/canvas';
 
 const OUTPUT_SIZES = [
@@ -36,19 +29,16 @@ async function checkEncoder({ width, height, encoding }: EncoderSettings): Promi
     ...encoding,
     onEncodedPacket: (_, metadata) => (config ??= metadata?.decoderConfig),
   });
-  const format = new Mp4OutputFormat();
-  await runOutput(new Output({ format, target: new NullTarget() }), async (output) => {
-    output.addVideoTrack(source, { frameRate: OUTPUT_FRAME_RATE });
-    await output.start();
-    await source.add(0, 1 / OUTPUT_FRAME_RATE);
-  });
+  await runEncoder(source, () => source.add(0, 1 / OUTPUT_FRAME_RATE));
   if (config?.codedWidth !== width || config.codedHeight !== height) {
     throw new Error(`Encoded ${config?.codedWidth}x${config?.codedHeight} for ${width}x${height}`);
   }
 }
 
 /** Returns the best working H.264 settings of at most `maxHeight`. */
-export async function selectEncoderSettings(maxHeight: number): Promise<EncoderSettings> {
+export async function selectEncoderSettings(
+  maxHeight: number,
+): Promise<EncoderSettings & { isSoftware: boolean }> {
   let lastError: unknown;
   for (const { width, height, bitrate } of OUTPUT_SIZES) {
     if (height > maxHeight) continue;
@@ -61,7 +51,12 @@ export async function selectEncoderSettings(maxHeight: number): Promise<EncoderS
       };
       try {
         await checkEncoder({ width, height, encoding });
-        return { width, height, encoding };
+        const hasHardware = await canEncodeVideo('avc', {
+          ...HD_SIZE,
+          fullCodecString: CODEC_STRINGS.at(-1),
+          hardwareAcceleration: 'prefer-hardware',
+        });
+        return { width, height, encoding, isSoftware: !hasHardware };
       } catch (error) {
         lastError = error;
       }

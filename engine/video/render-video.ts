@@ -1,25 +1,44 @@
-import { CanvasSource } from 'mediabunny';
+import {
+  type EncodedPacket,
+  EncodedVideoPacketSource,
+  VideoSample,
+  VideoSampleSource,
+} from 'mediabunny';
 
 import type { RequestContext } from '@/render/bridge/rpc-peer';
 import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/render/plan';
 import { throwIfAborted } from '@/render/render-error';
+import { runTasks } from '@/render/run-tasks';
 
 import { callApp } from '../app-bridge';
-import { writeMp4Output } from '../bridge-files';
+import { runEncoder, writeMp4Output } from '../bridge-files';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { createCompositor } from '../compositor/compositor';
 import { selectEncoderSettings } from './encoder-settings';
-import { TimelineReader } from './timeline-reader';
+import { FrameCopier } from './frame-copier';
+import {
+  type FrameRange,
+  getFrameIndex,
+  getFrameTimeMs,
+  readSourceFrames,
+  type SourceFrame,
+} from './source-frames';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
+const MIN_SPLIT_FRAME_COUNT = 4 * OUTPUT_FRAME_RATE;
 
-function getFrameIndex(timeMs: number): number {
-  return Math.round((timeMs * OUTPUT_FRAME_RATE) / 1000);
-}
+type EncoderOutput = [EncodedPacket, EncodedVideoChunkMetadata | undefined];
 
-function getFrameTimeMs(frameIndex: number): number {
-  return (frameIndex * 1000) / OUTPUT_FRAME_RATE;
+/** A software encoder uses one core, so two of them encode half of a longer video each. */
+function splitFrames(frameCount: number, isSoftwareEncoder: boolean): FrameRange[] {
+  if (!isSoftwareEncoder || frameCount < MIN_SPLIT_FRAME_COUNT)
+    return [{ start: 0, end: frameCount }];
+  const middle = frameCount >> 1;
+  return [
+    { start: 0, end: middle },
+    { start: middle, end: frameCount },
+  ];
 }
 
 /** Draws and encodes every output frame at a constant rate, and shows some on `displayContext`. */
@@ -27,9 +46,9 @@ export async function renderVideo(
   displayContext: CanvasContext,
   plan: VideoPlan,
   outputId: number,
-  { signal, onProgress }: RequestContext,
+  request: RequestContext,
 ): Promise<void> {
-  const [{ width, height, encoding }, compositor] = await Promise.all([
+  const [{ width, height, encoding, isSoftware }, compositor] = await Promise.all([
     selectEncoderSettings(plan.height),
     createCompositor(plan),
   ]);
@@ -37,33 +56,66 @@ export async function renderVideo(
   const context = createCanvasContext(width, height, { alpha: false });
   resizeCanvas(displayContext, DISPLAY_SIZE.width, DISPLAY_SIZE.height);
   const frameCount = getFrameIndex(plan.durationMs);
-  const timelineReader = new TimelineReader();
-  try {
-    await writeMp4Output(outputId, async (output) => {
-      const source = new CanvasSource(context.canvas, encoding);
-      output.addVideoTrack(source, { frameRate: OUTPUT_FRAME_RATE });
-      await output.start();
+  const ranges = splitFrames(frameCount, isSoftware);
+  const frameCopier = new FrameCopier();
+  let drawnCount = 0;
 
-      for (const [clipIndex, clip] of plan.clips.entries()) {
-        // A clip starts on the nearest output frame, which shows exactly its first source frame.
-        const firstIndex = getFrameIndex(clip.outputStartMs);
-        for (let index = firstIndex; index < getFrameIndex(clip.outputEndMs); index++) {
-          const elapsedMs = getFrameTimeMs(index - firstIndex);
-          const sample = await timelineReader.getFrame(clip, elapsedMs, plan.clips[clipIndex + 1]);
-          throwIfAborted(signal);
-          compositor.drawFrame(context, sample, clipIndex, getFrameTimeMs(index));
-          if (index % PROGRESS_INTERVAL_FRAME_COUNT === 0) {
-            displayContext.drawImage(context.canvas, 0, 0, DISPLAY_SIZE.width, DISPLAY_SIZE.height);
-            onProgress(index / frameCount);
-          }
-          // Tells the Export screen that the canvas now has a picture to show.
-          if (index === 0) void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
-          await source.add(index / OUTPUT_FRAME_RATE, 1 / OUTPUT_FRAME_RATE);
-        }
+  function reportFrame(frameIndex: number): void {
+    if (drawnCount++ % PROGRESS_INTERVAL_FRAME_COUNT === 0)
+      request.onProgress(drawnCount / frameCount);
+    if (frameIndex % PROGRESS_INTERVAL_FRAME_COUNT !== 0 || frameIndex >= ranges[0].end) return;
+    displayContext.drawImage(context.canvas, 0, 0, DISPLAY_SIZE.width, DISPLAY_SIZE.height);
+    // Tells the Export screen that the canvas now has a picture to show.
+    if (frameIndex === 0) void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
+  }
+
+  /** The caller closes the result. */
+  async function composeFrame(sourceFrame: SourceFrame): Promise<VideoSample> {
+    const { sample, clipIndex, frameIndex } = sourceFrame;
+    const pixels = await sourceFrame.pixels;
+    compositor.drawFrame(context, sample, clipIndex, getFrameTimeMs(frameIndex), pixels);
+    reportFrame(frameIndex);
+    const timing = { timestamp: frameIndex / OUTPUT_FRAME_RATE, duration: 1 / OUTPUT_FRAME_RATE };
+    const snapshot = new VideoSample(context.canvas, timing);
+    return pixels ? frameCopier.detachSnapshot(snapshot, pixels) : snapshot;
+  }
+
+  /** Returns the packets of `range`, less those that `drainPackets` removes after each frame. */
+  async function encodeRange(
+    range: FrameRange,
+    signal: AbortSignal,
+    drainPackets?: (packets: EncoderOutput[]) => Promise<void>,
+  ): Promise<EncoderOutput[]> {
+    const packets: EncoderOutput[] = [];
+    const source = new VideoSampleSource({
+      ...encoding,
+      onEncodedPacket: (...output) => packets.push(output),
+    });
+    await runEncoder(source, async () => {
+      for await (const sourceFrame of readSourceFrames(plan, range, frameCopier)) {
+        throwIfAborted(signal);
+        const frame = await composeFrame(sourceFrame);
+        await source.add(frame).finally(() => frame.close());
+        await drainPackets?.(packets);
       }
     });
+    return packets;
+  }
+
+  try {
+    const track = new EncodedVideoPacketSource('avc');
+    const writePackets = async (packets: EncoderOutput[]): Promise<void> => {
+      for (const output of packets.splice(0)) await track.add(...output);
+    };
+    await writeMp4Output(outputId, track, async () => {
+      const tasks = ranges.map(
+        (range) => (signal: AbortSignal) =>
+          encodeRange(range, signal, range.start === 0 ? writePackets : undefined),
+      );
+      for (const packets of await runTasks(request.signal, tasks)) await writePackets(packets);
+    });
   } finally {
-    timelineReader.closeReaders();
+    frameCopier.close();
     // iOS limits total canvas memory, and frees a canvas only when it is collected or emptied.
     resizeCanvas(context, 0, 0);
   }

@@ -1,10 +1,14 @@
+import pMap from 'p-map';
+
 import { MAX_VOLUME } from '@/domain/limits';
 import { type Composition, effectSelectionSchema } from '@/domain/records';
 import { getOutputStartTimesMs, SPEED_FACTORS, sumEffectiveMs } from '@/domain/timeline';
 import type { FileStorage } from '@/services/storage';
 
+import { CONCURRENT_READ_COUNT } from './media-input';
 import { type ClipTiming, type FileTable, FULL_HD_SIZE, HD_SIZE, type RenderPlan } from './plan';
 import { probeVideo, type VideoSourceInfo } from './probe';
+import { createYieldPoint } from './yield-point';
 
 const fileIds = new Map<string, string>();
 
@@ -16,13 +20,17 @@ export function getFileId(path: string): string {
 }
 
 /** Returns the source of each segment, in segment order. */
-export async function probeSegments(
+export function probeSegments(
   fileStorage: FileStorage,
   { segments }: Composition,
+  signal?: AbortSignal,
 ): Promise<VideoSourceInfo[]> {
-  const sources: VideoSourceInfo[] = [];
-  for (const { fileUri } of segments) sources.push(await probeVideo(fileStorage, fileUri));
-  return sources;
+  const yieldIfDue = createYieldPoint(signal);
+  return pMap(
+    segments,
+    ({ fileUri }) => yieldIfDue().then(() => probeVideo(fileStorage, fileUri)),
+    { concurrency: CONCURRENT_READ_COUNT },
+  );
 }
 
 /** Describes the edit as plain data. `sources` has one entry per segment. */

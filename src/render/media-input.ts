@@ -21,6 +21,9 @@ import { classifyErrors, RenderError } from './render-error';
 const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const CACHE_BYTE_COUNT = 4 * 2 ** 20;
 
+/** How many files are inspected at once, to overlap the latency of their reads. */
+export const CONCURRENT_READ_COUNT = 8;
+
 /** Opens a demuxer on a file in app storage. The caller disposes it. */
 export async function openInput(fileStorage: FileStorage, path: string): Promise<Input> {
   const reader = await classifyErrors('readFailed', path, async () => {

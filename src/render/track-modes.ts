@@ -1,11 +1,12 @@
 import { EncodedPacketSink, type Input } from 'mediabunny';
+import pMap from 'p-map';
 
-import type { Composition } from '@/domain/records';
+import type { Composition, Segment } from '@/domain/records';
 import type { TrackMode } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 
 import { AAC_FRAME_SAMPLE_COUNT, isAfterClipEnd, getClipStartSeconds } from './copy-packets';
-import { readInput, requireVideoTrack } from './media-input';
+import { CONCURRENT_READ_COUNT, readInput, requireVideoTrack } from './media-input';
 import { type ClipTiming, FULL_HD_SIZE, hasVisualEffect, type RenderPlan } from './plan';
 import { getDescriptionBytes, serializeDecoderConfig, type VideoSourceInfo } from './probe';
 import type { YieldPoint } from './yield-point';
@@ -125,17 +126,23 @@ export async function selectTrackModes(
     audio.clips.every(({ speedFactor }) => speedFactor === 1) &&
     isSingleFormat(sources.map(getAudioFormatKey));
 
-  for (const [index, { fileUri, unclampedTrimEndMs }] of segments.entries()) {
-    if (!canCopyVideo && !canCopyAudio) break;
+  async function inspectSegment(
+    { fileUri, unclampedTrimEndMs }: Segment,
+    index: number,
+  ): Promise<void> {
+    await yieldIfDue();
+    if (!canCopyVideo && !canCopyAudio) return;
     const clip = video.clips[index];
     await readInput(fileStorage, fileUri, async (input) => {
       const sink = new EncodedPacketSink(await requireVideoTrack(input, fileUri));
       const isClamped = unclampedTrimEndMs !== null;
-      canCopyVideo &&= await canCopyVideoRange(sink, sources[index], clip, isClamped);
-      canCopyAudio &&= await canCopyAudioRange(input, clip);
+      if (canCopyVideo && !(await canCopyVideoRange(sink, sources[index], clip, isClamped)))
+        canCopyVideo = false;
+      if (canCopyAudio && !(await canCopyAudioRange(input, clip))) canCopyAudio = false;
     });
-    await yieldIfDue();
   }
+
+  await pMap(segments, inspectSegment, { concurrency: CONCURRENT_READ_COUNT });
   return {
     videoMode: canCopyVideo ? 'copy' : 'transcode',
     audioMode: canCopyAudio ? 'copy' : 'transcode',

@@ -10,6 +10,7 @@ import { createRenderPlan, probeSegments } from './create-plan';
 import { muxOutput, type TrackClip, verifyOutput } from './mux';
 import type { AudioPlan, RenderPlan, VideoPlan } from './plan';
 import { convertToRenderError, RenderError, throwIfAborted } from './render-error';
+import { runTasks } from './run-tasks';
 import { createTemporaryPath, TrackCache } from './track-cache';
 import { selectTrackModes, type TrackModes } from './track-modes';
 import { createYieldPoint } from './yield-point';
@@ -41,25 +42,6 @@ function combineProgress(
   };
 }
 
-/** Runs tasks concurrently. The first failure aborts the others, and is thrown once all settle. */
-async function runTasks<T>(
-  signal: AbortSignal,
-  tasks: readonly ((signal: AbortSignal) => Promise<T>)[],
-): Promise<T[]> {
-  throwIfAborted(signal);
-  const controller = new AbortController();
-  const abortTasks = (): void => controller.abort();
-  signal.addEventListener('abort', abortTasks);
-  const results = tasks.map((runTask) => runTask(controller.signal));
-  try {
-    return await Promise.all(results);
-  } finally {
-    signal.removeEventListener('abort', abortTasks);
-    abortTasks();
-    await Promise.allSettled(results);
-  }
-}
-
 /** Returns the ranges to mux: the whole transcoded track at `trackPath`, or else the sources. */
 function listTrackClips({ video, files }: RenderPlan, trackPath: string | null): TrackClip[] {
   if (trackPath === null) return video.clips.map((clip) => ({ ...clip, path: files[clip.fileId] }));
@@ -79,7 +61,7 @@ export function createVideoRenderer(
     project: Composition,
     signal: AbortSignal,
   ): Promise<{ plan: RenderPlan; modes: TrackModes }> {
-    const sources = await probeSegments(fileStorage, project);
+    const sources = await probeSegments(fileStorage, project, signal);
     const plan = createRenderPlan(project, sources);
     const yieldIfDue = createYieldPoint(signal);
     return { plan, modes: await selectTrackModes(fileStorage, project, sources, plan, yieldIfDue) };

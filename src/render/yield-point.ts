@@ -6,7 +6,7 @@ const YIELD_INTERVAL_MS = 30;
 /** Rejects after cancellation, and otherwise lets the event loop run when it is due. */
 export type YieldPoint = () => Promise<void>;
 
-export function createYieldPoint(signal: AbortSignal): YieldPoint {
+export function createYieldPoint(signal?: AbortSignal): YieldPoint {
   let lastYieldMs = Date.now();
   return async () => {
     if (Date.now() - lastYieldMs >= YIELD_INTERVAL_MS) {

@@ -67,7 +67,7 @@ export function usePreviewPlan(
   useEffect(() => {
     if (!isFocused) return;
     const controller = new AbortController();
-    probeSegments(fileStorage, composition)
+    probeSegments(fileStorage, composition, controller.signal)
       .then((sources) => loadPlan(sources, controller.signal))
       .catch(reportError);
     return () => controller.abort();

@@ -1,0 +1,20 @@
+import { throwIfAborted } from './render-error';
+
+/** Runs tasks concurrently. The first failure aborts the others, and is thrown once all settle. */
+export async function runTasks<T>(
+  signal: AbortSignal,
+  tasks: readonly ((signal: AbortSignal) => Promise<T>)[],
+): Promise<T[]> {
+  throwIfAborted(signal);
+  const controller = new AbortController();
+  const abortTasks = (): void => controller.abort();
+  signal.addEventListener('abort', abortTasks);
+  const results = tasks.map((runTask) => runTask(controller.signal));
+  try {
+    return await Promise.all(results);
+  } finally {
+    signal.removeEventListener('abort', abortTasks);
+    abortTasks();
+    await Promise.allSettled(results);
+  }
+}
