@@ -14,9 +14,13 @@ class VideoPlayer extends globalThis.expo.SharedObject {
     videoPlayers.push(this);
   }
 
-  /** iOS attaches the item later, on the main thread. */
+  /** iOS attaches the item later. Android can emit before the JS object exists, losing the event. */
   attachItem(source) {
     this.source = source;
+    if (process.env.EXPO_OS === 'android') {
+      this.hasItem = source !== null;
+      return;
+    }
     setTimeout(() => {
       this.hasItem = source !== null;
       this.emit('sourceChange', { source });

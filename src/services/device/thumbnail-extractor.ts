@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import { Platform } from 'react-native';
 
 import { createCachedFiles } from '@/utils/cached-files';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -61,7 +62,8 @@ async function generateThumbnails(
   if (uri === null) throw new Error(`videoPath (${videoPath}) does not exist`);
   const player = createVideoPlayer(uri);
   try {
-    await waitForSource(player);
+    // Android needs no wait, and can emit `sourceChange` before a listener can be added.
+    if (Platform.OS === 'ios') await waitForSource(player);
     return await player.generateThumbnailsAsync(
       timesMs.map((timeMs) => timeMs / 1000),
       { maxWidth: maxSize, maxHeight: maxSize },
