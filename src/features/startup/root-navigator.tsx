@@ -1,22 +1,35 @@
-import { Stack, usePathname } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  type Theme,
+  ThemeProvider,
+  usePathname,
+} from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/notice-banner';
-import { ColorSchemeContext, usePalette } from '@/hooks/use-palette';
+import { type ColorScheme, PALETTES } from '@/constants/theme';
+import { ColorSchemeContext, useActiveColorScheme } from '@/hooks/use-palette';
 
 const DARK_PATHNAMES = ['/camera', '/editor', '/post'];
 
+/** The native stack draws `background` behind each screen, and between two in a transition. */
+const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: PALETTES.light.background },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.background } },
+};
+
 /** No route is a native modal, because iOS would present it above the toast. */
 export function RootNavigator(): ReactElement {
-  const palette = usePalette();
+  const scheme = useActiveColorScheme();
   const pathname = usePathname();
   return (
-    <>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: palette.background },
-        }}>
+    <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" />
         <Stack.Screen
           name="camera"
@@ -27,6 +40,6 @@ export function RootNavigator(): ReactElement {
       <ColorSchemeContext value={DARK_PATHNAMES.includes(pathname) ? 'dark' : null}>
         <NoticeBanner />
       </ColorSchemeContext>
-    </>
+    </ThemeProvider>
   );
 }
