@@ -56,7 +56,7 @@ export function MixerSlider({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={accessibilityLabel}
       aria-disabled={disabled}
       aria-valuemin={0}

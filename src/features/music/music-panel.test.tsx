@@ -31,7 +31,10 @@ it('selects imported music, and sends each slider change to the preview and the 
     ['Music volume', 'increment'],
     ['Music start', 'increment'],
   ]) {
-    fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+    const slider = screen.getByLabelText(label);
+    // VoiceOver adjusts by swiping only with this role; `role="slider"` gives no trait on iOS.
+    expect(slider).toHaveProp('accessibilityRole', 'adjustable');
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
     await advanceTime(300);
   }
 
