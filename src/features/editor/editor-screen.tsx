@@ -43,6 +43,8 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
     <>
       <View
         aria-hidden={selectedToolId === 'text'}
+        // A change of `aria-hidden` would otherwise reparent the engine's native view.
+        collapsable={false}
         style={[styles.content, { paddingBottom: insets.bottom }]}>
         <ScreenHeader title="Edit" onBack={closeScreen}>
           <Button

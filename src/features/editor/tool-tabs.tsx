@@ -16,6 +16,9 @@ export const ToolTabs = memo(function ToolTabs(): ReactElement {
     <ScrollView
       horizontal
       aria-hidden={isCovered}
+      // A native ScrollView ignores `aria-hidden`.
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
       onLayout={({ nativeEvent: { layout } }) => {
