@@ -14,12 +14,22 @@ export interface PixelRequest {
 /** The filled `buffer`, or null if the frame could not be converted. */
 export type PixelResponse = ArrayBuffer | null;
 
-let scratch = new Uint32Array();
+let scratch = new Int32Array();
 
-/** Writes `source`, which is `width` pixels wide, to `target` turned clockwise by `rotation`. */
+/** Swaps the first and third byte of a little-endian pixel. */
+function convertBgraToRgba(pixel: number): number {
+  return (pixel & 0xff00ff00) | (((pixel << 16) | (pixel >>> 16)) & 0x00ff00ff);
+}
+
+function convertInPlace(pixels: Int32Array): void {
+  for (let index = 0; index < pixels.length; index++)
+    pixels[index] = convertBgraToRgba(pixels[index]);
+}
+
+/** Converts `source`, which is `width` pixels wide, to `target` turned clockwise by `rotation`. */
 function rotateQuarterTurn(
-  source: Uint32Array,
-  target: Uint32Array,
+  source: Int32Array,
+  target: Int32Array,
   width: number,
   rotation: Rotation,
 ): void {
@@ -31,7 +41,7 @@ function rotateQuarterTurn(
       let targetIndex =
         rotation === 90 ? (x + 1) * height - 1 - top : (width - 1 - x) * height + top;
       for (let index = top * width + x; index < end; index += width, targetIndex += targetStep) {
-        target[targetIndex] = source[index];
+        target[targetIndex] = convertBgraToRgba(source[index]);
       }
     }
   }
@@ -39,14 +49,15 @@ function rotateQuarterTurn(
 
 async function convertFrame({ frame, rotation, buffer }: PixelRequest): Promise<void> {
   const { displayWidth: width, displayHeight: height } = frame;
-  const target = new Uint32Array(buffer, 0, width * height);
+  const target = new Int32Array(buffer, 0, width * height);
   const isQuarterTurn = rotation % 180 !== 0;
-  if (isQuarterTurn && scratch.length !== target.length) scratch = new Uint32Array(target.length);
+  if (isQuarterTurn && scratch.length !== target.length) scratch = new Int32Array(target.length);
+  // Chromium reaches RGBA through a newly allocated BGRA bitmap, which is slower than this.
   await frame
-    .copyTo(isQuarterTurn ? scratch : target, { format: 'RGBA' })
+    .copyTo(isQuarterTurn ? scratch : target, { format: 'BGRA' })
     .finally(() => frame.close());
   if (isQuarterTurn) rotateQuarterTurn(scratch, target, width, rotation);
-  else if (rotation === 180) target.reverse();
+  else convertInPlace(rotation === 180 ? target.reverse() : target);
 }
 
 self.onmessage = ({ data }: MessageEvent<PixelRequest>): void => {
