@@ -39,6 +39,7 @@ test('acceptance check 8: mixer', async ({ page }) => {
   });
 
   await getControl(page, 'back-button').click();
+  await getControl(page, 'tool-music').click();
   await dragSliderToEnd(page, 'Voice volume', 0);
   await dragSliderToEnd(page, 'Music volume', 100);
   expect(await exportAndMeasure(page)).toEqual({
