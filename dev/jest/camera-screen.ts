@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectComposition } from '@/domain/composition';
 
 import { createFakeServices } from '../fakes/fake-services';
-import { advanceTime, renderApp } from './render-app';
+import { pressElement } from './press';
+import { renderApp } from './render-app';
 import { readStoredRecords, seedProject } from './seed-records';
 
-export async function pressButton(testId, waitMs = 0) {
-  fireEvent.press(screen.getByTestId(testId));
-  await advanceTime(waitMs);
+export function pressButton(testId, waitMs = 0) {
+  return pressElement(screen.getByTestId(testId), waitMs);
 }
 
 export async function recordClip(durationMs) {

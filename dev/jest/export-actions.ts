@@ -1,14 +1,14 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { pressElement } from './press';
 import { advanceTime, renderApp } from './render-app';
 import { seedProject } from './seed-records';
 
 /** Presses the button named `name`; the dialog's, when one is open. */
-export async function pressButton(name, waitMs = 0) {
+export function pressButton(name, waitMs = 0) {
   const dialog = screen.UNSAFE_queryByType(Modal);
-  fireEvent.press((dialog ? within(dialog) : screen).getByRole('button', { name }));
-  await advanceTime(waitMs);
+  return pressElement((dialog ? within(dialog) : screen).getByRole('button', { name }), waitMs);
 }
 
 /** Starts the app on the Export screen of a new project, and lets `waitMs` pass. */

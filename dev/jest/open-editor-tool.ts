@@ -1,18 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createOverlay } from '@/domain/record-factories';
 
+import { pressElement } from './press';
 import { advanceTime, renderApp } from './render-app';
 import { seedProject } from './seed-records';
 
-export async function pressElement(element) {
-  fireEvent.press(element);
-  await advanceTime();
-}
-
-export function pressByRole(role, name) {
-  return pressElement(screen.getByRole(role, { name }));
-}
+export { pressByRole, pressElement } from './press';
 
 /** Opens a tool in the Editor of a new 2 s project that has `stickerCount` stickers. */
 export async function openEditorTool(services, toolId, stickerCount = 0) {

@@ -13,13 +13,13 @@ import { advanceTime, renderApp } from './render-app';
 import { readStoredRecords, seedProject } from './seed-records';
 
 export const TRACK_WIDTH = 240;
-export const PREVIEW_SIZE = { width: 270, height: 480 };
+const PREVIEW_SIZE = { width: 270, height: 480 };
 /** Long enough for worklets and the store write that follow an event. */
-const SETTLE_MS = 50;
+const SETTLE_DELAY_MS = 50;
 
 export async function fireAndSettle(element, ...eventArguments) {
   fireEvent(element, ...eventArguments);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(SETTLE_DELAY_MS);
 }
 
 export function pressControl(testId) {
@@ -33,7 +33,7 @@ export function performAction(testId, actionName) {
 
 export async function performGesture(testId, events) {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime(SETTLE_MS);
+  await advanceTime(SETTLE_DELAY_MS);
 }
 
 export function performTap(testId, point) {
@@ -71,7 +71,7 @@ export async function renderEditor({ overlays = [], ...project } = {}, engineHan
     ),
   });
   const app = await renderApp(services, `/editor?projectId=${projectId}`);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(SETTLE_DELAY_MS);
 
   const layouts = { timeline: { width: TRACK_WIDTH + 2 * TRACK_INSET }, preview: PREVIEW_SIZE };
   for (const [testId, layout] of Object.entries(layouts)) {
