@@ -81,3 +81,8 @@ export async function exportVideo(page) {
   await getControl(page, 'export-button').click();
   return downloadVideo(page);
 }
+
+export async function closePanel(page) {
+  await getControl(page, 'close-panel-button').click();
+  await expect(getControl(page, 'tool-panel')).toHaveCount(0);
+}
