@@ -24,6 +24,12 @@ export function scaleSize({ width, height }: Size, factor: number): Size {
   };
 }
 
+/** Scales `size` so that its longer side is `length`. */
+export function fitSize({ width, height }: Size, length: number): Size {
+  const scale = length / Math.max(width, height);
+  return { width: width * scale, height: height * scale };
+}
+
 export function centerRect({ width, height }: Size, bounds: Rect): Rect {
   return {
     x: bounds.x + Math.floor((bounds.width - width) / 2),

@@ -1,14 +1,10 @@
 import { FULL_HD_SIZE } from '@/render/plan';
 
 import type { CanvasContext } from '../compositor/canvas';
+import type { Size } from '../effects/geometry';
 
 /** Artwork is measured and drawn in pixels of this frame, whatever the size of the canvas. */
 export const REFERENCE_SIZE = FULL_HD_SIZE;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The different pictures that an artwork shows. */
 export interface FrameSequence {
@@ -24,18 +20,4 @@ export interface Artwork extends Size {
   frames: FrameSequence | null;
   /** Draws with the top left corner at the origin. The caller restores the state of `context`. */
   drawContent(context: CanvasContext, elapsedMs: number): void;
-}
-
-/** Scales `size` so that its longer side is `length`. */
-export function fitSize({ width, height }: Size, length: number): Size {
-  const scale = length / Math.max(width, height);
-  return { width: width * scale, height: height * scale };
-}
-
-/** Returns `size` times `scale`, in whole pixels and at least one. */
-export function scalePixelSize({ width, height }: Size, scale: number): Size {
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
 }

@@ -6,7 +6,7 @@ import {
 import { createStillWebp } from '@/domain/webp';
 
 import { createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { scalePixelSize, type Size } from './artwork';
+import { scaleSize, type Size } from '../effects/geometry';
 
 /** `width` and `height` are the file's; the bitmaps can be smaller. */
 export interface DecodedAnimation extends Size {
@@ -37,7 +37,7 @@ export async function decodeAnimation(
   const image = parseAnimatedImage(bytes);
   const { width, height, frames } = image;
   const scale = Math.min(1, Math.sqrt(maxPixelCount / (width * height * frames.length)));
-  const bitmapSize = scalePixelSize(image, scale);
+  const bitmapSize = scaleSize(image, scale);
   const context = createCanvasContext(width, height, { willReadFrequently: true });
   const bitmaps: ImageBitmap[] = [];
   try {

@@ -6,7 +6,8 @@ import { classifyErrors } from '@/render/render-error';
 
 import { callApp } from '../app-bridge';
 import { getFileSize, readFileRange } from '../bridge-files';
-import { type Artwork, fitSize } from './artwork';
+import { fitSize } from '../effects/geometry';
+import type { Artwork } from './artwork';
 import { decodeAnimation, type DecodedAnimation } from './decode-animation';
 
 /** The longer side at scale 1, in reference pixels. */
@@ -22,10 +23,10 @@ interface CacheEntry {
   pixelCount: number;
 }
 
-/** Least recently used first. An evicted animation lives until its compositor is replaced. */
+/** Least recently used first. An evicted animation is freed when its compositor is replaced. */
 const cache = new Map<string, CacheEntry>();
 
-function evictSurplusEntries(): void {
+function trimAnimationCache(): void {
   let pixelCount = 0;
   for (const [key, entry] of [...cache].reverse()) {
     pixelCount += entry.pixelCount;
@@ -59,7 +60,7 @@ async function loadCachedArtwork(
   try {
     const animation = await entry.promise;
     entry.pixelCount = animation.pixelCount;
-    evictSurplusEntries();
+    trimAnimationCache();
     return createArtwork(animation);
   } catch (error) {
     cache.delete(key);

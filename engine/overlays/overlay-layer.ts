@@ -2,7 +2,8 @@ import { isOverlayVisible } from '@/domain/overlay-rules';
 import type { OverlayPlan } from '@/render/plan';
 
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { type Artwork, REFERENCE_SIZE, type Size } from './artwork';
+import type { Size } from '../effects/geometry';
+import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { loadArtworks } from './load-artworks';
 
 /** Overlays beyond this many raster pixels, of 4 bytes each, are resampled on every frame. */
@@ -28,7 +29,7 @@ interface Raster extends Bounds {
   pixelCount: number;
 }
 
-/** The rasters of the layer that drew last, by key. The next layer takes over those it shares. */
+/** The rasters of the layer that drew last, by key. The next layer reuses those it shares. */
 const rasters = new Map<string, Raster>();
 let rasterOwner: { layer: readonly LoadedOverlay[]; canvasWidth: number } | null = null;
 

@@ -2,7 +2,8 @@ import type { OverlaySize } from '@/render/bridge/protocol';
 import type { OverlayPlan } from '@/render/plan';
 
 import { createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { type Artwork, REFERENCE_SIZE, scalePixelSize } from './artwork';
+import { scaleSize } from '../effects/geometry';
+import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { loadArtworks } from './load-artworks';
 
 /** The longer side in pixels. It bounds the time that a bitmap spends on the bridge. */
@@ -25,7 +26,7 @@ export async function renderOverlayBitmap(
 ): Promise<OverlaySize & { base64: string }> {
   const [artwork] = await loadArtworks([overlay]);
   const maxScale = MAX_BITMAP_LENGTH / Math.max(artwork.width, artwork.height);
-  const { width, height } = scalePixelSize(artwork, Math.min(overlay.scale, maxScale));
+  const { width, height } = scaleSize(artwork, Math.min(overlay.scale, maxScale));
   const context = createCanvasContext(width, height);
   context.scale(width / artwork.width, height / artwork.height);
   artwork.drawContent(context, timeMs - overlay.startMs);

@@ -1,14 +1,14 @@
 import type { CanvasContext } from '../compositor/canvas';
+import { FULL_TURN } from '../effects/geometry';
 import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { PARTICLE_SYSTEMS, type ParticleGroup, type Range } from './particle-systems';
 
-const FULL_TURN = 2 * Math.PI;
 /** Multiples of these irrational numbers, modulo 1, are evenly spread. */
 const SEQUENCE_STEPS = { column: Math.SQRT2, row: Math.sqrt(3), age: (1 + Math.sqrt(5)) / 2 };
-/** The fraction of its life over which a moving particle fades in, and out. */
+/** The fraction of its lifetime over which a moving particle fades in, and out. */
 const FADE_FRACTION = 0.05;
-/** The fraction of its life over which a stamped particle lands. */
-const LANDING_FRACTION = 0.14;
+/** The fraction of its lifetime over which a stamped particle shrinks to scale 1. */
+const SCALE_IN_FRACTION = 0.14;
 
 function mixHash(hash: number, value: number): number {
   let mixed = Math.imul(hash ^ value, 0x9e3779b1);
@@ -34,20 +34,20 @@ function getPose(
   restingY: number,
 ): { y: number; scale: number; opacity: number } {
   const edgeOpacity = Math.min(1, age / FADE_FRACTION, (1 - age) / FADE_FRACTION);
-  const lateOpacity = Math.min(edgeOpacity, 4 * (1 - age));
+  const fadeOutOpacity = Math.min(edgeOpacity, 4 * (1 - age));
   switch (motion) {
     case 'fall':
       return { y: age, scale: 1, opacity: edgeOpacity };
     case 'rise':
-      return { y: 1 - age, scale: 1 - (1 - age) ** 14, opacity: lateOpacity };
+      return { y: 1 - age, scale: 1 - (1 - age) ** 14, opacity: fadeOutOpacity };
     case 'stamp': {
-      const scale = 1 + 0.5 * Math.max(0, 1 - age / LANDING_FRACTION) ** 3;
-      return { y: restingY - 0.03 * age ** 3, scale, opacity: lateOpacity };
+      const scale = 1 + 0.5 * Math.max(0, 1 - age / SCALE_IN_FRACTION) ** 3;
+      return { y: restingY - 0.03 * age ** 3, scale, opacity: fadeOutOpacity };
     }
   }
 }
 
-/** A particle is born again at the end of each life, with a new position, shape and colour. */
+/** A particle respawns at the end of its lifetime, with a new position, shape and colour. */
 function drawParticle(
   context: CanvasContext,
   group: ParticleGroup,
@@ -57,12 +57,12 @@ function drawParticle(
 ): void {
   // Later particles are nearer: larger, faster and more opaque.
   const depth = (index / (group.count - 1)) ** 1.6;
-  const lifeMs = interpolateRange(group.lifeMs, depth);
+  const lifetimeMs = interpolateRange(group.lifetimeMs, depth);
   const offset = createRandom(seed)();
-  const lifeCount = elapsedMs / lifeMs + offset + index * SEQUENCE_STEPS.age;
-  const generation = Math.floor(lifeCount);
-  const age = lifeCount - generation;
-  const ageSeconds = (age * lifeMs) / 1000;
+  const elapsedLifetimes = elapsedMs / lifetimeMs + offset + index * SEQUENCE_STEPS.age;
+  const generation = Math.floor(elapsedLifetimes);
+  const age = elapsedLifetimes - generation;
+  const ageSeconds = (age * lifetimeMs) / 1000;
 
   const getRandom = createRandom(seed, index, generation);
   const getSignedRandom = (): number => 2 * getRandom() - 1;

@@ -1,3 +1,5 @@
+import { FULL_TURN } from '../effects/geometry';
+
 /** Filled paths, bottom first, within a circle of radius 1 around the origin. */
 export type Shape = readonly { path: Path2D; color: string }[];
 
@@ -5,7 +7,7 @@ const HIGHLIGHT_COLOR = 'rgba(255, 255, 255, 0.55)';
 
 function createCircle(radius: number): Path2D {
   const path = new Path2D();
-  path.arc(0, 0, radius, 0, 2 * Math.PI);
+  path.arc(0, 0, radius, 0, FULL_TURN);
   return path;
 }
 

@@ -19,7 +19,7 @@ export interface ParticleGroup {
   count: number;
   motion: 'fall' | 'rise' | 'stamp';
   radius: Range;
-  lifeMs: Range;
+  lifetimeMs: Range;
   opacity: Range;
   /** Amplitude of the sideways oscillation. */
   sway: number;
@@ -49,7 +49,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       count: 28,
       motion: 'rise',
       radius: [26, 84],
-      lifeMs: [8000, 4600],
+      lifetimeMs: [8000, 4600],
       opacity: [0.8, 1],
       sway: 44,
       tilt: 0.3,
@@ -61,7 +61,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       shapes: CONFETTI,
       count: 72,
       radius: [16, 34],
-      lifeMs: [6400, 3400],
+      lifetimeMs: [6400, 3400],
       sway: 26,
       spinHz: 0.7,
       flipHz: 0.9,
@@ -71,7 +71,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       shapes: STREAMERS,
       count: 10,
       radius: [40, 64],
-      lifeMs: [5600, 4200],
+      lifetimeMs: [5600, 4200],
       sway: 30,
       spinHz: 0.35,
       flipHz: 0.4,
@@ -83,7 +83,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       shapes: SNOW_DOTS,
       count: 80,
       radius: [6, 19],
-      lifeMs: [15_000, 7000],
+      lifetimeMs: [15_000, 7000],
       opacity: [0.7, 1],
       sway: 22,
     },
@@ -92,7 +92,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       shapes: SNOW_CRYSTALS,
       count: 9,
       radius: [24, 52],
-      lifeMs: [11_000, 7000],
+      lifetimeMs: [11_000, 7000],
       opacity: [0.8, 1],
       sway: 36,
       spinHz: 0.15,
@@ -104,7 +104,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       shapes: FLOWERS,
       count: 18,
       radius: [32, 82],
-      lifeMs: [11_000, 6400],
+      lifetimeMs: [11_000, 6400],
       sway: 36,
       spinHz: 0.2,
     },
@@ -115,7 +115,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       shapes: PETALS,
       count: 36,
       radius: [24, 54],
-      lifeMs: [10_000, 5400],
+      lifetimeMs: [10_000, 5400],
       opacity: [0.85, 1],
       sway: 70,
       tilt: 0.7,
@@ -130,7 +130,7 @@ export const PARTICLE_SYSTEMS: Partial<Record<string, readonly ParticleGroup[]>>
       count: 11,
       motion: 'stamp',
       radius: [58, 128],
-      lifeMs: [2200, 2900],
+      lifetimeMs: [2200, 2900],
       tilt: 0.55,
     },
   ],

@@ -6,7 +6,8 @@ import type { OverlayPlan } from '@/render/plan';
 
 import { callApp } from '../app-bridge';
 import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
-import { type Artwork, REFERENCE_SIZE, SINGLE_FRAME, type Size } from './artwork';
+import type { Size } from '../effects/geometry';
+import { type Artwork, REFERENCE_SIZE, SINGLE_FRAME } from './artwork';
 import { type TextLine, wrapText } from './wrap-text';
 
 /** Text is laid out at this size and then transformed, so it wraps alike on every canvas. */

@@ -1,6 +1,6 @@
 import type { CanvasContext } from '../../compositor/canvas';
 import { getStaticLayer } from '../canvas-cache';
-import { FULL_TURN, type Point, type Rect } from '../geometry';
+import { FULL_TURN, type Rect } from '../geometry';
 
 /** Art is drawn in these units at every output size. */
 export const ART_WIDTH = 1080;
@@ -134,10 +134,6 @@ export function formatRect(
     `V${bottom - radius}${arc}${right - radius} ${bottom}`,
     `H${x + radius}${arc}${x} ${bottom - radius}V${y + radius}${arc}${x + radius} ${y}Z`,
   ].join('');
-}
-
-export function formatPolyline(points: readonly Point[]): string {
-  return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 }
 
 function addEvenStops(gradient: CanvasGradient, colors: readonly string[]): CanvasGradient {
