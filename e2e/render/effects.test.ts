@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { generateMedia } from '@dev/node/ffmpeg';
+import { setRotation } from '@dev/node/rotation';
 import { expect } from '@playwright/test';
 
 import { listAssets } from '@/domain/catalogue';
@@ -230,17 +230,10 @@ test('a rotated recording is drawn upright, whole or cropped @webkit', async ({ 
   // Rotated, it has the size of the preview, so it is drawn at 1:1.
   const sourcePath = generateStillClip('testsrc=s=960x540:r=30', 1.1);
   for (const degrees of [90, 270]) {
-    const fileUri = generateMedia([
-      '-i',
-      sourcePath,
-      '-c',
-      'copy',
-      '-metadata:s:v',
-      `rotate=${degrees}`,
-    ]);
+    const fileUri = setRotation(sourcePath, degrees);
     const [expected] = decodeFrames(fileUri);
-    const whole = await previewEffects(renderer, fileUri, {});
-    expect(compareFrames(whole, expected)).toBeLessThan(EXPORT_TOLERANCE);
+    const plainFrame = await previewEffects(renderer, fileUri, {});
+    expect(compareFrames(plainFrame, expected)).toBeLessThan(EXPORT_TOLERANCE);
     const tiles = await previewEffects(renderer, fileUri, { splitId: 'two' });
     expect(
       compareFrames(cropFrame(tiles, 0, 0, 36, 32), cropFrame(expected, 0, 16, 36, 32)),

@@ -8,7 +8,7 @@ import { createRenderHelpers } from '../support/render-fixture';
 
 const ROUND_COUNT = 50;
 /** Counts the codecs and workers that are open, on the host page. */
-const COUNT_RESOURCES = `
+const RESOURCE_COUNTER_SCRIPT = `
   top.openResources ??= new Set();
   for (const [name, closeMethod] of [['VideoDecoder', 'close'], ['VideoEncoder', 'close'], ['Worker', 'terminate']]) {
     window[name] = class extends window[name] {
@@ -46,7 +46,7 @@ function countOpenHandles(fileStorage) {
 let renderer;
 test.beforeEach(async () => {
   renderer = createRenderHelpers(
-    await startNodeRenderer((url) => openInChromium(url, COUNT_RESOURCES)),
+    await startNodeRenderer((url) => openInChromium(url, RESOURCE_COUNTER_SCRIPT)),
   );
 });
 test.afterEach(() => renderer.close());

@@ -1,12 +1,13 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 
 import { generateMedia } from '@dev/node/ffmpeg';
+import { setDisplayMatrix } from '@dev/node/rotation';
 import { expect } from '@playwright/test';
 
 import { listFrameBoundariesMs } from '@/features/import/frame-boundaries';
 
 import { generateClip, generateTone } from '../support/generate-media';
-import { deriveFile, nestNalUnits, setDisplayMatrix } from '../support/generate-sources';
+import { deriveFile, nestNalUnits } from '../support/generate-sources';
 import {
   decodeAudio,
   measurePeak,
@@ -79,7 +80,8 @@ function generateSource(outputArgs = [], extension = '.mp4') {
   return generateClip({ audio: DELAYED_TONE, outputArgs, extension });
 }
 
-function hideFirst500Ms(filePath) {
+/** Returns a copy whose edit list hides the first 500 ms. */
+function addEditList(filePath) {
   return generateMedia(['-ss', '0.5', '-i', filePath, '-c', 'copy']);
 }
 
@@ -99,7 +101,7 @@ test.describe('trims between keyframes to the frame, with the sound in sync', ()
   }
 
   test('MP4 whose edit list hides its first frames @webkit', async ({ renderer }) => {
-    await expectExactTrim(renderer, hideFirst500Ms(generateSource()), 233);
+    await expectExactTrim(renderer, addEditList(generateSource()), 233);
   });
 
   test('MP4 whose edit list delays its first frame', async ({ renderer }) => {
@@ -113,7 +115,7 @@ test.describe('trims between keyframes to the frame, with the sound in sync', ()
 });
 
 test('decodes HEVC, or refuses it where there is no decoder @webkit', async ({ renderer }) => {
-  const fileUri = hideFirst500Ms(
+  const fileUri = addEditList(
     generateSource(['-c:v', 'libx265', '-x265-params', 'log-level=none', '-tag:v', 'hvc1']),
   );
   const { supported } = await renderer.session.page.evaluate(() =>

@@ -11,17 +11,6 @@ export function deriveFile(filePath, cacheKey, editBytes) {
   );
 }
 
-/** Returns a copy of an MP4 whose first track has the display matrix `[a, b, c, d]`. */
-export function setDisplayMatrix(filePath, matrix) {
-  return deriveFile(filePath, matrix, (bytes) => {
-    const matrixOffset = bytes.indexOf('tkhd', bytes.lastIndexOf('moov')) + 44;
-    [0, 4, 12, 16].forEach((offset, index) =>
-      bytes.writeInt32BE(matrix[index] * 2 ** 16, matrixOffset + offset),
-    );
-    return bytes;
-  });
-}
-
 /**
  * Returns a copy of an H.264 MP4 in which each frame is one prefix NAL unit that holds the other
  * units behind start codes. Each frame of `filePath` must start with an access unit delimiter.

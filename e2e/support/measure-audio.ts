@@ -47,7 +47,8 @@ export function measurePitchRatio(source, output, speedFactor) {
     const outputHz = estimateFramePitchHz(output, center / speedFactor - 600);
     if (sourceHz && outputHz) ratios.push(outputHz / sourceHz);
   }
-  if (ratios.length < 20) throw new RangeError(`Only ${ratios.length} voiced frames`);
+  if (ratios.length < 20)
+    throw new RangeError(`The voiced frame count (${ratios.length}) must be at least 20`);
   return ratios.sort((first, second) => first - second)[ratios.length >> 1];
 }
 

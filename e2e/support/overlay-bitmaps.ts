@@ -42,6 +42,6 @@ export async function findInkExtent({ png }, isMatch = () => true) {
     extent.left = Math.min(extent.left, x);
     extent.right = Math.max(extent.right, x);
   }
-  if (extent.left > extent.right) throw new Error('No opaque pixel matches');
+  if (extent.left > extent.right) throw new Error('isMatch is false for every opaque pixel');
   return extent;
 }

@@ -12,7 +12,7 @@ import { decodeFrames } from './inspect-video';
 import { openInWebKit } from './webkit';
 
 /** Removes from Chromium the APIs that the oldest supported iOS lacks. */
-export const DELETE_NON_IOS_APIS = `
+const IOS_API_SUBSET_SCRIPT = `
   for (const name of ['AudioDecoder', 'AudioEncoder', 'AudioData', 'EncodedAudioChunk', 'ImageDecoder']) {
     delete window[name];
   }
@@ -67,7 +67,7 @@ export const test = baseTest.extend({
       const renderer = await startNodeRenderer(
         project.name === 'webkit'
           ? openInWebKit
-          : (url) => openInChromium(url, DELETE_NON_IOS_APIS),
+          : (url) => openInChromium(url, IOS_API_SUBSET_SCRIPT),
       );
       await provideFixture(createRenderHelpers(renderer));
       await renderer.close();
