@@ -1,12 +1,11 @@
 /** Draws every effect with the engine's code in Chromium, and saves one labelled picture. */
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { openInChromium } from '@dev/node/chromium';
 import { buildSync } from 'esbuild';
 import sharp from 'sharp';
 
-const OUTPUT_PATH = path.resolve(__dirname, '../docs/images/effects.jpg');
+import { writeProjectFile } from './project-files';
 
 async function generateContactSheet(): Promise<void> {
   const { outputFiles } = buildSync({
@@ -19,10 +18,10 @@ async function generateContactSheet(): Promise<void> {
   try {
     await session.page.addScriptTag({ content: outputFiles[0].text });
     const base64 = await session.page.evaluate<string>('contactSheetPage.renderContactSheet()');
-    mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
-    await sharp(Buffer.from(base64, 'base64'))
+    const jpegBytes = await sharp(Buffer.from(base64, 'base64'))
       .jpeg({ quality: 78, mozjpeg: true })
-      .toFile(OUTPUT_PATH);
+      .toBuffer();
+    writeProjectFile('docs/images/effects.jpg', jpegBytes);
   } finally {
     await session.close();
   }

@@ -1,12 +1,10 @@
 /** Draws the app icon, the Android adaptive icon, the splash image and the favicon. */
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
-
 import sharp from 'sharp';
 
 import { DARK_PALETTE, SPEED_COLORS } from '@/constants/theme';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets/images');
+import { writeProjectFile } from './project-files';
+
 const RING_RADIUS = 300;
 /** The mark is a record button whose ring is three clips, one in each speed's colour. */
 const RING_ARCS = [
@@ -39,9 +37,10 @@ function createSvg(size: number, scale: number): string {
   </svg>`;
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const { name, size, scale, isOpaque } of IMAGES) {
   void sharp(Buffer.from(createSvg(size, scale)))
     .flatten(isOpaque && { background: DARK_PALETTE.black })
-    .toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
+    .png()
+    .toBuffer()
+    .then((bytes) => writeProjectFile(`assets/images/${name}.png`, bytes));
 }

@@ -1,10 +1,10 @@
 /** Converts the captions of frames and styles to outlines, so that they need no font at run time. */
-import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { create as createFont } from 'fontkit';
 
-const OUTPUT_PATH = path.resolve(__dirname, '../engine/effects/art/lettering.json');
+import { writeProjectFile } from './project-files';
+
 /** Coordinates are rounded to these units, which are under half a pixel in the largest caption. */
 const UNITS_PER_EM = 400;
 const SVG_COMMANDS = {
@@ -68,4 +68,7 @@ const outlines = Object.entries(CAPTIONS).map(([id, [text, fontPath]]) => [
   id,
   createOutline(text, fontPath),
 ]);
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(Object.fromEntries(outlines), null, 2)}\n`);
+writeProjectFile(
+  'engine/effects/art/lettering.json',
+  `${JSON.stringify(Object.fromEntries(outlines), null, 2)}\n`,
+);

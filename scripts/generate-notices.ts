@@ -63,9 +63,11 @@ function splitParagraphs(text: string): string[] {
 
 function createNotices(): LicenseNotice[] {
   const components = listComponents();
-  const unaccepted = components.filter(({ licenseId }) => !(licenseId in LICENSES));
-  if (unaccepted.length > 0) {
-    const names = unaccepted.map(({ name, licenseId }) => `${name} (${licenseId})`).join(', ');
+  const rejectedComponents = components.filter(({ licenseId }) => !(licenseId in LICENSES));
+  if (rejectedComponents.length > 0) {
+    const names = rejectedComponents
+      .map(({ name, licenseId }) => `${name} (${licenseId})`)
+      .join(', ');
     throw new Error(`LICENSES has no entry for the licence of ${names}`);
   }
   return Object.entries(LICENSES).map(([id, { title, file, firstWords }]) => {

@@ -37,7 +37,7 @@ export function createPart(markup: string): Part {
 }
 
 /** Groups `parts`, bottom first, under one transform. */
-export function placeParts(
+export function groupParts(
   parts: readonly Part[],
   { x = 0, y = 0, scale = 1, degrees = 0 }: Placement = {},
 ): Part {
@@ -52,7 +52,7 @@ export function placeParts(
 }
 
 /** Returns the silhouette of `part` in one colour, widened by `width`. */
-export function createOutline(part: Part, color: string, width: number): Part {
+function createOutline(part: Part, color: string, width: number): Part {
   const paint = `fill="${color}" stroke="${color}" stroke-linejoin="round" stroke-linecap="round"`;
   return {
     markup: `<g ${paint}>${part.getSilhouette(width)}</g>`,
@@ -62,15 +62,15 @@ export function createOutline(part: Part, color: string, width: number): Part {
 
 /** Returns the markup of `parts` on a white die-cut border, whose grey edge shows on white. */
 export function formatDieCut(parts: readonly Part[]): string {
-  const content = placeParts(parts);
-  const edge = placeParts([createOutline(content, '#C9C9D1', BORDER_WIDTH + 1)], { y: 0.7 });
+  const content = groupParts(parts);
+  const edge = groupParts([createOutline(content, '#C9C9D1', BORDER_WIDTH + 1)], { y: 0.7 });
   return edge.markup + createOutline(content, '#FFFFFF', BORDER_WIDTH).markup + content.markup;
 }
 
 export function createEmoji(name: string, size: number, placement: Placement = {}): Part {
   const art = createPart(getEmojiMarkup(name));
-  const centred = placeParts([art], { x: -size / 2, y: -size / 2, scale: size / EMOJI_SIZE });
-  return placeParts([centred], placement);
+  const centeredArt = groupParts([art], { x: -size / 2, y: -size / 2, scale: size / EMOJI_SIZE });
+  return groupParts([centeredArt], placement);
 }
 
 /** Returns the glyph outlines of one line of text, centred and scaled to `width`. */
@@ -87,7 +87,7 @@ export function createLettering(text: string, fontId: string, color: string, wid
     return outline;
   });
   const scale = width / bbox.width;
-  return placeParts([createPart(`<path fill="${color}" d="${outlines.join('')}"/>`)], {
+  return groupParts([createPart(`<path fill="${color}" d="${outlines.join('')}"/>`)], {
     x: (-scale * (bbox.minX + bbox.maxX)) / 2,
     y: (scale * (bbox.minY + bbox.maxY)) / 2,
     scale,
@@ -97,7 +97,7 @@ export function createLettering(text: string, fontId: string, color: string, wid
 /** Gives `part` a dark outline and an offset shadow, like sign lettering. */
 export function embossPart(part: Part, placement?: Placement): Part {
   const outline = createOutline(part, INK_COLOR, 4.5);
-  return placeParts([placeParts([outline], { x: 2, y: 4 }), outline, part], placement);
+  return groupParts([groupParts([outline], { x: 2, y: 4 }), outline, part], placement);
 }
 
 /** Returns a star of `pointCount` points whose inner corners are at `innerRatio` of its radii. */

@@ -10,7 +10,7 @@ import {
   embossPart,
   formatDieCut,
   type Part,
-  placeParts,
+  groupParts,
 } from './drawing';
 import { convertToId } from './names';
 import { formatSvg, type ViewBox } from './svg';
@@ -60,14 +60,14 @@ const GIFS: Record<string, (phase: number) => Part[]> = {
     }),
   ],
   'Waving Hand': (phase) => [
-    placeParts([createEmoji('waving-hand', 176, { y: -60 })], {
+    groupParts([createEmoji('waving-hand', 176, { y: -60 })], {
       y: 60,
       degrees: 6 + 18 * getWave(phase),
     }),
   ],
   Yay: (phase) => createJumpingLetters('YAY', ['#FF6FAE', '#FFD60A', '#5CD3FF'], phase),
   'Flickering Fire': (phase) => [
-    placeParts([createEmoji('fire', 196, { y: -90 })], {
+    groupParts([createEmoji('fire', 196, { y: -90 })], {
       y: 96,
       scale: 1 + 0.06 * getWave(2 * phase),
       degrees: 5 * getWave(phase + 0.1),
@@ -79,7 +79,7 @@ const GIFS: Record<string, (phase: number) => Part[]> = {
   ],
   'Flashing Wow': (phase) => [
     embossPart(
-      placeParts([createBurst(phase < 0.5 ? '#FFD60A' : '#FFB02E', [106, 106], 12, 0.76)], {
+      groupParts([createBurst(phase < 0.5 ? '#FFD60A' : '#FFB02E', [106, 106], 12, 0.76)], {
         degrees: 30 * phase,
       }),
     ),
@@ -99,7 +99,7 @@ const GIFS: Record<string, (phase: number) => Part[]> = {
   ],
   'Spinning Star': (phase) => [
     embossPart(
-      placeParts([createBurst('#FFD60A', [104, 104], 5, 0.52)], { degrees: 36 + 72 * phase }),
+      groupParts([createBurst('#FFD60A', [104, 104], 5, 0.52)], { degrees: 36 + 72 * phase }),
     ),
   ],
   'Lift-Off': (phase) => [
@@ -117,7 +117,7 @@ const GIFS: Record<string, (phase: number) => Part[]> = {
     createEmoji('basketball', 140, { y: 48 - 96 * getWave(phase / 2), degrees: 360 * phase }),
   ],
   'Ringing Bell': (phase) => [
-    placeParts([createEmoji('bell', 170, { y: 72 })], { y: -78, degrees: 18 * getWave(phase) }),
+    groupParts([createEmoji('bell', 170, { y: 72 })], { y: -78, degrees: 18 * getWave(phase) }),
   ],
 };
 

@@ -12,7 +12,7 @@ import {
   formatDieCut,
   INK_COLOR,
   type Part,
-  placeParts,
+  groupParts,
 } from './drawing';
 import { convertToId } from './names';
 import { formatSvg, type ViewBox } from './svg';
@@ -30,14 +30,14 @@ function createComicBurst(text: string, burstColor: string, textColor: string): 
 }
 
 function createSpeechBubble(text: string, color: string, width: number): Part[] {
-  const lettering = placeParts([createLettering(text, 'fredoka', '#FFFFFF', width)], { y: -5 });
+  const lettering = groupParts([createLettering(text, 'fredoka', '#FFFFFF', width)], { y: -5 });
   const bubble = createPart(`<path fill="${color}" d="${BUBBLE_PATH}"/>`);
-  return [placeParts([bubble, lettering], { degrees: -5 })];
+  return [groupParts([bubble, lettering], { degrees: -5 })];
 }
 
 function createSeal(text: string, color: string, textColor: string): Part[] {
   const lettering = createLettering(text, 'lilita-one', textColor, 132);
-  return [createBurst(color, [100, 100], 18, 0.87), placeParts([lettering], { degrees: -12 })];
+  return [createBurst(color, [100, 100], 18, 0.87), groupParts([lettering], { degrees: -12 })];
 }
 
 function createCaptionedEmoji(emoji: string, text: string, fontId: string, color: string): Part[] {
@@ -52,7 +52,7 @@ function createStackedWords(top: string, bottom: string, colors: readonly string
     }),
     embossPart(createLettering(top, 'lobster', colors[0], 32 * top.length), { y: -28 }),
   ];
-  return [placeParts(words, { degrees: -7 })];
+  return [groupParts(words, { degrees: -7 })];
 }
 
 function createDecoratedEmoji(emoji: string, accentEmoji?: string): Part[] {
