@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 20;
+/** Chromium starts a fling when a moving touch ends, and sends no click for the next tap. */
+const LIFT_DELAY_MS = 100;
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -6,8 +8,8 @@ export async function getCenter(locator) {
 }
 
 /**
- * Puts real fingers on the page and moves them. `getPoints` maps the progress, 0 to 1, to one point
- * per finger. Returns a function that lifts them.
+ * Starts touches on the page and moves them. `getPoints` maps the progress, 0 to 1, to one point
+ * per finger. Returns a function that ends the touches.
  */
 export async function moveFingers(page, getPoints) {
   const session = await page.context().newCDPSession(page);
@@ -18,6 +20,7 @@ export async function moveFingers(page, getPoints) {
     });
   }
   return async () => {
+    await page.waitForTimeout(LIFT_DELAY_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   };
