@@ -23,6 +23,12 @@ function bundleScript(entryPath: string, define: Record<string, string> = {}): s
 const script = bundleScript('engine/main.ts', {
   PIXEL_WORKER_SCRIPT: JSON.stringify(bundleScript('engine/video/pixel-worker.ts')),
 });
+// One non-ASCII character makes Hermes store the whole page as UTF-16, at twice the size.
+// esbuild escapes them in strings, but not in regular expressions.
+const nonAsciiCharacter = /\P{ASCII}/u.exec(script)?.[0];
+if (nonAsciiCharacter) {
+  throw new Error(`script must be ASCII: write "${nonAsciiCharacter}" as a Unicode escape`);
+}
 const scriptHash = createHash('sha256').update(script).digest('base64');
 
 const contentSecurityPolicy = [

@@ -19,7 +19,7 @@ function splitText(text: string, granularity: 'word' | 'grapheme'): string[] {
 
 function canBreakBetween(before: string, after: string): boolean {
   if (/^\s/.test(after)) return false;
-  if (/([ \t\u3000]|.[-–—])$/.test(before)) return true;
+  if (/([ \t\u3000]|.[-\u2013\u2014])$/.test(before)) return true;
   const isAtPunctuation = /[\p{Ps}\p{Pi}]$/u.test(before) || /^[\p{Pe}\p{Pf}\p{Po}]/u.test(after);
   return !isAtPunctuation && UNSPACED_PATTERN.test(before + after);
 }
