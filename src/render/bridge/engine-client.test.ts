@@ -2,6 +2,8 @@ import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import { RenderError } from '../render-error';
+
 const SEEK = ['seekPreview', { timeMs: 0 }];
 const CHECK = ['checkDecoders', { fileId: 'clip', hasVideo: true, hasAudio: false }];
 const FILES = { clip: 'imports/clip.mp4' };
@@ -106,6 +108,41 @@ it('times out 30 s after the last progress', async () => {
   expect(onError).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1000);
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'engineTimeout' }));
+});
+
+it('does not count the time that the app was suspended', async () => {
+  const { engineClient, reportReady } = connectEngine({ seekPreview: waitForever });
+  await reportReady();
+  const onError = jest.fn();
+  engineClient.sendRequest(...SEEK).catch(onError);
+
+  // On resume, each timer that was pending fires once.
+  await jest.runOnlyPendingTimersAsync();
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('rejects at once after an idle engine crashed', async () => {
+  const { engineClient, connection } = connectEngine();
+  connection.close(new RenderError('engineFailed', 'Crashed'));
+  const onError = jest.fn();
+  engineClient.sendRequest(...SEEK).catch(onError);
+
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'engineFailed' }));
+});
+
+it('waits for the next engine once the crashed one is unmounted', async () => {
+  const { engineClient, connection } = connectEngine();
+  connection.close(new RenderError('engineFailed', 'Crashed'));
+  connection.close();
+  const request = engineClient.sendRequest(...SEEK);
+
+  const { receiveMessage } = engineClient.connectEngine((message) =>
+    engine.receiveMessage(message),
+  );
+  const engine = createFakeEnginePeer(receiveMessage);
+  await engine.sendRequest('reportReady', { isSupported: true });
+  await expect(request).resolves.toEqual({});
 });
 
 it.each(['', 'not JSON\n', '{"type":"unknown"}\n'])(

@@ -6,6 +6,7 @@ import type { FileTable } from '../plan';
 import {
   convertToRenderError,
   createCancellationError,
+  isCancellationError,
   RenderError,
   throwIfAborted,
 } from '../render-error';
@@ -14,7 +15,9 @@ import { APP_METHODS, type AppMethods, ENGINE_METHODS, type EngineMethods } from
 import { type MethodParams, type MethodResult, type RequestOptions, RpcPeer } from './rpc-peer';
 
 /** Requests fail when the engine sends no message for this long. */
-const DEFAULT_PROGRESS_TIMEOUT_MS = 30_000;
+const PROGRESS_TIMEOUT_MS = 30_000;
+/** The timeout elapses in steps, so that a suspension of the app counts as one step. */
+const TIMEOUT_STEP_MS = 5000;
 
 export type EngineEvent =
   | { type: 'ready' }
@@ -42,13 +45,14 @@ export class EngineClient {
   private readonly listeners = new Set<(event: EngineEvent) => void>();
   private peer: AppPeer | null = null;
   private handshake: { isSupported: boolean } | null = null;
+  /** The error of an engine that failed with no request pending, until its view is unmounted. */
+  private idleFailure: { peer: AppPeer; error: RenderError } | null = null;
   private pendingRequestCount = 0;
   private timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     fileStorage: FileStorage,
     private readonly bundledAssets: BundledAssets,
-    private readonly progressTimeoutMs: number = DEFAULT_PROGRESS_TIMEOUT_MS,
   ) {
     this.fileAccess = createFileAccess(fileStorage);
   }
@@ -56,6 +60,7 @@ export class EngineClient {
   /** Connects a newly mounted engine page, and closes the previous connection. */
   connectEngine(postMessage: (message: string) => void): EngineConnection {
     if (this.peer) this.disconnectEngine(createCancellationError());
+    this.idleFailure = null;
     const peer: AppPeer = new RpcPeer(
       APP_METHODS,
       ENGINE_METHODS,
@@ -82,7 +87,11 @@ export class EngineClient {
     this.peer = peer;
 
     const closeConnection = (error: RenderError = createCancellationError()): void => {
-      if (this.peer === peer) this.disconnectEngine(error);
+      const isUnmounted = isCancellationError(error);
+      if (isUnmounted && this.idleFailure?.peer === peer) this.idleFailure = null;
+      if (this.peer !== peer) return;
+      if (!isUnmounted && this.pendingRequestCount === 0) this.idleFailure = { peer, error };
+      this.disconnectEngine(error);
     };
     return {
       close: closeConnection,
@@ -141,6 +150,7 @@ export class EngineClient {
 
   private async waitUntilReady(signal: AbortSignal | undefined): Promise<AppPeer> {
     throwIfAborted(signal);
+    if (this.idleFailure) throw this.idleFailure.error;
     if (!this.handshake) {
       await new Promise<void>((resolve, reject) => {
         const settlePromise = (error: RenderError | null): void => {
@@ -164,13 +174,14 @@ export class EngineClient {
     return this.peer;
   }
 
-  private restartTimeout(): void {
+  private restartTimeout(remainingMs: number = PROGRESS_TIMEOUT_MS): void {
     clearTimeout(this.timeoutId);
     if (this.pendingRequestCount === 0) return;
     this.timeoutId = setTimeout(() => {
-      const message = `The engine sent no message for ${this.progressTimeoutMs} ms`;
+      if (remainingMs > TIMEOUT_STEP_MS) return this.restartTimeout(remainingMs - TIMEOUT_STEP_MS);
+      const message = `The engine sent no message for ${PROGRESS_TIMEOUT_MS} ms`;
       this.disconnectEngine(new RenderError('engineTimeout', message));
-    }, this.progressTimeoutMs);
+    }, TIMEOUT_STEP_MS);
   }
 
   private disconnectEngine(error: RenderError): void {
