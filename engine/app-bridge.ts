@@ -6,19 +6,9 @@ import {
 } from '@/render/bridge/protocol';
 import { type MethodHandlers, RpcPeer, type SendRequest } from '@/render/bridge/rpc-peer';
 
-declare global {
-  interface Window {
-    ReactNativeWebView?: { postMessage(message: string): void };
-  }
-}
+import { postToHost } from './post-to-host';
 
 let peer: RpcPeer<EngineMethods, AppMethods> | null = null;
-
-/** The host is a WebView on phones and the parent page of an iframe elsewhere. */
-function postToHost(message: string): void {
-  if (window.parent === window) window.ReactNativeWebView?.postMessage(message);
-  else window.parent.postMessage(message, '*');
-}
 
 export function connectToApp(handlers: MethodHandlers<EngineMethods>): void {
   const enginePeer = new RpcPeer(ENGINE_METHODS, APP_METHODS, handlers, postToHost);

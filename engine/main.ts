@@ -28,4 +28,6 @@ connectToApp({
   renderOverlayBitmap: ({ overlay, timeMs }) => renderOverlayBitmap(overlay, timeMs),
 });
 registerAacEncoder();
+// Removes the handler of startup-guard.ts.
+window.onerror = null;
 void callApp('reportReady', { isSupported: REQUIRED_GLOBALS.every((name) => name in window) });
