@@ -1,19 +1,14 @@
-import {
-  type EncodedPacket,
-  EncodedVideoPacketSource,
-  VideoSample,
-  VideoSampleSource,
-} from 'mediabunny';
+import { EncodedVideoPacketSource, VideoSample, VideoSampleSource } from 'mediabunny';
 
 import type { RequestContext } from '@/render/bridge/rpc-peer';
 import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/render/plan';
 import { throwIfAborted } from '@/render/render-error';
-import { runTasks } from '@/render/run-tasks';
 
 import { callApp } from '../app-bridge';
 import { runEncoder, writeMp4Output } from '../bridge-files';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { createCompositor } from '../compositor/compositor';
+import { type EncodeRange, encodeRanges } from './encode-ranges';
 import { selectEncoderSettings } from './encoder-settings';
 import { FrameCopier } from './frame-copier';
 import {
@@ -27,8 +22,6 @@ import {
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
 const MIN_SPLIT_FRAME_COUNT = 4 * OUTPUT_FRAME_RATE;
-
-type EncoderOutput = [EncodedPacket, EncodedVideoChunkMetadata | undefined];
 
 /** A software encoder uses one core, so two of them encode half of a longer video each. */
 function splitFrames(frameCount: number, isSoftwareEncoder: boolean): FrameRange[] {
@@ -80,39 +73,24 @@ export async function renderVideo(
     return pixels ? frameCopier.detachSnapshot(snapshot, pixels) : snapshot;
   }
 
-  /** Returns the packets of `range`, less those that `drainPackets` removes after each frame. */
-  async function encodeRange(
-    range: FrameRange,
-    signal: AbortSignal,
-    drainPackets?: (packets: EncoderOutput[]) => Promise<void>,
-  ): Promise<EncoderOutput[]> {
-    const packets: EncoderOutput[] = [];
-    const source = new VideoSampleSource({
-      ...encoding,
-      onEncodedPacket: (...output) => packets.push(output),
-    });
+  const encodeRange: EncodeRange = async (range, signal, onEncodedPacket, drainPackets) => {
+    const source = new VideoSampleSource({ ...encoding, onEncodedPacket });
     await runEncoder(source, async () => {
       for await (const sourceFrame of readSourceFrames(plan, range, frameCopier)) {
         throwIfAborted(signal);
         const frame = await composeFrame(sourceFrame);
         await source.add(frame).finally(() => frame.close());
-        await drainPackets?.(packets);
+        await drainPackets();
       }
     });
-    return packets;
-  }
+  };
 
   try {
     const track = new EncodedVideoPacketSource('avc');
-    const writePackets = async (packets: EncoderOutput[]): Promise<void> => {
-      for (const output of packets.splice(0)) await track.add(...output);
-    };
     await writeMp4Output(outputId, track, async () => {
-      const tasks = ranges.map(
-        (range) => (signal: AbortSignal) =>
-          encodeRange(range, signal, range.start === 0 ? writePackets : undefined),
-      );
-      for (const packets of await runTasks(request.signal, tasks)) await writePackets(packets);
+      if (await encodeRanges(ranges, encodeRange, track, request.signal)) return;
+      drawnCount = 0;
+      await encodeRanges([{ start: 0, end: frameCount }], encodeRange, track, request.signal);
     });
   } finally {
     frameCopier.close();

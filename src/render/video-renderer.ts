@@ -3,6 +3,7 @@ import type { Composition } from '@/domain/records';
 import type { RenderResult, VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 import { findUnusedVideoPath, tryDeleteFile, writeFile } from '@/utils/file-operations';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { EngineClient } from './bridge/engine-client';
 import type { RequestOptions } from './bridge/rpc-peer';
@@ -56,6 +57,8 @@ export function createVideoRenderer(
 ): VideoRenderer {
   const videoCache = new TrackCache(fileStorage, 'video');
   const audioCache = new TrackCache(fileStorage, 'audio');
+  // Jobs run one at a time, because one may replace a cached track that another is reading.
+  const enqueueJob = createSerialQueue();
 
   async function planRender(
     project: Composition,
@@ -125,24 +128,29 @@ export function createVideoRenderer(
   }
 
   return {
-    async render(project, onProgress, signal) {
-      const temporaryPath = createTemporaryPath('output');
-      try {
-        return await renderProject(project, temporaryPath, onProgress, signal);
-      } catch (cause) {
-        await tryDeleteFile(fileStorage, temporaryPath);
-        const error = convertToRenderError(cause, 'writeFailed');
-        // An unreadable intermediate is not the user's file, and must not fail a retry too.
-        if ((await videoCache.evictPath(error.file)) || (await audioCache.evictPath(error.file))) {
-          throw new RenderError('verificationFailed', error.message);
+    render: (project, onProgress, signal) =>
+      enqueueJob(async () => {
+        const temporaryPath = createTemporaryPath('output');
+        try {
+          return await renderProject(project, temporaryPath, onProgress, signal);
+        } catch (cause) {
+          await tryDeleteFile(fileStorage, temporaryPath);
+          const error = convertToRenderError(cause, 'writeFailed');
+          // An unreadable intermediate is not the user's file, and must not fail a retry too.
+          if (
+            (await videoCache.evictPath(error.file)) ||
+            (await audioCache.evictPath(error.file))
+          ) {
+            throw new RenderError('verificationFailed', error.message);
+          }
+          throw error;
         }
-        throw error;
-      }
-    },
-    async prepareAudio(project, signal) {
-      const { plan, modes } = await planRender(project, signal);
-      if (modes.audioMode === 'copy') return;
-      await transcodeAudio(plan.audio, { files: plan.files, signal });
-    },
+      }),
+    prepareAudio: (project, signal) =>
+      enqueueJob(async () => {
+        const { plan, modes } = await planRender(project, signal);
+        if (modes.audioMode === 'copy') return;
+        await transcodeAudio(plan.audio, { files: plan.files, signal });
+      }),
   };
 }
