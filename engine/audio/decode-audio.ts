@@ -1,9 +1,18 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
+import type { AudioExtract } from '@/render/extract-audio';
 import { classifyErrors } from '@/render/render-error';
 
 import { callApp } from '../app-bridge';
-import { countSamples, fadeEdges, getPcmRange, SAMPLE_RATE, type StereoPcm } from './pcm';
+import {
+  copyPcm,
+  countSamples,
+  createSilence,
+  fadeEdges,
+  getPcmRange,
+  SAMPLE_RATE,
+  type StereoPcm,
+} from './pcm';
 
 /** The most that a decoder removes from the start of a file as encoder delay. */
 const MAX_DECODER_TRIM_MS = 120;
@@ -33,6 +42,29 @@ function convertToStereo(buffer: AudioBuffer): StereoPcm {
   return pcm;
 }
 
+/** Returns the range from `startMs` to `endMs`, with silence between the `runs` in `pcm`. */
+function restoreGaps(
+  pcm: StereoPcm,
+  trimmedCount: number,
+  runs: AudioExtract['runs'],
+  startMs: number,
+  endMs: number,
+): StereoPcm {
+  const lastRun = runs[runs.length - 1];
+  const target = createSilence(
+    countSamples(Math.min(endMs, lastRun.startMs + lastRun.durationMs) - startMs),
+  );
+  let runStartIndex = -trimmedCount;
+  for (const run of runs) {
+    const runEndIndex = runStartIndex + countSamples(run.durationMs);
+    const runPcm = getPcmRange(pcm, runStartIndex, runEndIndex);
+    fadeEdges(runPcm);
+    copyPcm(runPcm, target, countSamples(run.startMs - startMs) - Math.min(0, runStartIndex));
+    runStartIndex = runEndIndex;
+  }
+  return target;
+}
+
 /** Decodes a range of a file, with a margin, to stereo. Returns null when it has no audio. */
 export async function decodeAudioRange(
   fileId: string,
@@ -41,6 +73,7 @@ export async function decodeAudioRange(
 ): Promise<DecodedAudio | null> {
   const extract = await callApp('extractAudio', { fileId, startMs, endMs });
   if (!extract) return null;
+  const { runs } = extract;
   // iOS has no dependable AudioDecoder. `decodeAudioData` also resamples to the context's rate.
   const buffer = await classifyErrors('unsupportedCodec', fileId, () =>
     new OfflineAudioContext(2, 1, SAMPLE_RATE).decodeAudioData(
@@ -49,10 +82,13 @@ export async function decodeAudioRange(
   );
 
   // Decoders differ in how much encoder delay they remove; the missing length tells how much.
-  const expectedCount = countSamples(extract.endMs - extract.startMs);
+  const expectedCount = countSamples(runs.reduce((sum, { durationMs }) => sum + durationMs, 0));
   const missingCount = Math.max(0, expectedCount - buffer.length);
   const trimmedCount = missingCount <= countSamples(MAX_DECODER_TRIM_MS) ? missingCount : 0;
   const pcm = getPcmRange(convertToStereo(buffer), 0, expectedCount);
+  if (runs.length > 1) {
+    return { pcm: restoreGaps(pcm, trimmedCount, runs, startMs, endMs), startIndex: 0 };
+  }
   fadeEdges(pcm);
-  return { pcm, startIndex: countSamples(startMs - extract.startMs) - trimmedCount };
+  return { pcm, startIndex: countSamples(startMs - runs[0].startMs) - trimmedCount };
 }

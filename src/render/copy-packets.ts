@@ -1,5 +1,6 @@
 import { type EncodedPacket, EncodedPacketSink, type Input } from 'mediabunny';
 
+import { findAudioTrack } from './media-input';
 import { type ClipTiming, TIMESTAMP_TOLERANCE_MS } from './plan';
 
 export const AAC_FRAME_SAMPLE_COUNT = 1024;
@@ -22,6 +23,8 @@ export async function* copyVideoPackets(input: Input, clip: ClipTiming): PacketS
   let packet = await sink?.getPacket(getClipStartSeconds(clip));
   if (!sink || !packet) throw new Error(`No video packet at sourceStartMs ${clip.sourceStartMs}`);
 
+  // The frame that is shown last so far, and the B-frames that follow it in decode order.
+  const tail: EncodedPacket[] = [];
   for (let index = 0; packet && !isAfterClipEnd(packet, clip); index++) {
     const elapsedMs = (packet.timestamp * 1000 - clip.sourceStartMs) / clip.speedFactor;
     const startMs = Math.min(
@@ -32,8 +35,19 @@ export async function* copyVideoPackets(input: Input, clip: ClipTiming): PacketS
       (packet.duration * 1000) / clip.speedFactor,
       clip.outputEndMs - startMs,
     );
-    yield packet.clone({ timestamp: startMs / 1000, duration: durationMs / 1000 });
+    const timestamp = startMs / 1000;
+    if (tail.length > 0 && timestamp >= tail[0].timestamp) {
+      for (const tailPacket of tail.splice(0)) yield tailPacket;
+    }
+    tail.push(packet.clone({ timestamp, duration: durationMs / 1000 }));
     packet = await sink.getNextPacket(packet);
+  }
+
+  // The last frame lasts until the clip ends. An MP4's header takes that duration from the last
+  // frame in display order, and its sample table from the last in decode order.
+  for (const [index, tailPacket] of tail.entries()) {
+    const duration = clip.outputEndMs / 1000 - tail[0].timestamp;
+    yield index === 0 || index === tail.length - 1 ? tailPacket.clone({ duration }) : tailPacket;
   }
 }
 
@@ -47,7 +61,7 @@ export async function* copyAudioPackets(
   clip: ClipTiming,
   isLastClip: boolean,
 ): PacketStream {
-  const track = await input.getPrimaryAudioTrack();
+  const track = await findAudioTrack(input);
   if (!track) throw new Error('input has no audio track');
   const sink = new EncodedPacketSink(track);
   const packetSeconds = AAC_FRAME_SAMPLE_COUNT / (await track.getSampleRate());

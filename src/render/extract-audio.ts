@@ -2,6 +2,7 @@ import {
   type AudioCodec,
   BufferTarget,
   EncodedAudioPacketSource,
+  type EncodedPacket,
   EncodedPacketSink,
   FlacOutputFormat,
   type Input,
@@ -15,6 +16,7 @@ import {
   WebMOutputFormat,
 } from 'mediabunny';
 
+import { type AudioRun, splitAtGaps } from './audio-gaps';
 import { requireAudioTrack } from './media-input';
 import { RenderError } from './render-error';
 import type { YieldPoint } from './yield-point';
@@ -25,9 +27,8 @@ const RANGE_MARGIN_MS = 120;
 export interface AudioExtract {
   /** An audio-only file, which `decodeAudioData` accepts. */
   bytes: Uint8Array;
-  /** Times of its first and last packet boundary, on the source's clock. */
-  startMs: number;
-  endMs: number;
+  /** The parts of the source that the file holds, end to end. */
+  runs: Omit<AudioRun, 'packets'>[];
 }
 
 function createAudioFormat(codec: AudioCodec): OutputFormat {
@@ -63,26 +64,31 @@ export async function extractAudio(
     (await sink.getFirstPacket());
   if (!packet || packet.timestamp * 1000 >= range.endMs) return null;
 
+  const packets: EncodedPacket[] = [];
+  while (packet && packet.timestamp * 1000 < range.endMs + RANGE_MARGIN_MS) {
+    // A copy, because `data` is a view that would keep a block of the file's video in memory.
+    packets.push(packet.clone({ data: packet.data.slice() }));
+    packet = await sink.getNextPacket(packet);
+    await yieldIfDue();
+  }
+  const runs = splitAtGaps(packets, codec, decoderConfig.sampleRate);
+  if (runs.every(({ startMs, durationMs }) => startMs + durationMs <= range.startMs)) return null;
+
   const target = new BufferTarget();
   const output = new Output({ format: createAudioFormat(codec), target });
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source);
   await output.start();
-
-  const startSeconds = packet.timestamp;
-  let endSeconds = startSeconds;
-  while (packet && packet.timestamp * 1000 < range.endMs + RANGE_MARGIN_MS) {
-    const timestamp = packet.timestamp - startSeconds;
-    await source.add(packet.clone({ timestamp }), { decoderConfig });
-    endSeconds = packet.timestamp + packet.duration;
-    packet = await sink.getNextPacket(packet);
-    await yieldIfDue();
+  for (const run of runs) {
+    for (const runPacket of run.packets) {
+      await source.add(runPacket, { decoderConfig });
+      await yieldIfDue();
+    }
   }
   await output.finalize();
-  if (!target.buffer || endSeconds * 1000 <= range.startMs) return null;
+  if (!target.buffer) return null;
   return {
     bytes: new Uint8Array(target.buffer),
-    startMs: startSeconds * 1000,
-    endMs: endSeconds * 1000,
+    runs: runs.map(({ startMs, durationMs }) => ({ startMs, durationMs })),
   };
 }

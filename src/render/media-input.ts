@@ -9,6 +9,7 @@ import {
   MP3,
   MP4,
   OGG,
+  prefer,
   QTFF,
   WAVE,
   WEBM,
@@ -58,8 +59,15 @@ export async function readInput<T>(
   }
 }
 
+/** Prefers a known codec, because spatial audio comes with a stereo track for other players. */
+export function findAudioTrack(input: Input): Promise<InputAudioTrack | null> {
+  return input.getPrimaryAudioTrack({
+    sortBy: async (track) => prefer((await track.getCodec()) !== null),
+  });
+}
+
 export async function requireAudioTrack(input: Input, path: string): Promise<InputAudioTrack> {
-  const track = await input.getPrimaryAudioTrack();
+  const track = await findAudioTrack(input);
   if (!track) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
   return track;
 }

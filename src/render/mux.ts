@@ -16,7 +16,7 @@ import {
   type PacketStream,
 } from './copy-packets';
 import { InputPool } from './input-pool';
-import { readInput } from './media-input';
+import { findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import type { ClipTiming } from './plan';
 import { inspectVideo } from './probe';
 import { RenderError } from './render-error';
@@ -25,8 +25,7 @@ import type { YieldPoint } from './yield-point';
 
 /** Covers the priming packet and rounding. */
 const SPARE_PACKET_COUNT = 4;
-/** A clamp can leave the video track short by a few reordered frames at slow speed. */
-const DURATION_TOLERANCE_MS = 500;
+const DURATION_TOLERANCE_MS = 100;
 
 /** A range of a file whose packets go into one output track. */
 export interface TrackClip extends ClipTiming {
@@ -55,7 +54,7 @@ async function* streamTrack(
 
 function readAudioConfig(fileStorage: FileStorage, path: string): Promise<AudioDecoderConfig> {
   return readInput(fileStorage, path, async (input) => {
-    const config = await (await input.getPrimaryAudioTrack())?.getDecoderConfig();
+    const config = await (await findAudioTrack(input))?.getDecoderConfig();
     if (!config) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
     return config;
   });
@@ -128,9 +127,12 @@ export async function verifyOutput(
   path: string,
   expectedDurationMs: number,
 ): Promise<void> {
-  const { durationMs, audio } = await readInput(fileStorage, path, (input) =>
-    inspectVideo(input, path),
-  ).catch((error: Error) => {
+  const { durationMs, audio } = await readInput(fileStorage, path, async (input) => {
+    const { audio } = await inspectVideo(input, path);
+    // With B-frames, only the header tells how long the last frame is shown.
+    const seconds = await (await requireVideoTrack(input, path)).getDurationFromMetadata();
+    return { audio, durationMs: Math.round(1000 * (seconds ?? 0)) };
+  }).catch((error: Error) => {
     throw new RenderError('verificationFailed', error.message);
   });
   if (!audio || Math.abs(durationMs - expectedDurationMs) > DURATION_TOLERANCE_MS) {

@@ -1,9 +1,8 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { EncodedPacketSink, type Input, type InputAudioTrack, type Rotation } from 'mediabunny';
 
 import type { FileStorage } from '@/services/storage';
 
-import { readInput, requireAudioTrack, requireVideoTrack } from './media-input';
+import { findAudioTrack, readInput, requireAudioTrack, requireVideoTrack } from './media-input';
 import { RenderError } from './render-error';
 
 const MAX_PLAUSIBLE_AUDIO_SECONDS = 6 * 60 * 60;
@@ -32,20 +31,6 @@ export interface VideoSourceInfo {
 /** Files in app storage never change, so a result stays valid while its path exists. */
 const probeCaches = new WeakMap<FileStorage, Map<string, VideoSourceInfo>>();
 
-export function getDescriptionBytes({
-  description,
-}: VideoDecoderConfig | AudioDecoderConfig): Uint8Array {
-  if (!description) return new Uint8Array();
-  return ArrayBuffer.isView(description)
-    ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength)
-    : new Uint8Array(description);
-}
-
-/** Returns a string that is equal for byte-identical decoder configurations. */
-export function serializeDecoderConfig(config: VideoDecoderConfig | AudioDecoderConfig): string {
-  return JSON.stringify({ ...config, description: toBase64(getDescriptionBytes(config)) });
-}
-
 async function inspectAudioTrack(track: InputAudioTrack | null): Promise<AudioTrackInfo | null> {
   return track && { decoderConfig: await track.getDecoderConfig() };
 }
@@ -72,7 +57,7 @@ export async function inspectVideo(input: Input, path: string): Promise<VideoSou
     hasSquarePixels: pixelAspectRatio.num === pixelAspectRatio.den,
     isHighDynamicRange: await track.hasHighDynamicRange(),
     decoderConfig,
-    audio: await inspectAudioTrack(await input.getPrimaryAudioTrack()),
+    audio: await inspectAudioTrack(await findAudioTrack(input)),
   };
 }
 

@@ -6,15 +6,16 @@ import type { TrackMode } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 
 import { AAC_FRAME_SAMPLE_COUNT, isAfterClipEnd, getClipStartSeconds } from './copy-packets';
-import { CONCURRENT_READ_COUNT, readInput, requireVideoTrack } from './media-input';
+import { getDescriptionBytes, serializeDecoderConfig } from './decoder-config';
+import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import { type ClipTiming, FULL_HD_SIZE, hasVisualEffect, type RenderPlan } from './plan';
-import { getDescriptionBytes, serializeDecoderConfig, type VideoSourceInfo } from './probe';
+import type { VideoSourceInfo } from './probe';
 import type { YieldPoint } from './yield-point';
 
 /** 60 fps with a margin for timestamp jitter. */
 export const MAX_COPIED_FRAME_RATE = 63;
-/** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. */
-const COPYABLE_AVC_CODEC_PATTERN = /^avc[13]\.(42|4d|64)/i;
+/** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. Not every player accepts `avc3`. */
+const COPYABLE_AVC_CODEC_PATTERN = /^avc1\.(42|4d|64)/i;
 const AAC_LC_CODEC = 'mp4a.40.2';
 const IDR_NAL_UNIT_TYPE = 5;
 /** The H.264 limit on frames that precede a frame in decode order and follow it in display order. */
@@ -95,7 +96,7 @@ async function canCopyVideoRange(
 
 /** Checks that gapless packets cover the clip, to within one packet at each end. */
 async function canCopyAudioRange(input: Input, clip: ClipTiming): Promise<boolean> {
-  const track = await input.getPrimaryAudioTrack();
+  const track = await findAudioTrack(input);
   if (!track) return false;
   const packetMs = (AAC_FRAME_SAMPLE_COUNT / (await track.getSampleRate())) * 1000;
   const sink = new EncodedPacketSink(track);

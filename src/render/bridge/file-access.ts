@@ -67,8 +67,7 @@ export function createFileAccess(fileStorage: FileStorage): FileAccess {
       const extract = await readInput(fileStorage, path, (input) =>
         extractAudio(input, path, range, createYieldPoint(signal)),
       );
-      if (!extract) return null;
-      return { base64: toBase64(extract.bytes), startMs: extract.startMs, endMs: extract.endMs };
+      return extract && { base64: toBase64(extract.bytes), runs: extract.runs };
     },
     writeOutput({ outputId, position, base64 }) {
       const writer = writers.get(outputId);

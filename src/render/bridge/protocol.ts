@@ -11,6 +11,8 @@ const fileSchema = z.object({ fileId: z.string() });
 const bytesSchema = z.object({ base64: z.string() });
 /** An overlay's unrotated box at scale 1. Both fields are fractions of the output width. */
 const overlaySizeSchema = z.object({ width: z.number(), height: z.number() });
+/** A stretch of sound without a gap, on the source's clock. */
+const audioRunSchema = z.object({ startMs: z.number(), durationMs: z.number() });
 
 export const errorSchema = z.object({
   code: z.enum(RENDER_ERROR_CODES),
@@ -82,7 +84,7 @@ export const APP_METHODS = {
   /** Returns an audio-only file that covers the range; null when the range has no audio. */
   extractAudio: {
     params: z.extend(fileSchema, { startMs: z.number(), endMs: z.number() }),
-    result: z.nullable(z.extend(bytesSchema, { startMs: z.number(), endMs: z.number() })),
+    result: z.nullable(z.extend(bytesSchema, { runs: z.array(audioRunSchema) })),
   },
   writeOutput: {
     params: z.extend(bytesSchema, { outputId: z.int(), position: z.int() }),
