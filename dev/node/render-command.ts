@@ -6,7 +6,7 @@ import { RenderError } from '@/render/render-error';
 
 import { openInChromium } from './chromium';
 import { startNodeRenderer } from './node-renderer';
-import { loadComposition, parseRenderInput } from './render-input';
+import { loadComposition, parseRenderInput, type RenderInput } from './render-input';
 
 /** Copies beside `outputPath` and then renames, so that a failure leaves no partial output. */
 function publishOutput(renderedPath: string, outputPath: string): void {
@@ -20,15 +20,28 @@ function publishOutput(renderedPath: string, outputPath: string): void {
   }
 }
 
+/** Compares real paths, so that a link or another letter case cannot overwrite an input file. */
+function checkOutputPath(outputPath: string, inputPath: string, input: RenderInput): void {
+  if (!fs.existsSync(outputPath)) return;
+  if (fs.statSync(outputPath).isDirectory()) {
+    throw new RangeError(`OUTPUT (${outputPath}) must be a file, not a directory`);
+  }
+  const fileUris = [...input.segments, ...(input.overlays ?? [])].map(({ fileUri }) => fileUri);
+  const realPaths = [inputPath, input.project?.musicUri, ...fileUris]
+    .flatMap((fileUri) => (fileUri ? path.resolve(path.dirname(inputPath), fileUri) : []))
+    .filter((filePath) => fs.existsSync(filePath))
+    .map((filePath) => fs.realpathSync.native(filePath));
+  if (realPaths.includes(fs.realpathSync.native(outputPath))) {
+    throw new RangeError(`OUTPUT (${outputPath}) must not be one of the input files`);
+  }
+}
+
 async function renderFile(inputPath: string, outputPath: string): Promise<void> {
   const input = parseRenderInput(JSON.parse(new TextDecoder().decode(fs.readFileSync(inputPath))));
+  checkOutputPath(outputPath, inputPath, input);
   const renderer = await startNodeRenderer(openInChromium);
   try {
     const project = await loadComposition(renderer, input, path.dirname(inputPath), console.warn);
-    const sourcePaths = [...project.segments, ...project.overlays].map(({ fileUri }) => fileUri);
-    if ([inputPath, project.musicUri, ...sourcePaths].includes(outputPath)) {
-      throw new RangeError(`OUTPUT (${outputPath}) must not be one of the input files`);
-    }
     const startMs = performance.now();
     const { outputUri, videoMode, audioMode } = await renderer.videoRenderer.render(
       project,

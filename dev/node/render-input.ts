@@ -64,13 +64,22 @@ export async function loadComposition(
   for (const [index, fields] of input.segments.entries()) {
     const fileUri = path.resolve(baseDirectory, fields.fileUri);
     const { durationMs } = await inspectImportedVideo(fileStorage, engineClient, fileUri);
+    const trimEndMs = Math.min(fields.trimEndMs ?? durationMs, durationMs);
+    if (fields.trimStartMs !== undefined && fields.trimStartMs >= trimEndMs) {
+      throw new RangeError(
+        `segments[${index}].trimStartMs (${fields.trimStartMs}) must be less than trimEndMs (${trimEndMs})`,
+      );
+    }
+    if (fields.trimEndMs !== undefined && fields.trimEndMs > trimEndMs) {
+      onNotice?.(`segments[${index}].trimEndMs (${fields.trimEndMs}) clamped to ${trimEndMs}`);
+    }
     const requested = createSegment({
       ...fields,
       id: `segment-${index}`,
       projectId: PROJECT_ID,
       fileUri,
       sourceDurationMs: durationMs,
-      trimEndMs: Math.min(fields.trimEndMs ?? durationMs, durationMs),
+      trimEndMs,
     });
     const { outcome, segment } = fitSegment(requested, sumEffectiveMs(segments));
     if (outcome === 'tooShort') {
