@@ -10,11 +10,11 @@ import type {
 import type { MemoryFileStorage } from './memory-file-storage';
 import { createVideoBytes } from './video-bytes';
 
-const GRANTED = { isGranted: true, canAskAgain: true };
+export const GRANTED = { isGranted: true, canAskAgain: true };
 /** A cached recording is named after its creation time. */
 const CACHE_URI_PATTERN = /\/Camera\/(\d*)/;
 
-/** The ways in which expo-camera departs from an ideal recording. */
+/** The failure modes of an expo-camera recording. */
 export interface RecordingFaults {
   /** Time until the first frame. A stop before it is lost, as on iOS. */
   startDelayMs?: number;

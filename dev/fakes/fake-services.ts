@@ -3,12 +3,11 @@ import { createVideoRenderer } from '@/render/video-renderer';
 import type { Services } from '@/services/services';
 
 import { fakeBundledAssets } from './fake-bundled-assets';
-import { createFakeCamera } from './fake-camera';
+import { createFakeCamera, GRANTED } from './fake-camera';
 import { createFakeEngineView } from './fake-engine';
 import { createMemoryFileStorage, type MemoryFileStorage } from './memory-file-storage';
 import { createMemoryKeyValueStore, type MemoryKeyValueStore } from './memory-key-value-store';
 
-const GRANTED = { isGranted: true, canAskAgain: true };
 const JPEG_MARKERS = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 export interface FakeServices extends Services {

@@ -85,7 +85,9 @@ export async function startEngineHost<Session extends BrowserSession>(
       const message = data.toString();
       transmitMessage(message, () => connection.receiveMessage(message));
     });
-    socket.on('close', () => connection.close(new RenderError('engineFailed', 'The page closed')));
+    socket.on('close', () =>
+      connection.close(new RenderError('engineFailed', 'The engine page closed')),
+    );
   });
 
   function closeServer(): void {

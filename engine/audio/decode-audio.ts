@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import type { AudioExtract } from '@/render/extract-audio';
+import type { AudioRun } from '@/render/bridge/protocol';
 import { classifyErrors } from '@/render/render-error';
 
 import { callApp } from '../app-bridge';
@@ -46,7 +46,7 @@ function convertToStereo(buffer: AudioBuffer): StereoPcm {
 function restoreGaps(
   pcm: StereoPcm,
   trimmedCount: number,
-  runs: AudioExtract['runs'],
+  runs: readonly AudioRun[],
   startMs: number,
   endMs: number,
 ): StereoPcm {

@@ -19,7 +19,7 @@ const PACKET_LENGTH = 1024;
 const BATCH_PACKET_COUNT = 48;
 /** Extra input on both sides of a part, so that adjacent encoders choose the same windows. */
 const OVERLAP_PACKET_COUNT = 8;
-/** A shorter part does not repay the start-up time of its worker. */
+/** A shorter part does not amortize the start-up time of its worker. */
 const MIN_PART_PACKET_COUNT = 96;
 const MAX_PART_COUNT = 4;
 

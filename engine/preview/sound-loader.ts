@@ -5,7 +5,7 @@ import type { AudioClock } from './audio-clock';
 
 /** How far a partial mix reaches past the clock. The full mix has this long to finish. */
 const PARTIAL_MIX_MS = 8000;
-/** A partial mix of a larger share of the clips does not repay decoding them twice. */
+/** With a larger share of the clips, decoding them twice costs more than a partial mix saves. */
 const MAX_PARTIAL_CLIP_SHARE = 0.25;
 
 /** Supplies a clock with the mix of the latest plan. */

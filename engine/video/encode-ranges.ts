@@ -1,6 +1,6 @@
 import type { EncodedPacket, EncodedVideoPacketSource } from 'mediabunny';
 
-import { serializeDecoderConfig } from '@/render/decoder-config';
+import { serializeDecoderConfig } from '@/domain/decoder-config';
 import { runTasks } from '@/render/run-tasks';
 
 import type { FrameRange } from './source-frames';

@@ -27,7 +27,7 @@ function startWorker(): Worker {
 }
 
 /**
- * Moves software-decoded frames to and from the canvas through reused buffers. Left to itself,
+ * Moves software-decoded frames to and from the canvas through reused buffers. By default,
  * Chromium allocates several 8 MB bitmaps per frame on the main thread, which costs more than
  * decoding it. Frames from a hardware decoder are not copied, so that they stay on the GPU.
  */

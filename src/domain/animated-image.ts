@@ -80,7 +80,10 @@ export function parseAnimatedImage(bytes: Uint8Array): AnimatedImage {
   const isInsideImage = ({ x, y, width, height }: AnimationFrame): boolean =>
     width * height > 0 && x + width <= image.width && y + height <= image.height;
   if (image.frames.length === 0 || !image.frames.every(isInsideImage)) {
-    throw new AnimationError('damaged', 'The file has no frame, or a frame outside its canvas');
+    throw new AnimationError(
+      'damaged',
+      `frames (${image.frames.length}) must not be empty, and must lie within ${image.width}x${image.height}`,
+    );
   }
   requireAtMost('size', Math.max(image.width, image.height), MAX_ANIMATION_SIZE);
   requireAtMost('frameCount', image.frames.length, MAX_ANIMATION_FRAME_COUNT);

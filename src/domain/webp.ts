@@ -53,7 +53,11 @@ function listChunks(bytes: Uint8Array): Chunk[] {
 
 function selectBitstream(chunks: readonly Chunk[]): Uint8Array[] {
   const selected = chunks.filter(({ type }) => BITSTREAM_CHUNK_TYPES.includes(type));
-  if (selected.length === 0) throw new RangeError('A frame has no bitstream chunk');
+  if (selected.length === 0) {
+    throw new RangeError(
+      `No bitstream among the chunks [${chunks.map(({ type }) => type).join()}]`,
+    );
+  }
   return selected.map(({ bytes }) => bytes);
 }
 

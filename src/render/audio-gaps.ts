@@ -1,5 +1,6 @@
 import type { AudioCodec, EncodedPacket } from 'mediabunny';
 
+import type { AudioRun } from './bridge/protocol';
 import { AAC_FRAME_SAMPLE_COUNT } from './copy-packets';
 
 /** A smaller delay is within lip-sync tolerance, and is carried over to the next gap. */
@@ -12,12 +13,9 @@ const OPUS_FRAME_DURATIONS_MS = [
 ].flat();
 
 /** Packets that follow one another without a gap. */
-export interface AudioRun {
+interface PacketRun extends AudioRun {
   /** Timestamps start at 0 in the first run, and exclude the gaps. */
   packets: EncodedPacket[];
-  /** On the source's clock. */
-  startMs: number;
-  durationMs: number;
 }
 
 function getOpusDurationMs({ data }: EncodedPacket): number {
@@ -48,7 +46,7 @@ export function splitAtGaps(
   packets: readonly EncodedPacket[],
   codec: AudioCodec,
   sampleRate: number,
-): AudioRun[] {
+): PacketRun[] {
   const durationsMs = listDecodedDurationsMs(packets, codec, sampleRate);
   const gaplessTimesMs = [packets[0].timestamp * 1000];
   durationsMs.forEach((durationMs, index) =>
@@ -59,7 +57,7 @@ export function splitAtGaps(
   for (let index = packets.length - 2; index >= 0; index--)
     delaysMs[index] = Math.min(delaysMs[index], delaysMs[index + 1]);
 
-  let run: AudioRun = { packets: [], startMs: packets[0].timestamp * 1000, durationMs: 0 };
+  let run: PacketRun = { packets: [], startMs: packets[0].timestamp * 1000, durationMs: 0 };
   let runDelayMs = 0;
   const runs = [run];
   packets.forEach((packet, index) => {

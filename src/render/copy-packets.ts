@@ -62,7 +62,7 @@ export async function* copyAudioPackets(
   isLastClip: boolean,
 ): PacketStream {
   const track = await findAudioTrack(input);
-  if (!track) throw new Error('input has no audio track');
+  if (!track) throw new Error(`No audio track for fileId ${clip.fileId}`);
   const sink = new EncodedPacketSink(track);
   const packetSeconds = AAC_FRAME_SAMPLE_COUNT / (await track.getSampleRate());
   const endSeconds = clip.outputEndMs / 1000;
@@ -78,7 +78,7 @@ export async function* copyAudioPackets(
 
   const firstSourceSeconds = (firstIndex + 0.5) * packetSeconds + sourceOffsetSeconds;
   let packet = (await sink.getPacket(firstSourceSeconds)) ?? (await sink.getFirstPacket());
-  if (!packet) throw new Error('input has no audio packets');
+  if (!packet) throw new Error(`No audio packet at sourceStartMs ${clip.sourceStartMs}`);
   const firstPacketIndex = Math.round((packet.timestamp - sourceOffsetSeconds) / packetSeconds);
 
   for (let index = firstIndex; index < endIndex; index++) {

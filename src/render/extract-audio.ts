@@ -16,7 +16,8 @@ import {
   WebMOutputFormat,
 } from 'mediabunny';
 
-import { type AudioRun, splitAtGaps } from './audio-gaps';
+import { splitAtGaps } from './audio-gaps';
+import type { AudioRun } from './bridge/protocol';
 import { requireAudioTrack } from './media-input';
 import { RenderError } from './render-error';
 import type { YieldPoint } from './yield-point';
@@ -28,7 +29,7 @@ export interface AudioExtract {
   /** An audio-only file, which `decodeAudioData` accepts. */
   bytes: Uint8Array;
   /** The parts of the source that the file holds, end to end. */
-  runs: Omit<AudioRun, 'packets'>[];
+  runs: AudioRun[];
 }
 
 function createAudioFormat(codec: AudioCodec): OutputFormat {

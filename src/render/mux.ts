@@ -24,7 +24,7 @@ import { MAX_COPIED_FRAME_RATE } from './track-modes';
 import type { YieldPoint } from './yield-point';
 
 /** Covers the priming packet and rounding. */
-const SPARE_PACKET_COUNT = 4;
+const PACKET_COUNT_MARGIN = 4;
 const DURATION_TOLERANCE_MS = 100;
 
 /** A range of a file whose packets go into one output track. */
@@ -85,10 +85,10 @@ export async function muxOutput(
   const audioSource = new EncodedAudioPacketSource('aac');
   output.addVideoTrack(videoSource, {
     rotation: video.rotation,
-    maximumPacketCount: Math.ceil(durationSeconds * MAX_COPIED_FRAME_RATE) + SPARE_PACKET_COUNT,
+    maximumPacketCount: Math.ceil(durationSeconds * MAX_COPIED_FRAME_RATE) + PACKET_COUNT_MARGIN,
   });
   output.addAudioTrack(audioSource, {
-    maximumPacketCount: Math.ceil(durationSeconds * audioPacketRate) + SPARE_PACKET_COUNT,
+    maximumPacketCount: Math.ceil(durationSeconds * audioPacketRate) + PACKET_COUNT_MARGIN,
   });
   output.setMetadataTags({ creationTime });
 

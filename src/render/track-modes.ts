@@ -6,7 +6,7 @@ import type { TrackMode } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 
 import { AAC_FRAME_SAMPLE_COUNT, isAfterClipEnd, getClipStartSeconds } from './copy-packets';
-import { getDescriptionBytes, serializeDecoderConfig } from './decoder-config';
+import { getDescriptionBytes, serializeDecoderConfig } from '@/domain/decoder-config';
 import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import { type ClipTiming, FULL_HD_SIZE, hasVisualEffect, type RenderPlan } from './plan';
 import type { VideoSourceInfo } from './probe';
@@ -82,13 +82,13 @@ async function canCopyVideoRange(
   }
 
   let packetCount = 0;
-  let surplusCount = 0;
+  let excessPacketCount = 0;
   for await (const packet of sink.packets(firstPacket, undefined, METADATA_ONLY)) {
     if (packet.timestamp < firstPacket.timestamp) return false;
-    if (isAfterClipEnd(packet, clip)) surplusCount++;
-    else if (surplusCount > 0) return false;
+    if (isAfterClipEnd(packet, clip)) excessPacketCount++;
+    else if (excessPacketCount > 0) return false;
     else packetCount++;
-    if (surplusCount > (isClamped ? 0 : MAX_REORDERED_FRAME_COUNT)) break;
+    if (excessPacketCount > (isClamped ? 0 : MAX_REORDERED_FRAME_COUNT)) break;
   }
   const outputSeconds = (clip.outputEndMs - clip.outputStartMs) / 1000;
   return packetCount <= outputSeconds * MAX_COPIED_FRAME_RATE;

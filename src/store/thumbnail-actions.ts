@@ -7,7 +7,7 @@ import { tryOperation } from '@/utils/log-error';
 import type { RecordStore } from './record-store';
 
 const SEGMENT_THUMBNAIL_SIZE = 256;
-/** Many videos fade in from black, so a thumbnail is taken a little way in. */
+/** Many videos fade in from black, so a thumbnail is taken at an offset from the start. */
 const MAX_THUMBNAIL_OFFSET_MS = 1000;
 
 type ThumbnailServices = Pick<Services, 'fileStorage' | 'thumbnailExtractor' | 'createId'>;

@@ -1,14 +1,10 @@
 import { createFakeServices } from '@dev/fakes/fake-services';
-import { advanceTime, renderApp } from '@dev/jest/render-app';
+import { pressButton } from '@dev/jest/camera-screen';
+import { renderApp } from '@dev/jest/render-app';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { probeVideo } from '@/render/probe';
-
-async function pressButton(testId, waitMs = 0) {
-  fireEvent.press(screen.getByTestId(testId));
-  await advanceTime(waitMs);
-}
 
 it('records two clips and exports one video of their total duration', async () => {
   const services = createFakeServices();

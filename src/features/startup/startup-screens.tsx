@@ -34,7 +34,7 @@ export function LoadFailedScreen({ onRetry }: { onRetry(): void }): ReactElement
       icon={TriangleAlert}
       title="Could not open your videos"
       message="Nothing has been changed. Check that this device has free space and try again.">
-      <Button label="Try Again" onPress={onRetry} />
+      <Button label="Retry" onPress={onRetry} />
     </FullScreenMessage>
   );
 }
@@ -45,7 +45,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       icon={TriangleAlert}
       title="Something went wrong"
       message="Your drafts and videos are safe.">
-      <Button label="Try Again" onPress={() => void retry()} />
+      <Button label="Retry" onPress={() => void retry()} />
     </FullScreenMessage>
   );
 }

@@ -110,7 +110,7 @@ it('offers a retry, and does not start empty, when a read fails', async () => {
   jest.spyOn(services.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
 
   renderGate(services);
-  fireEvent.press(await screen.findByText('Try Again', {}, { timeout: 20_000 }));
+  fireEvent.press(await screen.findByText('Retry', {}, { timeout: 20_000 }));
   expect(await screen.findByText('Started', {}, { timeout: 20_000 })).toBeOnTheScreen();
 });
 

@@ -4,8 +4,11 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { RenderError } from '../render-error';
 
-const SEEK = ['seekPreview', { timeMs: 0 }];
-const CHECK = ['checkDecoders', { fileId: 'clip', hasVideo: true, hasAudio: false }];
+const SEEK_REQUEST = ['seekPreview', { timeMs: 0 }];
+const CHECK_DECODERS_REQUEST = [
+  'checkDecoders',
+  { fileId: 'clip', hasVideo: true, hasAudio: false },
+];
 const FILES = { clip: 'imports/clip.mp4' };
 
 function waitForever() {
@@ -28,7 +31,7 @@ beforeEach(() => jest.useFakeTimers());
 
 it('holds requests until the handshake', async () => {
   const { engineClient, messages, reportReady } = connectEngine();
-  const request = engineClient.sendRequest(...SEEK);
+  const request = engineClient.sendRequest(...SEEK_REQUEST);
   await jest.advanceTimersByTimeAsync(1000);
   expect(messages).toEqual([]);
   await reportReady();
@@ -38,7 +41,7 @@ it('holds requests until the handshake', async () => {
 it('rejects requests to an engine without WebCodecs', async () => {
   const { engineClient, reportReady } = connectEngine();
   await reportReady(false);
-  await expect(engineClient.sendRequest(...SEEK)).rejects.toMatchObject({
+  await expect(engineClient.sendRequest(...SEEK_REQUEST)).rejects.toMatchObject({
     code: 'engineUnsupported',
   });
 });
@@ -76,7 +79,9 @@ it('names the path of the file at fault', async () => {
     checkDecoders: ({ fileId }) => engine.sendRequest('getFileSize', { fileId }),
   });
   await reportReady();
-  await expect(engineClient.sendRequest(...CHECK, { files: FILES })).rejects.toMatchObject({
+  await expect(
+    engineClient.sendRequest(...CHECK_DECODERS_REQUEST, { files: FILES }),
+  ).rejects.toMatchObject({
     code: 'fileMissing',
     file: FILES.clip,
   });
@@ -87,7 +92,7 @@ it('settles a cancellation without an answer, and aborts the handler', async () 
   const { engineClient, reportReady } = connectEngine({ seekPreview });
   await reportReady();
   const controller = new AbortController();
-  const request = engineClient.sendRequest(...SEEK, { signal: controller.signal });
+  const request = engineClient.sendRequest(...SEEK_REQUEST, { signal: controller.signal });
   await jest.advanceTimersByTimeAsync(0);
   controller.abort();
 
@@ -100,7 +105,7 @@ it('times out 30 s after the last progress', async () => {
   const { engineClient, reportReady } = connectEngine({ seekPreview });
   await reportReady();
   const onError = jest.fn();
-  engineClient.sendRequest(...SEEK).catch(onError);
+  engineClient.sendRequest(...SEEK_REQUEST).catch(onError);
 
   await jest.advanceTimersByTimeAsync(29_000);
   seekPreview.mock.calls[0][1].onProgress(0.5);
@@ -114,7 +119,7 @@ it('does not count the time that the app was suspended', async () => {
   const { engineClient, reportReady } = connectEngine({ seekPreview: waitForever });
   await reportReady();
   const onError = jest.fn();
-  engineClient.sendRequest(...SEEK).catch(onError);
+  engineClient.sendRequest(...SEEK_REQUEST).catch(onError);
 
   // On resume, each timer that was pending fires once.
   await jest.runOnlyPendingTimersAsync();
@@ -125,7 +130,7 @@ it('rejects at once after an idle engine crashed', async () => {
   const { engineClient, connection } = connectEngine();
   connection.close(new RenderError('engineFailed', 'Crashed'));
   const onError = jest.fn();
-  engineClient.sendRequest(...SEEK).catch(onError);
+  engineClient.sendRequest(...SEEK_REQUEST).catch(onError);
 
   await jest.advanceTimersByTimeAsync(0);
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'engineFailed' }));
@@ -135,7 +140,7 @@ it('waits for the next engine once the crashed one is unmounted', async () => {
   const { engineClient, connection } = connectEngine();
   connection.close(new RenderError('engineFailed', 'Crashed'));
   connection.close();
-  const request = engineClient.sendRequest(...SEEK);
+  const request = engineClient.sendRequest(...SEEK_REQUEST);
 
   const { receiveMessage } = engineClient.connectEngine((message) =>
     engine.receiveMessage(message),
@@ -150,7 +155,7 @@ it.each(['', 'not JSON\n', '{"type":"unknown"}\n'])(
   async (message) => {
     const { engineClient, connection, reportReady } = connectEngine({ seekPreview: waitForever });
     await reportReady();
-    const request = engineClient.sendRequest(...SEEK);
+    const request = engineClient.sendRequest(...SEEK_REQUEST);
     await jest.advanceTimersByTimeAsync(0);
     connection.receiveMessage(message);
     await expect(request).rejects.toMatchObject({ code: 'engineFailed' });

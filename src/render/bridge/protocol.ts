@@ -11,7 +11,7 @@ const fileSchema = z.object({ fileId: z.string() });
 const bytesSchema = z.object({ base64: z.string() });
 /** An overlay's unrotated box at scale 1. Both fields are fractions of the output width. */
 const overlaySizeSchema = z.object({ width: z.number(), height: z.number() });
-/** A stretch of sound without a gap, on the source's clock. */
+/** A gapless range of audio, on the source's clock. */
 const audioRunSchema = z.object({ startMs: z.number(), durationMs: z.number() });
 
 export const errorSchema = z.object({
@@ -92,6 +92,7 @@ export const APP_METHODS = {
   },
 };
 
+export type AudioRun = z.infer<typeof audioRunSchema>;
 export type OverlaySize = z.infer<typeof overlaySizeSchema>;
 export type EngineMethods = typeof ENGINE_METHODS;
 export type AppMethods = typeof APP_METHODS;
