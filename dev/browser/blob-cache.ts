@@ -1,4 +1,4 @@
-/** Stands for the phone's cache directory, where the camera and the pickers leave files. */
+/** Emulates the phone's cache directory, where the camera and the pickers leave files. */
 const cachedBlobs = new Map<string, Blob>();
 
 /** Returns a loadable URI that ends with `extension`. */

@@ -1,13 +1,17 @@
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import type { Composition } from '@/domain/records';
-import type { RenderError, RenderErrorCode } from '@/render/render-error';
+import {
+  convertToRenderError,
+  type RenderError,
+  type RenderErrorCode,
+} from '@/render/render-error';
 
 import { formatByteCount } from './format';
 
 export const ENGINE_UNSUPPORTED_MESSAGE =
   'Video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.';
 
-const FILE_PROBLEMS: Partial<Record<RenderErrorCode, string>> = {
+const FILE_ERROR_PHRASES: Partial<Record<RenderErrorCode, string>> = {
   fileMissing: 'is no longer on this device',
   readFailed: 'could not be read',
   fileDamaged: 'is damaged or in a format that Takelet can’t open',
@@ -17,9 +21,19 @@ const FILE_PROBLEMS: Partial<Record<RenderErrorCode, string>> = {
 };
 
 /** Returns a sentence for the user about `subject`, or null if `error` is not about a file. */
-export function describeFileProblem(subject: string, error: RenderError): string | null {
-  const problem = FILE_PROBLEMS[error.code];
-  return problem === undefined ? null : `${subject} ${problem}.`;
+export function describeFileError(subject: string, error: RenderError): string | null {
+  const phrase = FILE_ERROR_PHRASES[error.code];
+  return phrase === undefined ? null : `${subject} ${phrase}.`;
+}
+
+/** Tells the user why a picked file was not added. `fileName` is undefined if the picker failed. */
+export function describeImportError(fileName: string | undefined, cause: unknown): string {
+  if (fileName === undefined) return 'Could not open that file. Try again.';
+  const subject = `“${fileName}”`;
+  const error = convertToRenderError(cause, 'readFailed');
+  const instruction =
+    error.code === 'writeFailed' ? 'Check that this device has free space.' : 'Try again.';
+  return describeFileError(subject, error) ?? `${subject} could not be added. ${instruction}`;
 }
 
 function describeFile(path: string | null, { segments, musicUri }: Composition): string {
@@ -31,9 +45,11 @@ function describeFile(path: string | null, { segments, musicUri }: Composition):
 
 /** Tells the user why `composition` could not be previewed or exported, and what to do. */
 export function describeRenderError(error: RenderError, composition: Composition): string {
-  const fileProblem = describeFileProblem(describeFile(error.file, composition), error);
-  if (fileProblem !== null) {
-    return error.code === 'readFailed' ? fileProblem : `${fileProblem} Remove it and try again.`;
+  const fileErrorMessage = describeFileError(describeFile(error.file, composition), error);
+  if (fileErrorMessage !== null) {
+    return error.code === 'readFailed'
+      ? fileErrorMessage
+      : `${fileErrorMessage} Remove it and try again.`;
   }
   switch (error.code) {
     case 'insufficientSpace':

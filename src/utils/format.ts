@@ -1,7 +1,7 @@
 import { BYTES_PER_MB } from '@/domain/limits';
 
 /** Formats as `m:ss`, rounded to the nearest second. */
-export function formatDuration(durationMs: number): string {
+export function formatMinutesSeconds(durationMs: number): string {
   const seconds = Math.round(durationMs / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
@@ -9,7 +9,7 @@ export function formatDuration(durationMs: number): string {
 /** Formats as `m:ss.t`, rounded down to a tenth of a second. */
 export function formatTimecode(timeMs: number): string {
   const tenths = Math.floor(timeMs / 100);
-  return `${formatDuration(Math.floor(tenths / 10) * 1000)}.${tenths % 10}`;
+  return `${formatMinutesSeconds(Math.floor(tenths / 10) * 1000)}.${tenths % 10}`;
 }
 
 /** Formats as seconds with one decimal, such as `2.5s`. */

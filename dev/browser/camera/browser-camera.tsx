@@ -47,13 +47,13 @@ function BrowserCameraPreview({
   useEffect(() => {
     let isCurrent = true;
     let intervalId: ReturnType<typeof setInterval> | undefined;
-    const opening = hasDevice('videoinput')
+    const sourcePromise = hasDevice('videoinput')
       .then((hasWebcam) =>
         (hasWebcam && !isSynthetic ? openWebcamSource : openSyntheticSource)(facing),
       )
       .catch((error: unknown) => logError('Opening the camera', error));
-    sourceRef.current = opening;
-    void opening.then((source) => {
+    sourceRef.current = sourcePromise;
+    void sourcePromise.then((source) => {
       if (!isCurrent) return;
       if (source) {
         drawFrame(source);
@@ -64,7 +64,7 @@ function BrowserCameraPreview({
     return () => {
       isCurrent = false;
       clearInterval(intervalId);
-      void opening.then((source) => source?.close());
+      void sourcePromise.then((source) => source?.close());
     };
   }, [facing, isSynthetic]);
 

@@ -21,7 +21,7 @@ jest.mock('@/render/probe', () => ({
 const SEED = 20270108;
 const OPEN_DELAY_MS = 1000;
 
-function makeRare(arbitrary) {
+function createRareArbitrary(arbitrary) {
   return fc.oneof({ weight: 4, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
 }
 
@@ -31,10 +31,10 @@ const faultsArbitrary = fc.record({
   rejectsEarlyStop: fc.boolean(),
   resolvesOnUnmount: fc.boolean(),
   overshootMs: fc.nat(700),
-  lostStopCount: makeRare(fc.constantFrom(1, 3, Infinity)),
-  selfStopMs: makeRare(fc.nat(5000)),
-  settleDelayMs: makeRare(fc.constantFrom(200, 2000, 9000, Infinity)),
-  rejectsAtEnd: makeRare(fc.constant(true)),
+  lostStopCount: createRareArbitrary(fc.constantFrom(1, 3, Infinity)),
+  selfStopMs: createRareArbitrary(fc.nat(5000)),
+  settleDelayMs: createRareArbitrary(fc.constantFrom(200, 2000, 9000, Infinity)),
+  rejectsAtEnd: createRareArbitrary(fc.constant(true)),
 });
 const stepArbitrary = fc.record({
   action: fc.oneof(
@@ -53,12 +53,12 @@ const stepArbitrary = fc.record({
     },
   ),
   speed: speedArbitrary,
-  countdownMs: makeRare(fc.constant(3000)),
+  countdownMs: createRareArbitrary(fc.constant(3000)),
   faults: faultsArbitrary,
   waitMs: fc.oneof(fc.nat(400), fc.nat(2000), fc.nat(8000), fc.nat(70_000)),
 });
 
-/** Plays the part of the screen: mounts views as the state machine asks, and logs each attempt. */
+/** Simulates the screen: mounts views as the state machine asks, and logs each attempt. */
 async function createSession(recordedMs) {
   const fixture = await createCaptureFixture({ recordedMs });
   const { controller, services } = fixture;

@@ -16,9 +16,9 @@ import {
 
 /** A stop that is sent sooner after the start is lost on iOS and rejects on Android. */
 export const MIN_STOP_DELAY_MS = 350;
-export const STOP_RETRY_INTERVAL_MS = 300;
+const STOP_RETRY_INTERVAL_MS = 300;
 /** The stop timeout is a count, so that time for which the app was suspended does not use it up. */
-export const MAX_STOP_COUNT = 20;
+const MAX_STOP_COUNT = 20;
 export const READY_TIMEOUT_MS = 10_000;
 /** iOS reports no end of a camera switch, and has no video connection to record during one. */
 export const SWITCH_DURATION_MS = 600;
@@ -67,7 +67,7 @@ function requestStop(state: CaptureState, nowMs: number): CaptureState {
     : { ...state, pendingStart: null };
 }
 
-/** The camera is about to go away, so an overrun ends too. */
+/** The camera is about to unmount, so an overrun ends too. */
 function forceStop(state: CaptureState, nowMs: number): CaptureState {
   const stopping = requestStop(state, nowMs);
   const { activity } = stopping;

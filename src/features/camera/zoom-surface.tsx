@@ -1,4 +1,5 @@
 import { type Dispatch, type ReactElement, type SetStateAction, useMemo } from 'react';
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -33,7 +34,7 @@ export function ZoomSurface({ zoomFactor, onChange }: ZoomSurfaceProps): ReactEl
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round((100 * Math.log(zoomFactor)) / Math.log(MAX_ZOOM_FACTOR))}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
           onChange(scaleZoom(ACCESSIBILITY_STEP ** (actionName === 'increment' ? 1 : -1)))
         }

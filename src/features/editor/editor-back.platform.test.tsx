@@ -10,7 +10,7 @@ it('closes the panel, then the selection, then the screen, and keeps the draft',
     return { remove: () => listeners.delete(listener) };
   });
   /** Uses the Back button on Android, and the control on the screen on iOS. */
-  async function goBack(testId) {
+  async function pressBack(testId) {
     if (Platform.OS === 'ios') return pressControl(testId);
     act(() => void [...listeners].reverse().some((listener) => listener()));
     await advanceTime(50);
@@ -21,16 +21,16 @@ it('closes the panel, then the selection, then the screen, and keeps the draft',
 
   await pressControl('tool-filters');
   await pressControl('filter-mono');
-  await goBack('close-panel-button');
+  await pressBack('close-panel-button');
   expect(screen.queryByTestId('filter-mono')).toBeNull();
 
   await pressControl('layers-button');
   await pressControl('layer-tile');
-  await goBack('deselect-button');
+  await pressBack('deselect-button');
   expect(screen.queryByTestId('overlay-handle')).toBeNull();
   expect(view.getPathname()).toBe('/editor');
 
-  await goBack('back-button');
+  await pressBack('back-button');
   expect(view.getPathname()).toBe('/');
   expect(await readProject()).toMatchObject({ status: 'draft', colorFilterId: 'mono' });
 });

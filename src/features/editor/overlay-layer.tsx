@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -21,8 +22,6 @@ import { SelectionFrame } from './selection-frame';
 import type { EditorPreviewState } from './use-editor-preview';
 import type { OverlayEditing } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
-
-const MAX_TAP_DISTANCE = 4;
 
 interface OverlayLayerProps {
   overlays: readonly Overlay[];

@@ -1,7 +1,7 @@
 import type { Overlay } from '@/domain/records';
 
 const RANGE_STEP_MS = 100;
-/** On a long video a step is about 1 pt wide, so whole seconds attract a handle from this far. */
+/** On a long video a step is about 1 pt wide, so a handle snaps to a whole second within this distance. */
 const SECOND_SNAP = { points: 2, maxMs: 150 };
 
 export type RangeEdge = 'startMs' | 'endMs';

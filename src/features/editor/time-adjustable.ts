@@ -1,6 +1,5 @@
 import type { ViewProps } from 'react-native';
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 
 interface TimeAdjustableOptions {
   label: string;

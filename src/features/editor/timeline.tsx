@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
@@ -15,7 +16,6 @@ import { findSegmentAtTime, TIMELINE_HEIGHT, TRACK_HEIGHT, TRACK_INSET } from '.
 import { TimelineTrack } from './timeline-track';
 import type { PreviewPlayback } from './use-preview-playback';
 
-const MAX_TAP_DISTANCE = 4;
 const OUTLINE_WIDTH = 2;
 
 interface TimelineProps {

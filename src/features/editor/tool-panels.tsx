@@ -74,7 +74,7 @@ export function ToolPanels({
     (inset) => sheetInset.set(inset),
   );
 
-  // The mixer is set by ear. Picking a music file pauses the preview, so a new file resumes it.
+  // The preview plays while the mixer is open. Picking a music file pauses the preview, so a new file resumes it.
   const setPlaying = useEffectEvent(playback.setPlaying);
   useEffect(() => {
     if (selectedToolId === 'music' && canPlay) setPlaying(true);

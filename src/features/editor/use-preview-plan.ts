@@ -24,7 +24,7 @@ export interface PreviewPlanState {
   restartEngine(): void;
 }
 
-/** Keeps the engine's preview in step with `composition` while the screen is in focus. */
+/** Keeps the engine's preview synchronized with `composition` while the screen is in focus. */
 export function usePreviewPlan(
   composition: Composition,
   playheadMs: SharedValue<number>,

@@ -1,10 +1,10 @@
 import { selectComposition } from '@/domain/composition';
+import { requireFreeSpace } from '@/utils/free-space';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import type { Composition } from '@/domain/records';
-import { convertToRenderError, RenderError, throwIfAborted } from '@/render/render-error';
+import { convertToRenderError, throwIfAborted } from '@/render/render-error';
 import { computeRenderHash } from '@/render/render-hash';
 import type { Services } from '@/services/services';
-import type { FileStorage } from '@/services/storage';
 import { applyStatusEvent } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { tryDeleteFile } from '@/utils/file-operations';
@@ -12,13 +12,6 @@ import { tryDeleteFile } from '@/utils/file-operations';
 /** Returns `outputUri` if it was rendered from the project as it is now, and otherwise null. */
 export function getCurrentOutputUri(composition: Composition): string | null {
   return composition.renderHash === computeRenderHash(composition) ? composition.outputUri : null;
-}
-
-async function requireFreeSpace(fileStorage: FileStorage): Promise<void> {
-  const freeByteCount = await fileStorage.getFreeByteCount();
-  if (freeByteCount >= MIN_EXPORT_FREE_BYTES) return;
-  const message = `freeByteCount (${freeByteCount}) is below ${MIN_EXPORT_FREE_BYTES}`;
-  throw new RenderError('insufficientSpace', message);
 }
 
 /**
@@ -55,7 +48,7 @@ export async function exportProject(
     if (currentOutputUri !== null) {
       void applyStatusEvent(store, projectId, 'export', { outputUri: null, renderHash: null });
     }
-    await requireFreeSpace(fileStorage);
+    await requireFreeSpace(fileStorage, MIN_EXPORT_FREE_BYTES);
     throwIfAborted(signal);
     onProgress(0);
     const { outputUri } = await videoRenderer.render(composition, onProgress, signal);

@@ -22,7 +22,7 @@ interface SaveFailureDialogProps {
   onDismiss(): void;
 }
 
-/** Says why a video is not in the photo library, and offers the ways forward. */
+/** Says why a video is not in the photo library, and offers the recovery actions. */
 export function SaveFailureDialog({
   videoPath,
   failure,

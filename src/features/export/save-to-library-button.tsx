@@ -9,13 +9,14 @@ import { ConfirmDialog } from '@/components/dialog';
 import { IconButton } from '@/components/icon-button';
 
 import { SaveFailureDialog } from './save-failure-dialog';
-import { type SaveStatus, useLibrarySave } from './use-library-save';
+import { type LibrarySaveStatus, useLibrarySave } from './use-library-save';
 
-const APPEARANCES: Record<SaveStatus, { label: string; caption: string; icon: LucideIcon }> = {
-  unsaved: { label: 'Save to Library', caption: 'Save', icon: Download },
-  saving: { label: 'Saving', caption: 'Saving', icon: Loader },
-  saved: { label: 'Saved', caption: 'Saved', icon: Check },
-};
+const APPEARANCES: Record<LibrarySaveStatus, { label: string; caption: string; icon: LucideIcon }> =
+  {
+    unsaved: { label: 'Save to Library', caption: 'Save', icon: Download },
+    saving: { label: 'Saving', caption: 'Saving', icon: Loader },
+    saved: { label: 'Saved', caption: 'Saved', icon: Check },
+  };
 
 interface SaveToLibraryButtonProps {
   /** A project's `outputUri` or a post's `videoUri`. */

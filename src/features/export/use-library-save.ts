@@ -13,16 +13,16 @@ import { describeSaveFailure } from './save-messages';
 import { type SaveFailure, saveToLibrary } from './save-to-library';
 import { isVideoSaved } from './video-identity';
 
-export type SaveStatus = 'unsaved' | 'saving' | 'saved';
+export type LibrarySaveStatus = 'unsaved' | 'saving' | 'saved';
 
 export interface LibrarySave {
-  status: SaveStatus;
+  status: LibrarySaveStatus;
   /** The failure to explain in a dialog. */
   failure: SaveFailure | null;
   saveVideo(): Promise<void>;
   /** Hides `failure`. A refused save still completes if the app returns with the permission. */
   hideFailure(): void;
-  /** Hides `failure` and gives up the save. */
+  /** Hides `failure` and cancels the pending save. */
   cancelSave(): void;
 }
 

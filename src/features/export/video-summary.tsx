@@ -6,7 +6,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { probeVideo } from '@/render/probe';
 import { useServices } from '@/services/services';
-import { formatByteCount, formatDuration } from '@/utils/format';
+import { formatByteCount, formatMinutesSeconds } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 
 interface VideoSummaryProps {
@@ -32,7 +32,7 @@ export function VideoSummary({ videoPath, durationMs }: VideoSummaryProps): Reac
   return (
     <View style={[styles.pill, { borderColor: palette.hairline }]}>
       <AppText variant="footnote" color="secondaryText" isCentered isNumeric testID="video-summary">
-        {[formatDuration(durationMs), ...fileDetails].join(' · ')}
+        {[formatMinutesSeconds(durationMs), ...fileDetails].join(' · ')}
       </AppText>
     </View>
   );

@@ -12,7 +12,7 @@ import { SPEED_FACTORS } from '@/domain/timeline';
 import { probeVideo, type VideoSourceInfo } from '@/render/probe';
 import { convertToRenderError, RenderError } from '@/render/render-error';
 import { useServices } from '@/services/services';
-import { describeFileProblem } from '@/utils/error-messages';
+import { describeFileError } from '@/utils/error-messages';
 
 import { FRAME_LOOKUP_OFFSET_MS } from './frame-boundaries';
 import type { PreviewMode } from './use-clip-selection';
@@ -41,7 +41,7 @@ export function ClipPreview({
   if (source instanceof RenderError) {
     return (
       <AppText variant="detail" color="white" isCentered style={styles.message}>
-        {describeFileProblem('This clip', source)}
+        {describeFileError('This clip', source)}
       </AppText>
     );
   }

@@ -1,7 +1,7 @@
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { Segment } from '@/domain/records';
 import type { RenderError } from '@/render/render-error';
-import { describeFileProblem, ENGINE_UNSUPPORTED_MESSAGE } from '@/utils/error-messages';
+import { describeFileError, ENGINE_UNSUPPORTED_MESSAGE } from '@/utils/error-messages';
 import { formatSeconds, formatTimecode } from '@/utils/format';
 
 import type { TrimEdge } from './trim-range';
@@ -40,6 +40,6 @@ export function describeRefusal(fileName: string, cause: RefusalCause): string {
     case 'engineUnsupported':
       return `${subject} can’t be opened. ${ENGINE_UNSUPPORTED_MESSAGE}`;
     default:
-      return describeFileProblem(subject, cause) ?? `${subject} could not be checked. Try again.`;
+      return describeFileError(subject, cause) ?? `${subject} could not be checked. Try again.`;
   }
 }

@@ -1,18 +1,13 @@
 import { DIRECTORIES, getExtension } from '@/domain/file-paths';
+import { requireFreeSpace } from '@/utils/free-space';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import { createSegment } from '@/domain/record-factories';
 import type { Segment } from '@/domain/records';
 import { fitSegment, getRemainingOutputMs } from '@/domain/timeline';
 import { inspectImportedVideo } from '@/render/inspect-import';
-import {
-  classifyErrors,
-  convertToRenderError,
-  isCancellationError,
-  RenderError,
-} from '@/render/render-error';
+import { classifyErrors, convertToRenderError, isCancellationError } from '@/render/render-error';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
-import type { FileStorage } from '@/services/storage';
 import { editProject } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
@@ -29,21 +24,10 @@ export interface ImportJob {
   signal: AbortSignal;
 }
 
-export interface ImportResult {
+export interface VideoImportResult {
   addedSegments: Segment[];
   /** One sentence for the user about each file that was not added. */
   refusals: string[];
-}
-
-/**
- * The picker's copy already occupies its space, so a file larger than the space that is left is
- * refused only when that space is also too small for an export.
- */
-async function requireFreeSpace(fileStorage: FileStorage, byteCount: number): Promise<void> {
-  const freeByteCount = await fileStorage.getFreeByteCount();
-  if (freeByteCount >= Math.min(byteCount, MIN_EXPORT_FREE_BYTES)) return;
-  const message = `byteCount (${byteCount}) exceeds freeByteCount (${freeByteCount})`;
-  throw new RenderError('insufficientSpace', message);
 }
 
 /** Moves `file` to `path` and appends it to the project, clamped to the limit. */
@@ -57,7 +41,9 @@ async function appendVideo(
   if (getRemainingOutputMs(getTotalDurationMs()) === 0) return { cause: 'noTimeLeft' };
 
   try {
-    await requireFreeSpace(fileStorage, file.byteCount ?? 0);
+    // The picker's copy already occupies its space, so a file larger than the free space is
+    // refused only when that space is also too small for an export.
+    await requireFreeSpace(fileStorage, Math.min(file.byteCount ?? 0, MIN_EXPORT_FREE_BYTES));
     await classifyErrors('writeFailed', path, () => fileStorage.moveFromCache(file.cacheUri, path));
     const { durationMs } = await inspectImportedVideo(fileStorage, engineClient, path, signal);
     const source = { fileUri: path, fileName: file.name, sourceDurationMs: durationMs };
@@ -82,9 +68,9 @@ export async function importVideos(
   job: ImportJob,
   files: readonly PickedFile[],
   onFileStart: (fileIndex: number) => void,
-): Promise<ImportResult> {
+): Promise<VideoImportResult> {
   const { services, store, signal } = job;
-  const result: ImportResult = { addedSegments: [], refusals: [] };
+  const result: VideoImportResult = { addedSegments: [], refusals: [] };
   for (const [fileIndex, file] of files.entries()) {
     if (!signal.aborted) {
       onFileStart(fileIndex);

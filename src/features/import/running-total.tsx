@@ -7,7 +7,7 @@ import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { Segment } from '@/domain/records';
 import { sumEffectiveMs } from '@/domain/timeline';
 import { usePalette } from '@/hooks/use-palette';
-import { formatCount, formatDuration, formatTimecode } from '@/utils/format';
+import { formatCount, formatMinutesSeconds, formatTimecode } from '@/utils/format';
 
 export function RunningTotal({ segments }: { segments: readonly Segment[] }): ReactElement {
   const palette = usePalette();
@@ -20,7 +20,7 @@ export function RunningTotal({ segments }: { segments: readonly Segment[] }): Re
         <AppText isBold isNumeric>
           {formatTimecode(totalMs)}
         </AppText>
-        {` of ${formatDuration(MAX_PROJECT_DURATION_MS)} · ${formatCount(segments.length, 'clip')}`}
+        {` of ${formatMinutesSeconds(MAX_PROJECT_DURATION_MS)} · ${formatCount(segments.length, 'clip')}`}
       </AppText>
       <View style={[styles.bar, { backgroundColor: palette.surfacePressed }]}>
         <View style={[styles.bar, { width, backgroundColor: palette.accent }]} />

@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +41,7 @@ function TrimHandle({ segment, actions, edge }: TrimBarProps & { edge: TrimEdge 
       aria-valuemax={sourceDurationMs}
       aria-valuenow={segment[edge]}
       aria-valuetext={formatFrameTime(segment[edge])}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         const range = shiftTrim(segment, edge, actionName === 'increment' ? stepMs : -stepMs);
         void actions.commitTrim(id, { target: edge, range });

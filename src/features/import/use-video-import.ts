@@ -7,7 +7,7 @@ import { useRecordStore } from '@/store/use-records';
 import { logError } from '@/utils/log-error';
 
 import { describeClamp, PICKER_FAILURE_MESSAGE } from './import-messages';
-import { type ImportResult, importVideos } from './import-videos';
+import { type VideoImportResult, importVideos } from './import-videos';
 
 export type ImportState =
   | { phase: 'idle'; refusals: string[] }
@@ -17,7 +17,7 @@ export type ImportState =
 export interface VideoImport {
   state: ImportState;
   /** Opens the picker. Resolves with null if an import is running or the screen has closed. */
-  startImport(): Promise<ImportResult | null>;
+  startImport(): Promise<VideoImportResult | null>;
   dismissRefusals(): void;
 }
 
@@ -34,7 +34,7 @@ export function useVideoImport(projectId: string, isInitiallyPicking: boolean): 
   useEffect(() => () => controllerRef.current?.abort(), []);
   useWakeLock(state.phase !== 'idle');
 
-  async function pickAndImport(signal: AbortSignal): Promise<ImportResult> {
+  async function pickAndImport(signal: AbortSignal): Promise<VideoImportResult> {
     const files = await services.mediaPicker
       .pickVideos()
       .catch((error: unknown) => logError('Picking videos', error));
@@ -44,7 +44,7 @@ export function useVideoImport(projectId: string, isInitiallyPicking: boolean): 
     );
   }
 
-  async function startImport(): Promise<ImportResult | null> {
+  async function startImport(): Promise<VideoImportResult | null> {
     if (controllerRef.current) return null;
     const { signal } = (controllerRef.current = new AbortController());
     setState({ phase: 'picking' });

@@ -1,21 +1,13 @@
 import type { MediaItem } from '@/domain/records';
 import { checkFileDecodes } from '@/render/inspect-import';
 import { probeAudioDurationMs } from '@/render/probe';
-import { convertToRenderError } from '@/render/render-error';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import { importMediaItem } from '@/store/media-item-actions';
 import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
-import { describeFileProblem } from '@/utils/error-messages';
+import { describeImportError } from '@/utils/error-messages';
 import { logError } from '@/utils/log-error';
-
-function describeFailure({ name }: PickedFile, cause: unknown): string {
-  const error = convertToRenderError(cause, 'readFailed');
-  const advice =
-    error.code === 'writeFailed' ? 'Check that this device has free space.' : 'Try again.';
-  return describeFileProblem(`“${name}”`, error) ?? `“${name}” could not be added. ${advice}`;
-}
 
 /**
  * Has the user pick an audio file, and lists it if the mounted engine decodes it. Returns null
@@ -37,10 +29,7 @@ export async function importMusic(
     });
   } catch (error) {
     logError('Importing music', error);
-    displayNotice(
-      file ? describeFailure(file, error) : 'Could not open that file. Try again.',
-      'warning',
-    );
+    displayNotice(describeImportError(file?.name, error), 'warning');
     return null;
   }
 }

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,6 @@ import { usePalette } from '@/hooks/use-palette';
 /** Each change remixes the preview's sound, so a drag reports no more often than this. */
 const CHANGE_INTERVAL_MS = 100;
 const ACCESSIBILITY_STEP = 5;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface MixerSliderProps {
   label: string;
@@ -63,7 +63,7 @@ export function MixerSlider({
       aria-valuemax={maxValue}
       aria-valuenow={shownValue}
       aria-valuetext={formatValue(shownValue)}
-      accessibilityActions={disabled ? [] : ACCESSIBILITY_ACTIONS}
+      accessibilityActions={disabled ? [] : ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         commitValue(
           shownValue + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,

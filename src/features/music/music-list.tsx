@@ -10,7 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import type { MediaItem } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
-import { formatDuration } from '@/utils/format';
+import { formatMinutesSeconds } from '@/utils/format';
 
 interface MusicOptionProps {
   name: string;
@@ -99,7 +99,7 @@ export function MusicList({
         <MusicOption
           key={item.id}
           name={item.name}
-          detail={formatDuration(item.durationMs)}
+          detail={formatMinutesSeconds(item.durationMs)}
           isSelected={item.fileUri === selectedPath}
           onSelect={() => onSelect(item.fileUri)}
           onRemove={() => onRemove(item)}

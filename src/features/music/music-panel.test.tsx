@@ -1,13 +1,13 @@
 import { createFakeEngineView } from '@dev/fakes/fake-engine';
+import { pressElement } from '@dev/jest/press';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { readStoredRecords, seedProject } from '@dev/jest/seed-records';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-async function pressControl(element) {
-  fireEvent.press(element);
-  await advanceTime(300);
+function pressControl(element) {
+  return pressElement(element, 300);
 }
 
 async function importFile(name, bytes) {

@@ -8,7 +8,7 @@ import { useServices } from '@/services/services';
 import { removeMediaItem } from '@/store/media-item-actions';
 import { editProject } from '@/store/project-actions';
 import { useRecords, useRecordStore } from '@/store/use-records';
-import { formatDuration } from '@/utils/format';
+import { formatMinutesSeconds } from '@/utils/format';
 
 import { importMusic } from './import-music';
 import { MixerSlider } from './mixer-slider';
@@ -73,7 +73,7 @@ export function MusicPanel({ composition }: { composition: Composition }): React
         accessibilityLabel="Music start"
         value={Math.round(musicOffsetMs / 1000)}
         maxValue={Math.max(1, maxOffsetSeconds)}
-        formatValue={(seconds) => formatDuration(seconds * 1000)}
+        formatValue={(seconds) => formatMinutesSeconds(seconds * 1000)}
         disabled={musicUri === null || maxOffsetSeconds < 1}
         onChange={(seconds) => applyChanges({ musicOffsetMs: seconds * 1000 })}
       />

@@ -8,8 +8,8 @@ import {
   MAX_ANIMATION_SIZE,
   parseAnimatedImage,
 } from '@/domain/animated-image';
+import { describeImportError } from '@/utils/error-messages';
 import type { MediaItem } from '@/domain/records';
-import { convertToRenderError } from '@/render/render-error';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
@@ -32,14 +32,6 @@ const REFUSAL_CAUSES: Record<AnimationErrorCode, string> = {
   size: `is wider or taller than ${MAX_ANIMATION_SIZE} pixels`,
   frameCount: `has more than ${MAX_ANIMATION_FRAME_COUNT} frames`,
 };
-
-function describeCause(error: unknown): string {
-  if (error instanceof AnimationError) return REFUSAL_CAUSES[error.code];
-  const { code } = convertToRenderError(error, 'readFailed');
-  if (code === 'fileDamaged') return REFUSAL_CAUSES.damaged;
-  const advice = code === 'writeFailed' ? 'Check that this device has free space' : 'Try again';
-  return `could not be added. ${advice}`;
-}
 
 async function readLoopDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
   const reader = await fileStorage.openReader(path);
@@ -66,11 +58,12 @@ export async function importGif(services: Services, store: RecordStore): Promise
       return durationMs;
     });
   } catch (error) {
-    if (!(error instanceof AnimationError)) logError('Importing a GIF', error);
-    displayNotice(
-      file ? `“${file.name}” ${describeCause(error)}.` : 'Could not open that file. Try again.',
-      'warning',
-    );
+    if (file && error instanceof AnimationError) {
+      displayNotice(`“${file.name}” ${REFUSAL_CAUSES[error.code]}.`, 'warning');
+    } else {
+      logError('Importing a GIF', error);
+      displayNotice(describeImportError(file?.name, error), 'warning');
+    }
     return null;
   }
 }

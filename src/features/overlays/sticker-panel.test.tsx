@@ -1,6 +1,7 @@
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
-import { openEditorTool, pressByRole, pressElement } from '@dev/jest/open-editor-tool';
+import { openEditorTool } from '@dev/jest/open-editor-tool';
+import { pressByRole, pressElement } from '@dev/jest/press';
 import { readStoredRecords } from '@dev/jest/seed-records';
 import { screen } from '@testing-library/react-native';
 

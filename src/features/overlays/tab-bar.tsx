@@ -9,7 +9,7 @@ interface TabBarProps<Name extends string> {
   label: string;
   names: readonly Name[];
   selectedName: Name;
-  /** A quieter look, for a bar below another. */
+  /** The secondary style, for a bar below another. */
   isSecondary?: boolean;
   onSelect(name: NoInfer<Name>): void;
 }

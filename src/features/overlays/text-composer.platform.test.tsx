@@ -1,5 +1,6 @@
 import { createFakeServices } from '@dev/fakes/fake-services';
-import { openEditorTool, pressByRole, pressElement } from '@dev/jest/open-editor-tool';
+import { openEditorTool } from '@dev/jest/open-editor-tool';
+import { pressByRole, pressElement } from '@dev/jest/press';
 import { advanceTime } from '@dev/jest/render-app';
 import { readStoredRecords } from '@dev/jest/seed-records';
 import { fireEvent, screen, within } from '@testing-library/react-native';

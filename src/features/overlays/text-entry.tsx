@@ -14,10 +14,10 @@ interface TextEntryProps {
 
 /** Accepts text past the limit and says so, because truncating would lose the end of a paste. */
 export function TextEntry({ text, characterCount, onChange }: TextEntryProps): ReactElement {
-  const surplusCount = characterCount - MAX_TEXT_LENGTH;
+  const excessCharacterCount = characterCount - MAX_TEXT_LENGTH;
   return (
     <View style={styles.container}>
-      <View style={[styles.field, surplusCount > 0 && styles.invalidField]}>
+      <View style={[styles.field, excessCharacterCount > 0 && styles.invalidField]}>
         <TextInput
           aria-label="Text"
           testID="text-input"
@@ -36,9 +36,9 @@ export function TextEntry({ text, characterCount, onChange }: TextEntryProps): R
           {characterCount}/{MAX_TEXT_LENGTH}
         </AppText>
       </View>
-      {surplusCount > 0 && (
+      {excessCharacterCount > 0 && (
         <AppText role="alert" variant="footnote" color="accentText">
-          Too long. Remove {formatCount(surplusCount, 'character')}.
+          Too long. Remove {formatCount(excessCharacterCount, 'character')}.
         </AppText>
       )}
     </View>

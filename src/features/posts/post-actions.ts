@@ -1,4 +1,5 @@
 import { patchRecord } from '@/domain/composition';
+import { requireFreeSpace } from '@/utils/free-space';
 import { DIRECTORIES, replaceDirectory } from '@/domain/file-paths';
 import { BYTES_PER_MB } from '@/domain/limits';
 import type { Post, Project } from '@/domain/records';
@@ -31,12 +32,7 @@ export function findCurrentPost(
 async function requireSpaceForCopy(fileStorage: FileStorage, sourcePath: string): Promise<void> {
   const byteCount = await fileStorage.getByteCount(sourcePath);
   if (byteCount === null) throw new RenderError('fileMissing', `${sourcePath} does not exist`);
-  const requiredByteCount = byteCount + RESERVED_BYTE_COUNT;
-  const freeByteCount = await fileStorage.getFreeByteCount();
-  if (freeByteCount < requiredByteCount) {
-    const message = `freeByteCount (${freeByteCount}) is below ${requiredByteCount}`;
-    throw new RenderError('insufficientSpace', message);
-  }
+  await requireFreeSpace(fileStorage, byteCount + RESERVED_BYTE_COUNT);
 }
 
 /** Gives a post its own copy of the video, so that later exports never change it. */

@@ -7,7 +7,7 @@ import { LoopingVideo } from '@/components/looping-video';
 import { HEADER_HEIGHT } from '@/components/screen-header';
 import { DARK_PALETTE, RADII, SPACING, VIDEO_ASPECT_RATIO } from '@/constants/theme';
 import type { Post } from '@/domain/records';
-import { formatDuration } from '@/utils/format';
+import { formatMinutesSeconds } from '@/utils/format';
 import { formatDay } from '@/utils/format-date';
 
 interface PostPlayerProps {
@@ -41,7 +41,7 @@ export function PostPlayer({ post, isSuspended, children }: PostPlayerProps): Re
       </View>
       <View style={styles.summary}>
         <AppText variant="footnote" isBold isNumeric>
-          {`${formatDay(post.createdAt)} · ${formatDuration(post.durationMs)}`}
+          {`${formatDay(post.createdAt)} · ${formatMinutesSeconds(post.durationMs)}`}
         </AppText>
       </View>
     </View>

@@ -23,12 +23,12 @@ import { PostRail } from './post-rail';
 
 function describeDeletion({ projects, posts }: Records, post: Post): string {
   const drafts = selectDrafts({ projects, posts: posts.filter(({ id }) => id !== post.id) });
-  const consequence = drafts.some(({ id }) => id === post.projectId)
+  const deletionMessage = drafts.some(({ id }) => id === post.projectId)
     ? 'It is removed from your profile, and its clips go back to Drafts.'
     : 'It is removed from your profile for good.';
   return post.savedToLibraryAt === null
-    ? consequence
-    : `${consequence} The copy in your photo library stays.`;
+    ? deletionMessage
+    : `${deletionMessage} The copy in your photo library stays.`;
 }
 
 function PostViewer({ post }: { post: Post }): ReactElement {

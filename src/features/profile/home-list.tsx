@@ -5,7 +5,7 @@ import { groupByProjectId, selectDrafts } from '@/domain/composition';
 import type { Project } from '@/domain/records';
 import { useRecords } from '@/store/use-records';
 
-import { DraftCard } from './draft-card';
+import { DraftRow } from './draft-row';
 import { HomeEmptyState } from './home-empty-state';
 import {
   createDraftRows,
@@ -62,7 +62,7 @@ export function HomeList({
   function renderRow({ item: row }: ListRenderItemInfo<HomeRow>): ReactElement {
     if (row.kind === 'posts') return <PostRow posts={row.posts} />;
     return (
-      <DraftCard
+      <DraftRow
         project={row.project}
         segments={segmentsByProject.get(row.project.id) ?? []}
         onOpenMenu={onOpenDraftMenu}

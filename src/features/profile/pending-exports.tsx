@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import type { Project, Segment } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { formatDuration } from '@/utils/format';
+import { formatMinutesSeconds } from '@/utils/format';
 
 import { ProjectCard } from './project-card';
 
@@ -31,7 +31,7 @@ export function PendingExports({
       <ProjectCard
         segments={segmentsByProject.get(id) ?? []}
         title="Your video is ready"
-        detail={`${formatDuration(totalDurationMs)} · Save, share or post it`}
+        detail={`${formatMinutesSeconds(totalDurationMs)} · Save, share or post it`}
         testID="pending-export-card"
         style={style}
         onPress={() => openScreen('/export', { projectId: id })}>

@@ -11,7 +11,7 @@ import { DARK_PALETTE, RADII, SPACING, VIDEO_ASPECT_RATIO } from '@/constants/th
 import type { Post } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { formatDuration } from '@/utils/format';
+import { formatMinutesSeconds } from '@/utils/format';
 import { formatDay } from '@/utils/format-date';
 
 import { GRID_COLUMN_COUNT } from './home-rows';
@@ -21,7 +21,7 @@ function PostTile({ post }: { post: Post }): ReactElement {
   const { openScreen } = useScreenNavigation();
   const palette = usePalette();
   const isMissing = useMissingFileCount([post.videoUri]) > 0;
-  const duration = formatDuration(post.durationMs);
+  const duration = formatMinutesSeconds(post.durationMs);
   const label = `${isMissing ? 'Video missing' : 'Video'}, ${duration}, ${formatDay(post.createdAt)}`;
 
   return (

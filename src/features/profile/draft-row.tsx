@@ -7,23 +7,23 @@ import { SPACING } from '@/constants/theme';
 import type { Project, Segment } from '@/domain/records';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { formatCount, formatDuration } from '@/utils/format';
+import { formatCount, formatMinutesSeconds } from '@/utils/format';
 import { formatDay, formatWeekdayTime } from '@/utils/format-date';
 
 import { ProjectCard } from './project-card';
 import { useMissingFileCount } from './use-missing-file-count';
 
-interface DraftCardProps {
+interface DraftRowProps {
   project: Project;
   segments: readonly Segment[];
   onOpenMenu(project: Project): void;
 }
 
-export const DraftCard = memo(function DraftCard({
+export const DraftRow = memo(function DraftRow({
   project,
   segments,
   onOpenMenu,
-}: DraftCardProps): ReactElement {
+}: DraftRowProps): ReactElement {
   const { openScreen } = useScreenNavigation();
   const missingCount = useMissingFileCount(segments.map(({ fileUri }) => fileUri));
   // The day is relative to the current date, which can change while the app is in the background.
@@ -32,7 +32,7 @@ export const DraftCard = memo(function DraftCard({
   const title = formatWeekdayTime(project.updatedAt);
   const details = [
     formatCount(segments.length, 'clip'),
-    formatDuration(project.totalDurationMs),
+    formatMinutesSeconds(project.totalDurationMs),
     formatDay(project.updatedAt),
   ];
 
