@@ -53,6 +53,21 @@ it('previews and stores the text with each chosen property', async () => {
   ]);
 });
 
+it.each([
+  ['Colour', 'Yellow', '#000000'],
+  ['Colour', 'Black', null],
+  ['Background', 'Red', null],
+  ['Shadow', 'None', null],
+])('gives new text with %s %s the shadow %s', async (tabName, optionName, shadowColor) => {
+  const services = createFakeServices();
+  await openEditorTool(services, 'text');
+  await typeText('Hi');
+  await pressByRole('tab', tabName);
+  await pressByRole('radio', optionName);
+  await pressElement(screen.getByTestId('text-done-button'));
+  expect((await readStoredRecords(services)).overlays).toMatchObject([{ shadowColor }]);
+});
+
 it('reopens a text and edits it in place', async () => {
   const services = createFakeServices();
   await openEditorTool(services, 'text', 29);

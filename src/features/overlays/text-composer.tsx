@@ -8,7 +8,11 @@ import { ConfirmDialog } from '@/components/dialog';
 import { ScreenHeader } from '@/components/screen-header';
 import { DARK_PALETTE } from '@/constants/theme';
 import { patchRecord } from '@/domain/composition';
-import { MAX_TEXT_LENGTH, resolveTextAppearance } from '@/domain/overlay-rules';
+import {
+  MAX_TEXT_LENGTH,
+  resolveTextAppearance,
+  type TextAppearance,
+} from '@/domain/overlay-rules';
 import type { Composition } from '@/domain/records';
 import { countCharacters } from '@/domain/text';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -28,6 +32,13 @@ interface TextComposerProps {
   onClose(overlayId: string | null): void;
 }
 
+/** Until a shadow is selected, text without a background gets one, to be legible on bright video. */
+function resolveNewAppearance(selectedFields: Partial<TextAppearance>): TextAppearance {
+  const needsShadow = !selectedFields.bgColor && selectedFields.textColor !== DARK_PALETTE.black;
+  const shadowColor = needsShadow ? DARK_PALETTE.black : null;
+  return resolveTextAppearance({ shadowColor, ...selectedFields });
+}
+
 function TextForm({ composition, overlayId, onClose }: TextComposerProps): ReactElement {
   const store = useRecordStore();
   const insets = useSafeAreaInsets();
@@ -35,10 +46,13 @@ function TextForm({ composition, overlayId, onClose }: TextComposerProps): React
   const overlay = composition.overlays.find(({ id }) => id === overlayId);
   const storedAppearance = resolveTextAppearance(overlay ?? {});
   const [typedText, setTypedText] = useState(overlay?.text ?? '');
-  const [appearance, setAppearance] = useState(storedAppearance);
+  const [selectedFields, setSelectedFields] = useState<Partial<TextAppearance>>({});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isSubmittedRef = useRef(false);
 
+  const appearance = overlay
+    ? { ...storedAppearance, ...selectedFields }
+    : resolveNewAppearance(selectedFields);
   const text = typedText.trim();
   const characterCount = countCharacters(text);
   const hasChanges = overlay
@@ -92,7 +106,7 @@ function TextForm({ composition, overlayId, onClose }: TextComposerProps): React
         />
         <TextOptions
           appearance={appearance}
-          onChange={(changes) => setAppearance((current) => ({ ...current, ...changes }))}
+          onChange={(changes) => setSelectedFields((current) => ({ ...current, ...changes }))}
         />
         <TextEntry text={typedText} characterCount={characterCount} onChange={setTypedText} />
       </KeyboardAvoidingView>
