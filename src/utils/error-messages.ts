@@ -20,6 +20,11 @@ const FILE_ERROR_PHRASES: Partial<Record<RenderErrorCode, string>> = {
   unsupportedCodec: 'uses a format that this device can’t play',
 };
 
+/** Returns whether `error` recurs until its file is removed from the project. */
+export function isPermanentFileError({ code }: RenderError): boolean {
+  return code in FILE_ERROR_PHRASES && code !== 'readFailed';
+}
+
 /** Returns a sentence for the user about `subject`, or null if `error` is not about a file. */
 export function describeFileError(subject: string, error: RenderError): string | null {
   const phrase = FILE_ERROR_PHRASES[error.code];
@@ -47,9 +52,9 @@ function describeFile(path: string | null, { segments, musicUri }: Composition):
 export function describeRenderError(error: RenderError, composition: Composition): string {
   const fileErrorMessage = describeFileError(describeFile(error.file, composition), error);
   if (fileErrorMessage !== null) {
-    return error.code === 'readFailed'
-      ? fileErrorMessage
-      : `${fileErrorMessage} Remove it and try again.`;
+    return isPermanentFileError(error)
+      ? `${fileErrorMessage} Remove it and try again.`
+      : fileErrorMessage;
   }
   switch (error.code) {
     case 'insufficientSpace':

@@ -118,7 +118,7 @@ it('offers to try again when the camera fails', async () => {
   act(() => services.camera.previewProps.onError());
   expect(screen.getByTestId('capture-button')).toBeDisabled();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try Again' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   await advanceTime();
   expect(screen.getByTestId('capture-button')).toBeEnabled();
 });

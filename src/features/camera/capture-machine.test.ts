@@ -178,7 +178,7 @@ it('never loses a finished segment, passes the limit or stays locked, in any eve
         expect.arrayContaining(describeWrittenFiles(session, (file) => file.isResolved)),
       );
 
-      // The camera records again, after Try Again if it failed, unless the project is full.
+      // The camera records again, after Retry if it failed, unless the project is full.
       controller.dispatchEvent({ type: 'remountRequested' });
       await jest.advanceTimersByTimeAsync(2 * OPEN_DELAY_MS);
       const totalMs = session.getComposition()?.totalDurationMs ?? 0;

@@ -52,7 +52,7 @@ export function Viewfinder({ controller, options }: ViewfinderProps): ReactEleme
             icon={CameraOff}
             title="The camera didn’t start"
             message="Another app may be using it.">
-            <Button label="Try Again" onPress={() => dispatchEvent({ type: 'remountRequested' })} />
+            <Button label="Retry" onPress={() => dispatchEvent({ type: 'remountRequested' })} />
           </MessageState>
         </View>
       ) : (

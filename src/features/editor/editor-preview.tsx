@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EngineSurface } from '@/components/engine-surface';
 import { MessageState } from '@/components/message-state';
 import { PortraitFrame } from '@/components/portrait-frame';
-import { DARK_PALETTE } from '@/constants/theme';
+import { DARK_PALETTE, RADII } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { describeRenderError } from '@/utils/error-messages';
@@ -33,6 +33,7 @@ export function EditorPreview({
         {(frame) => (
           <>
             <EngineSurface key={engineKey} />
+            <View style={styles.outline} />
             {isReady && renderLayer(frame)}
             {!isReady && !error && (
               <ActivityIndicator
@@ -48,7 +49,7 @@ export function EditorPreview({
         <ScrollView style={styles.error} contentContainerStyle={styles.errorContent}>
           <MessageState
             icon={TriangleAlert}
-            title="Can’t show the preview"
+            title="Could not show the preview"
             message={describeRenderError(error, composition)}>
             {composition.segments.some(({ fileUri }) => fileUri === error.file) && (
               <Button
@@ -56,7 +57,7 @@ export function EditorPreview({
                 onPress={() => openScreen('/import', { projectId: composition.id })}
               />
             )}
-            <Button label="Try Again" variant="secondary" onPress={restartEngine} />
+            <Button label="Retry" variant="secondary" onPress={restartEngine} />
           </MessageState>
         </ScrollView>
       )}
@@ -65,6 +66,14 @@ export function EditorPreview({
 }
 
 const styles = StyleSheet.create({
+  /** Marks the edges of a video whose picture is as black as the screen. */
+  outline: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADII.card,
+    borderColor: DARK_PALETTE.surface,
+    pointerEvents: 'none',
+  },
   spinner: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.sheet },
   error: { ...StyleSheet.absoluteFill, backgroundColor: DARK_PALETTE.background },
   errorContent: { flexGrow: 1 },

@@ -42,15 +42,15 @@ describe('playback', () => {
     expect(screen.getByTestId('time-display')).toHaveTextContent('0:02.0 / 0:08.0');
   });
 
-  it('explains a preview failure, and recovers with Try Again', async () => {
+  it('explains a preview failure, and recovers with Retry', async () => {
     const loadPreview = jest.fn().mockRejectedValue(new RenderError('engineFailed', 'Simulated'));
     await renderEditor({}, { loadPreview });
-    expect(screen.getByText('Can’t show the preview')).toBeOnTheScreen();
+    expect(screen.getByText('Could not show the preview')).toBeOnTheScreen();
     expect(screen.getByTestId('play-button')).toBeDisabled();
 
     loadPreview.mockResolvedValue({});
-    await fireAndSettle(screen.getByLabelText('Try Again'), 'press');
-    expect(screen.queryByText('Can’t show the preview')).toBeNull();
+    await fireAndSettle(screen.getByLabelText('Retry'), 'press');
+    expect(screen.queryByText('Could not show the preview')).toBeNull();
     expect(screen.getByTestId('play-button')).toBeEnabled();
   });
 

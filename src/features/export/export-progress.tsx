@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { EngineSurface } from '@/components/engine-surface';
 import { StoredImage } from '@/components/stored-image';
-import { SPACING } from '@/constants/theme';
+import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { useServices } from '@/services/services';
 
 import { describeRemainingTime } from './export-job';
@@ -69,6 +69,11 @@ export function ExportProgress({
 }
 
 const styles = StyleSheet.create({
-  ringContainer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  ringContainer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: DARK_PALETTE.videoControl,
+  },
   status: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
 });

@@ -1,4 +1,5 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { HomeRedirect } from '@/components/home-redirect';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,7 +14,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import type { Composition } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useComposition } from '@/store/use-records';
-import { describeRenderError } from '@/utils/error-messages';
+import { describeRenderError, isPermanentFileError } from '@/utils/error-messages';
 
 import { ExportProgress } from './export-progress';
 import { ExportResult } from './export-result';
@@ -56,13 +57,25 @@ function ExportContent({ composition }: { composition: Composition }): ReactElem
       );
     case 'failed': {
       const isBlocked = job.error.code === 'insufficientSpace';
+      const needsEdit = isPermanentFileError(job.error);
       return (
         <MessageState
           icon={isBlocked ? HardDrive : TriangleAlert}
           title={isBlocked ? 'Not enough space' : 'Could not export'}
           message={describeRenderError(job.error, composition)}>
-          <Button label="Retry" icon={RotateCw} testID="retry-button" onPress={retryExport} />
-          <Button label="Edit Video" icon={Pencil} variant="secondary" onPress={openEditor} />
+          <Button
+            label="Retry"
+            icon={RotateCw}
+            variant={needsEdit ? 'secondary' : 'primary'}
+            testID="retry-button"
+            onPress={retryExport}
+          />
+          <Button
+            label="Edit Video"
+            icon={Pencil}
+            variant={needsEdit ? 'primary' : 'secondary'}
+            onPress={openEditor}
+          />
         </MessageState>
       );
     }
@@ -73,7 +86,7 @@ export function ExportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const composition = useComposition(projectId);
   const { closeScreen } = useScreenNavigation();
-  if (!composition || composition.segments.length === 0) return <Redirect href="/" />;
+  if (!composition || composition.segments.length === 0) return <HomeRedirect />;
   return (
     <Screen>
       <ScreenHeader title="Export" onBack={closeScreen} />

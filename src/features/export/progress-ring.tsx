@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/app-text';
-import { DARK_PALETTE, RADII } from '@/constants/theme';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 
-const DIAMETER = 140;
-const STROKE_WIDTH = 10;
+const DIAMETER = 128;
+const STROKE_WIDTH = 8;
 const CENTER = DIAMETER / 2;
-const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
+const RADIUS = (DIAMETER - STROKE_WIDTH) / 2 - SPACING.sm;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
 
-/** A ring around a whole-number percentage, for use over video. `fraction` is from 0 to 1. */
+/** A ring around a whole-number percentage, on an opaque disc. `fraction` is from 0 to 1. */
 export function ProgressRing({ fraction }: { fraction: number }): ReactElement {
   const percent = Math.round(fraction * 100);
   return (
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: DARK_PALETTE.backdrop,
+    backgroundColor: DARK_PALETTE.sheet,
   },
 });

@@ -52,7 +52,7 @@ export function SaveFailureDialog({
         {failure.status === 'permissionDenied' ? (
           <OpenSettingsButton onPress={onOpenSettings} />
         ) : (
-          <Button label="Try Again" icon={RotateCw} onPress={onRetry} />
+          <Button label="Retry" icon={RotateCw} onPress={onRetry} />
         )}
         {/* iOS presents the sheet from this dialog, which must therefore outlast it. */}
         <ShareButton videoPath={videoPath} variant="button" onSettled={onDismiss} />

@@ -201,7 +201,7 @@ describe('a failure', () => {
     expect(services.photoLibrary.saveVideo).not.toHaveBeenCalled();
 
     services.fileStorage.freeByteCount = 11_000_000;
-    await pressButton('Try Again', SAVE_DURATION_MS);
+    await pressButton('Retry', SAVE_DURATION_MS);
     expect(getSaveButton()).toHaveTextContent('Saved');
   });
 
@@ -226,7 +226,7 @@ describe('a failure', () => {
     expect(services.haptics.playPattern).toHaveBeenLastCalledWith('error');
     expect(getProject()).toMatchObject({ status: 'rendered', savedToLibraryAt: null });
 
-    await pressButton('Try Again', SAVE_DURATION_MS);
+    await pressButton('Retry', SAVE_DURATION_MS);
     expect(getSaveButton()).toHaveTextContent('Saved');
   });
 });
