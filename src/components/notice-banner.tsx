@@ -42,6 +42,7 @@ export function NoticeBanner(): ReactElement | null {
           top: insets.top + HEADER_HEIGHT + SPACING.md,
           backgroundColor: palette.surface,
           borderColor: palette.hairline,
+          boxShadow: `0 6px 20px -4px ${palette.videoControl}`,
         },
       ]}>
       <Icon size={18} color={notice.kind === 'info' ? palette.text : palette[notice.kind]} />

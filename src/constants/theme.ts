@@ -19,8 +19,8 @@ const LIGHT_PALETTE = {
   success: '#248A3D',
   white: '#FFFFFF',
   black: '#000000',
-  /** Behind icons over video. */
-  videoControl: 'rgba(0, 0, 0, 0.35)',
+  /** Behind icons over video. Gives a white icon a contrast of 3:1 over a white picture. */
+  videoControl: 'rgba(0, 0, 0, 0.45)',
   /** Behind text over video, and behind dialogs. */
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };

@@ -38,18 +38,12 @@ export function HomeEmptyState({ tab, hasDrafts }: HomeEmptyStateProps): ReactEl
       icon={icon}
       title={title}
       message={hasDrafts ? 'Your clips are in Drafts. Videos that you post appear here.' : message}>
-      <View style={styles.buttonRow}>
-        <Button
-          label="Record"
-          icon={Video}
-          style={styles.button}
-          onPress={() => openScreen('/camera')}
-        />
+      <View style={styles.buttons}>
+        <Button label="Record" icon={Video} onPress={() => openScreen('/camera')} />
         <Button
           label="Import"
           icon={Images}
           variant="secondary"
-          style={styles.button}
           onPress={() => openScreen('/import', { pick: '1' })}
         />
       </View>
@@ -58,6 +52,6 @@ export function HomeEmptyState({ tab, hasDrafts }: HomeEmptyStateProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  /** Narrow enough to stay clear of the floating button on a 360 pt screen. */
+  buttons: { alignSelf: 'center', minWidth: 180, gap: SPACING.sm },
 });
