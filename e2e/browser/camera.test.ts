@@ -128,3 +128,19 @@ test('records by a held mouse button, by keys and by a bare click event', async 
   await expect(thumbnails).toHaveCount(3);
   await expect(button).toHaveAccessibleName('Start recording');
 });
+
+test('keeps its clips across a reload, and a recording across the browser’s Back', async ({
+  page,
+}) => {
+  await openCamera(page);
+  await getControl(page, 'capture-button').click();
+  await page.waitForTimeout(1200);
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Drafts, 1' })).toBeVisible();
+
+  await getControl(page, 'open-camera-button').click();
+  await recordClip(page, 1200);
+  await expect.poll(() => readDurations(page)).toHaveLength(2);
+  await page.goto(`${page.url()}&camera=synthetic`);
+  await expect(getControl(page, 'clip-thumbnail')).toHaveCount(1);
+});

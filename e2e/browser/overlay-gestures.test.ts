@@ -1,7 +1,13 @@
 import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
 
-import { exportVideo, getControl, openEditor, seedProject } from '../support/app-actions';
+import {
+  exportVideo,
+  getControl,
+  openEditor,
+  seedProject,
+  waitForTapGuard,
+} from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { captureEditorPreview } from '../support/editor-actions';
 import { generateClip } from '../support/generate-media';
@@ -149,6 +155,7 @@ test('acceptance check 7: text overlay', async ({ page }) => {
     await page.getByRole('radio', { name: optionName }).tap();
   }
   await getControl(page, 'text-done-button').tap();
+  await waitForTapGuard(page);
 
   const { width } = await getControl(page, 'timeline').boundingBox();
   await expect(getControl(page, 'range-display')).toHaveText('Shown 0.0s – 20.0s');

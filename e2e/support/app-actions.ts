@@ -19,6 +19,11 @@ export function getControl(page, testId) {
   return page.getByTestId(testId).filter({ visible: true });
 }
 
+/** Locator actions wait for the guard by themselves; input at raw coordinates needs this first. */
+export function waitForTapGuard(page) {
+  return expect(getControl(page, 'tap-guard')).toHaveCount(0);
+}
+
 /**
  * Stops the app and stores a project; returns its id. Each entry of `segments` has the local
  * `sourcePath` of its file and any segment fields.
@@ -46,6 +51,7 @@ export async function seedProject(page, { segments, overlays = [], ...projectFie
 export async function openEditor(page, projectId, options = {}) {
   await page.goto(`/editor?${new URLSearchParams({ projectId, camera: 'synthetic', ...options })}`);
   await expect(getControl(page, 'play-button')).toBeEnabled();
+  await waitForTapGuard(page);
 }
 
 export async function openCamera(page, options = {}) {

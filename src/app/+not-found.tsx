@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function NotFoundRoute(): ReactElement {
-  return <Redirect href="/" />;
-}
+export { HomeRedirect as default } from '@/components/home-redirect';

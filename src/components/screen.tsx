@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { TapGuard } from './tap-guard';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +35,7 @@ export function Screen({ isAlwaysDark, extendsToBottom, children }: ScreenProps)
           },
         ]}>
         <View style={styles.fill}>{children}</View>
+        {isFocused && <TapGuard />}
       </View>
     </ColorSchemeContext>
   );

@@ -64,6 +64,7 @@ function BrowserCameraPreview({
     return () => {
       isCurrent = false;
       clearInterval(intervalId);
+      recorderRef.current?.stop();
       void sourcePromise.then((source) => source?.close());
     };
   }, [facing, isSynthetic]);

@@ -1,5 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
+import { useRecords } from '@/store/use-records';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -17,6 +18,16 @@ export function CameraScreen(): ReactElement {
   const [projectId] = useState(() => params.projectId ?? createId());
   const { closeScreen } = useScreenNavigation();
   const permissions = useCameraAccess();
+
+  // A restored route then continues this project.
+  const router = useRouter();
+  const isStored = useRecords(({ projects }) => projects.some(({ id }) => id === projectId));
+  const needsParam = isStored && params.projectId === undefined;
+  useFocusEffect(
+    useCallback(() => {
+      if (needsParam) router.setParams({ projectId });
+    }, [needsParam, projectId, router]),
+  );
 
   return (
     <Screen isAlwaysDark>

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ConfirmDialog } from '@/components/dialog';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -31,19 +32,27 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
   const isAtLimit = useStore(controller.stateStore, hasReachedLimit);
   const hasFailed = useStore(controller.stateStore, ({ camera }) => camera.status === 'failed');
   const [reviewedId, setReviewedId] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const { segments, totalDurationMs, colorFilterId } = composition;
   const isFull = isAtLimit || getRemainingOutputMs(totalDurationMs) === 0;
   const reviewedSegment = segments.find(({ id }) => id === reviewedId);
 
+  function hasStoredSegments(): boolean {
+    return store.getState().segments.some((segment) => segment.projectId === projectId);
+  }
+
   function closeCamera(): void {
-    void controller.finishRecording().then(navigation.closeScreen);
+    void controller.finishRecording().then(() => {
+      const canRedo = history.entryStore.getState().length > 0;
+      if (canRedo && !hasStoredSegments()) setIsConfirmingDiscard(true);
+      else navigation.closeScreen();
+    });
   }
 
   async function openEditor(): Promise<void> {
     await controller.finishRecording();
-    if (!store.getState().segments.some((segment) => segment.projectId === projectId)) return;
-    navigation.continueToScreen('/editor', { projectId });
+    if (hasStoredSegments()) navigation.continueToScreen('/editor', { projectId });
   }
 
   function deleteReviewedSegment(): void {
@@ -96,6 +105,15 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
         isFull={isFull}
         onImport={() => navigation.openScreen('/import', { projectId, pick: '1' })}
       />
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title="Discard this draft?"
+          message="You undid all of its clips. Redo brings them back; closing deletes them for good."
+          confirmLabel="Discard"
+          onConfirm={navigation.closeScreen}
+          onDismiss={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </CameraFrame>
   );
 }

@@ -1,4 +1,6 @@
-import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { TapGuard } from '@/components/tap-guard';
+import { HomeRedirect } from '@/components/home-redirect';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -80,6 +82,8 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
           />
         </EditorLayout>
         <ToolTabs />
+        {/* The Text Composer's Done and Back lie over Export and Back. */}
+        {selectedToolId !== 'text' && <TapGuard />}
       </View>
       <ToolPanels
         composition={composition}
@@ -95,7 +99,7 @@ export function EditorScreen(): ReactElement {
   const [editorStore] = useState(createEditorStore);
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const composition = useComposition(projectId);
-  if (!composition || composition.segments.length === 0) return <Redirect href="/" />;
+  if (!composition || composition.segments.length === 0) return <HomeRedirect />;
   return (
     <Screen isAlwaysDark extendsToBottom>
       <EditorStoreContext value={editorStore}>

@@ -11,7 +11,6 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
@@ -71,18 +70,11 @@ export function ImportScreen(): ReactElement {
     if (opensPicker) openInitialPicker();
   }, [opensPicker]);
 
-  function handleBack(): void {
-    // The Editor, which opens this screen without the picker, cannot show an empty project.
-    if (segments.length === 0 && !opensPicker) continueToScreen('/');
-    else closeScreen();
-  }
-  useHardwareBack(handleBack);
-
   return (
     <Screen>
       {/* The back swipe on iOS would take over a drag of a trim handle. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <ScreenHeader title={opensPicker ? 'Import' : 'Clips'} onBack={handleBack}>
+      <ScreenHeader title={opensPicker ? 'Import' : 'Clips'} onBack={closeScreen}>
         {!isEmpty && (
           <Button
             label="Add"

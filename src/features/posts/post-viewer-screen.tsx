@@ -1,4 +1,5 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { HomeRedirect } from '@/components/home-redirect';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Trash from 'lucide-react-native/icons/trash';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -91,7 +92,7 @@ function PostViewer({ post }: { post: Post }): ReactElement {
 export function PostViewerScreen(): ReactElement {
   const { postId } = useLocalSearchParams<{ postId: string }>();
   const post = useRecords(({ posts }) => posts.find(({ id }) => id === postId));
-  return post ? <PostViewer post={post} /> : <Redirect href="/" />;
+  return post ? <PostViewer post={post} /> : <HomeRedirect />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,46 @@
+import { readStoredRecords } from '@dev/node/browser-storage';
+import { expect } from '@playwright/test';
+
+import { getControl, seedProject, waitForTapGuard } from '../support/app-actions';
+import { test } from '../support/browser-fixture';
+import { generateClip } from '../support/generate-media';
+
+test.beforeEach(async ({ page }) => {
+  await seedProject(page, { segments: [{ sourcePath: generateClip({ seconds: 1 }) }] });
+  await page.goto('/?camera=synthetic&tab=drafts');
+  await getControl(page, 'draft-card').click();
+  await getControl(page, 'add-clip-button').click();
+});
+
+test('the second tap of a double tap does not reach the next screen', async ({ page }) => {
+  await getControl(page, 'next-button').dblclick();
+  await waitForTapGuard(page);
+  await expect(getControl(page, 'tool-panel')).toHaveCount(0);
+
+  await getControl(page, 'tool-text').click();
+  await getControl(page, 'text-input').fill('Hello');
+  await getControl(page, 'text-done-button').dblclick();
+  await waitForTapGuard(page);
+  await expect(getControl(page, 'range-display')).toBeVisible();
+  await expect(page).toHaveURL(/\/editor/);
+});
+
+test('asks before discarding a fully undone draft, then leaves one Home', async ({ page }) => {
+  await getControl(page, 'undo-button').click();
+  await getControl(page, 'close-button').click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await getControl(page, 'redo-button').click();
+  await expect(getControl(page, 'clip-thumbnail')).toHaveCount(1);
+
+  await getControl(page, 'undo-button').click();
+  await getControl(page, 'close-button').click();
+  await getControl(page, 'confirm-button').click();
+  await expect(getControl(page, 'open-camera-button')).toBeVisible();
+  await expect(page.getByRole('main', { includeHidden: true })).toHaveCount(1);
+  expect((await readStoredRecords(page)).segments).toEqual([]);
+
+  for (const url of ['/editor?projectId=unknown', '/post?postId=unknown', '/unknown']) {
+    await page.goto(url);
+    await expect(getControl(page, 'open-camera-button')).toBeVisible();
+  }
+});
