@@ -1,4 +1,5 @@
 import { getChromiumLaunchOptions } from '@dev/node/chromium';
+import { expectAccessible } from '../support/expect-accessible';
 import { expect } from '@playwright/test';
 
 import { exportVideo, getControl, recordClip } from '../support/app-actions';
@@ -49,6 +50,7 @@ test('explains a refused browser permission, and checks again on return', async 
     page.getByRole('heading', { name: 'Allow camera and microphone access' }),
   ).toBeVisible();
   await expect(getControl(page, 'open-settings-button')).toBeVisible();
+  await expectAccessible(page);
 
   await context.grantPermissions(['camera', 'microphone']);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

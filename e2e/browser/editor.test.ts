@@ -82,7 +82,7 @@ test('each panel leaves the preview and its controls usable on a small screen', 
     const edges = boxes.flatMap(({ y, height }) => [y, y + height]);
     expect(edges).toEqual([...edges].sort((first, second) => first - second));
     expect(boxes[1].height).toBeGreaterThan(180);
-    if (['tool-filters', 'edit-clip-button'].includes(testId)) await expectAccessible(page);
+    await expectAccessible(page);
 
     await dragFinger(page, { x: 280, y: boxes[4].y + 4 }, 0, 634 - boxes[4].y);
     await expect(getControl(page, 'tool-panel')).toHaveCount(0);

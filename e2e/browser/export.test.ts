@@ -118,6 +118,7 @@ test('shows the frames of a transcode, and leaves no file after Cancel', async (
   await page.goto(`/export?projectId=${projectId}`);
   await expect(page.locator('iframe')).toBeVisible();
   await expect(getControl(page, 'export-cover')).toHaveCount(0);
+  await expectAccessible(page);
 
   await getControl(page, 'cancel-export-button').click();
   await expectStatus(page, 'draft');
@@ -137,6 +138,7 @@ test('finishes a failed export on Retry', async ({ page }) => {
   await openExport(page, { renderer: 'failing' });
   await expect(page.getByRole('heading', { name: 'Could not export' })).toBeVisible();
   await expectStatus(page, 'failed');
+  await expectAccessible(page);
 
   await getControl(page, 'retry-button').dblclick();
   await expect(getControl(page, 'save-to-library-button')).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { expectAccessible } from '../support/expect-accessible';
 
 import { exportVideo, getControl, openEditor, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
@@ -30,6 +31,7 @@ test('acceptance check 8: mixer', async ({ page }) => {
   await page.getByRole('button', { name: 'Add Music from Files' }).click();
   await (await fileChooser).setFiles(generateTone({ toneHz: 1000, extension: '.mp3' }));
   await expect(page.getByRole('slider', { name: 'Music volume' })).toBeEnabled();
+  await expectAccessible(page);
 
   await dragSliderToEnd(page, 'Voice volume', 100);
   await dragSliderToEnd(page, 'Music volume', 0);
