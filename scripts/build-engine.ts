@@ -1,39 +1,41 @@
 /** Bundles `engine/` into one self-contained HTML page, as a module that the hosts import. */
 import { createHash } from 'node:crypto';
 
-import { buildSync } from 'esbuild';
+import { type BuildOptions, buildSync } from 'esbuild';
 
 import { ROOT_DIRECTORY, writeProjectFile } from './project-files';
 
-function bundleScript(entryPath: string, define: Record<string, string> = {}): string {
+function bundleScript(
+  entryPath: string,
+  options: Pick<BuildOptions, 'define' | 'target'> = {},
+): string {
   const { outputFiles } = buildSync({
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: [entryPath],
-    define,
     bundle: true,
     minify: true,
     format: 'iife',
     target: 'safari16',
     legalComments: 'none',
     write: false,
+    ...options,
   });
   return outputFiles[0].text;
 }
 
-const script = bundleScript('engine/main.ts', {
-  PIXEL_WORKER_SCRIPT: JSON.stringify(bundleScript('engine/video/pixel-worker.ts')),
-});
-// One non-ASCII character makes Hermes store the whole page as UTF-16, at twice the size.
-// esbuild escapes them in strings, but not in regular expressions.
-const nonAsciiCharacter = /\P{ASCII}/u.exec(script)?.[0];
-if (nonAsciiCharacter) {
-  throw new Error(`script must be ASCII: write "${nonAsciiCharacter}" as a Unicode escape`);
-}
-const scriptHash = createHash('sha256').update(script).digest('base64');
+const scripts = [
+  bundleScript('engine/startup-guard.ts', { target: 'es2015' }),
+  bundleScript('engine/main.ts', {
+    define: { PIXEL_WORKER_SCRIPT: JSON.stringify(bundleScript('engine/video/pixel-worker.ts')) },
+  }),
+];
+const scriptSources = scripts.map(
+  (script) => `'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+);
 
 const contentSecurityPolicy = [
   "default-src 'none'",
-  `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
+  `script-src ${scriptSources.join(' ')} 'wasm-unsafe-eval'`,
   "style-src 'unsafe-inline'",
   'img-src data:',
   'worker-src blob:',
@@ -51,8 +53,15 @@ html, body { height: 100%; margin: 0; overflow: hidden; background: #000; }
 canvas { display: block; width: 100%; height: 100%; object-fit: contain; }
 </style>
 </head>
-<body><script>${script}</script></body>
+<body>${scripts.map((script) => `<script>${script}</script>`).join('')}</body>
 </html>`;
+
+// One non-ASCII character makes Hermes store the whole page as UTF-16, at twice the size.
+// esbuild escapes them in strings, but not in regular expressions.
+const nonAsciiCharacter = /\P{ASCII}/u.exec(html)?.[0];
+if (nonAsciiCharacter) {
+  throw new Error(`html must be ASCII: write "${nonAsciiCharacter}" as a Unicode escape`);
+}
 
 writeProjectFile(
   'src/generated/engine-html.ts',
