@@ -6,8 +6,6 @@ import { pressElement } from './press';
 import { advanceTime, renderApp } from './render-app';
 import { seedProject } from './seed-records';
 
-export { pressByRole, pressElement } from './press';
-
 /** Opens a tool in the Editor of a new 2 s project that has `stickerCount` stickers. */
 export async function openEditorTool(services, toolId, stickerCount = 0) {
   const projectId = services.createId();
