@@ -6,7 +6,7 @@ import type { Overlay, Segment } from '@/domain/records';
 import { fitSegment } from '@/domain/timeline';
 import type { Services } from '@/services/services';
 import { listRecordPaths } from '@/store/file-references';
-import { displayNotice } from '@/store/notice-store';
+import { dismissNotice, displayNotice } from '@/store/notice-store';
 import { editProject } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
@@ -66,6 +66,8 @@ export function createUndoHistory(
     redoSegment() {
       const entry = entryStore.getState().at(-1);
       if (!entry) return;
+      // The undo's notice about removed overlays no longer applies.
+      dismissNotice();
       const composition = selectComposition(store.getState(), projectId);
       const { segment } = fitSegment(entry.segment, composition?.totalDurationMs ?? 0);
       if (!segment) return displayNotice('This video is full. Delete a clip to make room.');
