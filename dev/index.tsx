@@ -12,6 +12,8 @@ import { PhoneViewport } from './browser/phone-viewport';
 import { addSampleData } from './browser/sample-data';
 
 async function startApp(): Promise<void> {
+  // On a phone, a double tap or a drag selects no text.
+  document.body.style.userSelect = 'none';
   const options = readDevOptions(location.search);
   const services = createBrowserServices(options);
   if (options.sampleData) {
