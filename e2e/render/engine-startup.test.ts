@@ -1,0 +1,27 @@
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
+import { expect, test } from '@playwright/test';
+
+import { ENGINE_HTML } from '@/generated/engine-html';
+
+async function openWithSyntaxError(url) {
+  const session = await openInChromium('about:blank');
+  // The policy allows scripts by hash, so it would block the altered one before it is parsed.
+  const body = ENGINE_HTML.replace('Content-Security-Policy', '').replace(
+    '</script></body>',
+    '@$&',
+  );
+  await session.page.route('**/engine', (route) =>
+    route.fulfill({ contentType: 'text/html', body }),
+  );
+  await session.page.goto(url);
+  return session;
+}
+
+test('an engine script that cannot be parsed is reported as unsupported', async () => {
+  const renderer = await startNodeRenderer(openWithSyntaxError);
+  const request = renderer.engineClient.sendRequest('seekPreview', { timeMs: 0 });
+  await expect(request.finally(renderer.close)).rejects.toMatchObject({
+    code: 'engineUnsupported',
+  });
+});
