@@ -22,6 +22,7 @@ const IMPORT_ZONES = [
     except: [
       './domain',
       './render/plan.ts',
+      './render/read-ahead.ts',
       './render/render-error.ts',
       './render/run-tasks.ts',
       './render/bridge/protocol.ts',

@@ -2,7 +2,6 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import {
   AudioSource,
   CustomSource,
-  type CustomSourceOptions,
   Input,
   MATROSKA,
   MP4,
@@ -18,13 +17,13 @@ import {
 } from 'mediabunny';
 
 import { OUTPUT_FRAME_RATE } from '@/render/plan';
+import { addReadAhead } from '@/render/read-ahead';
 import { isCancellationError } from '@/render/render-error';
 
 import { callApp } from './app-bridge';
 
 /** Encodes to just under one bridge message. */
 const OUTPUT_CHUNK_BYTE_COUNT = 720 * 1024;
-const READ_AHEAD_STEP_BYTE_COUNT = 16 * 1024;
 /** Small enough that a block arrives within 100 ms on a slow bridge, which keeps a preview smooth. */
 const MAX_READ_AHEAD_BYTE_COUNT = 192 * 1024;
 
@@ -40,45 +39,18 @@ export async function readFileRange(
   return fromBase64((await callApp('readFile', { fileId, start, end })).base64);
 }
 
-/** A round trip can cost a display frame, so a run of sequential reads fetches ahead. */
-function createBufferedReader(fileId: string): Pick<CustomSourceOptions, 'getSize' | 'read'> {
-  let fileByteCount = 0;
-  let block = { start: 0, bytes: new Uint8Array() as Uint8Array };
-  let previousEnd = -1;
-  let sequentialReadCount = 0;
-
-  async function readBytes(start: number, end: number): Promise<Uint8Array> {
-    sequentialReadCount = start === previousEnd ? sequentialReadCount + 1 : 0;
-    previousEnd = end;
-    const buffered =
-      start < block.start
-        ? new Uint8Array()
-        : block.bytes.subarray(start - block.start, end - block.start);
-    const fetchStart = start + buffered.length;
-    if (fetchStart === end) return buffered;
-
-    const readAheadCount = Math.min(
-      sequentialReadCount * READ_AHEAD_STEP_BYTE_COUNT,
-      MAX_READ_AHEAD_BYTE_COUNT,
-    );
-    const fetchEnd = Math.min(fileByteCount, Math.max(end, fetchStart + readAheadCount));
-    const fetched = await readFileRange(fileId, fetchStart, fetchEnd);
-    block = { start: fetchStart, bytes: fetched };
-    const bytes = new Uint8Array(end - start);
-    bytes.set(buffered);
-    bytes.set(fetched.subarray(0, end - fetchStart), buffered.length);
-    return bytes;
-  }
-
-  return { getSize: async () => (fileByteCount = await getFileSize(fileId)), read: readBytes };
-}
-
 /** Opens a demuxer that reads a video file over the bridge. The caller disposes it. */
 export function openVideoInput(fileId: string): Input {
+  let byteCount = 0;
   return new Input({
     formats: [MP4, QTFF, WEBM, MATROSKA],
     source: new CustomSource({
-      ...createBufferedReader(fileId),
+      getSize: async () => (byteCount = await getFileSize(fileId)),
+      // A round trip can cost a display frame.
+      read: addReadAhead(
+        (start, end) => readFileRange(fileId, start, Math.min(end, byteCount)),
+        MAX_READ_AHEAD_BYTE_COUNT,
+      ),
       prefetchProfile: 'fileSystem',
       handleUnhandledError: (error) => {
         if (!isCancellationError(error)) console.warn(`Prefetch of ${fileId} failed:`, error);

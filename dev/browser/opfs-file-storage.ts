@@ -1,9 +1,12 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { getFileName } from '@/domain/file-paths';
+import { addReadAhead } from '@/render/read-ahead';
 import type { FileStorage } from '@/services/storage';
 
 import { deleteCachedBlob, getCachedBlob } from './blob-cache';
+
+const MAX_READ_AHEAD_BYTE_COUNT = 4 * 2 ** 20;
 
 interface MovableFileHandle extends FileSystemFileHandle {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
@@ -78,7 +81,7 @@ export function createOpfsFileStorage(): FileStorage {
         new Uint8Array(await file.slice(start, end).arrayBuffer());
       return {
         byteCount: file.size,
-        readBytes,
+        readBytes: addReadAhead(readBytes, MAX_READ_AHEAD_BYTE_COUNT),
         readBase64: async (start, end) => toBase64(await readBytes(start, end)),
         close: () => undefined,
       };

@@ -1,5 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import { TapGuard } from './tap-guard';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PALETTES } from '@/constants/theme';
 import { ColorSchemeContext, useActiveColorScheme } from '@/hooks/use-palette';
+
+import { TapGuard } from './tap-guard';
 
 interface ScreenProps {
   isAlwaysDark?: boolean;
