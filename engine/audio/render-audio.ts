@@ -7,7 +7,7 @@ import {
 } from 'mediabunny';
 
 import type { RequestContext } from '@/render/bridge/rpc-peer';
-import type { AudioPlan } from '@/render/plan';
+import { AAC_FRAME_SAMPLE_COUNT, type AudioPlan } from '@/render/plan';
 import { throwIfAborted } from '@/render/render-error';
 
 import { runEncoder, writeMp4Output } from '../bridge-files';
@@ -15,7 +15,6 @@ import { mixAudio } from './mix-audio';
 import { getPcmRange, SAMPLE_RATE, type StereoPcm } from './pcm';
 
 const BITRATE = 160_000;
-const PACKET_LENGTH = 1024;
 const BATCH_PACKET_COUNT = 48;
 /** Extra input on both sides of a part, so that adjacent encoders choose the same windows. */
 const OVERLAP_PACKET_COUNT = 8;
@@ -51,22 +50,25 @@ async function encodePart(
   { signal, onProgress }: RequestContext,
 ): Promise<EncodedPart> {
   const inputIndex = Math.max(0, startIndex - OVERLAP_PACKET_COUNT);
-  const inputEnd = (endIndex + OVERLAP_PACKET_COUNT) * PACKET_LENGTH;
-  const input = getPcmRange(pcm, inputIndex * PACKET_LENGTH, inputEnd);
+  const inputEnd = (endIndex + OVERLAP_PACKET_COUNT) * AAC_FRAME_SAMPLE_COUNT;
+  const input = getPcmRange(pcm, inputIndex * AAC_FRAME_SAMPLE_COUNT, inputEnd);
   const part: EncodedPart = { packets: [], metadata: undefined };
   const source = new AudioSampleSource({
     codec: 'aac',
     quality: new Quality({ bitrate: BITRATE }),
     onEncodedPacket(packet, metadata) {
       part.metadata ??= metadata;
-      const index = inputIndex + Math.round((packet.timestamp * SAMPLE_RATE) / PACKET_LENGTH);
+      const index =
+        inputIndex + Math.round((packet.timestamp * SAMPLE_RATE) / AAC_FRAME_SAMPLE_COUNT);
       if (index < startIndex || index >= endIndex) return;
-      part.packets.push(packet.clone({ timestamp: (index * PACKET_LENGTH) / SAMPLE_RATE }));
+      part.packets.push(
+        packet.clone({ timestamp: (index * AAC_FRAME_SAMPLE_COUNT) / SAMPLE_RATE }),
+      );
     },
   });
 
   await runEncoder(source, async () => {
-    const batchLength = BATCH_PACKET_COUNT * PACKET_LENGTH;
+    const batchLength = BATCH_PACKET_COUNT * AAC_FRAME_SAMPLE_COUNT;
     for (let start = 0; start < input[0].length; start += batchLength) {
       throwIfAborted(signal);
       const sample = createSample(
@@ -87,7 +89,7 @@ export async function renderAudio(
   { signal, onProgress }: RequestContext,
 ): Promise<void> {
   const pcm = await mixAudio(plan);
-  const packetCount = Math.ceil(pcm[0].length / PACKET_LENGTH);
+  const packetCount = Math.ceil(pcm[0].length / AAC_FRAME_SAMPLE_COUNT);
   const partCount = Math.min(
     MAX_PART_COUNT,
     navigator.hardwareConcurrency,

@@ -1,9 +1,7 @@
 import { type EncodedPacket, EncodedPacketSink, type Input } from 'mediabunny';
 
 import { findAudioTrack } from './media-input';
-import { type ClipTiming, TIMESTAMP_TOLERANCE_MS } from './plan';
-
-export const AAC_FRAME_SAMPLE_COUNT = 1024;
+import { AAC_FRAME_SAMPLE_COUNT, type ClipTiming, TIMESTAMP_TOLERANCE_MS } from './plan';
 
 export type PacketStream = AsyncGenerator<EncodedPacket, void>;
 

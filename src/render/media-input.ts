@@ -25,14 +25,17 @@ const CACHE_BYTE_COUNT = 4 * 2 ** 20;
 /** How many files are inspected at once, to overlap the latency of their reads. */
 export const CONCURRENT_READ_COUNT = 8;
 
+/** Returns the size of the file at `path`. Rejects as `fileMissing` or `readFailed`. */
+export async function requireByteCount(fileStorage: FileStorage, path: string): Promise<number> {
+  const byteCount = await classifyErrors('readFailed', path, () => fileStorage.getByteCount(path));
+  if (byteCount === null) throw new RenderError('fileMissing', `${path} does not exist`, path);
+  return byteCount;
+}
+
 /** Opens a demuxer on a file in app storage. The caller disposes it. */
 export async function openInput(fileStorage: FileStorage, path: string): Promise<Input> {
-  const reader = await classifyErrors('readFailed', path, async () => {
-    if ((await fileStorage.getByteCount(path)) === null) {
-      throw new RenderError('fileMissing', `${path} does not exist`, path);
-    }
-    return fileStorage.openReader(path);
-  });
+  await requireByteCount(fileStorage, path);
+  const reader = await classifyErrors('readFailed', path, () => fileStorage.openReader(path));
   return new Input({
     formats: INPUT_FORMATS,
     source: new CustomSource({

@@ -9,15 +9,10 @@ import {
 
 import type { FileStorage, FileWriter } from '@/services/storage';
 
-import {
-  AAC_FRAME_SAMPLE_COUNT,
-  copyAudioPackets,
-  copyVideoPackets,
-  type PacketStream,
-} from './copy-packets';
+import { copyAudioPackets, copyVideoPackets, type PacketStream } from './copy-packets';
 import { InputPool } from './input-pool';
 import { findAudioTrack, readInput, requireVideoTrack } from './media-input';
-import type { ClipTiming } from './plan';
+import { AAC_FRAME_SAMPLE_COUNT, type ClipTiming } from './plan';
 import { inspectVideo } from './probe';
 import { RenderError } from './render-error';
 import { MAX_COPIED_FRAME_RATE } from './track-modes';

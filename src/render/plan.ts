@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { effectSelectionSchema, overlaySchema } from '@/domain/records';
 
 export const OUTPUT_FRAME_RATE = 30;
+export const AAC_FRAME_SAMPLE_COUNT = 1024;
 export const FULL_HD_SIZE = { width: 1080, height: 1920 } as const;
 export const HD_SIZE = { width: 720, height: 1280 } as const;
 /** Absorbs the rounding of trim points and container timestamps to whole milliseconds. */

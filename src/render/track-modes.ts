@@ -5,10 +5,16 @@ import type { Composition, Segment } from '@/domain/records';
 import type { TrackMode } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 
-import { AAC_FRAME_SAMPLE_COUNT, isAfterClipEnd, getClipStartSeconds } from './copy-packets';
+import { isAfterClipEnd, getClipStartSeconds } from './copy-packets';
 import { getDescriptionBytes, serializeDecoderConfig } from '@/domain/decoder-config';
 import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
-import { type ClipTiming, FULL_HD_SIZE, hasVisualEffect, type RenderPlan } from './plan';
+import {
+  AAC_FRAME_SAMPLE_COUNT,
+  type ClipTiming,
+  FULL_HD_SIZE,
+  hasVisualEffect,
+  type RenderPlan,
+} from './plan';
 import type { VideoSourceInfo } from './probe';
 import type { YieldPoint } from './yield-point';
 

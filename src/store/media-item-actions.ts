@@ -3,8 +3,8 @@ import type { MediaItem } from '@/domain/records';
 import { classifyErrors } from '@/render/render-error';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
+import { deleteCachedFiles } from '@/utils/cached-files';
 import { tryDeleteFile } from '@/utils/file-operations';
-import { tryOperation } from '@/utils/log-error';
 
 import type { RecordStore } from './record-store';
 
@@ -29,7 +29,7 @@ export async function importMediaItem(
     return item;
   } catch (error) {
     await tryDeleteFile(fileStorage, fileUri);
-    await tryOperation(`Deleting ${cacheUri}`, () => fileStorage.deleteFromCache(cacheUri));
+    await deleteCachedFiles(fileStorage, [cacheUri]);
     throw error;
   }
 }

@@ -2,7 +2,7 @@ import { DIRECTORIES } from '@/domain/file-paths';
 import type { Records } from '@/domain/records';
 import type { Services } from '@/services/services';
 import type { RecordStore } from '@/store/record-store';
-import { tryOperation } from '@/utils/log-error';
+import { deleteCachedFiles } from '@/utils/cached-files';
 
 import type { ProfileFields } from './profile-schema';
 
@@ -46,8 +46,6 @@ export async function importAvatar({
     await fileStorage.moveFromCache(scaledUri, path);
     return path;
   } finally {
-    for (const cacheUri of cacheUris) {
-      await tryOperation(`Deleting ${cacheUri}`, () => fileStorage.deleteFromCache(cacheUri));
-    }
+    await deleteCachedFiles(fileStorage, cacheUris);
   }
 }

@@ -3,7 +3,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { FileStorage, FileWriter } from '@/services/storage';
 
 import { extractAudio } from '../extract-audio';
-import { readInput } from '../media-input';
+import { readInput, requireByteCount } from '../media-input';
 import type { FileTable } from '../plan';
 import { classifyErrors, createCancellationError, RenderError } from '../render-error';
 import { createYieldPoint } from '../yield-point';
@@ -44,12 +44,7 @@ export function createFileAccess(fileStorage: FileStorage): FileAccess {
 
   const handlers: FileHandlers = {
     async getFileSize({ fileId }) {
-      const path = requirePath(fileId);
-      const byteCount = await classifyErrors('readFailed', path, () =>
-        fileStorage.getByteCount(path),
-      );
-      if (byteCount === null) throw new RenderError('fileMissing', `${path} does not exist`, path);
-      return { byteCount };
+      return { byteCount: await requireByteCount(fileStorage, requirePath(fileId)) };
     },
     readFile({ fileId, start, end }) {
       const path = requirePath(fileId);
