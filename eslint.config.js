@@ -5,30 +5,23 @@ const prettierConfig = require('eslint-config-prettier');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/jest/**'];
 const UI_LAYERS = ['./src/app', './src/features', './src/components', './src/hooks'];
 
-/** Imports run one way: app -> features -> store, render -> service interfaces -> domain. */
+/** Imports run one way: app, features, store and render, services, pipeline, domain, utils. */
 const IMPORT_ZONES = [
   { target: ['./src', './engine', './index.tsx'], from: ['./dev', './e2e', './benchmarks'] },
   { target: './src', from: './engine' },
   { target: [...UI_LAYERS, './src/store', './src/render', './dev'], from: './src/services/device' },
   { target: './src/features', from: './src/app' },
   { target: ['./src/components', './src/hooks'], from: ['./src/app', './src/features'] },
-  { target: ['./src/store', './src/render', './src/utils'], from: UI_LAYERS },
+  { target: ['./src/store', './src/render'], from: UI_LAYERS },
   { target: './src/render', from: './src/store' },
   { target: './src/services', from: [...UI_LAYERS, './src/store'] },
-  { target: './src/domain', from: './src', except: ['./domain'] },
   {
-    target: './engine',
+    target: ['./src/pipeline', './engine'],
     from: './src',
-    except: [
-      './domain',
-      './render/plan.ts',
-      './render/read-ahead.ts',
-      './render/render-error.ts',
-      './render/run-tasks.ts',
-      './render/bridge/protocol.ts',
-      './render/bridge/rpc-peer.ts',
-    ],
+    except: ['./pipeline', './domain', './utils'],
   },
+  { target: './src/domain', from: './src', except: ['./domain', './utils'] },
+  { target: './src/utils', from: './src', except: ['./utils'] },
 ];
 
 module.exports = defineConfig([
@@ -45,7 +38,24 @@ module.exports = defineConfig([
   },
   expoConfig,
   prettierConfig,
-  { rules: { 'no-empty': 'error' } },
+  {
+    rules: {
+      'no-empty': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            { pattern: '@dev/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
   // Playwright reads a fixture's dependencies from its destructured first parameter.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

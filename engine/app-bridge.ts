@@ -3,8 +3,8 @@ import {
   type AppMethods,
   ENGINE_METHODS,
   type EngineMethods,
-} from '@/render/bridge/protocol';
-import { type MethodHandlers, RpcPeer, type SendRequest } from '@/render/bridge/rpc-peer';
+} from '@/pipeline/protocol';
+import { type MethodHandlers, RpcPeer, type SendRequest } from '@/pipeline/rpc-peer';
 
 import { postToHost } from './post-to-host';
 

@@ -16,9 +16,9 @@ import {
   WEBM,
 } from 'mediabunny';
 
-import { OUTPUT_FRAME_RATE } from '@/render/plan';
-import { addReadAhead } from '@/render/read-ahead';
-import { isCancellationError } from '@/render/render-error';
+import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
+import { addReadAhead } from '@/pipeline/read-ahead';
+import { isCancellationError } from '@/pipeline/render-error';
 
 import { callApp } from './app-bridge';
 

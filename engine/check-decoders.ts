@@ -1,5 +1,5 @@
-import type { EngineMethods } from '@/render/bridge/protocol';
-import type { MethodParams } from '@/render/bridge/rpc-peer';
+import type { EngineMethods } from '@/pipeline/protocol';
+import type { MethodParams } from '@/pipeline/rpc-peer';
 
 import { decodeAudioRange } from './audio/decode-audio';
 import { FrameReader } from './video/frame-reader';

@@ -1,10 +1,10 @@
 /** The part of `generate-contact-sheet.ts` that runs in the browser. */
-import { drawSyntheticScene } from '@dev/browser/camera/synthetic-scene';
 import { VideoSample } from 'mediabunny';
 
 import { type AssetType, listAssets } from '@/domain/catalogue';
 import type { CameraFacing } from '@/domain/records';
-import { FULL_HD_SIZE } from '@/render/plan';
+import { FULL_HD_SIZE } from '@/pipeline/plan';
+import { drawSyntheticScene } from '@dev/browser/camera/synthetic-scene';
 
 import { createCanvasContext } from '../engine/compositor/canvas';
 import { drawPicture, type PictureEffects } from '../engine/effects/draw-picture';

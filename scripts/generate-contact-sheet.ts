@@ -1,9 +1,10 @@
 /** Draws every effect with the engine's code in Chromium, and saves one labelled picture. */
 import path from 'node:path';
 
-import { openInChromium } from '@dev/node/chromium';
 import { buildSync } from 'esbuild';
 import sharp from 'sharp';
+
+import { openInChromium } from '@dev/node/chromium';
 
 import { writeProjectFile } from './project-files';
 

@@ -1,8 +1,9 @@
 /** Makes a video in the dev build, and saves four of its screens side by side for the README. */
-import { getChromiumLaunchOptions } from '@dev/node/chromium';
-import { startDevBuildServer } from '@dev/node/static-server';
 import { chromium, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
+
+import { getChromiumLaunchOptions } from '@dev/node/chromium';
+import { startDevBuildServer } from '@dev/node/static-server';
 
 import { writeProjectFile } from './project-files';
 

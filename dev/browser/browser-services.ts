@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
-import { BYTES_PER_MB } from '@/domain/limits';
 import { EngineClient } from '@/render/bridge/engine-client';
 import { createVideoRenderer } from '@/render/video-renderer';
 import type { Services } from '@/services/services';
 import type { FileStorage, KeyValueStore } from '@/services/storage';
 import { displayNotice } from '@/store/notice-store';
+import { BYTES_PER_MB } from '@/utils/units';
 
-import { createFakeRenderer } from '../fakes/fake-renderer';
 import { browserBundledAssets } from './bundled-assets';
 import { createBrowserCamera } from './camera/browser-camera';
 import type { DevOptions } from './dev-options';
@@ -16,6 +15,7 @@ import { EngineFrame } from './engine-frame';
 import { browserMediaPicker } from './media-picker';
 import { createOpfsFileStorage } from './opfs-file-storage';
 import { createBrowserThumbnailExtractor } from './thumbnail-extractor';
+import { createFakeRenderer } from '../fakes/fake-renderer';
 
 function createLocalKeyValueStore({ storage }: DevOptions): KeyValueStore {
   return {

@@ -1,4 +1,4 @@
-import { getFileName } from '@/domain/file-paths';
+import { getFileName } from '@/services/file-paths';
 import type { FileStorage } from '@/services/storage';
 import type { PermissionState, PhotoLibrary, ShareSheet } from '@/services/system';
 

@@ -1,4 +1,4 @@
-import { getExtension } from '@/domain/file-paths';
+import { getExtension } from '@/services/file-paths';
 import type { MediaPicker, PickedFile } from '@/services/media';
 
 import { addCachedBlob } from './blob-cache';

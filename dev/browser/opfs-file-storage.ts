@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { getFileName } from '@/domain/file-paths';
-import { addReadAhead } from '@/render/read-ahead';
+import { addReadAhead } from '@/pipeline/read-ahead';
+import { getFileName } from '@/services/file-paths';
 import type { FileStorage } from '@/services/storage';
 
 import { deleteCachedBlob, getCachedBlob } from './blob-cache';

@@ -1,7 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { normalizeComposition } from '@/domain/composition';
-import { DIRECTORIES } from '@/domain/file-paths';
 import { createEmptyComposition, createSegment } from '@/domain/record-factories';
 import {
   type Composition,
@@ -11,11 +10,12 @@ import {
   type Segment,
 } from '@/domain/records';
 import { computeRenderHash } from '@/render/render-hash';
+import { findUnusedVideoPath } from '@/services/file-operations';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { loadRecords } from '@/store/persistence';
 import { createRecordStore } from '@/store/record-store';
 import { storeThumbnail } from '@/store/thumbnail-actions';
-import { findUnusedVideoPath } from '@/utils/file-operations';
 
 import { addCachedBlob } from './blob-cache';
 import { encodeSampleVideo, type SampleShot } from './sample-video';

@@ -1,12 +1,12 @@
 import type { InputVideoTrack } from 'mediabunny';
 
 import { readInput, requireVideoTrack } from '@/render/media-input';
+import { createCachedFiles } from '@/services/cached-files';
 import type { ThumbnailExtractor } from '@/services/media';
 import type { FileStorage } from '@/services/storage';
-import { createCachedFiles } from '@/utils/cached-files';
 
-import { decodeSamples } from '../../engine/video/decode-samples';
 import { addCachedBlob, getCachedBlob } from './blob-cache';
+import { decodeSamples } from '../../engine/video/decode-samples';
 
 async function encodeJpeg(
   { width, height }: { width: number; height: number },

@@ -5,8 +5,8 @@ import {
   type AppMethods,
   ENGINE_METHODS,
   type EngineMethods,
-} from '@/render/bridge/protocol';
-import { type MethodHandlers, RpcPeer } from '@/render/bridge/rpc-peer';
+} from '@/pipeline/protocol';
+import { type MethodHandlers, RpcPeer } from '@/pipeline/rpc-peer';
 import type { EngineViewProps } from '@/services/renderer';
 
 type EngineHandlers = MethodHandlers<EngineMethods>;

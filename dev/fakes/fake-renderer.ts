@@ -1,8 +1,8 @@
-import { DIRECTORIES } from '@/domain/file-paths';
-import { RenderError, throwIfAborted } from '@/render/render-error';
+import { RenderError, throwIfAborted } from '@/pipeline/render-error';
+import { findUnusedVideoPath } from '@/services/file-operations';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
-import { findUnusedVideoPath } from '@/utils/file-operations';
 
 const STEP_COUNT = 20;
 

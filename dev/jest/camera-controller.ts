@@ -3,8 +3,8 @@ import { createCaptureController } from '@/features/camera/capture-controller';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
 
-import { createFakeServices } from '../fakes/fake-services';
 import { seedProject } from './seed-records';
+import { createFakeServices } from '../fakes/fake-services';
 
 export const PROJECT_ID = 'project';
 

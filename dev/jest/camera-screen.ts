@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { selectComposition } from '@/domain/composition';
 
-import { createFakeServices } from '../fakes/fake-services';
 import { pressElement } from './press';
 import { renderApp } from './render-app';
 import { readStoredRecords, seedProject } from './seed-records';
+import { createFakeServices } from '../fakes/fake-services';
 
 export function pressButton(testId, waitMs = 0) {
   return pressElement(screen.getByTestId(testId), waitMs);
 }
 
-export async function recordClip(durationMs) {
+export async function recordSegment(durationMs) {
   await pressButton('capture-button', durationMs);
   await pressButton('capture-button', 100);
 }

@@ -7,10 +7,10 @@ import { selectComposition } from '@/domain/composition';
 import { createOverlay } from '@/domain/record-factories';
 import { TRACK_INSET } from '@/features/editor/timeline-layout';
 
-import { createFakeEngineView } from '../fakes/fake-engine';
-import { createFakeServices } from '../fakes/fake-services';
 import { advanceTime, renderApp } from './render-app';
 import { readStoredRecords, seedProject } from './seed-records';
+import { createFakeEngineView } from '../fakes/fake-engine';
+import { createFakeServices } from '../fakes/fake-services';
 
 export const TRACK_WIDTH = 240;
 const PREVIEW_SIZE = { width: 270, height: 480 };

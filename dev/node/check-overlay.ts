@@ -1,7 +1,7 @@
 import { type AssetType, findAsset, listAssets } from '@/domain/catalogue';
 import { MAX_OVERLAY_SCALE, MAX_TEXT_LENGTH, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import type { Overlay } from '@/domain/records';
-import { countCharacters } from '@/domain/text';
+import { countCharacters } from '@/utils/text';
 
 const HEX_COLOR_PATTERN = /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i;
 const MAX_LISTED_ID_COUNT = 60;

@@ -7,8 +7,8 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 
 import { ENGINE_HTML } from '@/generated/engine-html';
+import { RenderError } from '@/pipeline/render-error';
 import type { EngineClient } from '@/render/bridge/engine-client';
-import { RenderError } from '@/render/render-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 /** Relays strings between the engine's iframe and a WebSocket. */

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { RenderError } from '@/render/render-error';
+import { RenderError } from '@/pipeline/render-error';
 
 import { openInChromium } from './chromium';
 import { startNodeRenderer } from './node-renderer';

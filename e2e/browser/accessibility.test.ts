@@ -5,10 +5,10 @@ import { closePanel, getControl, openEditor, seedProject } from '../support/app-
 import { test } from '../support/browser-fixture';
 import { openPanel } from '../support/editor-actions';
 import { expectAccessible } from '../support/expect-accessible';
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 
 test.beforeEach(async ({ page }) => {
-  const segments = [{ sourcePath: generateClip({ seconds: 1 }) }];
+  const segments = [{ sourcePath: generateSegment({ seconds: 1 }) }];
   await openEditor(page, await seedProject(page, { segments }));
 });
 

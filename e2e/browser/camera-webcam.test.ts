@@ -1,9 +1,10 @@
-import { getChromiumLaunchOptions } from '@dev/node/chromium';
-import { expectAccessible } from '../support/expect-accessible';
 import { expect } from '@playwright/test';
 
-import { exportVideo, getControl, recordClip } from '../support/app-actions';
+import { getChromiumLaunchOptions } from '@dev/node/chromium';
+
+import { exportVideo, getControl, recordSegment } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
+import { expectAccessible } from '../support/expect-accessible';
 import {
   decodeFrames,
   getDominantChannel,
@@ -27,9 +28,9 @@ test.use({
 test('records from two webcams, cropped to 9:16', async ({ page, context }) => {
   await context.grantPermissions(['camera', 'microphone']);
   await page.goto('/camera');
-  await recordClip(page, 1500);
+  await recordSegment(page, 1500);
   await getControl(page, 'switch-camera-button').click();
-  await recordClip(page, 2500);
+  await recordSegment(page, 2500);
   await getControl(page, 'next-button').click();
   const videoPath = await exportVideo(page);
 

@@ -1,9 +1,9 @@
-import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
 
 import { formatTimecode } from '@/utils/format';
+import { readStoredRecords } from '@dev/node/browser-storage';
 
-import { exportVideo, getControl, openCamera, recordClip } from '../support/app-actions';
+import { exportVideo, getControl, openCamera, recordSegment } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { decodeAudio, measureRms, sliceSamples } from '../support/inspect-audio';
 import {
@@ -30,8 +30,8 @@ async function readDurations(page) {
 
 test('acceptance check 2: recording limit', async ({ page }) => {
   await openCamera(page);
-  await recordClip(page, 25_000);
-  await recordClip(page, 25_000);
+  await recordSegment(page, 25_000);
+  await recordSegment(page, 25_000);
   await getControl(page, 'capture-button').click();
   // The third clip would run for 20 s, but it ends without a tap.
   await expect(getControl(page, 'clip-thumbnail')).toHaveCount(3, { timeout: 20_000 });
@@ -53,7 +53,7 @@ test('acceptance check 3: slow speed', async ({ page }) => {
   await openCamera(page);
   await getControl(page, 'speed-slow').click();
   await expect(getControl(page, 'remaining-time')).toHaveText('30.0s left to film');
-  await recordClip(page, 10_000);
+  await recordSegment(page, 10_000);
 
   const [{ speed, sourceDurationMs, effectiveMs }] = (await readStoredRecords(page)).segments;
   expect(speed).toBe('slow');
@@ -72,9 +72,9 @@ test('acceptance check 3: slow speed', async ({ page }) => {
 
 test('acceptance check 4: front and back joined', async ({ page }) => {
   await openCamera(page);
-  await recordClip(page, 2000);
+  await recordSegment(page, 2000);
   await getControl(page, 'switch-camera-button').click();
-  await recordClip(page, 2000);
+  await recordSegment(page, 2000);
   const previewPath = test.info().outputPath('preview.png');
   await getControl(page, 'viewfinder').screenshot({ path: previewPath });
   await getControl(page, 'next-button').click();
@@ -98,7 +98,7 @@ test('acceptance check 4: front and back joined', async ({ page }) => {
 
 test('acceptance check 5: undo', async ({ page }) => {
   await openCamera(page);
-  for (let index = 0; index < 3; index++) await recordClip(page, 1200);
+  for (let index = 0; index < 3; index++) await recordSegment(page, 1200);
   const [firstMs, secondMs, thirdMs] = await readDurations(page);
 
   await getControl(page, 'undo-button').click();
@@ -139,7 +139,7 @@ test('keeps its clips across a reload, and a recording across the browser’s Ba
   await expect(page.getByRole('tab', { name: 'Drafts, 1' })).toBeVisible();
 
   await getControl(page, 'open-camera-button').click();
-  await recordClip(page, 1200);
+  await recordSegment(page, 1200);
   await expect.poll(() => readDurations(page)).toHaveLength(2);
   await page.goto(`${page.url()}&camera=synthetic`);
   await expect(getControl(page, 'clip-thumbnail')).toHaveCount(1);

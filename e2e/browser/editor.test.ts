@@ -1,18 +1,19 @@
-import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
+
+import { readStoredRecords } from '@dev/node/browser-storage';
 
 import { getControl, openEditor, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { captureEditorPreview, openPanel } from '../support/editor-actions';
 import { expectAccessible } from '../support/expect-accessible';
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import { getDominantChannel, getPixel, readFrameIndex } from '../support/inspect-video';
 import { dragFinger } from '../support/touch';
 
 test.use({ hasTouch: true });
 
-async function openTwoClips(page, fields = {}) {
-  const segments = ['red', 'blue'].map((color) => ({ sourcePath: generateClip({ color }) }));
+async function openTwoSegments(page, fields = {}) {
+  const segments = ['red', 'blue'].map((color) => ({ sourcePath: generateSegment({ color }) }));
   const projectId = await seedProject(page, { segments, ...fields });
   await openEditor(page, projectId);
   return projectId;
@@ -29,7 +30,7 @@ async function scrubToFraction(page, fraction) {
 }
 
 test('plays, pauses on the frame at the playhead, and scrubs', async ({ page }) => {
-  await openTwoClips(page);
+  await openTwoSegments(page);
   await getControl(page, 'play-button').tap();
   await expect(getControl(page, 'time-display')).toHaveText(/^0:0[23]/);
   await getControl(page, 'preview').tap();
@@ -48,7 +49,7 @@ test('plays, pauses on the frame at the playhead, and scrubs', async ({ page }) 
 });
 
 test('changes the speed of a tapped clip, and Back keeps the draft', async ({ page }) => {
-  const projectId = await openTwoClips(page);
+  const projectId = await openTwoSegments(page);
   await getControl(page, 'timeline').tap({ position: { x: 200, y: 20 } });
   await expect(getControl(page, 'selected-clip')).toHaveText('Clip 2 of 2 · 2.0s');
   await getControl(page, 'clip-speed-slow').tap();
@@ -70,7 +71,7 @@ test('each panel leaves the preview and its controls usable on a small screen', 
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  await openTwoClips(page, { overlays: [{ kind: 'text', text: 'Hello', endMs: 4000 }] });
+  await openTwoSegments(page, { overlays: [{ kind: 'text', text: 'Hello', endMs: 4000 }] });
 
   for (const testId of ['tool-filters', 'tool-music', 'tool-stickers', 'edit-clip-button']) {
     await openPanel(page, testId);

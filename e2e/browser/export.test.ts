@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
 
-import { formatVideoFileName } from '@/domain/file-paths';
+import { formatVideoFileName } from '@/services/file-paths';
+import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
 
 import { downloadVideo, getControl, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { expectAccessible } from '../support/expect-accessible';
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import {
   decodeFrames,
   getDecodeErrors,
@@ -22,7 +22,7 @@ const SOURCE_METADATA = { location: '+48.8577+002.2950/', make: 'Acme Phones', t
 
 /** Opens the Export screen of a new one-second project, and returns the list of downloads. */
 async function openExport(page, devOptions = {}, segmentFields = {}) {
-  const sourcePath = generateClip({
+  const sourcePath = generateSegment({
     seconds: 1,
     color: 'red',
     extension: '.mov',
@@ -113,7 +113,7 @@ test('keeps the video and Saved across a restart, and shares the same file', asy
 });
 
 test('shows the frames of a transcode, and leaves no file after Cancel', async ({ page }) => {
-  const segment = { sourcePath: generateClip({ seconds: 10 }), speed: 'slow' };
+  const segment = { sourcePath: generateSegment({ seconds: 10 }), speed: 'slow' };
   const projectId = await seedProject(page, { splitId: 'nine', segments: Array(3).fill(segment) });
   await page.goto(`/export?projectId=${projectId}`);
   await expect(page.locator('iframe')).toBeVisible();

@@ -1,10 +1,11 @@
-import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
+
+import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
 
 import { exportVideo, getControl, openCamera } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { expectAccessible } from '../support/expect-accessible';
-import { generateClip, generateTone } from '../support/generate-media';
+import { generateSegment, generateTone } from '../support/generate-media';
 import { dragAlongFilmstrip, pickVideos } from '../support/import-actions';
 import { decodeAudio, measureToneAmplitude, sliceSamples } from '../support/inspect-audio';
 import { decodeFrames, readFrameIndex } from '../support/inspect-video';
@@ -31,7 +32,7 @@ async function readPreviewFrameIndex(page) {
 }
 
 test('acceptance check 6: import and trim', async ({ page }) => {
-  const clipPath = generateClip({ seconds: 40, size: '72x128', audio: null });
+  const clipPath = generateSegment({ seconds: 40, size: '72x128', audio: null });
   await importFromHome(page, { 'first.mp4': clipPath, 'second.MP4': clipPath });
 
   await expect(getControl(page, 'notice')).toHaveText(
@@ -57,8 +58,8 @@ test('previews and exports the frames chosen by dragging, stepping and reorderin
   page,
 }) => {
   await importFromHome(page, {
-    'a.mp4': generateClip({ seconds: 0.5, toneHz: 1000 }),
-    'b.mp4': generateClip(),
+    'a.mp4': generateSegment({ seconds: 0.5, toneHz: 1000 }),
+    'b.mp4': generateSegment(),
   });
   await page.getByRole('button', { name: 'Move clip 2 earlier' }).click();
   await dragAlongFilmstrip(page, page.getByRole('slider', { name: 'Start of clip 1' }), 0.35);
@@ -90,8 +91,8 @@ test('imports from the Camera, and names each refused file with its cause', asyn
   await openCamera(page);
   await pickVideos(page, page.getByRole('button', { name: /^Import/ }), {
     'song.mp4': generateTone({ extension: '.mp4' }),
-    'good.mp4': generateClip(),
-    'old.mp4': generateClip({ seconds: 0.5, outputArgs: ['-c:v', 'mpeg4'] }),
+    'good.mp4': generateSegment(),
+    'old.mp4': generateSegment({ seconds: 0.5, outputArgs: ['-c:v', 'mpeg4'] }),
     'notes.mov': __filename,
   });
   await expect(getControl(page, 'refusal-list')).toHaveText(

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import { expectAccessible } from '../support/expect-accessible';
 
 import { exportVideo, getControl, openEditor, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
-import { generateClip, generateTone } from '../support/generate-media';
+import { expectAccessible } from '../support/expect-accessible';
+import { generateSegment, generateTone } from '../support/generate-media';
 import { decodeAudio, measureToneAmplitude, sliceSamples } from '../support/inspect-audio';
 
 async function dragSliderToEnd(page, name, expectedValue) {
@@ -24,7 +24,7 @@ async function exportAndMeasure(page) {
 test('acceptance check 8: mixer', async ({ page }) => {
   await openEditor(
     page,
-    await seedProject(page, { segments: [{ sourcePath: generateClip({ toneHz: 440 }) }] }),
+    await seedProject(page, { segments: [{ sourcePath: generateSegment({ toneHz: 440 }) }] }),
   );
   await getControl(page, 'tool-music').click();
   const fileChooser = page.waitForEvent('filechooser');

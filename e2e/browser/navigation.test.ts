@@ -1,12 +1,13 @@
-import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
+
+import { readStoredRecords } from '@dev/node/browser-storage';
 
 import { getControl, seedProject, waitForTapGuard } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 
 test.beforeEach(async ({ page }) => {
-  await seedProject(page, { segments: [{ sourcePath: generateClip({ seconds: 1 }) }] });
+  await seedProject(page, { segments: [{ sourcePath: generateSegment({ seconds: 1 }) }] });
   await page.goto('/?camera=synthetic&tab=drafts');
   await getControl(page, 'draft-card').click();
   await getControl(page, 'add-clip-button').click();

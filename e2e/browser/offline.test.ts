@@ -5,7 +5,7 @@ import {
   downloadVideo,
   getControl,
   openCamera,
-  recordClip,
+  recordSegment,
 } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { openPanel } from '../support/editor-actions';
@@ -34,7 +34,7 @@ test('acceptance check 11: offline', async ({ page, context, baseURL }) => {
   const networkRequests = await enableAirplaneMode(context, baseURL);
   await openCamera(page);
   expect(await page.evaluate(() => navigator.onLine)).toBe(false);
-  await recordClip(page, 1200);
+  await recordSegment(page, 1200);
   await getControl(page, 'next-button').click();
 
   await openPanel(page, 'tool-filters');

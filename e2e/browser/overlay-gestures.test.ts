@@ -1,5 +1,6 @@
-import { readStoredRecords } from '@dev/node/browser-storage';
 import { expect } from '@playwright/test';
+
+import { readStoredRecords } from '@dev/node/browser-storage';
 
 import {
   exportVideo,
@@ -10,7 +11,7 @@ import {
 } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { captureEditorPreview } from '../support/editor-actions';
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import { decodeFrames } from '../support/inspect-video';
 import { dragFinger, getCenter, moveFingers } from '../support/touch';
 
@@ -20,7 +21,7 @@ const GREEN_BOX = { kind: 'text', text: 'Takelet', textColor: '#00FF00', bgColor
 test.use({ hasTouch: true });
 
 async function openBlackProject(page, seconds, overlays = []) {
-  const sourcePath = generateClip({ seconds, video: 'color=c=black:s=90x160:r=30' });
+  const sourcePath = generateSegment({ seconds, video: 'color=c=black:s=90x160:r=30' });
   await openEditor(page, await seedProject(page, { segments: [{ sourcePath }], overlays }));
 }
 

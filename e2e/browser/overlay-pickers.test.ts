@@ -1,10 +1,11 @@
-import { createGifBytes } from '@dev/fakes/gif-bytes';
-import { expectAccessible } from '../support/expect-accessible';
 import { expect } from '@playwright/test';
+
+import { createGifBytes } from '@dev/fakes/gif-bytes';
 
 import { exportVideo, getControl, openEditor, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
-import { generateClip } from '../support/generate-media';
+import { expectAccessible } from '../support/expect-accessible';
+import { generateSegment } from '../support/generate-media';
 import { decodeFrames, getDominantChannel, getPixel } from '../support/inspect-video';
 
 async function importFile(page, name, bytes) {
@@ -16,7 +17,7 @@ async function importFile(page, name, bytes) {
 }
 
 test('a picked emoji and an imported GIF are in the exported video', async ({ page }) => {
-  const sourcePath = generateClip({ seconds: 1, color: 'green' });
+  const sourcePath = generateSegment({ seconds: 1, color: 'green' });
   await openEditor(page, await seedProject(page, { segments: [{ sourcePath }] }));
 
   await getControl(page, 'tool-stickers').click();

@@ -1,13 +1,13 @@
-import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
-import { generateMedia } from '@dev/node/ffmpeg';
 import { expect } from '@playwright/test';
 
 import { collectReferencedPaths } from '@/store/file-references';
+import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
+import { generateMedia } from '@dev/node/ffmpeg';
 
 import { getControl, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { expectAccessible } from '../support/expect-accessible';
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 
 test('acceptance check 1: first launch', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
@@ -25,7 +25,7 @@ test('acceptance check 1: first launch', async ({ page }) => {
 
 test('acceptance check 10: post, like and delete', async ({ page }) => {
   const projectId = await seedProject(page, {
-    segments: [{ sourcePath: generateClip({ seconds: 1 }) }],
+    segments: [{ sourcePath: generateSegment({ seconds: 1 }) }],
   });
   await page.goto(`/export?projectId=${projectId}`);
   await getControl(page, 'post-button').dblclick();
@@ -61,7 +61,7 @@ test('acceptance check 10: post, like and delete', async ({ page }) => {
 
 test('sample data is added once, and keeps an edited profile and a draft', async ({ page }) => {
   const projectId = await seedProject(page, {
-    segments: [{ sourcePath: generateClip({ seconds: 1 }) }],
+    segments: [{ sourcePath: generateSegment({ seconds: 1 }) }],
   });
   const photoPath = generateMedia(
     ['-f', 'lavfi', '-i', 'testsrc2=s=2048x1536', '-frames:v', '1'],

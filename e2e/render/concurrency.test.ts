@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import { decodeFrames, getDecodeErrors, readFrameIndex } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
@@ -18,7 +18,7 @@ test('keeps every frame when parallel encoders differ in their parameter sets', 
   renderer,
 }) => {
   const input = {
-    segments: [{ fileUri: generateClip({ seconds: 4.2, size: '72x128' }), trimStartMs: 100 }],
+    segments: [{ fileUri: generateSegment({ seconds: 4.2, size: '72x128' }), trimStartMs: 100 }],
   };
   await renderer.loadProject(input);
   const [, engineFrame] = renderer.session.page.frames();
@@ -36,7 +36,7 @@ test('keeps every frame when parallel encoders differ in their parameter sets', 
 test('keeps the audio track of a running export while another is prepared', async ({
   renderer,
 }) => {
-  const segments = [{ fileUri: generateClip({ size: '72x128' }) }];
+  const segments = [{ fileUri: generateSegment({ size: '72x128' }) }];
   const otherProject = await renderer.loadProject({ segments, project: { voiceVolume: 31 } });
   const { openWriter } = renderer.fileStorage;
   let preparation;

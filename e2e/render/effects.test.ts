@@ -1,12 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { setRotation } from '@dev/node/rotation';
 import { expect } from '@playwright/test';
 
 import { listAssets } from '@/domain/catalogue';
+import { setRotation } from '@dev/node/rotation';
 
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import { compareFrames, decodeFrames, getPixel } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
@@ -50,8 +50,8 @@ const BT709_ARGS = [
 ];
 
 /** Returns a silent clip that repeats the first frame of the lavfi graph `picture`. */
-function generateStillClip(picture, seconds = 1.2) {
-  return generateClip({
+function generateStillSegment(picture, seconds = 1.2) {
+  return generateSegment({
     video: `${picture},trim=end_frame=1,loop=-1:1`,
     seconds,
     audio: null,
@@ -60,15 +60,15 @@ function generateStillClip(picture, seconds = 1.2) {
 }
 
 /** Colour ramps under a checkerboard: every region differs, and has sharp edges. */
-function generatePatternClip() {
+function generatePatternSegment() {
   const checker = '70*mod(floor(X/30)+floor(Y/20),2)';
-  return generateStillClip(
+  return generateStillSegment(
     `color=s=360x640:r=30,format=gbrp,geq=r='20+150*X/W+${checker}':g='20+150*Y/H+${checker}':b='150-110*X/W+${checker}'`,
   );
 }
 
-function generateSolidClip(color, size = '360x640', seconds) {
-  return generateStillClip(`color=c=${color}:s=${size}:r=30,format=gbrp`, seconds);
+function generateSolidSegment(color, size = '360x640', seconds) {
+  return generateStillSegment(`color=c=${color}:s=${size}:r=30,format=gbrp`, seconds);
 }
 
 async function previewEffects(renderer, fileUri, project, size) {
@@ -109,7 +109,7 @@ for (const [type, field] of Object.entries(EFFECT_FIELDS)) {
   test(`every ${type} is distinct, and the same in preview and thumbnail @webkit`, async ({
     renderer,
   }) => {
-    const fileUri = generatePatternClip();
+    const fileUri = generatePatternSegment();
     const frames = new Map([['none', await previewEffects(renderer, fileUri, {})]]);
     for (const { id } of listAssets(type)) {
       const frame = await previewEffects(renderer, fileUri, { [field]: id });
@@ -131,7 +131,7 @@ for (const [type, field] of Object.entries(EFFECT_FIELDS)) {
 }
 
 test('the preview matches the export with all tools on @webkit', async ({ renderer }) => {
-  const fileUri = generatePatternClip();
+  const fileUri = generatePatternSegment();
   const input = {
     project: ALL_EFFECTS,
     segments: [
@@ -151,27 +151,27 @@ test('the preview matches the export with all tools on @webkit', async ({ render
 });
 
 test('blur and vignette apply only to their clip @webkit', async ({ renderer }) => {
-  const fileUri = generateStillClip(
+  const fileUri = generateStillSegment(
     'color=c=white:s=360x640:r=30,drawbox=x=176:y=280:w=8:h=80:c=black:t=fill',
   );
-  const clipEffects = [
+  const segmentEffects = [
     { blur: true, vignette: false },
     { blur: false, vignette: true },
     { blur: false, vignette: false },
   ];
   const { outputPath } = await renderer.renderProject({
-    segments: clipEffects.map((effects) => ({ fileUri, trimEndMs: 500, ...effects })),
+    segments: segmentEffects.map((effects) => ({ fileUri, trimEndMs: 500, ...effects })),
   });
   const detectedEffects = decodeFrames(outputPath, { width: 180, height: 320 }).map((frame) => ({
     blur: getPixel(frame, 0.5, 0.5)[1] > 80 && getPixel(frame, 0.525, 0.5)[1] < 230,
     vignette: getPixel(frame, 0.02, 0.02)[1] < 128 && getPixel(frame, 0.4, 0.5)[1] > 240,
   }));
-  expect(detectedEffects).toEqual(clipEffects.flatMap((effects) => Array(15).fill(effects)));
+  expect(detectedEffects).toEqual(segmentEffects.flatMap((effects) => Array(15).fill(effects)));
 });
 
 for (const size of ['360x640', '640x360']) {
   test(`split tiles crop a ${size} source without stretching it @webkit`, async ({ renderer }) => {
-    const fileUri = generateStillClip(
+    const fileUri = generateStillSegment(
       `color=c=0x404040:s=${size}:r=30,drawbox=x=iw/2-60:y=ih/2-60:w=120:h=120:c=white:t=fill`,
     );
     const grids = {
@@ -204,7 +204,7 @@ for (const size of ['360x640', '640x360']) {
 
 test('motions leave no empty pixel throughout their period @webkit', async ({ renderer }) => {
   const { page } = renderer.session;
-  const fileUri = generateSolidClip('white', '90x160', 5.5);
+  const fileUri = generateSolidSegment('white', '90x160', 5.5);
   for (const { id } of listAssets('motion')) {
     await renderer.loadPreview({ project: { motionId: id }, segments: [{ fileUri }] });
     for (let timeMs = 0; timeMs <= 5400; timeMs += 200) {
@@ -228,7 +228,7 @@ test('motions leave no empty pixel throughout their period @webkit', async ({ re
 
 test('a rotated recording is drawn upright, whole or cropped @webkit', async ({ renderer }) => {
   // Rotated, it has the size of the preview, so it is drawn at 1:1.
-  const sourcePath = generateStillClip('testsrc=s=960x540:r=30', 1.1);
+  const sourcePath = generateStillSegment('testsrc=s=960x540:r=30', 1.1);
   for (const degrees of [90, 270]) {
     const fileUri = setRotation(sourcePath, degrees);
     const [expected] = decodeFrames(fileUri);
@@ -243,8 +243,8 @@ test('a rotated recording is drawn upright, whole or cropped @webkit', async ({ 
 
 test('letterbox bars stay black @webkit', async ({ renderer }) => {
   const segments = [
-    { fileUri: generateSolidClip('white'), trimEndMs: 500 },
-    { fileUri: generateSolidClip('white', '640x360'), blur: true, vignette: true },
+    { fileUri: generateSolidSegment('white'), trimEndMs: 500 },
+    { fileUri: generateSolidSegment('white', '640x360'), blur: true, vignette: true },
   ];
   await renderer.loadPreview({ project: { colorFilterId: 'fade', motionId: 'rotate' }, segments });
   await renderer.engineClient.sendRequest('seekPreview', { timeMs: 0 });
@@ -256,7 +256,7 @@ test('letterbox bars stay black @webkit', async ({ renderer }) => {
 });
 
 test('frames leave the centre of the picture unchanged @webkit', async ({ renderer }) => {
-  const fileUri = generateSolidClip('gray');
+  const fileUri = generateSolidSegment('gray');
   for (const { id } of listAssets('frame')) {
     const frame = await previewEffects(
       renderer,
@@ -271,7 +271,7 @@ test('frames leave the centre of the picture unchanged @webkit', async ({ render
 });
 
 test('drawing is a pure function of time @webkit', async ({ renderer }) => {
-  const segments = [{ fileUri: generatePatternClip(), blur: true, vignette: true }];
+  const segments = [{ fileUri: generatePatternSegment(), blur: true, vignette: true }];
   for (const { id } of listAssets('style')) {
     const input = { project: { ...ALL_EFFECTS, styleId: id }, segments };
     await renderer.loadPreview(input);
@@ -280,7 +280,7 @@ test('drawing is a pure function of time @webkit', async ({ renderer }) => {
     await renderer.engineClient.sendRequest('seekPreview', { timeMs: 100 });
     await captureThumbnail(renderer, { ...ALL_EFFECTS, splitId: 'blur', motionId: 'grid-box' });
     await renderer.engineClient.sendRequest('seekPreview', { timeMs: 700 });
-    await renderer.loadPreview({ segments: [{ fileUri: generateSolidClip('white') }] });
+    await renderer.loadPreview({ segments: [{ fileUri: generateSolidSegment('white') }] });
 
     await renderer.loadPreview(input);
     expect(

@@ -1,8 +1,8 @@
-import { openInChromium } from '@dev/node/chromium';
-import { startNodeRenderer } from '@dev/node/node-renderer';
 import { expect, test } from '@playwright/test';
 
 import { ENGINE_HTML } from '@/generated/engine-html';
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
 
 async function openWithSyntaxError(url) {
   const session = await openInChromium('about:blank');

@@ -1,15 +1,16 @@
-import { generateMedia } from '@dev/node/ffmpeg';
 import { expect } from '@playwright/test';
 
-import { generateClip } from '../support/generate-media';
+import { generateMedia } from '@dev/node/ffmpeg';
+
+import { generateSegment } from '../support/generate-media';
 import { decodeAudio, measureRms, sliceSamples } from '../support/inspect-audio';
 import { decodeFrames, getDecodeErrors, probeFile, readFrameIndex } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
 /** Has a beep from 500 to 600 ms of each second. */
-function generateBeepClip(outputArgs = [], extension = '.mp4') {
+function generateBeepSegment(outputArgs = [], extension = '.mp4') {
   const audio = "aevalsrc='0.5*sin(2*PI*880*t)*between(mod(t,1),0.5,0.6)':s=48000:c=2c";
-  return generateClip({ seconds: 3, size: '72x128', audio, outputArgs, extension });
+  return generateSegment({ seconds: 3, size: '72x128', audio, outputArgs, extension });
 }
 
 function expectBeepsInSync(filePath) {
@@ -25,7 +26,7 @@ function expectBeepsInSync(filePath) {
 test('holds the last B-frame group until a trim that ends inside a long frame', async ({
   renderer,
 }) => {
-  const fileUri = generateBeepClip(['-vf', "select='lt(n,30)+gte(n,80)'", '-vsync', 'vfr']);
+  const fileUri = generateBeepSegment(['-vf', "select='lt(n,30)+gte(n,80)'", '-vsync', 'vfr']);
   const { outputPath, videoMode } = await renderer.renderProject({
     segments: [{ fileUri, trimEndMs: 2500 }],
   });
@@ -44,7 +45,7 @@ for (const [codec, extension, droppedPacketCount] of [
     renderer,
   }) => {
     const dropFilter = `noise=drop='between(n,50,${49 + droppedPacketCount})'`;
-    const fileUri = generateBeepClip(['-c:a', codec, '-bsf:a', dropFilter], extension);
+    const fileUri = generateBeepSegment(['-c:a', codec, '-bsf:a', dropFilter], extension);
     expectBeepsInSync((await renderer.renderProject({ segments: [{ fileUri }] })).outputPath);
   });
 }
@@ -54,7 +55,7 @@ test('uses the second audio track when the default one has an unknown codec', as
 }) => {
   const fileUri = generateMedia(
     [
-      ...['-i', generateBeepClip(), '-map', '0', '-map', '0:a', '-c', 'copy', '-c:a:0', 'alac'],
+      ...['-i', generateBeepSegment(), '-map', '0', '-map', '0:a', '-c', 'copy', '-c:a:0', 'alac'],
       ...['-disposition:a:0', 'default', '-disposition:a:1', '0'],
     ],
     '.mov',
@@ -63,7 +64,7 @@ test('uses the second audio track when the default one has an unknown codec', as
 });
 
 test('exports an avc3 source as avc1', async ({ renderer }) => {
-  const fileUri = generateBeepClip(['-tag:v', 'avc3', '-x264-params', 'repeat-headers=1']);
+  const fileUri = generateBeepSegment(['-tag:v', 'avc3', '-x264-params', 'repeat-headers=1']);
   const { outputPath } = await renderer.renderProject({ segments: [{ fileUri, trimEndMs: 1000 }] });
 
   expect(probeFile(outputPath).video.codec_tag_string).toBe('avc1');

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { generateClip } from '../support/generate-media';
+import { setRotation } from '@dev/node/rotation';
+
+import { generateSegment } from '../support/generate-media';
 import {
   decodeAudio,
   measurePeak,
@@ -19,7 +21,6 @@ import {
 } from '../support/inspect-video';
 import { findEnergyCenterMs, measureLargestStep } from '../support/measure-audio';
 import { test } from '../support/render-fixture';
-import { setRotation } from '@dev/node/rotation';
 
 const SEGMENT_COUNT = 120;
 const FRAME_MS = 1000 / 30;
@@ -49,7 +50,9 @@ for (const [audioMode, voiceVolume] of Object.entries(VOICE_VOLUMES)) {
   test(`120 segments keep duration and sync with audio mode ${audioMode} @webkit`, async ({
     renderer,
   }) => {
-    const segments = repeatSegments([generateClip({ seconds: 0.5, size: '72x128', audio: BEEP })]);
+    const segments = repeatSegments([
+      generateSegment({ seconds: 0.5, size: '72x128', audio: BEEP }),
+    ]);
     const result = await renderer.renderProject({ project: { voiceVolume }, segments });
 
     expect(result).toMatchObject({ videoMode: 'copy', audioMode });
@@ -67,7 +70,7 @@ for (const [audioMode, voiceVolume] of Object.entries(VOICE_VOLUMES)) {
   }) => {
     // Each tone is cut at its peak.
     const tones = [220.5, 331.5].map((toneHz) =>
-      generateClip({ seconds: 0.5, size: '72x128', toneHz }),
+      generateSegment({ seconds: 0.5, size: '72x128', toneHz }),
     );
     const result = await renderer.renderProject({
       project: { voiceVolume },
@@ -85,7 +88,7 @@ for (const [audioMode, voiceVolume] of Object.entries(VOICE_VOLUMES)) {
 
 test('clips with short or absent audio do not shift later sound @webkit', async ({ renderer }) => {
   const clips = [BEEP, `${BEEP}:d=0.3`, null].map((audio) =>
-    generateClip({ seconds: 0.5, size: '72x128', audio }),
+    generateSegment({ seconds: 0.5, size: '72x128', audio }),
   );
   const result = await renderer.renderProject({ segments: repeatSegments(clips) });
 
@@ -100,7 +103,7 @@ test('clips with short or absent audio do not shift later sound @webkit', async 
 test('transcoded video stays in sync when clips do not end on frame boundaries', async ({
   renderer,
 }) => {
-  const fileUri = generateClip({ seconds: 1, size: '128x72', audio: BEEP });
+  const fileUri = generateSegment({ seconds: 1, size: '128x72', audio: BEEP });
   const segments = Array.from({ length: 12 }, (_, index) => ({
     fileUri,
     trimEndMs: 509 + 7 * index,
@@ -124,7 +127,7 @@ test('transcoded video stays in sync when clips do not end on frame boundaries',
   }
 });
 
-function expectUprightClips(outputPath, colors) {
+function expectUprightSegments(outputPath, colors) {
   expect(getDecodeErrors(outputPath)).toBe('');
   const frames = decodeFrames(outputPath);
   expect(
@@ -132,9 +135,9 @@ function expectUprightClips(outputPath, colors) {
   ).toEqual(colors.flatMap((color) => Array.from({ length: 15 }, (_, index) => [color, index])));
 }
 
-function generateRotatedClip(color, rotation) {
+function generateRotatedSegment(color, rotation) {
   const outputArgs = ['-vf', `transpose=${rotation === 90 ? 'cclock' : 'clock'}`];
-  return setRotation(generateClip({ seconds: 0.5, color, outputArgs }), rotation);
+  return setRotation(generateSegment({ seconds: 0.5, color, outputArgs }), rotation);
 }
 
 for (const [secondRotation, videoMode] of [
@@ -144,12 +147,15 @@ for (const [secondRotation, videoMode] of [
   test(`clips rotated by 90 and ${secondRotation} degrees come out upright @webkit`, async ({
     renderer,
   }) => {
-    const filePaths = [generateRotatedClip('blue', 90), generateRotatedClip('red', secondRotation)];
+    const filePaths = [
+      generateRotatedSegment('blue', 90),
+      generateRotatedSegment('red', secondRotation),
+    ];
     const result = await renderer.renderProject({
       segments: filePaths.map((fileUri) => ({ fileUri })),
     });
     expect(result.videoMode).toBe(videoMode);
-    expectUprightClips(result.outputPath, ['blue', 'red']);
+    expectUprightSegments(result.outputPath, ['blue', 'red']);
   });
 }
 
@@ -157,9 +163,9 @@ test('clips with different H.264 parameters decode without errors @webkit', asyn
   renderer,
 }) => {
   const filePaths = [
-    generateClip({ seconds: 0.5, color: 'blue' }),
-    generateClip({ seconds: 0.5, color: 'red', outputArgs: ['-profile:v', 'baseline'] }),
-    generateClip({
+    generateSegment({ seconds: 0.5, color: 'blue' }),
+    generateSegment({ seconds: 0.5, color: 'red', outputArgs: ['-profile:v', 'baseline'] }),
+    generateSegment({
       seconds: 0.5,
       color: 'green',
       size: '180x320',
@@ -171,11 +177,11 @@ test('clips with different H.264 parameters decode without errors @webkit', asyn
     segments: filePaths.map((fileUri) => ({ fileUri })),
   });
   expect(result).toMatchObject({ videoMode: 'transcode', audioMode: 'transcode' });
-  expectUprightClips(result.outputPath, ['blue', 'red', 'green']);
+  expectUprightSegments(result.outputPath, ['blue', 'red', 'green']);
 });
 
 test('a trim that starts on an open-GOP keyframe is not copied', async ({ renderer }) => {
-  const fileUri = generateClip({ outputArgs: ['-x264-params', 'open-gop=1:scenecut=0'] });
+  const fileUri = generateSegment({ outputArgs: ['-x264-params', 'open-gop=1:scenecut=0'] });
   const result = await renderer.renderProject({
     segments: [{ fileUri }, { fileUri, trimStartMs: 1000 }],
   });
@@ -185,7 +191,7 @@ test('a trim that starts on an open-GOP keyframe is not copied', async ({ render
 });
 
 test('every end trim of a clip with B-frames gives exactly its frames', async ({ renderer }) => {
-  const fileUri = generateClip({
+  const fileUri = generateSegment({
     size: '72x128',
     outputArgs: ['-x264-params', 'b-adapt=0:scenecut=0'],
   });

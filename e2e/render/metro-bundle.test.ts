@@ -1,10 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
-import { generateMedia } from '@dev/node/ffmpeg';
 import { expect, test } from '@playwright/test';
 
-import { generateClip, generateTone } from '../support/generate-media';
+import { generateMedia } from '@dev/node/ffmpeg';
+
+import { generateSegment, generateTone } from '../support/generate-media';
 import { decodeAudio, measureToneAmplitude, sliceSamples } from '../support/inspect-audio';
 import { decodeFrames, getDecodeErrors, readFrameIndex } from '../support/inspect-video';
 
@@ -32,7 +33,7 @@ test('the Metro bundle probes and remuxes in a Hermes-like context', () => {
       '--jitless',
       'dev/hermes-check/run-bundle.mjs',
       bundlePath,
-      generateClip(),
+      generateSegment(),
       musicPath,
       outputPath,
     ],

@@ -1,7 +1,8 @@
-import { generateMedia } from '@dev/node/ffmpeg';
 import { expect } from '@playwright/test';
 
-import { generateClip, generateTone } from '../support/generate-media';
+import { generateMedia } from '@dev/node/ffmpeg';
+
+import { generateSegment, generateTone } from '../support/generate-media';
 import {
   decodeAudio,
   measurePeak,
@@ -15,8 +16,8 @@ import { test } from '../support/render-fixture';
 const VOICE_HZ = 440;
 const MUSIC_HZ = 1000;
 
-async function renderMix(renderer, project, clipOptions = {}) {
-  const fileUri = generateClip({ size: '72x128', toneHz: VOICE_HZ, ...clipOptions });
+async function renderMix(renderer, project, segmentOptions = {}) {
+  const fileUri = generateSegment({ size: '72x128', toneHz: VOICE_HZ, ...segmentOptions });
   return decodeAudio(
     (await renderer.renderProject({ project, segments: [{ fileUri }] })).outputPath,
   );

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import { decodeFrames, getPixel, probeFile } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
@@ -33,7 +33,7 @@ const BAR_COLORS = [
 
 function generateColorBars({ matrix, range }) {
   const bars = BAR_COLORS.map((color, index) => `drawbox=y=${64 * index}:h=64:c=0x${color}:t=fill`);
-  return generateClip({
+  return generateSegment({
     seconds: 0.7,
     video: `color=s=360x640:r=30,format=rgb24,${bars},scale=out_color_matrix=${matrix}:out_range=${range},format=yuv420p`,
     outputArgs: [
@@ -91,7 +91,7 @@ for (const [videoMode, trimStartMs] of Object.entries(TRIM_STARTS_MS)) {
       '-metadata:s',
       'handler_name=PrivateHandler',
     ];
-    const fileUri = generateClip({ seconds: 0.7, outputArgs, extension: '.mov' });
+    const fileUri = generateSegment({ seconds: 0.7, outputArgs, extension: '.mov' });
     const result = await renderer.renderProject({ segments: [{ fileUri, trimStartMs }] });
 
     expect(result.videoMode).toBe(videoMode);
@@ -117,7 +117,7 @@ for (const [size, width] of [
   ['1280x720', 1080],
 ]) {
   test(`a ${size} source is transcoded ${width} pixels wide`, async ({ renderer }) => {
-    const fileUri = generateClip({ seconds: 0.6, size });
+    const fileUri = generateSegment({ seconds: 0.6, size });
     const { outputPath } = await renderer.renderProject({
       segments: [{ fileUri, trimStartMs: 100 }],
     });

@@ -1,12 +1,12 @@
 import { writeFileSync } from 'node:fs';
 
-import { createGifBytes } from '@dev/fakes/gif-bytes';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 import { listAssets } from '@/domain/catalogue';
+import { createGifBytes } from '@dev/fakes/gif-bytes';
 
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import {
   compareFrames,
   decodeFrames,
@@ -23,7 +23,7 @@ import {
 import { test } from '../support/render-fixture';
 
 function createSegments(seconds) {
-  return [{ fileUri: generateClip({ seconds, video: 'color=c=black:s=180x320:r=30' }) }];
+  return [{ fileUri: generateSegment({ seconds, video: 'color=c=black:s=180x320:r=30' }) }];
 }
 
 function writeTestFile(name, bytes) {

@@ -2,14 +2,14 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { expect } from '@playwright/test';
 
-import { generateClip, generateTone } from '../support/generate-media';
+import { generateSegment, generateTone } from '../support/generate-media';
 import { decodeAudio, measureRms, SAMPLES_PER_MS, sliceSamples } from '../support/inspect-audio';
 import { getDominantChannel, getPixel, readFrameIndex } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
 /** One second each of red at 0.5x, green at 1x and blue at 2x. */
 function createMixedSpeedSegments() {
-  const generateColor = (color, toneHz) => generateClip({ seconds: 3, color, toneHz });
+  const generateColor = (color, toneHz) => generateSegment({ seconds: 3, color, toneHz });
   return [
     { fileUri: generateColor('red', 300), speed: 'slow', trimStartMs: 200, trimEndMs: 700 },
     { fileUri: generateColor('lime', 500), speed: 'medium', trimStartMs: 1500, trimEndMs: 2500 },
@@ -156,7 +156,7 @@ test('plays the same sound as the export', async ({ renderer }) => {
     project: { musicUri: generateTone(), musicOffsetMs: 500, voiceVolume: 80, musicVolume: 30 },
     segments: createMixedSpeedSegments(),
   };
-  await loadFromStart(renderer, { segments: [{ fileUri: generateClip() }] });
+  await loadFromStart(renderer, { segments: [{ fileUri: generateSegment() }] });
   await loadFromStart(renderer, input);
   await playPreview(renderer, ({ soundStartCount }) => soundStartCount > 0);
   const previewSamples = await readPlayedSound(renderer);
@@ -171,7 +171,7 @@ test('plays the same sound as the export', async ({ renderer }) => {
 test('starts a video of many clips on a partial mix, and continues on the full mix', async ({
   renderer,
 }) => {
-  const segments = Array.from({ length: 30 }, () => ({ fileUri: generateClip() }));
+  const segments = Array.from({ length: 30 }, () => ({ fileUri: generateSegment() }));
   const { page } = renderer.session;
   await loadFromStart(renderer, { segments: segments.slice(0, 1) });
   await playPreview(renderer, ({ soundStartCount }) => soundStartCount > 0);
@@ -200,7 +200,7 @@ test('starts a video of many clips on a partial mix, and continues on the full m
 
 test('drops frames at 3 MB/s while the sound and its clock keep running', async ({ renderer }) => {
   // At 2x and in base64, 20 Mbit/s needs more than twice the bandwidth of the link.
-  const fileUri = generateClip({
+  const fileUri = generateSegment({
     seconds: 8,
     video: 'color=c=gray:s=360x640:r=30,noise=alls=60:allf=t',
     outputArgs: ['-preset', 'ultrafast', '-b:v', '20M', '-maxrate', '20M', '-bufsize', '4M'],

@@ -3,14 +3,14 @@ import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import { decodeFrames, readFrameIndex } from '../support/inspect-video';
 
 function runRenderCommand(input) {
   const [inputPath, outputPath] = ['input.json', 'output.mp4'].map((name) =>
     test.info().outputPath(name),
   );
-  copyFileSync(generateClip({ size: '72x128' }), test.info().outputPath('my clip.MP4'));
+  copyFileSync(generateSegment({ size: '72x128' }), test.info().outputPath('my clip.MP4'));
   writeFileSync(test.info().outputPath('notes.mp4'), 'This is not a video.');
   // Windows editors write a byte order mark.
   writeFileSync(inputPath, `\uFEFF${JSON.stringify(input)}`);

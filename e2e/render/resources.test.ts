@@ -1,8 +1,9 @@
-import { openInChromium } from '@dev/node/chromium';
-import { startNodeRenderer } from '@dev/node/node-renderer';
 import { expect, test } from '@playwright/test';
 
-import { generateClip } from '../support/generate-media';
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
+
+import { generateSegment } from '../support/generate-media';
 import { getDecodeErrors } from '../support/inspect-video';
 import { createRenderHelpers } from '../support/render-fixture';
 
@@ -53,7 +54,7 @@ test.afterEach(() => renderer.close());
 
 /** Each `variant` has its own plan, so that no cached track serves it. */
 function createInput(variant) {
-  const fileUri = generateClip({ seconds: 0.7 });
+  const fileUri = generateSegment({ seconds: 0.7 });
   return {
     segments: [
       { fileUri, trimStartMs: 50 + variant },
@@ -99,7 +100,7 @@ test(`${ROUND_COUNT} rounds of export and cancel leave memory, codecs and disk u
 
 test('an engine that ends mid-export fails the render and leaves no partial file', async () => {
   const onProgress = () => void renderer.session.page.close();
-  const input = { segments: [{ fileUri: generateClip({ seconds: 4 }), trimStartMs: 100 }] };
+  const input = { segments: [{ fileUri: generateSegment({ seconds: 4 }), trimStartMs: 100 }] };
   await expect(renderer.renderProject(input, { onProgress })).rejects.toMatchObject({
     code: 'engineFailed',
   });

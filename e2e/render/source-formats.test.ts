@@ -1,12 +1,12 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 
-import { generateMedia } from '@dev/node/ffmpeg';
-import { setDisplayMatrix } from '@dev/node/rotation';
 import { expect } from '@playwright/test';
 
 import { listFrameBoundariesMs } from '@/features/import/frame-boundaries';
+import { generateMedia } from '@dev/node/ffmpeg';
+import { setDisplayMatrix } from '@dev/node/rotation';
 
-import { generateClip, generateTone } from '../support/generate-media';
+import { generateSegment, generateTone } from '../support/generate-media';
 import { deriveFile, nestNalUnits } from '../support/generate-sources';
 import {
   decodeAudio,
@@ -41,7 +41,7 @@ function generateQuadrants(size, { filter = 'null', ...options } = {}) {
     (box) => `drawbox=${box}:w=iw/2:h=ih/2:t=fill`,
   );
   const video = [`color=c=white:s=${size}:r=4`, ...boxes, filter].join(',');
-  return generateClip({ seconds: 0.5, video, ...options });
+  return generateSegment({ seconds: 0.5, video, ...options });
 }
 
 function getColorName(frame, x, y) {
@@ -77,7 +77,7 @@ async function expectExactTrim(renderer, fileUri, trimStartMs = 733) {
 }
 
 function generateSource(outputArgs = [], extension = '.mp4') {
-  return generateClip({ audio: DELAYED_TONE, outputArgs, extension });
+  return generateSegment({ audio: DELAYED_TONE, outputArgs, extension });
 }
 
 /** Returns a copy whose edit list hides the first 500 ms. */
@@ -181,7 +181,7 @@ test('holds each frame of a variable frame rate until the next', async ({ render
   const keptIndexes = [0, 1, 2, 5, 6, 20, 21, 23, 28, 29];
   const selection = keptIndexes.map((index) => `eq(n,${index})`).join('+');
   const outputArgs = ['-vf', `trim=end=1,select='${selection}'`, '-vsync', 'vfr'];
-  const fileUri = generateClip({ seconds: 1, outputArgs });
+  const fileUri = generateSegment({ seconds: 1, outputArgs });
   const { frames } = await renderSegments(renderer, [
     { fileUri, trimStartMs: 33, trimEndMs: 1000 },
   ]);
@@ -199,7 +199,7 @@ test('joins clips with no, mono and 5.1 audio @webkit', async ({ renderer }) => 
   const { outputPath } = await renderSegments(
     renderer,
     [{ audio: null }, { channelCount: 1, sampleRate: 22_050 }, { audio: surround }].map(
-      (options) => ({ fileUri: generateClip({ seconds: 0.5, ...options }) }),
+      (options) => ({ fileUri: generateSegment({ seconds: 0.5, ...options }) }),
     ),
   );
   for (const [channelIndex, [ownSurroundHz, otherSurroundHz]] of [
@@ -219,7 +219,7 @@ test('joins clips with no, mono and 5.1 audio @webkit', async ({ renderer }) => 
 test('reads a file by its content, whatever its name', async ({ renderer }) => {
   const names = ['CLIP.MP4', 'été #1 100% "🎬"?.mov', 'no extension', '-really an mp4.WebM'];
   const segments = names.map((name) => ({ fileUri: test.info().outputPath(name) }));
-  segments.forEach(({ fileUri }) => copyFileSync(generateClip({ seconds: 0.5 }), fileUri));
+  segments.forEach(({ fileUri }) => copyFileSync(generateSegment({ seconds: 0.5 }), fileUri));
   const { frames } = await renderSegments(renderer, segments);
   expect(frames.map(readFrameIndex)).toEqual(names.flatMap(() => createRange(0, 15)));
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { SPEED_FACTORS } from '@/domain/timeline';
 
-import { generateClip } from '../support/generate-media';
+import { generateSegment } from '../support/generate-media';
 import {
   convertToDecibels,
   decodeAudio,
@@ -62,7 +62,7 @@ for (const [name, sound] of Object.entries(SOUNDS)) {
       renderer,
     }) => {
       const outputArgs = ['-ac', String(channelCount), '-ar', String(sampleRate)];
-      const fileUri = generateClip({ seconds: 4, size: SIZE, ...sound, outputArgs });
+      const fileUri = generateSegment({ seconds: 4, size: SIZE, ...sound, outputArgs });
       const { outputPath, project } = await renderer.renderProject({
         segments: createSegments(fileUri),
       });
@@ -91,7 +91,7 @@ for (const [name, sound] of Object.entries(SOUNDS)) {
 test('stretching keeps the channels apart and adds no click', async ({ renderer }) => {
   const audio = 'aevalsrc=0.25*sin(2*PI*220.25*t)|0.25*sin(2*PI*440.5*t):s=48000';
   const { outputPath } = await renderer.renderProject({
-    segments: createSegments(generateClip({ seconds: 1, size: SIZE, audio })),
+    segments: createSegments(generateSegment({ seconds: 1, size: SIZE, audio })),
   });
 
   const [left, right] = [0, 1].map((channelIndex) => decodeAudio(outputPath, channelIndex));
@@ -104,7 +104,7 @@ test('stretching keeps the channels apart and adds no click', async ({ renderer 
 test('sound stays with the picture through 60 s of mixed speeds @webkit', async ({ renderer }) => {
   // A 60 ms beep is centred on each frame whose index is 15 modulo 30.
   const audio = 'aevalsrc=0.5*sin(2*PI*300*t)*between(mod(t\\,1)\\,0.47\\,0.53):s=44100';
-  const fileUri = generateClip({ seconds: 20, size: SIZE, audio });
+  const fileUri = generateSegment({ seconds: 20, size: SIZE, audio });
   const segments = ['fast', 'slow', 'medium'].map((speed) => ({ fileUri, speed }));
   const { outputPath, videoMode } = await renderer.renderProject({ segments });
 
@@ -120,7 +120,7 @@ test('sound stays with the picture through 60 s of mixed speeds @webkit', async 
 });
 
 test('a speed change retimes the source packets, B-frames included', async ({ renderer }) => {
-  const fileUri = generateClip({ size: SIZE, outputArgs: ['-x264-params', 'b-adapt=0'] });
+  const fileUri = generateSegment({ size: SIZE, outputArgs: ['-x264-params', 'b-adapt=0'] });
   expect(probeFile(fileUri).video.has_b_frames).toBeGreaterThan(0);
   const { outputPath } = await renderer.renderProject({ segments: createSegments(fileUri) });
 
@@ -141,7 +141,7 @@ test('a speed change retimes the source packets, B-frames included', async ({ re
 });
 
 test('a 60 fps source at fast speed becomes evenly spaced 30 fps @webkit', async ({ renderer }) => {
-  const fileUri = generateClip({ size: SIZE, frameRate: 60 });
+  const fileUri = generateSegment({ size: SIZE, frameRate: 60 });
   const { outputPath } = await renderer.renderProject({ segments: [{ fileUri, speed: 'fast' }] });
 
   const indexes = [...Array(30).keys()];
@@ -154,7 +154,7 @@ test('a 60 fps source at fast speed becomes evenly spaced 30 fps @webkit', async
 test('one fast segment of over 120 s is clamped to exactly 60 s and copied', async ({
   renderer,
 }) => {
-  const fileUri = generateClip({
+  const fileUri = generateSegment({
     seconds: 121,
     video: 'testsrc2=s=36x64:r=30',
     audio: 'sine=440:r=8000',

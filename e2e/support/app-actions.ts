@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { expect, test } from '@playwright/test';
+
+import { editComposition } from '@/domain/composition';
+import { createOverlay, createSegment } from '@/domain/record-factories';
 import {
   readStoredRecords,
   stopApp,
   writeStoredFiles,
   writeStoredRecords,
 } from '@dev/node/browser-storage';
-import { expect, test } from '@playwright/test';
-
-import { editComposition } from '@/domain/composition';
-import { createOverlay, createSegment } from '@/domain/record-factories';
 
 import { probeFile } from './inspect-video';
 
@@ -60,14 +60,14 @@ export async function openCamera(page, options = {}) {
 }
 
 /** Records for `durationMs` of real time, and waits until the clip is listed. */
-export async function recordClip(page, durationMs) {
+export async function recordSegment(page, durationMs) {
   const thumbnails = getControl(page, 'clip-thumbnail');
   await expect(getControl(page, 'capture-button')).toBeEnabled();
-  const clipCount = await thumbnails.count();
+  const segmentCount = await thumbnails.count();
   await getControl(page, 'capture-button').click();
   await page.waitForTimeout(durationMs);
   await getControl(page, 'capture-button').click({ force: true });
-  await expect(thumbnails).toHaveCount(clipCount + 1);
+  await expect(thumbnails).toHaveCount(segmentCount + 1);
 }
 
 /** Taps the control, and returns the local path of the file that the dev entry downloads. */

@@ -1,5 +1,6 @@
-import { startDevBuildServer } from '@dev/node/static-server';
 import { test as baseTest, expect } from '@playwright/test';
+
+import { startDevBuildServer } from '@dev/node/static-server';
 
 /** Serves the dev build. Every test fails on a console error or an uncaught exception. */
 export const test = baseTest.extend({

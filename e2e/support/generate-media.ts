@@ -16,7 +16,7 @@ function getFrameIndexFilter() {
  * Returns the path of an H.264 clip: one colour below a frame index strip, or the lavfi graph
  * `video`. `audio` is a lavfi graph, or null for no audio track.
  */
-export function generateClip({
+export function generateSegment({
   seconds = 2,
   size = '360x640',
   frameRate = 30,

@@ -81,7 +81,7 @@ export function compareFrames(first, second) {
   return sum / first.data.length;
 }
 
-/** Reads the index strip that `generateClip` draws. */
+/** Reads the index strip that `generateSegment` draws. */
 export function readFrameIndex(frame) {
   let frameIndex = 0;
   for (let bit = 0; bit < FRAME_INDEX_BIT_COUNT; bit++) {

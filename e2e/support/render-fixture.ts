@@ -1,12 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { openInChromium } from '@dev/node/chromium';
-import { startNodeRenderer } from '@dev/node/node-renderer';
-import { loadComposition } from '@dev/node/render-input';
 import { test as baseTest } from '@playwright/test';
 
 import { createRenderPlan, probeSegments } from '@/render/create-plan';
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
+import { loadComposition } from '@dev/node/render-input';
 
 import { decodeFrames } from './inspect-video';
 import { openInWebKit } from './webkit';

@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import type { AudioRun } from '@/render/bridge/protocol';
-import { classifyErrors } from '@/render/render-error';
+import type { AudioRun } from '@/pipeline/protocol';
+import { classifyErrors } from '@/pipeline/render-error';
 
 import { callApp } from '../app-bridge';
 import {

@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 
-import type { AudioPlan, ClipTiming } from '@/render/plan';
+import type { AudioPlan, SegmentTiming } from '@/pipeline/plan';
 
 import { decodeAudioRange } from './decode-audio';
 import { limitPeaks } from './limiter';
@@ -36,22 +36,26 @@ function memoizeLatest<Arguments extends unknown[], T>(
   };
 }
 
-async function writeClipAudio(clip: ClipTiming, track: StereoPcm): Promise<void> {
-  const decoded = await decodeAudioRange(clip.fileId, clip.sourceStartMs, clip.sourceEndMs);
+async function writeSegmentAudio(segment: SegmentTiming, track: StereoPcm): Promise<void> {
+  const decoded = await decodeAudioRange(
+    segment.fileId,
+    segment.sourceStartMs,
+    segment.sourceEndMs,
+  );
   if (!decoded) return;
   const target = getPcmRange(
     track,
-    countSamples(clip.outputStartMs),
-    countSamples(clip.outputEndMs),
+    countSamples(segment.outputStartMs),
+    countSamples(segment.outputEndMs),
   );
-  if (clip.speedFactor === 1) copyPcm(decoded.pcm, target, -decoded.startIndex);
-  else stretchAudio(decoded.pcm, decoded.startIndex, clip.speedFactor, target);
+  if (segment.speedFactor === 1) copyPcm(decoded.pcm, target, -decoded.startIndex);
+  else stretchAudio(decoded.pcm, decoded.startIndex, segment.speedFactor, target);
   fadeEdges(target);
 }
 
-const buildVoiceTrack = memoizeLatest(async (clips: ClipTiming[], durationMs: number) => {
+const buildVoiceTrack = memoizeLatest(async (segments: SegmentTiming[], durationMs: number) => {
   const track = createSilence(countSamples(durationMs));
-  await pMap(clips, (clip) => writeClipAudio(clip, track), {
+  await pMap(segments, (segment) => writeSegmentAudio(segment, track), {
     concurrency: CONCURRENT_DECODE_COUNT,
   });
   return track;
@@ -96,9 +100,9 @@ function addTrack(source: StereoPcm, gain: number, mix: StereoPcm): void {
 
 /** Returns the finished sound of `plan`. The preview plays it and the export encodes it. */
 export const mixAudio = memoizeLatest(
-  async ({ clips, durationMs, voiceGain, music }: AudioPlan): Promise<StereoPcm> => {
+  async ({ segments, durationMs, voiceGain, music }: AudioPlan): Promise<StereoPcm> => {
     const [voiceTrack, musicTrack] = await Promise.all([
-      voiceGain > 0 ? buildVoiceTrack(clips, durationMs) : null,
+      voiceGain > 0 ? buildVoiceTrack(segments, durationMs) : null,
       music && buildMusicTrack(music.fileId, music.offsetMs, durationMs),
     ]);
     const mix = createSilence(countSamples(durationMs));

@@ -6,9 +6,9 @@ import {
   Quality,
 } from 'mediabunny';
 
-import type { RequestContext } from '@/render/bridge/rpc-peer';
-import { AAC_FRAME_SAMPLE_COUNT, type AudioPlan } from '@/render/plan';
-import { throwIfAborted } from '@/render/render-error';
+import { AAC_FRAME_SAMPLE_COUNT, type AudioPlan } from '@/pipeline/plan';
+import { throwIfAborted } from '@/pipeline/render-error';
+import type { RequestContext } from '@/pipeline/rpc-peer';
 
 import { runEncoder, writeMp4Output } from '../bridge-files';
 import { mixAudio } from './mix-audio';

@@ -1,6 +1,6 @@
-import type { CanvasContext } from '../compositor/canvas';
 import { createRect, type Point, scaleSize } from './geometry';
 import { drawRegion, type Painter, paintOffscreen } from './painter';
+import type { CanvasContext } from '../compositor/canvas';
 
 /** The blur runs at this resolution for every output size, so its relative radius is constant. */
 const BLUR_PIXEL_COUNT = 108 * 192;

@@ -1,5 +1,5 @@
-import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import type { Size } from './geometry';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 
 /** 48 MB, which exceeds what one 1080x1920 frame uses with any combination of effects. */
 export const MAX_CACHED_PIXEL_COUNT = 12_000_000;

@@ -1,8 +1,8 @@
-import { getFilterLayers, VIGNETTE_STOPS } from '@/domain/color-filters';
+import { getFilterLayers, VIGNETTE_STOPS } from '@/pipeline/color-filters';
 
-import type { CanvasContext } from '../compositor/canvas';
 import { getStaticLayer } from './canvas-cache';
 import type { Painter } from './painter';
+import type { CanvasContext } from '../compositor/canvas';
 
 export function applyColorFilter(paint: Painter, colorFilterId: string | null): Painter {
   return (context, area) => {

@@ -1,9 +1,8 @@
 import type { VideoSample } from 'mediabunny';
 
 import type { EffectSelection } from '@/domain/records';
-import type { VideoClip } from '@/render/plan';
+import type { VideoSegment } from '@/pipeline/plan';
 
-import type { CanvasContext } from '../compositor/canvas';
 import { applyBlur, halveResolution } from './blur';
 import { trimCanvasCache } from './canvas-cache';
 import { applyColorFilter, applyVignette } from './color-grade';
@@ -13,9 +12,10 @@ import { applyMotion } from './motions';
 import type { Painter } from './painter';
 import { createPixelPainter, createSamplePainter, getDisplaySize } from './sources';
 import { applySplit } from './splits';
+import type { CanvasContext } from '../compositor/canvas';
 import { applyStyle } from './styles/apply-style';
 
-export type PictureEffects = EffectSelection & Pick<VideoClip, 'blur' | 'vignette'>;
+export type PictureEffects = EffectSelection & Pick<VideoSegment, 'blur' | 'vignette'>;
 
 function createPicturePainter(
   paintSource: Painter,

@@ -1,7 +1,7 @@
-import type { CanvasContext } from '../compositor/canvas';
 import { FULL_TURN, scaleSize } from './geometry';
 import { drawInArea, type Painter, paintOffscreen } from './painter';
 import { createCanvasPainter } from './sources';
+import type { CanvasContext } from '../compositor/canvas';
 
 type Picture = CanvasContext['canvas'];
 

@@ -1,6 +1,6 @@
-import type { CanvasContext } from '../compositor/canvas';
 import { getScratchContext } from './canvas-cache';
 import { createRect, type Rect, type Size } from './geometry';
+import type { CanvasContext } from '../compositor/canvas';
 
 /**
  * Replaces every pixel of `area`, whose coordinates are integers, and no other pixel. Each effect

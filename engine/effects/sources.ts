@@ -1,8 +1,8 @@
 import type { VideoSample } from 'mediabunny';
 
-import type { CanvasContext } from '../compositor/canvas';
 import { createRect, fitRect, type Rect, scaleSize, type Size } from './geometry';
 import { drawInArea, drawRegion, type Painter, paintOffscreen } from './painter';
+import type { CanvasContext } from '../compositor/canvas';
 
 /** Each output pixel then averages 64 source pixels; more makes no visible difference. */
 const MAX_HALVING_COUNT = 2;
@@ -38,7 +38,7 @@ function drawSampleRegion(
 ): void {
   const scaleX = area.width / crop.width;
   const scaleY = area.height / crop.height;
-  // WebKit ignores the source rectangle when it draws a VideoFrame, so the crop is a clip.
+  // WebKit ignores the source rectangle when it draws a VideoFrame, so the crop is a segment.
   drawInArea(context, area, () => {
     if (sample.hasAlpha !== false) {
       context.fillStyle = '#000000';

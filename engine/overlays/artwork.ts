@@ -1,4 +1,4 @@
-import { FULL_HD_SIZE } from '@/render/plan';
+import { FULL_HD_SIZE } from '@/pipeline/plan';
 
 import type { CanvasContext } from '../compositor/canvas';
 import type { Size } from '../effects/geometry';

@@ -2,8 +2,8 @@ import {
   type AnimatedImage,
   getFrameEndTimesMs,
   parseAnimatedImage,
-} from '@/domain/animated-image';
-import { createStillWebp } from '@/domain/webp';
+} from '@/pipeline/animated-image';
+import { createStillWebp } from '@/pipeline/webp';
 
 import { createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { scaleSize, type Size } from '../effects/geometry';

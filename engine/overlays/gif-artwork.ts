@@ -1,14 +1,14 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { checkAnimationByteCount } from '@/domain/animated-image';
 import { FRAME_TIME_EPSILON_MS } from '@/domain/overlay-rules';
-import { classifyErrors } from '@/render/render-error';
+import { checkAnimationByteCount } from '@/pipeline/animated-image';
+import { classifyErrors } from '@/pipeline/render-error';
 
 import { callApp } from '../app-bridge';
 import { getFileSize, readFileRange } from '../bridge-files';
-import { fitSize } from '../effects/geometry';
 import type { Artwork } from './artwork';
 import { decodeAnimation, type DecodedAnimation } from './decode-animation';
+import { fitSize } from '../effects/geometry';
 
 /** The longer side at scale 1, in reference pixels. */
 const DEFAULT_LENGTH = 440;

@@ -1,4 +1,4 @@
-import type { OverlayPlan } from '@/render/plan';
+import type { OverlayPlan } from '@/pipeline/plan';
 
 import type { Artwork } from './artwork';
 import { loadBundledGifArtwork, loadImportedGifArtwork } from './gif-artwork';

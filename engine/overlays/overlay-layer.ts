@@ -1,10 +1,10 @@
 import { isOverlayVisible } from '@/domain/overlay-rules';
-import type { OverlayPlan } from '@/render/plan';
+import type { OverlayPlan } from '@/pipeline/plan';
 
-import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import type { Size } from '../effects/geometry';
 import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { loadArtworks } from './load-artworks';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
+import type { Size } from '../effects/geometry';
 
 /** Overlays beyond this many raster pixels, of 4 bytes each, are resampled on every frame. */
 const MAX_RASTER_PIXEL_COUNT = 24_000_000;

@@ -1,10 +1,10 @@
-import type { OverlaySize } from '@/render/bridge/protocol';
-import type { OverlayPlan } from '@/render/plan';
+import type { OverlayPlan } from '@/pipeline/plan';
+import type { OverlaySize } from '@/pipeline/protocol';
 
-import { createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { scaleSize } from '../effects/geometry';
 import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { loadArtworks } from './load-artworks';
+import { createCanvasContext, resizeCanvas } from '../compositor/canvas';
+import { scaleSize } from '../effects/geometry';
 
 /** The longer side in pixels. It bounds the time that a bitmap spends on the bridge. */
 const MAX_BITMAP_LENGTH = 1024;

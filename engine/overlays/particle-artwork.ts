@@ -1,7 +1,7 @@
-import type { CanvasContext } from '../compositor/canvas';
-import { FULL_TURN } from '../effects/geometry';
 import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { PARTICLE_SYSTEMS, type ParticleGroup, type Range } from './particle-systems';
+import type { CanvasContext } from '../compositor/canvas';
+import { FULL_TURN } from '../effects/geometry';
 
 /** Multiples of these irrational numbers, modulo 1, are evenly spread. */
 const SEQUENCE_STEPS = { column: Math.SQRT2, row: Math.sqrt(3), age: (1 + Math.sqrt(5)) / 2 };

@@ -1,14 +1,14 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { cacheAsync } from '@/domain/cache-async';
 import { resolveTextAppearance, type TextAppearance } from '@/domain/overlay-rules';
-import type { OverlayPlan } from '@/render/plan';
+import type { OverlayPlan } from '@/pipeline/plan';
+import { cacheAsync } from '@/utils/cache-async';
 
 import { callApp } from '../app-bridge';
-import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
-import type { Size } from '../effects/geometry';
 import { type Artwork, REFERENCE_SIZE, SINGLE_FRAME } from './artwork';
 import { type TextLine, wrapText } from './wrap-text';
+import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
+import type { Size } from '../effects/geometry';
 
 /** Text is laid out at this size and then transformed, so it wraps alike on every canvas. */
 const FONT_SIZE = 88;

@@ -1,8 +1,8 @@
-import { cacheAsync } from '@/domain/cache-async';
+import { cacheAsync } from '@/utils/cache-async';
 
 import { callApp } from '../app-bridge';
-import { fitSize } from '../effects/geometry';
 import { type Artwork, SINGLE_FRAME } from './artwork';
+import { fitSize } from '../effects/geometry';
 
 /** The longer side at scale 1, in reference pixels. */
 const DEFAULT_LENGTHS = { sticker: 440, emoji: 300 };

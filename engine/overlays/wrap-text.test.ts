@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { countCharacters } from '@/domain/text';
+import { countCharacters } from '@/utils/text';
 
 import { wrapText } from './wrap-text';
 

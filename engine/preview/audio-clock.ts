@@ -38,7 +38,7 @@ export class AudioClock {
    * Replaces the sound at the current position. With null, the clock waits for the next sound,
    * which can then have another duration.
    */
-  setSound(pcm: StereoPcm | null): void {
+  setBuffer(pcm: StereoPcm | null): void {
     const { timeMs } = this;
     this.buffer =
       pcm &&

@@ -1,7 +1,7 @@
 import { EncodedPacketSink, type Input, type VideoSample, VideoSampleSink } from 'mediabunny';
 
-import { type ClipTiming, TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
-import { classifyErrors } from '@/render/render-error';
+import { type SegmentTiming, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
+import { classifyErrors } from '@/pipeline/render-error';
 
 import { openVideoInput } from '../bridge-files';
 
@@ -11,11 +11,11 @@ export class KeyframeReader {
   private keyframe: { timestamp: number; sample: VideoSample | null } | null = null;
 
   /**
-   * Returns the last keyframe up to `elapsedMs` of output time into `clip`, which stays open until
+   * Returns the last keyframe up to `elapsedMs` of output time into `segment`, which stays open until
    * the next call or `close`. Returns null if the trim removes that keyframe.
    */
-  getKeyframe(clip: ClipTiming, elapsedMs: number): Promise<VideoSample | null> {
-    const { fileId, sourceStartMs, speedFactor } = clip;
+  getKeyframe(segment: SegmentTiming, elapsedMs: number): Promise<VideoSample | null> {
+    const { fileId, sourceStartMs, speedFactor } = segment;
     if (this.file?.fileId !== fileId) this.close();
     const { input } = (this.file ??= { fileId, input: openVideoInput(fileId) });
     return classifyErrors('fileDamaged', fileId, async () => {

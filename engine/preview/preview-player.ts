@@ -1,24 +1,24 @@
 import type { VideoSample } from 'mediabunny';
 
 import type { EffectSelection } from '@/domain/records';
-import { serializeError } from '@/render/bridge/rpc-peer';
 import {
   type AudioPlan,
-  findClipIndex,
+  findSegmentIndex,
   HD_SIZE,
   OUTPUT_FRAME_RATE,
   type VideoPlan,
-} from '@/render/plan';
-import { isCancellationError } from '@/render/render-error';
+} from '@/pipeline/plan';
+import { isCancellationError } from '@/pipeline/render-error';
+import { serializeError } from '@/pipeline/rpc-peer';
 
 import { callApp } from '../app-bridge';
+import { AudioClock } from './audio-clock';
+import { AudioMixLoader } from './audio-mix-loader';
+import { KeyframeReader } from './keyframe-reader';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { type Compositor, createCompositor } from '../compositor/compositor';
 import { drawPicture } from '../effects/draw-picture';
 import { TimelineReader } from '../video/timeline-reader';
-import { AudioClock } from './audio-clock';
-import { KeyframeReader } from './keyframe-reader';
-import { SoundLoader } from './sound-loader';
 
 const SMALL_PREVIEW_SIZE = { width: 540, height: 960 } as const;
 const THUMBNAIL_SIZE = { width: 162, height: 288 } as const;
@@ -39,7 +39,7 @@ function getFrameIndex(timeMs: number): number {
 /** Plays a plan in a loop. The picture follows the audio clock, and drops frames when behind. */
 export class PreviewPlayer {
   private readonly clock = new AudioClock();
-  private readonly soundLoader = new SoundLoader(this.clock);
+  private readonly audioMixLoader = new AudioMixLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
   private readonly keyframeReader = new KeyframeReader();
   private scene: { plan: VideoPlan; compositor: Compositor } | null = null;
@@ -57,7 +57,7 @@ export class PreviewPlayer {
   /** Resolves once the picture is drawn; the sound loads in the background. */
   async loadPlan(video: VideoPlan, audio: AudioPlan): Promise<void> {
     this.requestedPlan = video;
-    this.soundLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
+    this.audioMixLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
     if (this.clock.timeMs > video.durationMs) this.clock.seekToTime(video.durationMs);
     const compositor = await createCompositor(video);
     if (this.requestedPlan !== video) return;
@@ -73,7 +73,7 @@ export class PreviewPlayer {
   setPlaying(isPlaying: boolean): void {
     this.clock.setPlaying(isPlaying);
     const reportPlayback = (): void => {
-      this.soundLoader.enforcePartialRange();
+      this.audioMixLoader.enforcePartialRange();
       const { timeMs, isRunning } = this.clock;
       void callApp('reportPlayback', { timeMs, isPlaying: isRunning });
     };
@@ -136,21 +136,23 @@ export class PreviewPlayer {
   }
 
   private async readSample(
-    { clips }: VideoPlan,
-    clipIndex: number,
+    { segments }: VideoPlan,
+    segmentIndex: number,
     timeMs: number,
     accuracy: Accuracy,
   ): Promise<VideoSample> {
-    const clip = clips[clipIndex];
-    const elapsedMs = timeMs - clip.outputStartMs;
+    const segment = segments[segmentIndex];
+    const elapsedMs = timeMs - segment.outputStartMs;
     if (accuracy === 'keyframe') {
       // Their read-ahead would compete for the bridge.
       this.timelineReader.closeReaders();
-      const keyframe = await this.keyframeReader.getKeyframe(clip, elapsedMs);
+      const keyframe = await this.keyframeReader.getKeyframe(segment, elapsedMs);
       if (keyframe) return keyframe;
     }
-    const nextClip = this.clock.isPlaying ? (clips[clipIndex + 1] ?? clips[0]) : undefined;
-    return this.timelineReader.getFrame(clip, elapsedMs, nextClip);
+    const nextSegment = this.clock.isPlaying
+      ? (segments[segmentIndex + 1] ?? segments[0])
+      : undefined;
+    return this.timelineReader.getFrame(segment, elapsedMs, nextSegment);
   }
 
   /** Reports a failure to the app instead of rejecting. */
@@ -159,13 +161,13 @@ export class PreviewPlayer {
     if (!this.scene) return;
     const { plan, compositor } = this.scene;
     const timeMs = Math.min(this.clock.timeMs, plan.durationMs - 1);
-    const clipIndex = findClipIndex(plan.clips, timeMs);
+    const segmentIndex = findSegmentIndex(plan.segments, timeMs);
     try {
-      const sample = await this.readSample(plan, clipIndex, timeMs, accuracy);
+      const sample = await this.readSample(plan, segmentIndex, timeMs, accuracy);
       const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
       const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
       resizeCanvas(this.context, width, height);
-      compositor.drawFrame(this.context, sample, clipIndex, timeMs);
+      compositor.drawFrame(this.context, sample, segmentIndex, timeMs);
       this.lastSample?.close();
       this.lastSample = sample.clone();
     } catch (error) {

@@ -14,7 +14,7 @@ import {
   VideoSampleSink,
 } from 'mediabunny';
 
-import { TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
+import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 
 const LENGTH_BYTE_COUNT = 4;
 const PREFIX_NAL_UNIT_TYPE = 14;

@@ -1,7 +1,7 @@
 import type { EncodedPacket, EncodedVideoPacketSource } from 'mediabunny';
 
-import { serializeDecoderConfig } from '@/domain/decoder-config';
-import { runTasks } from '@/render/run-tasks';
+import { serializeDecoderConfig } from '@/pipeline/decoder-config';
+import { runTasks } from '@/pipeline/run-tasks';
 
 import type { FrameRange } from './source-frames';
 

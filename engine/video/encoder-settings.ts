@@ -1,7 +1,7 @@
 import { canEncodeVideo, CanvasSource, Quality, type VideoEncodingConfig } from 'mediabunny';
 
-import { FULL_HD_SIZE, HD_SIZE, OUTPUT_FRAME_RATE } from '@/render/plan';
-import { RenderError } from '@/render/render-error';
+import { FULL_HD_SIZE, HD_SIZE, OUTPUT_FRAME_RATE } from '@/pipeline/plan';
+import { RenderError } from '@/pipeline/render-error';
 
 import { runEncoder } from '../bridge-files';
 import { createCanvasContext } from '../compositor/canvas';

@@ -1,6 +1,6 @@
 import { VideoSample } from 'mediabunny';
 
-import { FULL_HD_SIZE } from '@/render/plan';
+import { FULL_HD_SIZE } from '@/pipeline/plan';
 
 import type { PixelRequest, PixelResponse } from './pixel-worker';
 

@@ -1,7 +1,11 @@
 import { EncodedPacketSink, type Input, type InputVideoTrack, type VideoSample } from 'mediabunny';
 
-import { TIMESTAMP_TOLERANCE_MS } from '@/render/plan';
-import { convertToRenderError, createCancellationError, RenderError } from '@/render/render-error';
+import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
+import {
+  convertToRenderError,
+  createCancellationError,
+  RenderError,
+} from '@/pipeline/render-error';
 
 import { openVideoInput } from '../bridge-files';
 import { decodeSamples } from './decode-samples';

@@ -1,13 +1,11 @@
 import { EncodedVideoPacketSource, VideoSample, VideoSampleSource } from 'mediabunny';
 
-import type { RequestContext } from '@/render/bridge/rpc-peer';
-import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/render/plan';
-import { throwIfAborted } from '@/render/render-error';
+import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/pipeline/plan';
+import { throwIfAborted } from '@/pipeline/render-error';
+import type { RequestContext } from '@/pipeline/rpc-peer';
 
 import { callApp } from '../app-bridge';
 import { runEncoder, writeMp4Output } from '../bridge-files';
-import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { createCompositor } from '../compositor/compositor';
 import { type EncodeRange, encodeRanges } from './encode-ranges';
 import { selectEncoderSettings } from './encoder-settings';
 import { FrameCopier } from './frame-copier';
@@ -18,6 +16,8 @@ import {
   readSourceFrames,
   type SourceFrame,
 } from './source-frames';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
+import { createCompositor } from '../compositor/compositor';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
@@ -64,9 +64,9 @@ export async function renderVideo(
 
   /** The caller closes the result. */
   async function composeFrame(sourceFrame: SourceFrame): Promise<VideoSample> {
-    const { sample, clipIndex, frameIndex } = sourceFrame;
+    const { sample, segmentIndex, frameIndex } = sourceFrame;
     const pixels = await sourceFrame.pixels;
-    compositor.drawFrame(context, sample, clipIndex, getFrameTimeMs(frameIndex), pixels);
+    compositor.drawFrame(context, sample, segmentIndex, getFrameTimeMs(frameIndex), pixels);
     reportFrame(frameIndex);
     const timing = { timestamp: frameIndex / OUTPUT_FRAME_RATE, duration: 1 / OUTPUT_FRAME_RATE };
     const snapshot = new VideoSample(context.canvas, timing);

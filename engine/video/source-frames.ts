@@ -1,6 +1,6 @@
 import type { VideoSample } from 'mediabunny';
 
-import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/render/plan';
+import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/pipeline/plan';
 
 import type { FrameCopier } from './frame-copier';
 import { TimelineReader } from './timeline-reader';
@@ -16,7 +16,7 @@ export interface FrameRange {
 /** The decoded picture for one output frame. */
 export interface SourceFrame {
   frameIndex: number;
-  clipIndex: number;
+  segmentIndex: number;
   sample: VideoSample;
   pixels: Promise<ImageData | null>;
 }
@@ -34,7 +34,7 @@ export function getFrameTimeMs(frameIndex: number): number {
  * reads ahead, so that the next frames are converted while the caller draws this one.
  */
 export async function* readSourceFrames(
-  { clips, durationMs }: VideoPlan,
+  { segments, durationMs }: VideoPlan,
   range: FrameRange,
   frameCopier: FrameCopier,
 ): AsyncGenerator<SourceFrame, void> {
@@ -43,20 +43,20 @@ export async function* readSourceFrames(
   const canPreload = range.end - range.start === getFrameIndex(durationMs);
   const queue: SourceFrame[] = [];
   try {
-    for (const [clipIndex, clip] of clips.entries()) {
-      // A clip starts on the nearest output frame, which shows exactly its first source frame.
-      const firstIndex = getFrameIndex(clip.outputStartMs);
-      const endIndex = Math.min(range.end, getFrameIndex(clip.outputEndMs));
-      const nextClip = canPreload ? clips[clipIndex + 1] : undefined;
+    for (const [segmentIndex, segment] of segments.entries()) {
+      // A segment starts on the nearest output frame, which shows exactly its first source frame.
+      const firstIndex = getFrameIndex(segment.outputStartMs);
+      const endIndex = Math.min(range.end, getFrameIndex(segment.outputEndMs));
+      const nextSegment = canPreload ? segments[segmentIndex + 1] : undefined;
       for (
         let frameIndex = Math.max(range.start, firstIndex);
         frameIndex < endIndex;
         frameIndex++
       ) {
         const elapsedMs = getFrameTimeMs(frameIndex - firstIndex);
-        const decoded = await timelineReader.getFrame(clip, elapsedMs, nextClip);
+        const decoded = await timelineReader.getFrame(segment, elapsedMs, nextSegment);
         const sample = decoded.clone();
-        queue.push({ frameIndex, clipIndex, sample, pixels: frameCopier.readPixels(sample) });
+        queue.push({ frameIndex, segmentIndex, sample, pixels: frameCopier.readPixels(sample) });
         if (queue.length <= READ_AHEAD_FRAME_COUNT) continue;
         yield queue[0];
         queue.shift()?.sample.close();

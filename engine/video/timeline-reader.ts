@@ -1,32 +1,38 @@
 import type { VideoSample } from 'mediabunny';
 
-import type { ClipTiming } from '@/render/plan';
+import type { SegmentTiming } from '@/pipeline/plan';
 
 import { FrameReader } from './frame-reader';
 
-/** The following clip's decoder opens this long before the join. */
+/** The following segment's decoder opens this long before the join. */
 const PRELOAD_MS = 600;
 
-function getRangeKey({ fileId, sourceStartMs, sourceEndMs }: ClipTiming): string {
+function getRangeKey({ fileId, sourceStartMs, sourceEndMs }: SegmentTiming): string {
   return `${fileId} ${sourceStartMs} ${sourceEndMs}`;
 }
 
-/** Supplies the decoded frames of a sequence of clips, with at most two decoders open. */
+/** Supplies the decoded frames of a sequence of segments, with at most two decoders open. */
 export class TimelineReader {
   private readonly readers = new Map<string, FrameReader>();
 
   /**
-   * Returns the frame shown `elapsedMs` of output time into `clip`; it stays open until the next
-   * call. `nextClip` is preloaded near the end of `clip`.
+   * Returns the frame shown `elapsedMs` of output time into `segment`; it stays open until the next
+   * call. `nextSegment` is preloaded near the end of `segment`.
    */
-  getFrame(clip: ClipTiming, elapsedMs: number, nextClip?: ClipTiming): Promise<VideoSample> {
-    const isNearEnd = clip.outputEndMs - clip.outputStartMs - elapsedMs <= PRELOAD_MS;
-    const preloadedClip = isNearEnd ? nextClip : undefined;
-    this.closeReaders((preloadedClip ? [clip, preloadedClip] : [clip]).map(getRangeKey));
+  getFrame(
+    segment: SegmentTiming,
+    elapsedMs: number,
+    nextSegment?: SegmentTiming,
+  ): Promise<VideoSample> {
+    const isNearEnd = segment.outputEndMs - segment.outputStartMs - elapsedMs <= PRELOAD_MS;
+    const preloadedSegment = isNearEnd ? nextSegment : undefined;
+    this.closeReaders(
+      (preloadedSegment ? [segment, preloadedSegment] : [segment]).map(getRangeKey),
+    );
 
-    const sourceTimeMs = clip.sourceStartMs + elapsedMs * clip.speedFactor;
-    const frame = this.openReader(clip, sourceTimeMs).getFrame(sourceTimeMs);
-    if (preloadedClip) this.openReader(preloadedClip, preloadedClip.sourceStartMs);
+    const sourceTimeMs = segment.sourceStartMs + elapsedMs * segment.speedFactor;
+    const frame = this.openReader(segment, sourceTimeMs).getFrame(sourceTimeMs);
+    if (preloadedSegment) this.openReader(preloadedSegment, preloadedSegment.sourceStartMs);
     return frame;
   }
 
@@ -38,9 +44,10 @@ export class TimelineReader {
     }
   }
 
-  private openReader(clip: ClipTiming, startMs: number): FrameReader {
-    const key = getRangeKey(clip);
-    const reader = this.readers.get(key) ?? new FrameReader(clip.fileId, startMs, clip.sourceEndMs);
+  private openReader(segment: SegmentTiming, startMs: number): FrameReader {
+    const key = getRangeKey(segment);
+    const reader =
+      this.readers.get(key) ?? new FrameReader(segment.fileId, startMs, segment.sourceEndMs);
     this.readers.set(key, reader);
     return reader;
   }

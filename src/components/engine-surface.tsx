@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 
+import { RenderError } from '@/pipeline/render-error';
 import type { EngineConnection } from '@/render/bridge/engine-client';
-import { RenderError } from '@/render/render-error';
 import type { EngineViewHandle } from '@/services/renderer';
 import { useServices } from '@/services/services';
 

@@ -1,7 +1,7 @@
 import type { AudioCodec, EncodedPacket } from 'mediabunny';
 
-import type { AudioRun } from './bridge/protocol';
-import { AAC_FRAME_SAMPLE_COUNT } from './plan';
+import { AAC_FRAME_SAMPLE_COUNT } from '@/pipeline/plan';
+import type { AudioRun } from '@/pipeline/protocol';
 
 /** A smaller delay is within lip-sync tolerance, and is carried over to the next gap. */
 const MIN_GAP_MS = 30;

@@ -1,7 +1,7 @@
-import { nodeBundledAssets } from '@dev/node/node-bundled-assets';
 import { parse } from 'react-native-svg';
 
 import { listAssets } from '@/domain/catalogue';
+import { nodeBundledAssets } from '@dev/node/node-bundled-assets';
 
 import { readAssetSvg } from './bundled-art';
 

@@ -1,8 +1,7 @@
-import { cacheAsync } from '@/domain/cache-async';
 import { type AssetType, findAsset } from '@/domain/catalogue';
+import { RenderError } from '@/pipeline/render-error';
 import type { BundledAssets } from '@/services/bundled-assets';
-
-import { RenderError } from './render-error';
+import { cacheAsync } from '@/utils/cache-async';
 
 const readSvgFile = cacheAsync((file, bundledAssets: BundledAssets) =>
   bundledAssets.readText(file),

@@ -3,10 +3,16 @@ import pMap from 'p-map';
 import { MAX_VOLUME } from '@/domain/limits';
 import { type Composition, effectSelectionSchema } from '@/domain/records';
 import { getOutputStartTimesMs, SPEED_FACTORS, sumEffectiveMs } from '@/domain/timeline';
+import {
+  type SegmentTiming,
+  type FileTable,
+  FULL_HD_SIZE,
+  HD_SIZE,
+  type RenderPlan,
+} from '@/pipeline/plan';
 import type { FileStorage } from '@/services/storage';
 
 import { CONCURRENT_READ_COUNT } from './media-input';
-import { type ClipTiming, type FileTable, FULL_HD_SIZE, HD_SIZE, type RenderPlan } from './plan';
 import { probeVideo, type VideoSourceInfo } from './probe';
 import { createYieldPoint } from './yield-point';
 
@@ -50,7 +56,7 @@ export function createRenderPlan(
 
   const durationMs = sumEffectiveMs(segments);
   const startTimesMs = getOutputStartTimesMs(segments);
-  const clips = segments.map((segment, index): ClipTiming => ({
+  const timings = segments.map((segment, index): SegmentTiming => ({
     fileId: registerFile(segment.fileUri),
     sourceStartMs: sources[index].originMs + segment.trimStartMs,
     sourceEndMs: sources[index].originMs + segment.trimEndMs,
@@ -67,7 +73,11 @@ export function createRenderPlan(
     video: {
       ...(exceedsHd ? FULL_HD_SIZE : HD_SIZE),
       durationMs,
-      clips: segments.map(({ blur, vignette }, index) => ({ ...clips[index], blur, vignette })),
+      segments: segments.map(({ blur, vignette }, index) => ({
+        ...timings[index],
+        blur,
+        vignette,
+      })),
       effects: effectSelectionSchema.parse(composition),
       overlays: overlays
         .map(({ projectId, fileUri, ...overlay }) => ({
@@ -78,7 +88,7 @@ export function createRenderPlan(
     },
     audio: {
       durationMs,
-      clips: clips.filter((_, index) => sources[index].audio !== null),
+      segments: timings.filter((_, index) => sources[index].audio !== null),
       voiceGain: composition.voiceVolume / MAX_VOLUME,
       music:
         musicUri === null || composition.musicVolume === 0

@@ -16,10 +16,11 @@ import {
   WebMOutputFormat,
 } from 'mediabunny';
 
+import type { AudioRun } from '@/pipeline/protocol';
+import { RenderError } from '@/pipeline/render-error';
+
 import { splitAtGaps } from './audio-gaps';
-import type { AudioRun } from './bridge/protocol';
 import { requireAudioTrack } from './media-input';
-import { RenderError } from './render-error';
 import type { YieldPoint } from './yield-point';
 
 /** Covers decoder pre-roll before a range, and the time stretcher's window around it. */

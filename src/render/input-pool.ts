@@ -1,9 +1,9 @@
 import type { Input } from 'mediabunny';
 
+import { convertToRenderError } from '@/pipeline/render-error';
 import type { FileStorage } from '@/services/storage';
 
 import { openInput } from './media-input';
-import { convertToRenderError } from './render-error';
 
 /** Lets concurrent packet streams share one demuxer and its read cache per file. */
 export class InputPool {

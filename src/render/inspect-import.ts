@@ -1,10 +1,10 @@
+import { RenderError } from '@/pipeline/render-error';
 import type { FileStorage } from '@/services/storage';
 
 import type { EngineClient } from './bridge/engine-client';
 import { getFileId } from './create-plan';
 import { isFileTruncated } from './detect-truncation';
 import { probeVideo, type VideoSourceInfo } from './probe';
-import { RenderError } from './render-error';
 
 /** Rejects with a `RenderError` if the mounted engine cannot decode the file's `tracks`. */
 export async function checkFileDecodes(

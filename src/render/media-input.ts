@@ -15,9 +15,8 @@ import {
   WEBM,
 } from 'mediabunny';
 
+import { classifyErrors, RenderError } from '@/pipeline/render-error';
 import type { FileStorage } from '@/services/storage';
-
-import { classifyErrors, RenderError } from './render-error';
 
 const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const CACHE_BYTE_COUNT = 4 * 2 ** 20;

@@ -7,14 +7,14 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 
+import { AAC_FRAME_SAMPLE_COUNT, type SegmentTiming } from '@/pipeline/plan';
+import { RenderError } from '@/pipeline/render-error';
 import type { FileStorage, FileWriter } from '@/services/storage';
 
 import { copyAudioPackets, copyVideoPackets, type PacketStream } from './copy-packets';
 import { InputPool } from './input-pool';
 import { findAudioTrack, readInput, requireVideoTrack } from './media-input';
-import { AAC_FRAME_SAMPLE_COUNT, type ClipTiming } from './plan';
 import { inspectVideo } from './probe';
-import { RenderError } from './render-error';
 import { MAX_COPIED_FRAME_RATE } from './track-modes';
 import type { YieldPoint } from './yield-point';
 
@@ -23,13 +23,13 @@ const PACKET_COUNT_MARGIN = 4;
 const DURATION_TOLERANCE_MS = 100;
 
 /** A range of a file whose packets go into one output track. */
-export interface TrackClip extends ClipTiming {
+export interface TrackSegment extends SegmentTiming {
   path: string;
 }
 
 export interface MuxJob {
-  videoClips: readonly TrackClip[];
-  audioClips: readonly TrackClip[];
+  videoSegments: readonly TrackSegment[];
+  audioSegments: readonly TrackSegment[];
   durationMs: number;
   creationTime: Date;
   onProgress(fraction: number): void;
@@ -38,12 +38,12 @@ export interface MuxJob {
 
 async function* streamTrack(
   pool: InputPool,
-  clips: readonly TrackClip[],
+  segments: readonly TrackSegment[],
   copyPackets: typeof copyAudioPackets,
 ): PacketStream {
-  for (const [index, clip] of clips.entries()) {
-    const isLastClip = index === clips.length - 1;
-    yield* pool.streamInput(clip.path, (input) => copyPackets(input, clip, isLastClip));
+  for (const [index, segment] of segments.entries()) {
+    const isLastSegment = index === segments.length - 1;
+    yield* pool.streamInput(segment.path, (input) => copyPackets(input, segment, isLastSegment));
   }
 }
 
@@ -59,12 +59,14 @@ function readAudioConfig(fileStorage: FileStorage, path: string): Promise<AudioD
 export async function muxOutput(
   fileStorage: FileStorage,
   writer: FileWriter,
-  { videoClips, audioClips, durationMs, creationTime, onProgress, yieldIfDue }: MuxJob,
+  { videoSegments, audioSegments, durationMs, creationTime, onProgress, yieldIfDue }: MuxJob,
 ): Promise<void> {
-  const videoPath = videoClips[0].path;
+  const videoPath = videoSegments[0].path;
   const video = await readInput(fileStorage, videoPath, (input) => inspectVideo(input, videoPath));
   const videoMetadata = { decoderConfig: video.decoderConfig };
-  const audioMetadata = { decoderConfig: await readAudioConfig(fileStorage, audioClips[0].path) };
+  const audioMetadata = {
+    decoderConfig: await readAudioConfig(fileStorage, audioSegments[0].path),
+  };
   const durationSeconds = durationMs / 1000;
   const audioPacketRate = audioMetadata.decoderConfig.sampleRate / AAC_FRAME_SAMPLE_COUNT;
 
@@ -88,8 +90,8 @@ export async function muxOutput(
   output.setMetadataTags({ creationTime });
 
   const pool = new InputPool(fileStorage);
-  const videoPackets = streamTrack(pool, videoClips, copyVideoPackets);
-  const audioPackets = streamTrack(pool, audioClips, copyAudioPackets);
+  const videoPackets = streamTrack(pool, videoSegments, copyVideoPackets);
+  const audioPackets = streamTrack(pool, audioSegments, copyAudioPackets);
   try {
     await output.start();
     let nextAudio = await audioPackets.next();

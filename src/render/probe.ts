@@ -1,9 +1,9 @@
 import { EncodedPacketSink, type Input, type InputAudioTrack, type Rotation } from 'mediabunny';
 
+import { RenderError } from '@/pipeline/render-error';
 import type { FileStorage } from '@/services/storage';
 
 import { findAudioTrack, readInput, requireAudioTrack, requireVideoTrack } from './media-input';
-import { RenderError } from './render-error';
 
 const MAX_PLAUSIBLE_AUDIO_SECONDS = 6 * 60 * 60;
 

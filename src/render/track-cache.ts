@@ -1,6 +1,6 @@
-import { DIRECTORIES } from '@/domain/file-paths';
+import { tryDeleteFile, writeFile } from '@/services/file-operations';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { FileStorage, FileWriter } from '@/services/storage';
-import { tryDeleteFile, writeFile } from '@/utils/file-operations';
 
 import { hashValue } from './render-hash';
 

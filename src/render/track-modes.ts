@@ -2,19 +2,19 @@ import { EncodedPacketSink, type Input } from 'mediabunny';
 import pMap from 'p-map';
 
 import type { Composition, Segment } from '@/domain/records';
-import type { TrackMode } from '@/services/renderer';
-import type { FileStorage } from '@/services/storage';
-
-import { isAfterClipEnd, getClipStartSeconds } from './copy-packets';
-import { getDescriptionBytes, serializeDecoderConfig } from '@/domain/decoder-config';
-import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
+import { getDescriptionBytes, serializeDecoderConfig } from '@/pipeline/decoder-config';
 import {
   AAC_FRAME_SAMPLE_COUNT,
-  type ClipTiming,
+  type SegmentTiming,
   FULL_HD_SIZE,
   hasVisualEffect,
   type RenderPlan,
-} from './plan';
+} from '@/pipeline/plan';
+import type { TrackMode } from '@/services/renderer';
+import type { FileStorage } from '@/services/storage';
+
+import { isAfterSegmentEnd, getSegmentStartSeconds } from './copy-packets';
+import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import type { VideoSourceInfo } from './probe';
 import type { YieldPoint } from './yield-point';
 
@@ -70,19 +70,19 @@ function hasIdrSlice(data: Uint8Array, config: VideoDecoderConfig): boolean {
 }
 
 /**
- * With B-frames, the last frames of a clip may refer to a frame after its end. A user's trim is
+ * With B-frames, the last frames of a segment may refer to a frame after its end. A user's trim is
  * then transcoded, to stay exact; after a clamp (`isClamped`) the preceding frame is held instead.
  */
 async function canCopyVideoRange(
   sink: EncodedPacketSink,
   source: VideoSourceInfo,
-  clip: ClipTiming,
+  segment: SegmentTiming,
   isClamped: boolean,
 ): Promise<boolean> {
-  const startSeconds = getClipStartSeconds(clip);
+  const startSeconds = getSegmentStartSeconds(segment);
   const firstPacket = await sink.getPacket(startSeconds, METADATA_ONLY);
   if (firstPacket?.type !== 'key') return false;
-  if (clip.sourceStartMs > source.originMs) {
+  if (segment.sourceStartMs > source.originMs) {
     const keyPacket = await sink.getPacket(startSeconds);
     if (!keyPacket || !hasIdrSlice(keyPacket.data, source.decoderConfig)) return false;
   }
@@ -91,29 +91,32 @@ async function canCopyVideoRange(
   let excessPacketCount = 0;
   for await (const packet of sink.packets(firstPacket, undefined, METADATA_ONLY)) {
     if (packet.timestamp < firstPacket.timestamp) return false;
-    if (isAfterClipEnd(packet, clip)) excessPacketCount++;
+    if (isAfterSegmentEnd(packet, segment)) excessPacketCount++;
     else if (excessPacketCount > 0) return false;
     else packetCount++;
     if (excessPacketCount > (isClamped ? 0 : MAX_REORDERED_FRAME_COUNT)) break;
   }
-  const outputSeconds = (clip.outputEndMs - clip.outputStartMs) / 1000;
+  const outputSeconds = (segment.outputEndMs - segment.outputStartMs) / 1000;
   return packetCount <= outputSeconds * MAX_COPIED_FRAME_RATE;
 }
 
-/** Checks that gapless packets cover the clip, to within one packet at each end. */
-async function canCopyAudioRange(input: Input, clip: ClipTiming): Promise<boolean> {
+/** Checks that gapless packets cover the segment, to within one packet at each end. */
+async function canCopyAudioRange(input: Input, segment: SegmentTiming): Promise<boolean> {
   const track = await findAudioTrack(input);
   if (!track) return false;
   const packetMs = (AAC_FRAME_SAMPLE_COUNT / (await track.getSampleRate())) * 1000;
   const sink = new EncodedPacketSink(track);
-  const firstPacket = await sink.getPacket((clip.sourceStartMs + packetMs) / 1000, METADATA_ONLY);
+  const firstPacket = await sink.getPacket(
+    (segment.sourceStartMs + packetMs) / 1000,
+    METADATA_ONLY,
+  );
   if (!firstPacket) return false;
 
   let expectedTimeMs = firstPacket.timestamp * 1000;
   for await (const { timestamp } of sink.packets(firstPacket, undefined, METADATA_ONLY)) {
     if (Math.abs(timestamp * 1000 - expectedTimeMs) > packetMs / 2) return false;
     expectedTimeMs += packetMs;
-    if (expectedTimeMs + packetMs >= clip.sourceEndMs) return true;
+    if (expectedTimeMs + packetMs >= segment.sourceEndMs) return true;
   }
   return false;
 }
@@ -130,7 +133,7 @@ export async function selectTrackModes(
   let canCopyAudio =
     audio.music === null &&
     audio.voiceGain === 1 &&
-    audio.clips.every(({ speedFactor }) => speedFactor === 1) &&
+    audio.segments.every(({ speedFactor }) => speedFactor === 1) &&
     isSingleFormat(sources.map(getAudioFormatKey));
 
   async function inspectSegment(
@@ -139,13 +142,13 @@ export async function selectTrackModes(
   ): Promise<void> {
     await yieldIfDue();
     if (!canCopyVideo && !canCopyAudio) return;
-    const clip = video.clips[index];
+    const segment = video.segments[index];
     await readInput(fileStorage, fileUri, async (input) => {
       const sink = new EncodedPacketSink(await requireVideoTrack(input, fileUri));
       const isClamped = unclampedTrimEndMs !== null;
-      if (canCopyVideo && !(await canCopyVideoRange(sink, sources[index], clip, isClamped)))
+      if (canCopyVideo && !(await canCopyVideoRange(sink, sources[index], segment, isClamped)))
         canCopyVideo = false;
-      if (canCopyAudio && !(await canCopyAudioRange(input, clip))) canCopyAudio = false;
+      if (canCopyAudio && !(await canCopyAudioRange(input, segment))) canCopyAudio = false;
     });
   }
 

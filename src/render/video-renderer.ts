@@ -1,17 +1,17 @@
-import { DIRECTORIES } from '@/domain/file-paths';
 import type { Composition } from '@/domain/records';
+import type { AudioPlan, RenderPlan, VideoPlan } from '@/pipeline/plan';
+import { convertToRenderError, RenderError, throwIfAborted } from '@/pipeline/render-error';
+import type { RequestOptions } from '@/pipeline/rpc-peer';
+import { runTasks } from '@/pipeline/run-tasks';
+import { findUnusedVideoPath, tryDeleteFile, writeFile } from '@/services/file-operations';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { RenderResult, VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
-import { findUnusedVideoPath, tryDeleteFile, writeFile } from '@/utils/file-operations';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { EngineClient } from './bridge/engine-client';
-import type { RequestOptions } from './bridge/rpc-peer';
 import { createRenderPlan, probeSegments } from './create-plan';
-import { muxOutput, type TrackClip, verifyOutput } from './mux';
-import type { AudioPlan, RenderPlan, VideoPlan } from './plan';
-import { convertToRenderError, RenderError, throwIfAborted } from './render-error';
-import { runTasks } from './run-tasks';
+import { muxOutput, type TrackSegment, verifyOutput } from './mux';
 import { createTemporaryPath, TrackCache } from './track-cache';
 import { selectTrackModes, type TrackModes } from './track-modes';
 import { createYieldPoint } from './yield-point';
@@ -44,8 +44,9 @@ function combineProgress(
 }
 
 /** Returns the ranges to mux: the whole transcoded track at `trackPath`, or else the sources. */
-function listTrackClips({ video, files }: RenderPlan, trackPath: string | null): TrackClip[] {
-  if (trackPath === null) return video.clips.map((clip) => ({ ...clip, path: files[clip.fileId] }));
+function listTrackSegments({ video, files }: RenderPlan, trackPath: string | null): TrackSegment[] {
+  if (trackPath === null)
+    return video.segments.map((segment) => ({ ...segment, path: files[segment.fileId] }));
   const { durationMs } = video;
   const range = { sourceStartMs: 0, sourceEndMs: durationMs, speedFactor: 1 };
   return [{ ...range, path: trackPath, fileId: '', outputStartMs: 0, outputEndMs: durationMs }];
@@ -111,8 +112,8 @@ export function createVideoRenderer(
     const creationTime = new Date();
     await writeFile(fileStorage, temporaryPath, (writer) =>
       muxOutput(fileStorage, writer, {
-        videoClips: listTrackClips(plan, videoPath),
-        audioClips: listTrackClips(plan, audioPath),
+        videoSegments: listTrackSegments(plan, videoPath),
+        audioSegments: listTrackSegments(plan, audioPath),
         durationMs: video.durationMs,
         creationTime,
         onProgress: getListener('mux'),

@@ -1,4 +1,4 @@
-import { throwIfAborted } from './render-error';
+import { throwIfAborted } from '@/pipeline/render-error';
 
 /** Each yield can cost a display frame, so they are no more frequent than this. */
 const YIELD_INTERVAL_MS = 30;

@@ -1,10 +1,10 @@
-import { DIRECTORIES, getExtension } from '@/domain/file-paths';
 import type { MediaItem } from '@/domain/records';
-import { classifyErrors } from '@/render/render-error';
+import { classifyErrors } from '@/pipeline/render-error';
+import { deleteCachedFiles } from '@/services/cached-files';
+import { tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES, getExtension } from '@/services/file-paths';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
-import { deleteCachedFiles } from '@/utils/cached-files';
-import { tryDeleteFile } from '@/utils/file-operations';
 
 import type { RecordStore } from './record-store';
 

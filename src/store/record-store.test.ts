@@ -1,7 +1,6 @@
+import { createOverlay } from '@/domain/record-factories';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { readStoredRecords, seedProject } from '@dev/jest/seed-records';
-
-import { createOverlay } from '@/domain/record-factories';
 
 import { dismissNotice, useNoticeStore } from './notice-store';
 import { applyStatusEvent, deleteProject, editProject } from './project-actions';

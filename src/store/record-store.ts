@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { DIRECTORIES, isRecordingPath, replaceDirectory } from '@/domain/file-paths';
 import type { Records } from '@/domain/records';
+import { tryDeleteFile, writeFile } from '@/services/file-operations';
+import { DIRECTORIES, isRecordingPath, replaceDirectory } from '@/services/file-paths';
 import type { FileStorage, KeyValueStore } from '@/services/storage';
-import { tryDeleteFile, writeFile } from '@/utils/file-operations';
 import { tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 

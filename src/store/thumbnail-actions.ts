@@ -1,7 +1,7 @@
 import { patchRecord } from '@/domain/composition';
-import { DIRECTORIES } from '@/domain/file-paths';
+import { tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
-import { tryDeleteFile } from '@/utils/file-operations';
 import { tryOperation } from '@/utils/log-error';
 
 import type { RecordStore } from './record-store';

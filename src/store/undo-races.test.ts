@@ -1,9 +1,8 @@
+import { createUndoHistory } from '@/features/camera/undo-history';
+import { openRecordStore } from '@/features/startup/open-record-store';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { seedProject } from '@dev/jest/seed-records';
 import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
-
-import { createUndoHistory } from '@/features/camera/undo-history';
-import { openRecordStore } from '@/features/startup/open-record-store';
 
 /** An Undo opens and closes its marker, and writes the segments and the projects. */
 const UNDO_CALL_INDEXES = [0, 1, 2, 3];

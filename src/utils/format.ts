@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from '@/domain/limits';
+import { BYTES_PER_MB } from './units';
 
 /** Formats as `m:ss`, rounded to the nearest second. */
 export function formatMinutesSeconds(durationMs: number): string {

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
-import { HD_SIZE, OUTPUT_FRAME_RATE } from '@/render/plan';
+import { HD_SIZE, OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 import type { Camera, CameraPreviewProps } from '@/services/camera';
 import { logError } from '@/utils/log-error';
 

@@ -1,4 +1,3 @@
-import type { CanvasContext } from '../../compositor/canvas';
 import { drawMirrored } from './layout';
 import outlines from './lettering.json';
 import {
@@ -12,6 +11,7 @@ import {
   shadeColor,
   strokePath,
 } from './primitives';
+import type { CanvasContext } from '../../compositor/canvas';
 
 /** Approximate height of a capital in the units of `lettering.json`. */
 const CAP_HEIGHT = 290;

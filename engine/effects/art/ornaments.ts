@@ -1,4 +1,3 @@
-import type { CanvasContext } from '../../compositor/canvas';
 import { type Cord, formatCord, getCyclicItem, repeatAlongCord, scatterAlongSides } from './layout';
 import {
   createRadialGradient,
@@ -11,6 +10,7 @@ import {
   shadeColor,
   strokePath,
 } from './primitives';
+import type { CanvasContext } from '../../compositor/canvas';
 
 export const GOLD_COLORS = ['#FFF3C4', '#F3CE6E', '#C8922E', '#F6DB8A'];
 /** These paths have a radius of about 50. */

@@ -1,4 +1,3 @@
-import type { CanvasContext } from '../../compositor/canvas';
 import { type Cord, formatCord, repeatAlongCord, repeatAroundOrigin } from './layout';
 import {
   createHorizontalGradient,
@@ -11,6 +10,7 @@ import {
   shadeColor,
   strokePath,
 } from './primitives';
+import type { CanvasContext } from '../../compositor/canvas';
 
 const PETAL_PATH = 'M0 0C-50-12-76-52-52-80C-36-98-14-96 0-100C20-102 42-94 54-78C74-50 50-12 0 0Z';
 const PETAL_RING_SCALES = [1, 0.82, 0.64, 0.47, 0.32, 0.2];

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { pressButton } from '@dev/jest/export-actions';
-import { renderApp } from '@dev/jest/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { listAssets } from '@/domain/catalogue';
 import notices from '@/generated/notices.json';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { pressButton } from '@dev/jest/export-actions';
+import { renderApp } from '@dev/jest/render-app';
 
 import { version } from '../../../package.json';
 

@@ -8,12 +8,16 @@ import { computeCameraLayout } from './camera-layout';
 
 interface CameraFrameProps {
   viewfinder: ReactNode;
-  clipStrip: ReactNode;
+  segmentStrip: ReactNode;
   /** The controls, from the top of the screen down to the clip strip. */
   children: ReactNode;
 }
 
-export function CameraFrame({ viewfinder, clipStrip, children }: CameraFrameProps): ReactElement {
+export function CameraFrame({
+  viewfinder,
+  segmentStrip,
+  children,
+}: CameraFrameProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [size, setSize] = useState({ width, height: height - insets.top - insets.bottom });
@@ -29,7 +33,7 @@ export function CameraFrame({ viewfinder, clipStrip, children }: CameraFrameProp
         </View>
         {children}
         <View style={footerHeight > 0 ? [styles.footer, { height: footerHeight }] : styles.inset}>
-          {clipStrip}
+          {segmentStrip}
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { VIDEO_ASPECT_RATIO } from '@/constants/theme';
 
 export const CAPTURE_HEADER_HEIGHT = 72;
-export const CLIP_STRIP_HEIGHT = 72;
+export const SEGMENT_STRIP_HEIGHT = 72;
 /** How far the preview shrinks so that the clip strip fits below it. */
 const MIN_PREVIEW_SCALE = 0.93;
 
@@ -14,7 +14,7 @@ interface CameraLayout {
 /** Places the 9:16 preview so that the header and the clip strip are each wholly on or off it. */
 export function computeCameraLayout(available: { width: number; height: number }): CameraLayout {
   const fullHeight = available.width / VIDEO_ASPECT_RATIO;
-  const heightAboveStrip = available.height - CLIP_STRIP_HEIGHT;
+  const heightAboveStrip = available.height - SEGMENT_STRIP_HEIGHT;
   const hasFooter = heightAboveStrip >= fullHeight * MIN_PREVIEW_SCALE;
   const height = Math.min(fullHeight, hasFooter ? heightAboveStrip : available.height);
   const top = heightAboveStrip - height >= CAPTURE_HEADER_HEIGHT ? CAPTURE_HEADER_HEIGHT : 0;

@@ -1,9 +1,10 @@
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { pressButton, recordClip, renderCamera } from '@dev/jest/camera-screen';
-import { videoPlayers } from '@dev/jest/native-video';
-import { advanceTime, changeAppState } from '@dev/jest/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { pressButton, recordSegment, renderCamera } from '@dev/jest/camera-screen';
+import { videoPlayers } from '@dev/jest/native-video';
+import { advanceTime, changeAppState } from '@dev/jest/render-app';
 
 const backListeners = new Set();
 
@@ -128,12 +129,12 @@ it('offers Redo until another clip is kept, and then deletes the undone file', a
   const { segments } = await readComposition();
   await pressButton('undo-button');
   expect((await readComposition()).totalDurationMs).toBe(2000);
-  await recordClip(400);
+  await recordSegment(400);
   await pressButton('redo-button');
   expect((await readComposition()).segments).toEqual(segments);
 
   await pressButton('undo-button');
-  await recordClip(1000);
+  await recordSegment(1000);
   expect(screen.getByTestId('redo-button')).toBeDisabled();
   expect(services.fileStorage.files.has(segments[1].fileUri)).toBe(false);
 });
@@ -181,9 +182,9 @@ it('shows effects on the preview, and stores blur and vignette per clip', async 
     Platform.select({ ios: 0, android: 1 }),
   );
 
-  await recordClip(1000);
+  await recordSegment(1000);
   await pressButton('blur-button');
-  await recordClip(1000);
+  await recordSegment(1000);
   expect(await readComposition()).toMatchObject({
     colorFilterId: 'sepia',
     segments: [

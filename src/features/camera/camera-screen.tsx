@@ -1,11 +1,11 @@
 import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useRecords } from '@/store/use-records';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
+import { useRecords } from '@/store/use-records';
 
 import { AccessExplanation } from './access-explanation';
 import { CaptureView } from './capture-view';

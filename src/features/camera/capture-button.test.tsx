@@ -1,6 +1,7 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { renderCamera } from '@dev/jest/camera-screen';
 import { advanceTime } from '@dev/jest/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Calls one of the handlers that React Native's Pressability puts on the host view. */
 async function sendEvent(handlerName, waitMs, timestamp = performance.now()) {

@@ -3,11 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MIN_EXPORT_FREE_BYTES, MIN_SEGMENT_DURATION_MS } from '@/domain/limits';
 import { SPEED_FACTORS } from '@/domain/timeline';
 import type { CameraHandle } from '@/services/camera';
+import { writeFile } from '@/services/file-operations';
 import type { Services } from '@/services/services';
 import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
 import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
-import { writeFile } from '@/utils/file-operations';
 import { logError, tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 

@@ -1,9 +1,9 @@
-import { createCaptureFixture } from '@dev/jest/camera-controller';
 import * as fc from 'fast-check';
 
 import { SPEEDS } from '@/constants/speeds';
 import { SPEED_FACTORS } from '@/domain/timeline';
 import { openRecordStore } from '@/features/startup/open-record-store';
+import { createCaptureFixture } from '@dev/jest/camera-controller';
 
 import { LIMIT_OVERRUN_MS } from './capture-machine';
 import { isCaptureBusy } from './capture-state';

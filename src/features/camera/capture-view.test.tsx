@@ -1,9 +1,10 @@
-import { createVideoBytes } from '@dev/fakes/video-bytes';
-import { pressButton, recordClip, renderCamera } from '@dev/jest/camera-screen';
-import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { pressButton, recordSegment, renderCamera } from '@dev/jest/camera-screen';
+import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 
 import * as cameraLayout from './camera-layout';
 
@@ -29,7 +30,7 @@ describe('speed', () => {
     await pressButton('filters-button');
     fireEvent.press(screen.getByRole('radio', { name: 'Warm' }));
     await pressButton('switch-camera-button', 1000);
-    await recordClip(1000);
+    await recordSegment(1000);
     const { id, segments, updatedAt } = await readComposition();
     expect(segments).toMatchObject([{ speed: 'slow', camera: 'front', effectiveMs: 2000 }]);
     await pressButton('speed-fast');
@@ -142,7 +143,7 @@ it('imports a first clip into the project that has the chosen filter, and record
   expect(services.camera.previewProps).toBeNull();
 
   await pressButton('back-button');
-  await recordClip(1000);
+  await recordSegment(1000);
   expect(await readComposition()).toMatchObject({
     colorFilterId: 'warm',
     segments: [{ sourceType: 'import' }, { sourceType: 'camera' }],

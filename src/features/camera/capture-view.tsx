@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '@/components/dialog';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ConfirmDialog } from '@/components/dialog';
 import { createEmptyComposition } from '@/domain/record-factories';
 import { getRemainingOutputMs } from '@/domain/timeline';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -14,9 +14,9 @@ import { CameraFrame } from './camera-frame';
 import { CaptureControls } from './capture-controls';
 import { CaptureHeader } from './capture-header';
 import { hasReachedLimit, isCaptureBusy } from './capture-state';
-import { ClipReview } from './clip-review';
-import { ClipStrip } from './clip-strip';
 import { EffectControls } from './effect-controls';
+import { SegmentReview } from './segment-review';
+import { SegmentStrip } from './segment-strip';
 import { useCaptureOptions } from './use-capture-options';
 import { useCaptureSession } from './use-capture-session';
 import { Viewfinder } from './viewfinder';
@@ -65,7 +65,7 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
 
   if (reviewedSegment) {
     return (
-      <ClipReview
+      <SegmentReview
         segment={reviewedSegment}
         colorFilterId={colorFilterId}
         onClose={() => setReviewedId(null)}
@@ -77,8 +77,8 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
   return (
     <CameraFrame
       viewfinder={<Viewfinder controller={controller} options={optionsProps.options} />}
-      clipStrip={
-        <ClipStrip
+      segmentStrip={
+        <SegmentStrip
           segments={segments}
           isBusy={isBusy}
           onSelect={setReviewedId}

@@ -6,8 +6,8 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { AppText } from '@/components/app-text';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import { findAsset } from '@/domain/catalogue';
-import { getFilterLayers, VIGNETTE_STOPS } from '@/domain/color-filters';
 import type { Project, Segment } from '@/domain/records';
+import { getFilterLayers, VIGNETTE_STOPS } from '@/pipeline/color-filters';
 
 import { CAPTURE_HEADER_HEIGHT } from './camera-layout';
 

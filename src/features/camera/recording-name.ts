@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
-import { getFileName } from '@/domain/file-paths';
 import { cameraFacingSchema, speedSchema } from '@/domain/records';
+import { getFileName } from '@/services/file-paths';
 
 const SEPARATOR = '_';
 

@@ -1,9 +1,8 @@
-import { createVideoBytes } from '@dev/fakes/video-bytes';
-import { createCaptureFixture, getNoticeMessage, PROJECT_ID } from '@dev/jest/camera-controller';
-
 import { selectDrafts } from '@/domain/composition';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { editProject } from '@/store/project-actions';
+import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { createCaptureFixture, getNoticeMessage, PROJECT_ID } from '@dev/jest/camera-controller';
 
 import { createUndoHistory } from './undo-history';
 

@@ -1,9 +1,9 @@
-import { DIRECTORIES, replaceDirectory } from '@/domain/file-paths';
+import { tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES, replaceDirectory } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { collectReferencedPaths } from '@/store/file-references';
 import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
-import { tryDeleteFile } from '@/utils/file-operations';
 import { formatCount } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 

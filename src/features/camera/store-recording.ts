@@ -1,14 +1,14 @@
-import { DIRECTORIES, getExtension } from '@/domain/file-paths';
 import { createSegment } from '@/domain/record-factories';
 import { fitSegment, SPEED_FACTORS } from '@/domain/timeline';
+import { RenderError } from '@/pipeline/render-error';
 import { probeVideo } from '@/render/probe';
-import { RenderError } from '@/render/render-error';
 import type { CachedRecording } from '@/services/camera';
+import { tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES, getExtension } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { editProject } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
-import { tryDeleteFile } from '@/utils/file-operations';
 
 import { formatRecordingName, type RecordingDescriptor } from './recording-name';
 

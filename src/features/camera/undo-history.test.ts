@@ -1,11 +1,10 @@
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { getNoticeMessage, PROJECT_ID } from '@dev/jest/camera-controller';
-import { seedProject } from '@dev/jest/seed-records';
-
 import { selectComposition } from '@/domain/composition';
 import { createOverlay, createSegment } from '@/domain/record-factories';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { editProject } from '@/store/project-actions';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { getNoticeMessage, PROJECT_ID } from '@dev/jest/camera-controller';
+import { seedProject } from '@dev/jest/seed-records';
 
 import { createUndoHistory } from './undo-history';
 

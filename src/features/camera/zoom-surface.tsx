@@ -1,7 +1,8 @@
 import { type Dispatch, type ReactElement, type SetStateAction, useMemo } from 'react';
-import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 
 const MAX_ZOOM_FACTOR = 8;
 const ACCESSIBILITY_STEP = Math.SQRT2;

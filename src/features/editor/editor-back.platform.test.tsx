@@ -1,7 +1,8 @@
-import { advanceTime } from '@dev/jest/render-app';
-import { pressControl, renderEditor } from '@dev/jest/render-editor';
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
+
+import { advanceTime } from '@dev/jest/render-app';
+import { pressControl, renderEditor } from '@dev/jest/render-editor';
 
 it('closes the panel, then the selection, then the screen, and keeps the draft', async () => {
   const listeners = new Set();

@@ -9,7 +9,7 @@ import { PortraitFrame } from '@/components/portrait-frame';
 import { DARK_PALETTE, RADII } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { describeRenderError } from '@/utils/error-messages';
+import { describeRenderError } from '@/render/error-messages';
 
 import type { FrameSize } from './overlay-geometry';
 import type { PreviewPlanState } from './use-preview-plan';

@@ -1,3 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
+import { listAssets } from '@/domain/catalogue';
+import { RenderError } from '@/pipeline/render-error';
 import { advanceTime, changeAppState } from '@dev/jest/render-app';
 import {
   fireAndSettle,
@@ -7,10 +11,6 @@ import {
   renderEditor,
   TRACK_WIDTH,
 } from '@dev/jest/render-editor';
-import { screen } from '@testing-library/react-native';
-
-import { listAssets } from '@/domain/catalogue';
-import { RenderError } from '@/render/render-error';
 
 import { TRACK_INSET } from './timeline-layout';
 

@@ -1,14 +1,14 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { TapGuard } from '@/components/tap-guard';
-import { HomeRedirect } from '@/components/home-redirect';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
+import { HomeRedirect } from '@/components/home-redirect';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { TapGuard } from '@/components/tap-guard';
 import type { Composition } from '@/domain/records';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';

@@ -6,10 +6,10 @@ import { OPTION_TILE_WIDTH, OptionTile } from '@/components/option-tile';
 import { SPACING } from '@/constants/theme';
 import { type AssetType, listAssets } from '@/domain/catalogue';
 import { type Composition, type EffectSelection, effectSelectionSchema } from '@/domain/records';
+import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
 import { editProject } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
-import { createErrorLogger } from '@/utils/log-engine-error';
 
 import type { EffectToolId } from './editor-store';
 import { TOOL_NAMES } from './tools';

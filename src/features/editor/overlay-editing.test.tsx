@@ -1,3 +1,7 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import { advanceTime } from '@dev/jest/render-app';
 import {
   fireAndSettle,
@@ -7,9 +11,6 @@ import {
   pressControl,
   renderEditor,
 } from '@dev/jest/render-editor';
-import { act, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const CENTER = { x: 135, y: 240 };
 const STICKER = { id: 'sticker', kind: 'sticker', assetId: 'star' };

@@ -4,7 +4,7 @@ import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import type { Overlay } from '@/domain/records';
 import type { OverlaySizes } from '@/features/overlays/use-overlay-requests';
-import type { OverlaySize } from '@/render/bridge/protocol';
+import type { OverlaySize } from '@/pipeline/protocol';
 
 /** An overlay's centre stays this fraction of the frame away from each edge. */
 const EDGE_MARGIN = 0.04;

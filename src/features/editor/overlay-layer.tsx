@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import type { Overlay } from '@/domain/records';
 
 import { useEditorState } from './editor-store';

@@ -7,7 +7,7 @@ import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import type { Overlay } from '@/domain/records';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
-import type { OverlaySize } from '@/render/bridge/protocol';
+import type { OverlaySize } from '@/pipeline/protocol';
 import { useRecordStore } from '@/store/use-records';
 
 import {

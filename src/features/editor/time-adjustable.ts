@@ -1,4 +1,5 @@
 import type { ViewProps } from 'react-native';
+
 import { ADJUST_ACTIONS } from '@/constants/interaction';
 
 interface TimeAdjustableOptions {

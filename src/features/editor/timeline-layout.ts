@@ -34,18 +34,18 @@ export function layOutFilmstrip(
   const tiles: FilmstripTile[] = [];
   let left = 0;
   for (const { effectiveMs, thumbnailUri } of segments) {
-    const clipWidth = effectiveMs * pointsPerMs;
+    const segmentWidth = effectiveMs * pointsPerMs;
     const previousTile = tiles.at(-1);
-    if (previousTile && previousTile.width < TILE_WIDTH && clipWidth < MIN_TILE_WIDTH) {
-      previousTile.width += clipWidth;
+    if (previousTile && previousTile.width < TILE_WIDTH && segmentWidth < MIN_TILE_WIDTH) {
+      previousTile.width += segmentWidth;
     } else {
-      const tileCount = Math.max(1, Math.round(clipWidth / TILE_WIDTH));
-      const width = clipWidth / tileCount;
+      const tileCount = Math.max(1, Math.round(segmentWidth / TILE_WIDTH));
+      const width = segmentWidth / tileCount;
       for (let index = 0; index < tileCount; index++) {
         tiles.push({ left: left + index * width, width, thumbnailUri });
       }
     }
-    left += clipWidth;
+    left += segmentWidth;
   }
   return tiles;
 }

@@ -12,9 +12,9 @@ import { getOutputStartTimesMs } from '@/domain/timeline';
 import { layOutFilmstrip, TRACK_HEIGHT } from './timeline-layout';
 
 const SPEED_BAR_HEIGHT = 4;
-const MIN_LABELED_CLIP_WIDTH = 32;
+const MIN_LABELED_SEGMENT_WIDTH = 32;
 /** Between narrower clips, full-height dividers would hide the thumbnails. */
-const MIN_DIVIDED_CLIP_WIDTH = 8;
+const MIN_DIVIDED_SEGMENT_WIDTH = 8;
 
 interface TimelineTrackProps {
   segments: readonly Segment[];
@@ -36,7 +36,7 @@ export const TimelineTrack = memo(function TimelineTrack({
   const dividerPath = clips
     .slice(1)
     .map(({ left, width }, previousIndex) => {
-      const isFullHeight = Math.max(width, clips[previousIndex].width) >= MIN_DIVIDED_CLIP_WIDTH;
+      const isFullHeight = Math.max(width, clips[previousIndex].width) >= MIN_DIVIDED_SEGMENT_WIDTH;
       return `M${left} ${TRACK_HEIGHT}v-${isFullHeight ? TRACK_HEIGHT : SPEED_BAR_HEIGHT}`;
     })
     .join('');
@@ -65,7 +65,7 @@ export const TimelineTrack = memo(function TimelineTrack({
         </Svg>
       </View>
       {clips
-        .filter(({ speed, width }) => speed !== 'medium' && width >= MIN_LABELED_CLIP_WIDTH)
+        .filter(({ speed, width }) => speed !== 'medium' && width >= MIN_LABELED_SEGMENT_WIDTH)
         .map(({ id, speed, left }) => (
           <AppText
             key={id}

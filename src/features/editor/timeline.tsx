@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
-import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import type { Composition } from '@/domain/records';
 import { getOutputStartTimesMs } from '@/domain/timeline';
@@ -95,7 +95,7 @@ export function Timeline({ composition, playback, renderControls }: TimelineProp
       {selectedIndex !== -1 && (
         <View
           style={[
-            styles.clipOutline,
+            styles.segmentOutline,
             {
               marginLeft: getOutputStartTimesMs(segments)[selectedIndex] * pointsPerMs,
               width: segments[selectedIndex].effectiveMs * pointsPerMs + 2 * OUTLINE_WIDTH,
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   timeline: { flex: 1, height: TIMELINE_HEIGHT, justifyContent: 'center' },
   touchArea: { flex: 1, justifyContent: 'center', paddingHorizontal: TRACK_INSET },
   adjustable: { ...StyleSheet.absoluteFill, left: TRACK_INSET, right: TRACK_INSET },
-  clipOutline: {
+  segmentOutline: {
     position: 'absolute',
     left: TRACK_INSET - OUTLINE_WIDTH,
     height: TRACK_HEIGHT + 2 * OUTLINE_WIDTH,

@@ -12,11 +12,11 @@ import { StickerPanel } from '@/features/overlays/sticker-panel';
 import { TextComposer } from '@/features/overlays/text-composer';
 import { useRecordStore } from '@/store/use-records';
 
-import { ClipPanel, ClipStepper } from './clip-panel';
 import { type PanelId, useEditorState } from './editor-store';
 import { EffectPanel } from './effect-panel';
 import { LayersPanel } from './layers-panel';
 import { isShownAtPlayhead } from './overlay-geometry';
+import { SegmentPanel, SegmentStepper } from './segment-panel';
 import { SHEET_HEADER_HEIGHT, ToolSheet } from './tool-sheet';
 import { TOOL_TABS_HEIGHT } from './tool-tabs';
 import { TOOL_NAMES } from './tools';
@@ -95,13 +95,13 @@ export function ToolPanels({
 
   const { segments, overlays } = composition;
   const segmentIndex = segments.findIndex(({ id }) => id === panel?.segmentId);
-  const clipProps = { segments, index: Math.max(0, segmentIndex), playback };
+  const segmentProps = { segments, index: Math.max(0, segmentIndex), playback };
   const pickerProps = { composition, onAdded: (id: string) => revealOverlay(id, { isNew: true }) };
 
   function renderPanel(panelId: PanelId): ReactElement {
     switch (panelId) {
       case 'clip':
-        return <ClipPanel {...clipProps} />;
+        return <SegmentPanel {...segmentProps} />;
       case 'music':
         return <MusicPanel composition={composition} />;
       case 'stickers':
@@ -130,7 +130,7 @@ export function ToolPanels({
           isOpen={isOpen}
           title={
             panel.id === 'clip' ? (
-              <ClipStepper {...clipProps} />
+              <SegmentStepper {...segmentProps} />
             ) : (
               <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
                 {TOOL_NAMES[panel.id]}

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import type { Composition } from '@/domain/records';
+import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
-import { createErrorLogger } from '@/utils/log-engine-error';
 
 const DEBOUNCE_MS = 600;
 

@@ -3,14 +3,14 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Composition } from '@/domain/records';
-import { createRenderPlan, probeSegments } from '@/render/create-plan';
-import type { VideoSourceInfo } from '@/render/probe';
 import {
   convertToRenderError,
   isCancellationError,
   type RenderError,
   throwIfAborted,
-} from '@/render/render-error';
+} from '@/pipeline/render-error';
+import { createRenderPlan, probeSegments } from '@/render/create-plan';
+import type { VideoSourceInfo } from '@/render/probe';
 import { useServices } from '@/services/services';
 
 export interface PreviewPlanState {

@@ -10,8 +10,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAppStateListener } from '@/hooks/use-app-state';
 import type { EngineEvent } from '@/render/bridge/engine-client';
+import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
-import { createErrorLogger } from '@/utils/log-engine-error';
 
 /** The playhead runs this far ahead of each report, so that it moves smoothly between them. */
 const EXTRAPOLATION = { duration: 120, easing: Easing.linear, reduceMotion: ReduceMotion.Never };

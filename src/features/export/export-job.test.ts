@@ -1,4 +1,4 @@
-import { RenderError } from '@/render/render-error';
+import { RenderError } from '@/pipeline/render-error';
 
 import { createExportJob, describeRemainingTime, reduceExportJob } from './export-job';
 

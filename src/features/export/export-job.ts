@@ -1,4 +1,4 @@
-import type { RenderError } from '@/render/render-error';
+import type { RenderError } from '@/pipeline/render-error';
 import { formatCount } from '@/utils/format';
 
 /** A rate measured over less time than this is too noisy to show. */

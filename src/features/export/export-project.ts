@@ -1,13 +1,13 @@
 import { selectComposition } from '@/domain/composition';
-import { requireFreeSpace } from '@/utils/free-space';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import type { Composition } from '@/domain/records';
-import { convertToRenderError, throwIfAborted } from '@/render/render-error';
+import { convertToRenderError, throwIfAborted } from '@/pipeline/render-error';
 import { computeRenderHash } from '@/render/render-hash';
+import { tryDeleteFile } from '@/services/file-operations';
+import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
 import { applyStatusEvent } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
-import { tryDeleteFile } from '@/utils/file-operations';
 
 /** Returns `outputUri` if it was rendered from the project as it is now, and otherwise null. */
 export function getCurrentOutputUri(composition: Composition): string | null {

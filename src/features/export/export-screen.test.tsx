@@ -1,3 +1,7 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { editProject } from '@/store/project-actions';
 import { createFakeEngineView } from '@dev/fakes/fake-engine';
 import { createFakeRenderer } from '@dev/fakes/fake-renderer';
 import { createFakeServices } from '@dev/fakes/fake-services';
@@ -5,10 +9,6 @@ import { openExport, pressButton } from '@dev/jest/export-actions';
 import { videoPlayers } from '@dev/jest/native-video';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-
-import { editProject } from '@/store/project-actions';
 
 const RENDER_DURATION_MS = 10_000;
 

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { HomeRedirect } from '@/components/home-redirect';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,13 +7,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { HomeRedirect } from '@/components/home-redirect';
 import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import type { Composition } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { describeRenderError, isPermanentFileError } from '@/render/error-messages';
 import { useComposition } from '@/store/use-records';
-import { describeRenderError, isPermanentFileError } from '@/utils/error-messages';
 
 import { ExportProgress } from './export-progress';
 import { ExportResult } from './export-result';

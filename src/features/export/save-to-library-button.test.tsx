@@ -1,13 +1,13 @@
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { openExport, pressButton } from '@dev/jest/export-actions';
-import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
-import { readStoredRecords } from '@dev/jest/seed-records';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { createPost } from '@/features/posts/post-actions';
 import { deleteProject, editProject } from '@/store/project-actions';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { openExport, pressButton } from '@dev/jest/export-actions';
+import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
+import { readStoredRecords } from '@dev/jest/seed-records';
 
 const SAVE_DURATION_MS = 2000;
 

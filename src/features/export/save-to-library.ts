@@ -1,9 +1,9 @@
-import { BYTES_PER_MB } from '@/domain/limits';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import type { PhotoLibrary } from '@/services/system';
 import type { RecordStore } from '@/store/record-store';
 import { logError } from '@/utils/log-error';
+import { BYTES_PER_MB } from '@/utils/units';
 
 import { registerSave } from './running-saves';
 import { identifyVideo, markVideoSaved } from './video-identity';

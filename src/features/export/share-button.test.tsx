@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { openExport, pressButton } from '@dev/jest/export-actions';
 import { advanceTime } from '@dev/jest/render-app';
-import { screen } from '@testing-library/react-native';
 
 const SHEET_DURATION_MS = 5000;
 

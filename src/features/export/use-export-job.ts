@@ -5,7 +5,7 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import type { Composition } from '@/domain/records';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useWakeLock } from '@/hooks/use-wake-lock';
-import { convertToRenderError } from '@/render/render-error';
+import { convertToRenderError } from '@/pipeline/render-error';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/store/use-records';
 import { logError } from '@/utils/log-error';

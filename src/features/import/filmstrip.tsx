@@ -3,8 +3,8 @@ import { memo, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-palette';
+import { deleteCachedFiles } from '@/services/cached-files';
 import { useServices } from '@/services/services';
-import { deleteCachedFiles } from '@/utils/cached-files';
 import { logError } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 

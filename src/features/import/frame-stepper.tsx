@@ -11,7 +11,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { EDGE_NAMES, formatFrameTime } from './import-messages';
 import { type Direction, shiftTrim, type TrimEdge } from './trim-range';
-import type { ClipActions } from './use-clip-selection';
+import type { SegmentActions } from './use-segment-selection';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 100;
@@ -23,7 +23,7 @@ const MAX_FONT_SCALE = 1.2;
 interface FrameStepperProps {
   segment: Segment;
   edge: TrimEdge;
-  actions: ClipActions;
+  actions: SegmentActions;
 }
 
 /** A tap moves the edge by one frame. Holding moves it continuously, and stores it on release. */

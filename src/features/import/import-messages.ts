@@ -1,7 +1,7 @@
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { Segment } from '@/domain/records';
-import type { RenderError } from '@/render/render-error';
-import { describeFileError, ENGINE_UNSUPPORTED_MESSAGE } from '@/utils/error-messages';
+import type { RenderError } from '@/pipeline/render-error';
+import { describeFileError, ENGINE_UNSUPPORTED_MESSAGE } from '@/render/error-messages';
 import { formatSeconds, formatTimecode } from '@/utils/format';
 
 import type { TrimEdge } from './trim-range';
@@ -14,7 +14,7 @@ export const EDGE_NAMES: Record<TrimEdge, string> = { trimStartMs: 'Start', trim
 export const PICKER_FAILURE_MESSAGE =
   'Your library could not open those videos. One may be damaged, not downloaded, or too large for the free space. Try them one at a time.';
 
-export function getClipName({ fileName, camera }: Segment): string {
+export function getSegmentName({ fileName, camera }: Segment): string {
   return fileName ?? (camera === 'front' ? 'Front camera' : 'Back camera');
 }
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { EngineSurface } from '@/components/engine-surface';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
-import { isCancellationError } from '@/render/render-error';
+import { isCancellationError } from '@/pipeline/render-error';
 import { useServices } from '@/services/services';
 
 import type { ImportState } from './use-video-import';

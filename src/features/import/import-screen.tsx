@@ -16,14 +16,14 @@ import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
 import { useComposition, useRecordStore } from '@/store/use-records';
 
-import { ClipList } from './clip-list';
-import { ClipPreview } from './clip-preview';
 import { FrameStepper } from './frame-stepper';
 import { ImportProgress } from './import-progress';
 import { RefusalList } from './refusal-list';
 import { RunningTotal } from './running-total';
 import { removeSegment } from './segment-edits';
-import { useClipSelection } from './use-clip-selection';
+import { SegmentList } from './segment-list';
+import { SegmentPreview } from './segment-preview';
+import { useSegmentSelection } from './use-segment-selection';
 import { useVideoImport } from './use-video-import';
 
 const REMOVAL_MESSAGES: Record<Segment['sourceType'], string> = {
@@ -45,7 +45,7 @@ export function ImportScreen(): ReactElement {
   const router = useRouter();
   const { closeScreen, continueToScreen } = useScreenNavigation();
   const store = useRecordStore();
-  const selection = useClipSelection(
+  const selection = useSegmentSelection(
     useComposition(projectId)?.segments ?? [],
     params.segmentId ?? null,
   );
@@ -60,7 +60,7 @@ export function ImportScreen(): ReactElement {
     if (!result) return;
     const lastSegment = result.addedSegments.at(-1);
     if (!lastSegment && result.refusals.length === 0) return onCancel?.();
-    if (lastSegment) actions.selectClip(lastSegment.id);
+    if (lastSegment) actions.selectSegment(lastSegment.id);
     // A restored route then shows this project and does not open the picker again.
     router.setParams({ projectId, pick: undefined });
   }
@@ -93,11 +93,11 @@ export function ImportScreen(): ReactElement {
         <View style={[styles.preview, { borderColor: palette.hairline }]}>
           {isBusy && <ImportProgress state={state} />}
           {!isBusy && selectedSegment && (
-            <ClipPreview
+            <SegmentPreview
               key={selectedSegment.id}
               segment={selectedSegment}
               mode={segmentToRemove ? 'paused' : previewMode}
-              onModeChange={(mode) => actions.selectClip(selectedSegment.id, mode)}
+              onModeChange={(mode) => actions.selectSegment(selectedSegment.id, mode)}
             />
           )}
         </View>
@@ -125,7 +125,7 @@ export function ImportScreen(): ReactElement {
         </MessageState>
       ) : (
         <>
-          <ClipList selection={selection} onRemove={setSegmentToRemove} />
+          <SegmentList selection={selection} onRemove={setSegmentToRemove} />
           <View style={[styles.footer, { borderColor: palette.hairline }]}>
             <RunningTotal segments={segments} />
             <Button

@@ -1,12 +1,12 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { RenderError } from '@/pipeline/render-error';
 import { createFakeEngineView } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { readStoredRecords, seedProject } from '@dev/jest/seed-records';
-import { act, screen } from '@testing-library/react-native';
-
-import { RenderError } from '@/render/render-error';
 
 let services;
 
@@ -29,7 +29,7 @@ async function importFiles(contents, query = '') {
 }
 
 /** Asserts that the stored clips have `fileNames`, and that no other imported file remains. */
-async function expectStoredClips(fileNames) {
+async function expectStoredSegments(fileNames) {
   const { segments } = await readStoredRecords(services);
   expect(segments.map(({ fileName }) => fileName)).toEqual(fileNames);
   expect(await services.fileStorage.listFiles('imports')).toEqual(
@@ -46,7 +46,7 @@ beforeEach(() => {
 
 it('adds videos in the order picked, under generated names, and opens the Editor', async () => {
   const { view } = await importFiles({ 'z #1 🎬.MOV': 2000, '../a': 500 });
-  const segments = await expectStoredClips(['z #1 🎬.MOV', '../a']);
+  const segments = await expectStoredSegments(['z #1 🎬.MOV', '../a']);
   expect(segments).toMatchObject([
     { fileUri: expect.stringMatching(/^imports\/id-\d+\.mov$/), effectiveMs: 2000 },
     { fileUri: expect.stringMatching(/^imports\/id-\d+$/), thumbnailUri: expect.any(String) },
@@ -63,7 +63,7 @@ it('clamps the clip that passes the limit, and names those that are left out', a
   const projectId = await seedProject(services, { segments });
   await importFiles({ 'a.mp4': 3000, 'b.mp4': 1000, 'c.mp4': 1000 }, `&projectId=${projectId}`);
 
-  const [, clamped] = await expectStoredClips([null, 'a.mp4']);
+  const [, clamped] = await expectStoredSegments([null, 'a.mp4']);
   expect(clamped).toMatchObject({ trimEndMs: 2000, unclampedTrimEndMs: 3000 });
   expect(screen.getByTestId('notice')).toHaveTextContent(/“a.mp4” was trimmed to 2.0s/);
   expect(screen.getByTestId('refusal-list')).toHaveTextContent(
@@ -80,7 +80,7 @@ it.each([
   services.fileStorage.freeByteCount = 10_000;
   await importFiles({ 'a.mp4': 1000, 'b.mp4': content, 'c.mp4': 1000 });
   expect(screen.getByText(new RegExp(`^“b.mp4” ${cause}`))).toBeOnTheScreen();
-  await expectStoredClips(['a.mp4', 'c.mp4']);
+  await expectStoredSegments(['a.mp4', 'c.mp4']);
 });
 
 it.each([
@@ -92,7 +92,7 @@ it.each([
   services.EngineView = createFakeEngineView({ checkDecoders });
   await importFiles({ 'a.mp4': 1000, 'b.mp4': 1000 });
   expect(screen.getByText(new RegExp(`^“a.mp4” .*${cause}`))).toBeOnTheScreen();
-  await expectStoredClips(['b.mp4']);
+  await expectStoredSegments(['b.mp4']);
 });
 
 it('restarts the engine for the next file after a crash, and stops it afterwards', async () => {
@@ -105,7 +105,7 @@ it('restarts the engine for the next file after a crash, and stops it afterwards
   act(screen.UNSAFE_getByType(services.EngineView).props.onCrash);
   await advanceTime(100);
   expect(screen.getByText('“a.mp4” could not be checked. Try again.')).toBeOnTheScreen();
-  await expectStoredClips(['b.mp4']);
+  await expectStoredSegments(['b.mp4']);
   expect(screen.UNSAFE_queryByType(services.EngineView)).toBeNull();
 });
 
@@ -114,7 +114,7 @@ it('names a file that cannot be moved into app storage', async () => {
   await importFiles({ 'a.mp4': 1000 });
   expect(screen.getByText(/^“a.mp4” could not be saved/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose Videos' })).toBeOnTheScreen();
-  await expectStoredClips([]);
+  await expectStoredSegments([]);
 });
 
 it('keeps the listed clips when the picker fails', async () => {
@@ -122,7 +122,7 @@ it('keeps the listed clips when the picker fails', async () => {
   services.mediaPicker.pickVideos = () => Promise.reject(new Error('Failed to transcode'));
   await pressButton('Add videos');
   expect(screen.getByText(/^Your library could not open those videos/)).toBeOnTheScreen();
-  await expectStoredClips(['a.mp4']);
+  await expectStoredSegments(['a.mp4']);
 
   await pressButton('Dismiss');
   expect(screen.queryByTestId('refusal-list')).toBeNull();
@@ -142,7 +142,7 @@ it('deletes the files that are still unchecked when the user leaves', async () =
   services.EngineView = createFakeEngineView({ checkDecoders });
   await importFiles({ 'a.mp4': 1000, 'b.mp4': 1000, 'c.mp4': 1000 });
   await pressButton('Back', 100);
-  await expectStoredClips(['a.mp4']);
+  await expectStoredSegments(['a.mp4']);
   expect(services.fileStorage.cachedFiles.size).toBe(0);
 });
 
@@ -153,5 +153,5 @@ it('deletes a selection that arrives after the user has left', async () => {
   await pressButton('Back', 100);
   finishPicking(await createPickedFiles({ 'a.mp4': 1000 }));
   await advanceTime(100);
-  await expectStoredClips([]);
+  await expectStoredSegments([]);
 });

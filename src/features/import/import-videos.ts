@@ -1,18 +1,18 @@
-import { DIRECTORIES, getExtension } from '@/domain/file-paths';
-import { requireFreeSpace } from '@/utils/free-space';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import { createSegment } from '@/domain/record-factories';
 import type { Segment } from '@/domain/records';
 import { fitSegment, getRemainingOutputMs } from '@/domain/timeline';
+import { classifyErrors, convertToRenderError, isCancellationError } from '@/pipeline/render-error';
 import { inspectImportedVideo } from '@/render/inspect-import';
-import { classifyErrors, convertToRenderError, isCancellationError } from '@/render/render-error';
+import { deleteCachedFiles } from '@/services/cached-files';
+import { tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES, getExtension } from '@/services/file-paths';
+import { requireFreeSpace } from '@/services/free-space';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import { editProject } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
-import { deleteCachedFiles } from '@/utils/cached-files';
-import { tryDeleteFile } from '@/utils/file-operations';
 import { logError } from '@/utils/log-error';
 
 import { describeRefusal, type RefusalCause } from './import-messages';

@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { ADJUST_ACTIONS } from '@/constants/interaction';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { RADII } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
@@ -13,7 +13,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { Filmstrip, FILMSTRIP_HEIGHT } from './filmstrip';
 import { EDGE_NAMES, formatFrameTime } from './import-messages';
 import { shiftTrim, type TrimEdge } from './trim-range';
-import type { ClipActions } from './use-clip-selection';
+import type { SegmentActions } from './use-segment-selection';
 import { HANDLE_WIDTH, useTrimGesture } from './use-trim-gesture';
 
 const BORDER_WIDTH = 3;
@@ -24,7 +24,7 @@ const MIN_ACCESSIBILITY_STEP_MS = 200;
 
 interface TrimBarProps {
   segment: Segment;
-  actions: ClipActions;
+  actions: SegmentActions;
 }
 
 function TrimHandle({ segment, actions, edge }: TrimBarProps & { edge: TrimEdge }): ReactElement {

@@ -7,7 +7,7 @@ import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 
 import { shiftTrim, type TrimRange, type TrimTarget } from './trim-range';
-import type { ClipActions } from './use-clip-selection';
+import type { SegmentActions } from './use-segment-selection';
 
 export const HANDLE_WIDTH = 24;
 const ACTIVATION_DISTANCE = 4;
@@ -29,7 +29,7 @@ function findTarget(touchX: number, range: TrimRange, pointsPerMs: number): Trim
 export function useTrimGesture(
   { id, trimStartMs, trimEndMs, sourceDurationMs, speed }: Segment,
   pointsPerMs: number,
-  { selectClip, previewTrim, commitTrim }: ClipActions,
+  { selectSegment, previewTrim, commitTrim }: SegmentActions,
 ): { gesture: PanGesture; range: SharedValue<TrimRange> } {
   // Unlike `isDragging`, this lasts until the released range is stored.
   const [isTrimming, setIsTrimming] = useState(false);
@@ -54,7 +54,7 @@ export function useTrimGesture(
   const gesture = useMemo(() => {
     const finishDrag = async (movedTarget: TrimTarget, result: TrimRange | null): Promise<void> => {
       if (result) await commitTrim(id, { target: movedTarget, range: result });
-      selectClip(id);
+      selectSegment(id);
       setIsTrimming(false);
     };
     return Gesture.Pan()
@@ -82,7 +82,7 @@ export function useTrimGesture(
     sourceDurationMs,
     speed,
     pointsPerMs,
-    selectClip,
+    selectSegment,
     commitTrim,
     range,
     origin,

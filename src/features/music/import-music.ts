@@ -1,4 +1,5 @@
 import type { MediaItem } from '@/domain/records';
+import { describeImportError } from '@/render/error-messages';
 import { checkFileDecodes } from '@/render/inspect-import';
 import { probeAudioDurationMs } from '@/render/probe';
 import type { PickedFile } from '@/services/media';
@@ -6,7 +7,6 @@ import type { Services } from '@/services/services';
 import { importMediaItem } from '@/store/media-item-actions';
 import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
-import { describeImportError } from '@/utils/error-messages';
 import { logError } from '@/utils/log-error';
 
 /**

@@ -1,9 +1,9 @@
 import Slider from '@react-native-community/slider';
-import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 

@@ -1,10 +1,11 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { createFakeEngineView } from '@dev/fakes/fake-engine';
-import { pressElement } from '@dev/jest/press';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { pressElement } from '@dev/jest/press';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { readStoredRecords, seedProject } from '@dev/jest/seed-records';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 function pressControl(element) {
   return pressElement(element, 300);

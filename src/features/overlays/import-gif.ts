@@ -1,3 +1,4 @@
+import type { MediaItem } from '@/domain/records';
 import {
   AnimationError,
   type AnimationErrorCode,
@@ -7,9 +8,8 @@ import {
   MAX_ANIMATION_FRAME_COUNT,
   MAX_ANIMATION_SIZE,
   parseAnimatedImage,
-} from '@/domain/animated-image';
-import { describeImportError } from '@/utils/error-messages';
-import type { MediaItem } from '@/domain/records';
+} from '@/pipeline/animated-image';
+import { describeImportError } from '@/render/error-messages';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';

@@ -1,6 +1,6 @@
 import { createOverlay } from '@/domain/record-factories';
+import type { FileTable, OverlayPlan } from '@/pipeline/plan';
 import { getFileId } from '@/render/create-plan';
-import type { FileTable, OverlayPlan } from '@/render/plan';
 
 import type { OverlayContent } from './use-add-overlay';
 

@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
 import { openEditorTool } from '@dev/jest/open-editor-tool';
 import { pressByRole, pressElement } from '@dev/jest/press';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { screen } from '@testing-library/react-native';
 
 const FRAME = { color: 'red', delayMs: 250 };
 const GIF_BYTES = createGifBytes(4, 4, [FRAME, FRAME]);

@@ -1,9 +1,10 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { openEditorTool } from '@dev/jest/open-editor-tool';
 import { pressByRole, pressElement } from '@dev/jest/press';
 import { advanceTime } from '@dev/jest/render-app';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { fireEvent, screen, within } from '@testing-library/react-native';
 
 async function typeText(text) {
   fireEvent.changeText(screen.getByTestId('text-input'), text);

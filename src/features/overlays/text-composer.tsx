@@ -14,10 +14,10 @@ import {
   type TextAppearance,
 } from '@/domain/overlay-rules';
 import type { Composition } from '@/domain/records';
-import { countCharacters } from '@/domain/text';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { editProject } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
+import { countCharacters } from '@/utils/text';
 
 import { TextEntry } from './text-entry';
 import { TextOptions } from './text-options';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '@/components/stored-image';
 import { DARK_PALETTE, PRESSED_OPACITY, RADII, SPACING } from '@/constants/theme';
 import { MAX_TEXT_LENGTH, type TextAppearance } from '@/domain/overlay-rules';
-import { truncateCharacters } from '@/domain/text';
+import { truncateCharacters } from '@/utils/text';
 
 import type { OverlayContent } from './use-add-overlay';
 import { useOverlayBitmap } from './use-overlay-requests';

@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Overlay } from '@/domain/records';
-import type { OverlaySize } from '@/render/bridge/protocol';
+import type { OverlaySize } from '@/pipeline/protocol';
+import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
-import { createErrorLogger } from '@/utils/log-engine-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { planOverlays } from './plan-overlays';

@@ -1,15 +1,15 @@
 import { patchRecord } from '@/domain/composition';
-import { requireFreeSpace } from '@/utils/free-space';
-import { DIRECTORIES, replaceDirectory } from '@/domain/file-paths';
-import { BYTES_PER_MB } from '@/domain/limits';
 import type { Post, Project } from '@/domain/records';
-import { RenderError } from '@/render/render-error';
+import { RenderError } from '@/pipeline/render-error';
+import { findUnusedVideoPath, tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES, replaceDirectory } from '@/services/file-paths';
+import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import type { RecordStore } from '@/store/record-store';
 import { storeThumbnail } from '@/store/thumbnail-actions';
-import { findUnusedVideoPath, tryDeleteFile } from '@/utils/file-operations';
 import { createSerialQueue } from '@/utils/serial-queue';
+import { BYTES_PER_MB } from '@/utils/units';
 
 const POST_THUMBNAIL_SIZE = 640;
 /** Left free after the copy, for the thumbnail and the records. */

@@ -1,13 +1,13 @@
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { pressButton } from '@dev/jest/export-actions';
-import { advanceTime, renderApp } from '@dev/jest/render-app';
-import { seedPost, seedRenderedProject } from '@dev/jest/seed-posts';
-import { readStoredRecords } from '@dev/jest/seed-records';
 import { act, screen } from '@testing-library/react-native';
 
 import { probeVideo } from '@/render/probe';
 import { deleteProject, editProject } from '@/store/project-actions';
 import { createRecordStore } from '@/store/record-store';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { pressButton } from '@dev/jest/export-actions';
+import { advanceTime, renderApp } from '@dev/jest/render-app';
+import { seedPost, seedRenderedProject } from '@dev/jest/seed-posts';
+import { readStoredRecords } from '@dev/jest/seed-records';
 
 import { createPost } from './post-actions';
 

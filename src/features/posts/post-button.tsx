@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, type ButtonProps } from '@/components/button';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { convertToRenderError } from '@/render/render-error';
+import { convertToRenderError } from '@/pipeline/render-error';
 import { useServices } from '@/services/services';
 import { displayNotice } from '@/store/notice-store';
 import { useRecords, useRecordStore } from '@/store/use-records';

@@ -1,12 +1,12 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { deleteProject } from '@/store/project-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { videoPlayers } from '@dev/jest/native-video';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { seedPost } from '@dev/jest/seed-posts';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { deleteProject } from '@/store/project-actions';
 
 let services;
 let post;

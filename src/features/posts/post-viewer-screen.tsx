@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { HomeRedirect } from '@/components/home-redirect';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Trash from 'lucide-react-native/icons/trash';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
+import { HomeRedirect } from '@/components/home-redirect';
 import { IconButton } from '@/components/icon-button';
 import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { SPACING } from '@/constants/theme';
+import { tryDeleteFile } from '@/services/file-operations';
 import { useServices } from '@/services/services';
 import { displayNotice } from '@/store/notice-store';
 import { useRecordStore } from '@/store/use-records';
-import { tryDeleteFile } from '@/utils/file-operations';
 import { tryOperation } from '@/utils/log-error';
 
 import { Avatar } from './avatar';

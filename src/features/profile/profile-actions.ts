@@ -1,8 +1,8 @@
-import { DIRECTORIES } from '@/domain/file-paths';
 import type { Records } from '@/domain/records';
+import { deleteCachedFiles } from '@/services/cached-files';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { RecordStore } from '@/store/record-store';
-import { deleteCachedFiles } from '@/utils/cached-files';
 
 import type { ProfileFields } from './profile-schema';
 

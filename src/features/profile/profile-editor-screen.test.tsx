@@ -1,10 +1,11 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
+
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { ScrollView } from 'react-native';
 
 /** One character of 11 UTF-16 code units. */
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { profileSchema } from '@/domain/records';
-import { countCharacters } from '@/domain/text';
+import { countCharacters } from '@/utils/text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 export const MAX_BIO_LENGTH = 150;

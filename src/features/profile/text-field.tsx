@@ -4,8 +4,8 @@ import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } f
 
 import { AppText } from '@/components/app-text';
 import { RADII, SPACING, TEXT_STYLES } from '@/constants/theme';
-import { countCharacters } from '@/domain/text';
 import { usePalette } from '@/hooks/use-palette';
+import { countCharacters } from '@/utils/text';
 
 import type { ProfileFields } from './profile-schema';
 

@@ -1,9 +1,9 @@
-import { DIRECTORIES } from '@/domain/file-paths';
+import { tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { collectReferencedPaths } from '@/store/file-references';
 import type { RecordStore } from '@/store/record-store';
-import { tryDeleteFile } from '@/utils/file-operations';
 import { tryOperation } from '@/utils/log-error';
 
 /** Directories in which a file without a record is garbage. Recordings are recovered instead. */

@@ -1,10 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
+import { probeVideo } from '@/render/probe';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/camera-screen';
 import { renderApp } from '@dev/jest/render-app';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { screen } from '@testing-library/react-native';
-
-import { probeVideo } from '@/render/probe';
 
 it('records two clips and exports one video of their total duration', async () => {
   const services = createFakeServices();

@@ -1,9 +1,3 @@
-import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { createVideoBytes } from '@dev/fakes/video-bytes';
-import { seedProject } from '@dev/jest/seed-records';
-import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
-
 import { createCaptureController } from '@/features/camera/capture-controller';
 import { exportProject } from '@/features/export/export-project';
 import { importVideos } from '@/features/import/import-videos';
@@ -12,6 +6,11 @@ import { probeVideo } from '@/render/probe';
 import { collectReferencedPaths } from '@/store/file-references';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
 import { deleteProject, editProject } from '@/store/project-actions';
+import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { seedProject } from '@dev/jest/seed-records';
+import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
 
 import { openRecordStore } from './open-record-store';
 

@@ -1,6 +1,3 @@
-import { createFakeServices } from '@dev/fakes/fake-services';
-import { readStoredRecords, seedProject, writeStoredRecords } from '@dev/jest/seed-records';
-import versionOneSample from '@dev/samples/schema-version-1.json';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
@@ -8,6 +5,9 @@ import { ServicesContext } from '@/services/services';
 import { collectReferencedPaths } from '@/store/file-references';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
 import { editProject } from '@/store/project-actions';
+import { createFakeServices } from '@dev/fakes/fake-services';
+import { readStoredRecords, seedProject, writeStoredRecords } from '@dev/jest/seed-records';
+import versionOneSample from '@dev/samples/schema-version-1.json';
 
 import { openRecordStore } from './open-record-store';
 import { StartupGate } from './startup-gate';

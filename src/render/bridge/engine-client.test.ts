@@ -1,15 +1,15 @@
-import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
-import { createFakeServices } from '@dev/fakes/fake-services';
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { RenderError } from '../render-error';
+import { RenderError } from '@/pipeline/render-error';
+import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
+import { createFakeServices } from '@dev/fakes/fake-services';
 
 const SEEK_REQUEST = ['seekPreview', { timeMs: 0 }];
 const CHECK_DECODERS_REQUEST = [
   'checkDecoders',
-  { fileId: 'clip', hasVideo: true, hasAudio: false },
+  { fileId: 'segment', hasVideo: true, hasAudio: false },
 ];
-const FILES = { clip: 'imports/clip.mp4' };
+const FILES = { segment: 'imports/segment.mp4' };
 
 function waitForever() {
   return new Promise(() => undefined);
@@ -49,11 +49,11 @@ it('rejects requests to an engine without WebCodecs', async () => {
 it('carries a long payload in messages of at most 1 MiB', async () => {
   const { engineClient, fileStorage, engine, messages } = connectEngine();
   const bytes = Uint8Array.from({ length: 3_000_000 }, (_, index) => index % 251);
-  fileStorage.files.set(FILES.clip, bytes);
+  fileStorage.files.set(FILES.segment, bytes);
   engineClient.grantFiles(FILES);
 
   const { base64 } = await engine.sendRequest('readFile', {
-    fileId: 'clip',
+    fileId: 'segment',
     start: 0,
     end: bytes.length,
   });
@@ -63,15 +63,15 @@ it('carries a long payload in messages of at most 1 MiB', async () => {
 
 it('serves only granted files, and only by id', async () => {
   const { engineClient, fileStorage, engine } = connectEngine();
-  fileStorage.files.set(FILES.clip, new Uint8Array(7));
+  fileStorage.files.set(FILES.segment, new Uint8Array(7));
   const revokeFiles = engineClient.grantFiles(FILES);
 
-  await expect(engine.sendRequest('getFileSize', { fileId: 'clip' })).resolves.toEqual({
+  await expect(engine.sendRequest('getFileSize', { fileId: 'segment' })).resolves.toEqual({
     byteCount: 7,
   });
-  await expect(engine.sendRequest('getFileSize', { fileId: FILES.clip })).rejects.toThrow();
+  await expect(engine.sendRequest('getFileSize', { fileId: FILES.segment })).rejects.toThrow();
   revokeFiles();
-  await expect(engine.sendRequest('getFileSize', { fileId: 'clip' })).rejects.toThrow();
+  await expect(engine.sendRequest('getFileSize', { fileId: 'segment' })).rejects.toThrow();
 });
 
 it('names the path of the file at fault', async () => {
@@ -83,7 +83,7 @@ it('names the path of the file at fault', async () => {
     engineClient.sendRequest(...CHECK_DECODERS_REQUEST, { files: FILES }),
   ).rejects.toMatchObject({
     code: 'fileMissing',
-    file: FILES.clip,
+    file: FILES.segment,
   });
 });
 

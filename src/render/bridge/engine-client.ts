@@ -1,18 +1,28 @@
-import type { BundledAssets } from '@/services/bundled-assets';
-import type { FileStorage, FileWriter } from '@/services/storage';
-
-import { readAssetSvg, requireAssetFile } from '../bundled-art';
-import type { FileTable } from '../plan';
+import type { FileTable } from '@/pipeline/plan';
+import {
+  APP_METHODS,
+  type AppMethods,
+  ENGINE_METHODS,
+  type EngineMethods,
+} from '@/pipeline/protocol';
 import {
   convertToRenderError,
   createCancellationError,
   isCancellationError,
   RenderError,
   throwIfAborted,
-} from '../render-error';
+} from '@/pipeline/render-error';
+import {
+  type MethodParams,
+  type MethodResult,
+  type RequestOptions,
+  RpcPeer,
+} from '@/pipeline/rpc-peer';
+import type { BundledAssets } from '@/services/bundled-assets';
+import type { FileStorage, FileWriter } from '@/services/storage';
+
+import { readAssetSvg, requireAssetFile } from '../bundled-art';
 import { createFileAccess, type FileAccess } from './file-access';
-import { APP_METHODS, type AppMethods, ENGINE_METHODS, type EngineMethods } from './protocol';
-import { type MethodParams, type MethodResult, type RequestOptions, RpcPeer } from './rpc-peer';
 
 /** Requests fail when the engine sends no message for this long. */
 const PROGRESS_TIMEOUT_MS = 30_000;

@@ -1,14 +1,14 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
+import type { FileTable } from '@/pipeline/plan';
+import type { AppMethods } from '@/pipeline/protocol';
+import { classifyErrors, createCancellationError, RenderError } from '@/pipeline/render-error';
+import type { MethodHandlers } from '@/pipeline/rpc-peer';
 import type { FileStorage, FileWriter } from '@/services/storage';
 
 import { extractAudio } from '../extract-audio';
 import { readInput, requireByteCount } from '../media-input';
-import type { FileTable } from '../plan';
-import { classifyErrors, createCancellationError, RenderError } from '../render-error';
 import { createYieldPoint } from '../yield-point';
-import type { AppMethods } from './protocol';
-import type { MethodHandlers } from './rpc-peer';
 
 type FileHandlers = Pick<
   MethodHandlers<AppMethods>,

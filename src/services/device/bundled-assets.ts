@@ -1,8 +1,8 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
-import { cacheAsync } from '@/domain/cache-async';
 import { ASSET_MODULES } from '@/generated/asset-modules';
+import { cacheAsync } from '@/utils/cache-async';
 
 import type { BundledAssets } from '../bundled-assets';
 

@@ -6,10 +6,10 @@ import {
   VideoExportPreset,
 } from 'expo-image-picker';
 
-import { getFileName } from '@/domain/file-paths';
 import { tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
+import { getFileName } from '../file-paths';
 import type { MediaPicker, PickedFile } from '../media';
 import { CACHE_DIRECTORIES } from './file-storage';
 

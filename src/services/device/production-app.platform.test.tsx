@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { requireContext } from 'expo-router/internal/testing';
+import { BufferSource, Input, MP4 } from 'mediabunny';
+import { Platform } from 'react-native';
+
 import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
 import '@dev/jest/native-application';
@@ -12,12 +19,6 @@ import { nativeLibrary, resetNativeLibrary } from '@dev/jest/native-media-librar
 import '@dev/jest/native-pickers';
 import { emitWebViewEvent, nativeWebView } from '@dev/jest/native-web-view';
 import { readStoredRecords } from '@dev/jest/seed-records';
-import { toBase64 } from '@exodus/bytes/base64.js';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
-import { requireContext } from 'expo-router/internal/testing';
-import { BufferSource, Input, MP4 } from 'mediabunny';
-import { Platform } from 'react-native';
 
 /** Android's front and back recordings have opposite rotations, so they cannot share a track. */
 const { extension, frontRotation, isTranscoded } = Platform.select({
@@ -46,7 +47,7 @@ function loadAppRoot() {
 }
 
 /** Returns the bytes of the file that the native camera wrote. */
-async function recordClip(durationMs, rotation) {
+async function recordSegment(durationMs, rotation) {
   const bytes = await createVideoBytes(durationMs, rotation);
   nativeCameraView.record.mockImplementationOnce(async () => {
     await new Promise((resolve) => nativeCameraView.stopRecording.mockImplementationOnce(resolve));
@@ -64,7 +65,7 @@ async function loadEnginePage() {
     (data) => setTimeout(() => emitWebViewEvent('onMessage', { data })),
     {
       async renderVideo({ plan, outputId }) {
-        for (const { fileId } of plan.clips) {
+        for (const { fileId } of plan.segments) {
           const { byteCount: end } = await peer.sendRequest('getFileSize', { fileId });
           const { base64 } = await peer.sendRequest('readFile', { fileId, start: 0, end });
           transcodedSources.push(base64);
@@ -97,10 +98,10 @@ it('records with both cameras, exports, and hands the video to the photo library
       .props;
   act(() => getCameraProps().onCameraReady({ nativeEvent: {} }));
   expect(getCameraProps().facing).toBe('back');
-  const backBytes = await recordClip(2000, 0);
+  const backBytes = await recordSegment(2000, 0);
   await pressButton('Flip to front camera', 1000);
   expect(getCameraProps().facing).toBe('front');
-  const frontBytes = await recordClip(1000, frontRotation);
+  const frontBytes = await recordSegment(1000, frontRotation);
 
   await pressButton('Next');
   await loadEnginePage();

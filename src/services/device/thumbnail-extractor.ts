@@ -2,9 +2,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { Platform } from 'react-native';
 
-import { createCachedFiles } from '@/utils/cached-files';
 import { createSerialQueue } from '@/utils/serial-queue';
 
+import { createCachedFiles } from '../cached-files';
 import type { ThumbnailExtractor } from '../media';
 import { deviceFileStorage } from './file-storage';
 

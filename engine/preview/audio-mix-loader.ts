@@ -1,15 +1,15 @@
-import type { AudioPlan } from '@/render/plan';
+import type { AudioPlan } from '@/pipeline/plan';
 
-import { mixAudio } from '../audio/mix-audio';
 import type { AudioClock } from './audio-clock';
+import { mixAudio } from '../audio/mix-audio';
 
 /** How far a partial mix reaches past the clock. The full mix has this long to finish. */
 const PARTIAL_MIX_MS = 8000;
-/** With a larger share of the clips, decoding them twice costs more than a partial mix saves. */
-const MAX_PARTIAL_CLIP_SHARE = 0.25;
+/** With a larger share of the segments, decoding them twice costs more than a partial mix saves. */
+const MAX_PARTIAL_SEGMENT_FRACTION = 0.25;
 
 /** Supplies a clock with the mix of the latest plan. */
-export class SoundLoader {
+export class AudioMixLoader {
   private planKey = '';
   private timelineKey = '';
   private lastTask: Promise<unknown> = Promise.resolve();
@@ -25,17 +25,17 @@ export class SoundLoader {
     this.planKey = planKey;
     const isCurrent = (): boolean => planKey === this.planKey;
     // The previous mix plays on while volumes change, but not under a different picture.
-    const timelineKey = JSON.stringify([plan.durationMs, plan.clips]);
+    const timelineKey = JSON.stringify([plan.durationMs, plan.segments]);
     const isNewTimeline = timelineKey !== this.timelineKey;
     this.timelineKey = timelineKey;
-    if (isNewTimeline) this.clock.setSound(null);
+    if (isNewTimeline) this.clock.setBuffer(null);
 
     const task = this.lastTask.then(async () => {
       if (isNewTimeline && isCurrent()) await this.loadPartialMix(plan, isCurrent);
       const pcm = isCurrent() && (await mixAudio(plan));
       if (!pcm || !isCurrent()) return;
       this.partialRange = null;
-      this.clock.setSound(pcm);
+      this.clock.setBuffer(pcm);
     });
     this.lastTask = Promise.allSettled([task]);
     try {
@@ -53,21 +53,21 @@ export class SoundLoader {
     const range = this.partialRange;
     if (!range || (timeMs >= range.startMs && timeMs < range.endMs)) return;
     this.partialRange = null;
-    this.clock.setSound(null);
+    this.clock.setBuffer(null);
   }
 
-  /** Mixes only the clips just ahead of the clock, so that a video of many clips starts sooner. */
+  /** Mixes only the segments just ahead of the clock, so that a video of many segments starts sooner. */
   private async loadPartialMix(plan: AudioPlan, isCurrent: () => boolean): Promise<void> {
     const startMs = this.clock.timeMs;
     const endMs = startMs + PARTIAL_MIX_MS;
-    const clips = plan.clips.filter(
+    const segments = plan.segments.filter(
       ({ outputStartMs, outputEndMs }) => outputEndMs > startMs && outputStartMs < endMs,
     );
-    if (clips.length >= MAX_PARTIAL_CLIP_SHARE * plan.clips.length) return;
-    const pcm = await mixAudio({ ...plan, clips });
+    if (segments.length >= MAX_PARTIAL_SEGMENT_FRACTION * plan.segments.length) return;
+    const pcm = await mixAudio({ ...plan, segments });
     if (!isCurrent()) return;
     this.partialRange = { startMs, endMs };
-    this.clock.setSound(pcm);
+    this.clock.setBuffer(pcm);
     this.enforcePartialRange();
   }
 }

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { SPACING } from '@/constants/theme';
+import { Avatar } from '@/features/profile/avatar';
+import { selectProfile } from '@/features/profile/profile-actions';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useRecords } from '@/store/use-records';
 import { formatCount } from '@/utils/format';
-
-import { Avatar } from './avatar';
-import { selectProfile } from './profile-actions';
 
 /** A bio of line breaks must not push the tabs off the screen. */
 const MAX_BIO_LINE_COUNT = 8;

@@ -22,12 +22,12 @@ import { findSegmentAtTime } from './timeline-layout';
 import { ToolButton } from './tool-button';
 import type { PreviewPlayback } from './use-preview-playback';
 
-const CLIP_EFFECTS = [
+const SEGMENT_EFFECTS = [
   { field: 'blur', label: 'Blur', icon: Droplet },
   { field: 'vignette', label: 'Vignette', icon: CircleDot },
 ] as const;
 
-interface ClipPanelProps {
+interface SegmentPanelProps {
   segments: readonly Segment[];
   /** Index in `segments` of the selected clip. */
   index: number;
@@ -35,7 +35,7 @@ interface ClipPanelProps {
 }
 
 /** Names the selected clip and steps to its neighbours, which can be too narrow to tap. */
-export function ClipStepper({ segments, index, playback }: ClipPanelProps): ReactElement {
+export function SegmentStepper({ segments, index, playback }: SegmentPanelProps): ReactElement {
   const selectSegment = useEditorState((state) => state.selectSegment);
 
   function selectIndex(nextIndex: number): void {
@@ -71,11 +71,12 @@ export function ClipStepper({ segments, index, playback }: ClipPanelProps): Reac
   );
 }
 
-export function ClipPanel({ segments, index, playback }: ClipPanelProps): ReactElement {
+export function SegmentPanel({ segments, index, playback }: SegmentPanelProps): ReactElement {
   const store = useRecordStore();
   const { openScreen } = useScreenNavigation();
   const segment = segments[index];
-  const seekToClipStart = (): void => playback.seekToTime(getOutputStartTimesMs(segments)[index]);
+  const seekToSegmentStart = (): void =>
+    playback.seekToTime(getOutputStartTimesMs(segments)[index]);
 
   return (
     <View style={[styles.row, styles.panel]}>
@@ -85,10 +86,10 @@ export function ClipPanel({ segments, index, playback }: ClipPanelProps): ReactE
         trackColor={DARK_PALETTE.surfacePressed}
         testIdPrefix="clip-speed"
         onSelect={(speed) => {
-          if (changeSegmentSpeed(store, segments, segment, speed)) seekToClipStart();
+          if (changeSegmentSpeed(store, segments, segment, speed)) seekToSegmentStart();
         }}
       />
-      {CLIP_EFFECTS.map(({ field, label, icon }) => (
+      {SEGMENT_EFFECTS.map(({ field, label, icon }) => (
         <ToolButton
           key={field}
           role="switch"
@@ -100,7 +101,7 @@ export function ClipPanel({ segments, index, playback }: ClipPanelProps): ReactE
           onPress={() => {
             patchSegment(store, segment, { [field]: !segment[field] });
             if (findSegmentAtTime(segments, playback.playheadMs.get()) !== segment) {
-              seekToClipStart();
+              seekToSegmentStart();
             }
           }}
         />

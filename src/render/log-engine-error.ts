@@ -1,6 +1,5 @@
-import { isCancellationError } from '@/render/render-error';
-
-import { logError } from './log-error';
+import { isCancellationError } from '@/pipeline/render-error';
+import { logError } from '@/utils/log-error';
 
 /** Returns the rejection handler of an engine request whose failure the preview itself reports. */
 export function createErrorLogger(operation: string): (error: unknown) => void {

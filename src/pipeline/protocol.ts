@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 
 import { effectSelectionSchema } from '@/domain/records';
 
-import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from '../plan';
-import { RENDER_ERROR_CODES } from '../render-error';
+import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
+import { RENDER_ERROR_CODES } from './render-error';
 
 const emptySchema = z.object({});
 const fileSchema = z.object({ fileId: z.string() });

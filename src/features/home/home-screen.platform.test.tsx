@@ -1,12 +1,13 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { Image } from 'expo-image';
+import { BackHandler, Platform } from 'react-native';
+
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 import { seedPost, seedRenderedProject } from '@dev/jest/seed-posts';
 import { readStoredRecords, seedProject, writeStoredRecords } from '@dev/jest/seed-records';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns/addDays';
-import { Image } from 'expo-image';
-import { BackHandler, Platform } from 'react-native';
 
 let services;
 beforeEach(() => {

@@ -9,26 +9,26 @@ import { LoopingVideo } from '@/components/looping-video';
 import { SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 import { SPEED_FACTORS } from '@/domain/timeline';
+import { convertToRenderError, RenderError } from '@/pipeline/render-error';
+import { describeFileError } from '@/render/error-messages';
 import { probeVideo, type VideoSourceInfo } from '@/render/probe';
-import { convertToRenderError, RenderError } from '@/render/render-error';
 import { useServices } from '@/services/services';
-import { describeFileError } from '@/utils/error-messages';
 
 import { FRAME_LOOKUP_OFFSET_MS } from './frame-boundaries';
-import type { PreviewMode } from './use-clip-selection';
+import type { PreviewMode } from './use-segment-selection';
 
-interface ClipPreviewProps {
+interface SegmentPreviewProps {
   segment: Segment;
   mode: PreviewMode;
   onModeChange(mode: PreviewMode): void;
 }
 
 /** Loops the trimmed range of one segment, or shows its first or last frame. Key it by id. */
-export function ClipPreview({
+export function SegmentPreview({
   segment: { fileUri, trimStartMs, trimEndMs, speed },
   mode,
   onModeChange,
-}: ClipPreviewProps): ReactElement | null {
+}: SegmentPreviewProps): ReactElement | null {
   const { fileStorage } = useServices();
   const [source, setSource] = useState<VideoSourceInfo | RenderError | null>(null);
   useEffect(() => {

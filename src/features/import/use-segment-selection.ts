@@ -20,24 +20,24 @@ interface SelectionState {
 }
 
 /** Each action also selects its clip. */
-export interface ClipActions {
-  selectClip(segmentId: string, previewMode?: PreviewMode): void;
+export interface SegmentActions {
+  selectSegment(segmentId: string, previewMode?: PreviewMode): void;
   previewTrim(segmentId: string, target: TrimTarget, range: TrimRange): void;
   commitTrim(segmentId: string, change: TrimChange): Promise<void>;
 }
 
-export interface ClipSelection {
+export interface SegmentSelection {
   /** The stored segments, with the range of a gesture in progress applied. */
   segments: Segment[];
   selectedSegment: Segment | undefined;
   previewMode: PreviewMode;
-  actions: ClipActions;
+  actions: SegmentActions;
 }
 
-export function useClipSelection(
+export function useSegmentSelection(
   storedSegments: readonly Segment[],
   initialSegmentId: string | null,
-): ClipSelection {
+): SegmentSelection {
   const services = useServices();
   const store = useRecordStore();
   const [state, setState] = useState<SelectionState>({
@@ -45,11 +45,11 @@ export function useClipSelection(
     previewMode: 'playing',
   });
 
-  const actions = useMemo((): ClipActions => {
+  const actions = useMemo((): SegmentActions => {
     // Each frame step starts from the result of the previous one.
     const enqueueTask = createSerialQueue();
     return {
-      selectClip: (segmentId, previewMode = 'playing') => setState({ segmentId, previewMode }),
+      selectSegment: (segmentId, previewMode = 'playing') => setState({ segmentId, previewMode }),
       previewTrim: (segmentId, target, pendingRange) =>
         setState({ segmentId, previewMode: getLeadingEdge(target), pendingRange }),
       async commitTrim(segmentId, change) {

@@ -10,7 +10,7 @@ export const HD_SIZE = { width: 720, height: 1280 } as const;
 export const TIMESTAMP_TOLERANCE_MS = 1;
 
 /** Source times are on the file's own clock; output times are after trim and speed. */
-const clipTimingSchema = z.object({
+const segmentTimingSchema = z.object({
   fileId: z.string(),
   sourceStartMs: z.number(),
   sourceEndMs: z.number(),
@@ -19,7 +19,10 @@ const clipTimingSchema = z.object({
   speedFactor: z.number(),
 });
 
-const videoClipSchema = z.extend(clipTimingSchema, { blur: z.boolean(), vignette: z.boolean() });
+const videoSegmentSchema = z.extend(segmentTimingSchema, {
+  blur: z.boolean(),
+  vignette: z.boolean(),
+});
 
 export const overlayPlanSchema = z.extend(
   z.omit(overlaySchema, { projectId: true, fileUri: true }),
@@ -30,7 +33,7 @@ export const videoPlanSchema = z.object({
   width: z.int(),
   height: z.int(),
   durationMs: z.number(),
-  clips: z.array(videoClipSchema).check(z.minLength(1)),
+  segments: z.array(videoSegmentSchema).check(z.minLength(1)),
   effects: effectSelectionSchema,
   /** Sorted by `z`, lowest first. */
   overlays: z.array(overlayPlanSchema),
@@ -38,15 +41,15 @@ export const videoPlanSchema = z.object({
 
 export const audioPlanSchema = z.object({
   durationMs: z.number(),
-  /** Only the clips that have an audio track. */
-  clips: z.array(clipTimingSchema),
+  /** Only the segments that have an audio track. */
+  segments: z.array(segmentTimingSchema),
   /** Linear amplitude, 0 to 1. */
   voiceGain: z.number(),
   music: z.nullable(z.object({ fileId: z.string(), offsetMs: z.number(), gain: z.number() })),
 });
 
-export type ClipTiming = z.infer<typeof clipTimingSchema>;
-export type VideoClip = z.infer<typeof videoClipSchema>;
+export type SegmentTiming = z.infer<typeof segmentTimingSchema>;
+export type VideoSegment = z.infer<typeof videoSegmentSchema>;
 export type OverlayPlan = z.infer<typeof overlayPlanSchema>;
 export type VideoPlan = z.infer<typeof videoPlanSchema>;
 export type AudioPlan = z.infer<typeof audioPlanSchema>;
@@ -60,16 +63,16 @@ export interface RenderPlan {
   files: FileTable;
 }
 
-export function hasVisualEffect({ clips, effects, overlays }: VideoPlan): boolean {
+export function hasVisualEffect({ segments, effects, overlays }: VideoPlan): boolean {
   return (
     overlays.length > 0 ||
-    clips.some(({ blur, vignette }) => blur || vignette) ||
+    segments.some(({ blur, vignette }) => blur || vignette) ||
     Object.values(effects).some((id) => id !== null && id !== 'none')
   );
 }
 
-/** Returns the index of the clip shown at `outputTimeMs`; the last clip from its end on. */
-export function findClipIndex(clips: readonly ClipTiming[], outputTimeMs: number): number {
-  const index = clips.findIndex(({ outputEndMs }) => outputTimeMs < outputEndMs);
-  return index === -1 ? clips.length - 1 : index;
+/** Returns the index of the segment shown at `outputTimeMs`; the last segment from its end on. */
+export function findSegmentIndex(segments: readonly SegmentTiming[], outputTimeMs: number): number {
+  const index = segments.findIndex(({ outputEndMs }) => outputTimeMs < outputEndMs);
+  return index === -1 ? segments.length - 1 : index;
 }

@@ -11,23 +11,23 @@ import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 import { formatSeconds } from '@/utils/format';
 
-import { CLIP_STRIP_HEIGHT } from './camera-layout';
+import { SEGMENT_STRIP_HEIGHT } from './camera-layout';
 
 const THUMBNAIL_WIDTH = 48;
 const ITEM_WIDTH = THUMBNAIL_WIDTH + SPACING.sm;
 const MAX_FONT_SCALE = 1.2;
 
-interface ClipThumbnailProps {
+interface SegmentThumbnailProps {
   segment: Segment;
   disabled: boolean;
   onSelect(segmentId: string): void;
 }
 
-const ClipThumbnail = memo(function ClipThumbnail({
+const SegmentThumbnail = memo(function SegmentThumbnail({
   segment: { id, order, thumbnailUri, effectiveMs, speed },
   disabled,
   onSelect,
-}: ClipThumbnailProps): ReactElement {
+}: SegmentThumbnailProps): ReactElement {
   return (
     <Touchable
       aria-label={`Clip ${order + 1}, ${formatSeconds(effectiveMs)}, ${SPEED_LABELS[speed]}`}
@@ -58,14 +58,19 @@ const ClipThumbnail = memo(function ClipThumbnail({
   );
 });
 
-interface ClipStripProps {
+interface SegmentStripProps {
   segments: readonly Segment[];
   isBusy: boolean;
   onSelect(segmentId: string): void;
   onNext(): void;
 }
 
-export function ClipStrip({ segments, isBusy, onSelect, onNext }: ClipStripProps): ReactElement {
+export function SegmentStrip({
+  segments,
+  isBusy,
+  onSelect,
+  onNext,
+}: SegmentStripProps): ReactElement {
   const listRef = useRef<FlatList<Segment>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [segments.length]);
   return (
@@ -86,7 +91,7 @@ export function ClipStrip({ segments, isBusy, onSelect, onNext }: ClipStripProps
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.clips}
           renderItem={({ item }) => (
-            <ClipThumbnail segment={item} disabled={isBusy} onSelect={onSelect} />
+            <SegmentThumbnail segment={item} disabled={isBusy} onSelect={onSelect} />
           )}
         />
       )}
@@ -105,7 +110,7 @@ export function ClipStrip({ segments, isBusy, onSelect, onNext }: ClipStripProps
 
 const styles = StyleSheet.create({
   strip: {
-    height: CLIP_STRIP_HEIGHT,
+    height: SEGMENT_STRIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

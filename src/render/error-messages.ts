@@ -4,9 +4,8 @@ import {
   convertToRenderError,
   type RenderError,
   type RenderErrorCode,
-} from '@/render/render-error';
-
-import { formatByteCount } from './format';
+} from '@/pipeline/render-error';
+import { formatByteCount } from '@/utils/format';
 
 export const ENGINE_UNSUPPORTED_MESSAGE =
   'Video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.';

@@ -1,6 +1,6 @@
-import type { FileStorage } from '@/services/storage';
+import { tryOperation } from '@/utils/log-error';
 
-import { tryOperation } from './log-error';
+import type { FileStorage } from './storage';
 
 /** A failure is only logged, because the system empties the cache when it needs space. */
 export async function deleteCachedFiles(

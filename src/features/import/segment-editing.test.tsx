@@ -1,12 +1,12 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createOverlay } from '@/domain/record-factories';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { videoPlayers } from '@dev/jest/native-video';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { readStoredRecords, seedProject } from '@dev/jest/seed-records';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
-import { createOverlay } from '@/domain/record-factories';
 
 /** The filmstrip is 300 points wide, so a point is 10 ms of a 3 s source. */
 const BAR_WIDTH = 348;
@@ -15,7 +15,7 @@ const END_HANDLE_X = BAR_WIDTH - 12;
 
 let services;
 
-async function openClips(segments, overlays = []) {
+async function openSegments(segments, overlays = []) {
   services = createFakeServices();
   jest.spyOn(services.thumbnailExtractor, 'extractFrames');
   await seedProject(services, {
@@ -57,7 +57,7 @@ async function readStoredTrim() {
 }
 
 it('aligns a released handle to a frame, and plays the new range at the clip’s speed', async () => {
-  await openClips([{ speed: 'fast' }]);
+  await openSegments([{ speed: 'fast' }]);
   await dragAndRelease(START_HANDLE_X, 74);
   expect(await readStoredTrim()).toEqual([733, 3000]);
   expect(screen.getByTestId('running-total')).toHaveTextContent(/^0:01.1 /);
@@ -69,7 +69,7 @@ it('clamps overlays only when the handle is released', async () => {
   const overlays = [0, 1500, 2500].map((startMs) =>
     createOverlay({ id: `overlay-${startMs}`, startMs, ...fields }),
   );
-  const { store } = await openClips([{}], overlays);
+  const { store } = await openSegments([{}], overlays);
   await startDrag(END_HANDLE_X, -200);
   expect(screen.getByTestId('running-total')).toHaveTextContent(/^0:01.0 /);
   expect(videoPlayers.at(-1)).toMatchObject({ playing: false, currentTime: 0.999 });
@@ -85,7 +85,7 @@ it('clamps overlays only when the handle is released', async () => {
 });
 
 it('discards a drag that the system cancels', async () => {
-  await openClips([{}]);
+  await openSegments([{}]);
   await startDrag(END_HANDLE_X, -200);
   await sendGestureEvent('onEnd', {}, false);
   expect(await readStoredTrim()).toEqual([0, 3000]);
@@ -94,7 +94,7 @@ it('discards a drag that the system cancels', async () => {
 
 it('moves a clamped range, and clamps whichever handle passes the limit', async () => {
   const clamped = { trimEndMs: 1000, unclampedTrimEndMs: 3000 };
-  await openClips([clamped, { sourceDurationMs: 29_500, speed: 'slow' }]);
+  await openSegments([clamped, { sourceDurationMs: 29_500, speed: 'slow' }]);
   await dragAndRelease(74, 150);
   expect(await readStoredTrim()).toEqual([1500, 2500]);
   expect(screen.queryByTestId('notice')).toBeNull();
@@ -110,7 +110,7 @@ it('moves a clamped range, and clamps whichever handle passes the limit', async 
 });
 
 it('steps one frame per tap, however fast the taps come', async () => {
-  await openClips([{}]);
+  await openSegments([{}]);
   const button = screen.getByRole('button', { name: 'Start one frame later' });
   fireEvent.press(button);
   fireEvent.press(button);
@@ -120,7 +120,7 @@ it('steps one frame per tap, however fast the taps come', async () => {
 });
 
 it('stores a held step button’s movement on release', async () => {
-  await openClips([{ speed: 'slow' }]);
+  await openSegments([{ speed: 'slow' }]);
   const button = screen.getByRole('button', { name: 'End one frame earlier' });
   fireEvent(button, 'longPress');
   for (let index = 0; index < 20; index++) await advanceTime(100);
@@ -131,7 +131,7 @@ it('stores a held step button’s movement on release', async () => {
 });
 
 it('trims through accessibility actions', async () => {
-  await openClips([{ sourceDurationMs: 10_000 }]);
+  await openSegments([{ sourceDurationMs: 10_000 }]);
   const handle = screen.getByRole('adjustable', { name: 'Start of clip 1' });
   fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   await advanceTime();
@@ -149,7 +149,7 @@ it('starts at the clip that the route names, and says when its file is missing',
 });
 
 it('reorders clips', async () => {
-  await openClips([{}, {}, {}]);
+  await openSegments([{}, {}, {}]);
   await pressButton('Move clip 1 later');
   await pressButton('Move clip 3 earlier');
   const { segments } = await readStoredRecords(services);
@@ -159,7 +159,7 @@ it('reorders clips', async () => {
 });
 
 it('asks before deleting a recording, and offers the picker or Home after the last', async () => {
-  const { view } = await openClips([{}]);
+  const { view } = await openSegments([{}]);
   await pressButton('Remove clip 1');
   expect(screen.getByText('This recording will be deleted for good.')).toBeOnTheScreen();
   await pressButton('Cancel');
@@ -175,7 +175,7 @@ it('asks before deleting a recording, and offers the picker or Home after the la
 });
 
 it('loads filmstrips only for the first of 120 clips', async () => {
-  await openClips(Array(120).fill({ sourceDurationMs: 500 }));
+  await openSegments(Array(120).fill({ sourceDurationMs: 500 }));
   expect(screen.getByTestId('running-total')).toHaveTextContent('1:00.0 of 1:00 · 120 clips');
   expect(services.thumbnailExtractor.extractFrames).toHaveBeenCalledTimes(4);
 });

@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 
+import { errorSchema } from './protocol';
 import {
   convertToRenderError,
   createCancellationError,
   RenderError,
   throwIfAborted,
-} from '../render-error';
-import { errorSchema } from './protocol';
+} from './render-error';
 
 export type MethodTable = Record<string, { params: z.ZodMiniType; result: z.ZodMiniType }>;
 export type MethodParams<T extends MethodTable, M extends keyof T> = z.infer<T[M]['params']>;

@@ -13,38 +13,39 @@ import type { Segment } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
 import { formatSeconds } from '@/utils/format';
 
-import { formatFrameTime, getClipName } from './import-messages';
+import { formatFrameTime, getSegmentName } from './import-messages';
 import { TRIM_BAR_HEIGHT, TrimBar } from './trim-bar';
 import type { Direction } from './trim-range';
-import type { ClipActions } from './use-clip-selection';
+import type { SegmentActions } from './use-segment-selection';
 
 const TITLE_ROW_HEIGHT = 54;
 const BORDER_WIDTH = 1.5;
 /** Two lines of text at this scale fill the title row. */
 const MAX_FONT_SCALE = 1.35;
-export const CLIP_CARD_HEIGHT = TITLE_ROW_HEIGHT + TRIM_BAR_HEIGHT + SPACING.sm + 2 * BORDER_WIDTH;
+export const SEGMENT_CARD_HEIGHT =
+  TITLE_ROW_HEIGHT + TRIM_BAR_HEIGHT + SPACING.sm + 2 * BORDER_WIDTH;
 
-interface ClipCardProps {
+interface SegmentCardProps {
   segment: Segment;
   isSelected: boolean;
   isLast: boolean;
-  actions: ClipActions;
+  actions: SegmentActions;
   onMove(segment: Segment, direction: Direction): void;
   onRemove(segment: Segment): void;
 }
 
-export const ClipCard = memo(function ClipCard({
+export const SegmentCard = memo(function SegmentCard({
   segment,
   isSelected,
   isLast,
   actions,
   onMove,
   onRemove,
-}: ClipCardProps): ReactElement {
+}: SegmentCardProps): ReactElement {
   const palette = usePalette();
   const { id, order, speed, trimStartMs, trimEndMs, effectiveMs } = segment;
   const position = order + 1;
-  const title = `${getClipName(segment)}${speed === 'medium' ? '' : ` · ${SPEED_LABELS[speed]}`}`;
+  const title = `${getSegmentName(segment)}${speed === 'medium' ? '' : ` · ${SPEED_LABELS[speed]}`}`;
   const times = `${formatSeconds(effectiveMs)} · ${formatFrameTime(trimStartMs)}–${formatFrameTime(trimEndMs)}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const borderColor = isSelected ? palette.accent : palette.surface;
@@ -59,7 +60,7 @@ export const ClipCard = memo(function ClipCard({
           aria-label={`Clip ${position}: ${title}, ${times}`}
           aria-checked={isSelected}
           style={styles.title}
-          onPress={() => actions.selectClip(id)}>
+          onPress={() => actions.selectSegment(id)}>
           <AppText variant="detail" isBold ellipsizeMode="middle" {...textProps}>
             {`${position}. ${title}`}
           </AppText>
@@ -92,7 +93,7 @@ export const ClipCard = memo(function ClipCard({
 
 const styles = StyleSheet.create({
   card: {
-    height: CLIP_CARD_HEIGHT,
+    height: SEGMENT_CARD_HEIGHT,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.card,
     borderWidth: BORDER_WIDTH,

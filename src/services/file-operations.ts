@@ -1,7 +1,7 @@
-import { formatVideoFileName } from '@/domain/file-paths';
-import type { FileStorage, FileWriter } from '@/services/storage';
+import { tryOperation } from '@/utils/log-error';
 
-import { tryOperation } from './log-error';
+import { formatVideoFileName } from './file-paths';
+import type { FileStorage, FileWriter } from './storage';
 
 /** Deletes a file. A failure is only logged, because start-up deletes unreferenced files. */
 export function tryDeleteFile(fileStorage: FileStorage, path: string): Promise<boolean> {

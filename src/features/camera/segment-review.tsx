@@ -15,7 +15,7 @@ import { formatSeconds } from '@/utils/format';
 
 import { LiveEffects } from './live-effects';
 
-interface ClipReviewProps {
+interface SegmentReviewProps {
   segment: Segment;
   colorFilterId: string | null;
   onClose(): void;
@@ -23,12 +23,12 @@ interface ClipReviewProps {
 }
 
 /** Plays one recorded clip in place of the camera, and offers to delete it. */
-export function ClipReview({
+export function SegmentReview({
   segment,
   colorFilterId,
   onClose,
   onDelete,
-}: ClipReviewProps): ReactElement {
+}: SegmentReviewProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { order, effectiveMs, speed, blur, vignette } = segment;
   return (

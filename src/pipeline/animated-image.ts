@@ -1,6 +1,7 @@
 import { GifReader } from 'omggif';
 
-import { BYTES_PER_MB } from './limits';
+import { BYTES_PER_MB } from '@/utils/units';
+
 import { parseWebp, type WebpFrame } from './webp';
 
 export const MAX_ANIMATION_BYTE_COUNT = 10 * BYTES_PER_MB;

@@ -5,20 +5,20 @@ import { SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/records';
 import { useRecordStore } from '@/store/use-records';
 
-import { CLIP_CARD_HEIGHT, ClipCard } from './clip-card';
+import { SEGMENT_CARD_HEIGHT, SegmentCard } from './segment-card';
 import { moveSegment } from './segment-edits';
 import type { Direction } from './trim-range';
-import type { ClipSelection } from './use-clip-selection';
+import type { SegmentSelection } from './use-segment-selection';
 
-const ROW_HEIGHT = CLIP_CARD_HEIGHT + SPACING.sm;
+const ROW_HEIGHT = SEGMENT_CARD_HEIGHT + SPACING.sm;
 
-interface ClipListProps {
-  selection: ClipSelection;
+interface SegmentListProps {
+  selection: SegmentSelection;
   onRemove(segment: Segment): void;
 }
 
 /** Mounts only the cards near the viewport, because each one decodes a filmstrip. */
-export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
+export function SegmentList({ selection, onRemove }: SegmentListProps): ReactElement {
   const { segments, selectedSegment, actions } = selection;
   const store = useRecordStore();
   const listRef = useRef<FlatList<Segment>>(null);
@@ -27,20 +27,20 @@ export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
   const handleMove = useCallback(
     (segment: Segment, direction: Direction) => {
       void moveSegment(store, segment, direction);
-      actions.selectClip(segment.id);
+      actions.selectSegment(segment.id);
       listRef.current?.scrollToIndex({ index: segment.order + direction, viewPosition: 0.5 });
     },
     [store, actions],
   );
 
-  function scrollToSelectedClip(): void {
+  function scrollToSelectedSegment(): void {
     if (!selectedSegment) return;
     const index = segments.indexOf(selectedSegment);
     listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }
 
   function handleContentSizeChange(): void {
-    if (laidOutCountRef.current === 0) scrollToSelectedClip();
+    if (laidOutCountRef.current === 0) scrollToSelectedSegment();
     else if (segments.length > laidOutCountRef.current) listRef.current?.scrollToEnd();
     laidOutCountRef.current = segments.length;
   }
@@ -54,11 +54,11 @@ export function ClipList({ selection, onRemove }: ClipListProps): ReactElement {
       maxToRenderPerBatch={4}
       windowSize={5}
       getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
-      onLayout={scrollToSelectedClip}
+      onLayout={scrollToSelectedSegment}
       onContentSizeChange={handleContentSizeChange}
       renderItem={({ item, index }) => (
         <View style={styles.row}>
-          <ClipCard
+          <SegmentCard
             segment={item}
             isSelected={item === selectedSegment}
             isLast={index === segments.length - 1}

@@ -1,5 +1,6 @@
-import { RenderError } from '@/render/render-error';
-import type { FileStorage } from '@/services/storage';
+import { RenderError } from '@/pipeline/render-error';
+
+import type { FileStorage } from './storage';
 
 /** Rejects with `insufficientSpace` unless `requiredByteCount` bytes are free. */
 export async function requireFreeSpace(
