@@ -46,6 +46,8 @@ module.exports = defineConfig([
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
           pathGroups: [
+            // A native mock must be installed before the package that uses it is loaded.
+            { pattern: '@dev/jest/native-*', group: 'builtin', position: 'before' },
             { pattern: '@/**', group: 'internal' },
             { pattern: '@dev/**', group: 'internal' },
           ],

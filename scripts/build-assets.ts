@@ -1,6 +1,6 @@
 /** Writes the emoji files, and the table through which Metro bundles every catalogue file. */
 import catalogue from '@/assets/catalogue.json';
-import { listAssets } from '@/domain/catalogue';
+import { listAssets } from '@/pipeline/catalogue';
 
 import { EMOJI_SIZE, formatSvg, getEmojiMarkup } from './overlay-assets/svg';
 import { writeProjectFile } from './project-files';

@@ -1,8 +1,8 @@
 /** The part of `generate-contact-sheet.ts` that runs in the browser. */
 import { VideoSample } from 'mediabunny';
 
-import { type AssetType, listAssets } from '@/domain/catalogue';
-import type { CameraFacing } from '@/domain/records';
+import type { CameraFacing } from '@/domain/edit';
+import { type AssetType, listAssets } from '@/pipeline/catalogue';
 import { FULL_HD_SIZE } from '@/pipeline/plan';
 import { drawSyntheticScene } from '@dev/browser/camera/synthetic-scene';
 

@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 
 import catalogue from '@/assets/catalogue.json';
-import type { CatalogueEntry } from '@/domain/catalogue';
+import type { CatalogueEntry } from '@/pipeline/catalogue';
 
 import { listEmojiEntries } from './overlay-assets/emoji';
 import { FONT_ENTRIES } from './overlay-assets/fonts';

@@ -25,6 +25,7 @@ function createLocalKeyValueStore({ storage }: DevOptions): KeyValueStore {
       localStorage.setItem(key, value);
     },
     removeItem: async (key) => localStorage.removeItem(key),
+    listKeys: async () => Object.keys(localStorage),
   };
 }
 

@@ -1,24 +1,19 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { normalizeComposition } from '@/domain/composition';
-import { createEmptyComposition, createSegment } from '@/domain/record-factories';
-import {
-  type Composition,
-  type Post,
-  type Profile,
-  projectSchema,
-  type Segment,
-} from '@/domain/records';
-import { computeRenderHash } from '@/render/render-hash';
+import type { Segment } from '@/domain/edit';
+import type { Post, Profile, Project } from '@/domain/records';
+import { getDurationMs } from '@/domain/timeline';
 import { findUnusedVideoPath } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
-import { loadRecords } from '@/store/persistence';
+import { loadRows } from '@/store/persistence';
+import { mapRowsToRecords } from '@/store/record-mapper';
 import { createRecordStore } from '@/store/record-store';
 import { storeThumbnail } from '@/store/thumbnail-actions';
 
 import { addCachedBlob } from './blob-cache';
 import { encodeSampleVideo, type SampleShot } from './sample-video';
+import { buildProject } from '../build-project';
 
 const ID_PREFIX = 'sample-';
 const THUMBNAIL_SIZE = 640;
@@ -68,14 +63,12 @@ async function storeSource(services: Services, shot: SampleShot): Promise<Sample
   return { fileUri, thumbnailUri, sourceDurationMs: range.endMs };
 }
 
-function createComposition(name: string, sources: SampleSource[], ageMinutes: number): Composition {
-  const projectId = `${ID_PREFIX}${name}`;
-  return normalizeComposition({
-    ...createEmptyComposition(projectId),
+function createSampleProject(name: string, sources: SampleSource[], ageMinutes: number): Project {
+  const id = `${ID_PREFIX}${name}`;
+  return buildProject({
+    id,
     updatedAt: subMinutes(new Date(), ageMinutes).toISOString(),
-    segments: sources.map((source, index) =>
-      createSegment({ id: `${projectId}-${index}`, projectId, ...source }),
-    ),
+    segments: sources.map((source, index) => ({ id: `${id}-${index}`, ...source })),
   });
 }
 
@@ -89,26 +82,25 @@ async function copyImage(
   return path;
 }
 
-/** `composition` is `source` alone, so a copy of that file is its finished video. */
+/** `project` is `source` alone, so a copy of that file is its finished video. */
 async function storePost(
   services: Services,
-  composition: Composition,
+  project: Project,
   source: SampleSource,
   liked: boolean,
 ): Promise<Post> {
   const { fileStorage } = services;
-  const createdAt = composition.updatedAt;
+  const createdAt = project.updatedAt;
   const videoUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.posts, new Date(createdAt));
   await fileStorage.copyFile(source.fileUri, videoUri);
   return {
     id: services.createId(),
-    projectId: composition.id,
+    projectId: project.id,
     videoUri,
     thumbnailUri: await copyImage(services, source.thumbnailUri, DIRECTORIES.thumbnails),
-    durationMs: composition.totalDurationMs,
+    durationMs: getDurationMs(project.edit),
     liked,
     likeCount: liked ? 1 : 0,
-    renderHash: computeRenderHash(composition),
     savedToLibraryAt: null,
     createdAt,
   };
@@ -129,31 +121,29 @@ async function storeProfile(services: Services, avatarSourcePath: string): Promi
  * nothing while a sample project remains. Call it before the app opens the records.
  */
 export async function addSampleData(services: Services): Promise<void> {
-  const { records } = await loadRecords(services.keyValueStore);
-  if (records.segments.some(({ projectId }) => projectId.startsWith(ID_PREFIX))) return;
+  const { rows, unsaved } = await loadRows(services.keyValueStore);
+  const records = mapRowsToRecords(rows);
+  if (records.projects.some(({ id }) => id.startsWith(ID_PREFIX))) return;
 
   const sources = await Promise.all(SHOTS.map((shot) => storeSource(services, shot)));
-  const postedCompositions = sources.map((source, index) =>
-    createComposition(`post-${index}`, [source], 90 + index * POST_INTERVAL_MINUTES),
+  const postedProjects = sources.map((source, index) =>
+    createSampleProject(`post-${index}`, [source], 90 + index * POST_INTERVAL_MINUTES),
   );
-  const draftCompositions = DRAFTS.map(({ shotIndexes, ageMinutes }, index) => {
+  const draftProjects = DRAFTS.map(({ shotIndexes, ageMinutes }, index) => {
     const draftSources = shotIndexes.map((shotIndex) => sources[shotIndex]);
-    return createComposition(`draft-${index}`, draftSources, ageMinutes);
+    return createSampleProject(`draft-${index}`, draftSources, ageMinutes);
   });
-  const compositions = [...postedCompositions, ...draftCompositions];
   const posts = await Promise.all(
-    postedCompositions.map((composition, index) =>
-      storePost(services, composition, sources[index], LIKED_SHOT_INDEXES.includes(index)),
+    postedProjects.map((project, index) =>
+      storePost(services, project, sources[index], LIKED_SHOT_INDEXES.includes(index)),
     ),
   );
   const profile =
     records.profiles.at(0) ??
     (await storeProfile(services, sources[AVATAR_SHOT_INDEX].thumbnailUri));
 
-  await createRecordStore(services, records).updateRecords(() => ({
-    segments: [...records.segments, ...compositions.flatMap(({ segments }) => segments)],
-    // Parsing drops the fields that only a composition has.
-    projects: [...records.projects, ...compositions.map((item) => projectSchema.parse(item))],
+  await createRecordStore(services, records, { unsaved }).updateRecords(() => ({
+    projects: [...records.projects, ...postedProjects, ...draftProjects],
     posts: [...records.posts, ...posts],
     profiles: [profile],
   }));

@@ -7,7 +7,7 @@ import {
   Quality,
 } from 'mediabunny';
 
-import type { CameraFacing } from '@/domain/records';
+import type { CameraFacing } from '@/domain/edit';
 
 import { createScenePainter, SCENE_HEIGHT, SCENE_WIDTH } from './camera/scene-painter';
 import { drawSyntheticScene } from './camera/synthetic-scene';

@@ -1,4 +1,4 @@
-import { listAssets } from '@/domain/catalogue';
+import { listAssets } from '@/pipeline/catalogue';
 import type { BundledAssets } from '@/services/bundled-assets';
 
 /** Every catalogue file exists, and every picture is empty. */

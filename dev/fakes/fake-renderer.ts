@@ -19,7 +19,7 @@ export function createFakeRenderer(
 ): VideoRenderer {
   let remainingFailureCount = failureCount;
   return {
-    async render(project, onProgress, signal) {
+    async render(edit, onProgress, signal) {
       for (let step = 1; step <= STEP_COUNT; step++) {
         await new Promise((resolve) => setTimeout(resolve, durationMs / STEP_COUNT));
         throwIfAborted(signal);
@@ -29,7 +29,7 @@ export function createFakeRenderer(
         onProgress(step / STEP_COUNT);
       }
       const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, new Date());
-      await fileStorage.copyFile(project.segments[0].fileUri, outputUri);
+      await fileStorage.copyFile(edit.segments[0].fileUri, outputUri);
       return { outputUri, videoMode: 'copy', audioMode: 'copy' };
     },
     prepareAudio: async () => undefined,

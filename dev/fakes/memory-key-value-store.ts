@@ -11,5 +11,6 @@ export function createMemoryKeyValueStore(): MemoryKeyValueStore {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
+    listKeys: async () => [...values.keys()],
   };
 }

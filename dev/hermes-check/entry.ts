@@ -1,8 +1,7 @@
 /** Bundled by Metro for Android. Runs the app's media code on files that the test hands in. */
 import '@/polyfills';
 
-import { normalizeComposition } from '@/domain/composition';
-import { createEmptyComposition, createSegment } from '@/domain/record-factories';
+import { createSegment, EMPTY_EDIT } from '@/domain/record-factories';
 import { probeAudioDurationMs, probeVideo } from '@/render/probe';
 
 import { createFakeEnginePeer } from '../fakes/fake-engine';
@@ -28,11 +27,10 @@ async function runMediaCheck(
 
   const { durationMs: sourceDurationMs } = await probeVideo(fileStorage, fileUri);
   const segments = ['first', 'second'].map((id) =>
-    createSegment({ id, projectId: 'project', fileUri, sourceDurationMs }),
+    createSegment({ id, fileUri, sourceDurationMs }),
   );
-  const project = normalizeComposition({ ...createEmptyComposition('project'), segments });
   const { outputUri, ...modes } = await videoRenderer.render(
-    project,
+    { ...EMPTY_EDIT, segments },
     () => undefined,
     new AbortController().signal,
   );

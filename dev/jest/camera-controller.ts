@@ -1,9 +1,8 @@
-import { selectComposition } from '@/domain/composition';
 import { createCaptureController } from '@/features/camera/capture-controller';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
 
-import { seedProject } from './seed-records';
+import { getRows, seedProject, selectProjectRows } from './seed-records';
 import { createFakeServices } from '../fakes/fake-services';
 
 export const PROJECT_ID = 'project';
@@ -20,7 +19,7 @@ export async function createCaptureFixture({ recordedMs = 0, faults = {} } = {})
     await seedProject(services, { id: PROJECT_ID, segments: [{ sourceDurationMs: recordedMs }] });
   }
   const store = await openRecordStore(services);
-  const controller = createCaptureController(services, store, PROJECT_ID, () => undefined);
+  const controller = createCaptureController(services, store, PROJECT_ID);
   const view = services.camera.createView();
   controller.dispatchEvent({ type: 'cameraMounted' });
   controller.setCameraHandle(view);
@@ -38,7 +37,7 @@ export async function createCaptureFixture({ recordedMs = 0, faults = {} } = {})
     controller,
     view,
     startRecording,
-    getComposition: () => selectComposition(store.getState(), PROJECT_ID),
+    getProjectRows: () => selectProjectRows(getRows(store), PROJECT_ID),
     /** Requests the stop after `durationMs`, and waits longer than any timeout. */
     async recordSegment(durationMs, settings = {}) {
       startRecording(settings);

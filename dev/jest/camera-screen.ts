@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectComposition } from '@/domain/composition';
-
 import { pressElement } from './press';
 import { renderApp } from './render-app';
-import { readStoredRecords, seedProject } from './seed-records';
+import { readStoredRows, seedProject, selectProjectRows } from './seed-records';
 import { createFakeServices } from '../fakes/fake-services';
 
 export function pressButton(testId, waitMs = 0) {
@@ -24,9 +22,9 @@ export async function renderCamera(project = null, services = createFakeServices
     services,
     store,
     view,
-    async readComposition() {
-      const records = await readStoredRecords(services);
-      return selectComposition(records, records.projects[0]?.id);
+    async readProject() {
+      const records = await readStoredRows(services);
+      return selectProjectRows(records, records.projects[0]?.id);
     },
   };
 }

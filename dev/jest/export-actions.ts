@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 
 import { pressElement } from './press';
 import { advanceTime, renderApp } from './render-app';
-import { seedProject } from './seed-records';
+import { getRows, seedProject } from './seed-records';
 
 /** Presses the button named `name`; the dialog's, when one is open. */
 export function pressButton(name, waitMs = 0) {
@@ -16,5 +16,5 @@ export async function openExport(services, { waitMs = 1000, ...projectFields } =
   const projectId = await seedProject(services, projectFields);
   const app = await renderApp(services, `/export?projectId=${projectId}`);
   await advanceTime(waitMs);
-  return { ...app, projectId, getProject: () => app.store.getState().projects[0] };
+  return { ...app, projectId, getProject: () => getRows(app.store).projects[0] };
 }

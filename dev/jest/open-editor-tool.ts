@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOverlay } from '@/domain/record-factories';
-
 import { pressElement } from './press';
 import { advanceTime, renderApp } from './render-app';
 import { seedProject } from './seed-records';
@@ -9,16 +7,11 @@ import { seedProject } from './seed-records';
 /** Opens a tool in the Editor of a new 2 s project that has `stickerCount` stickers. */
 export async function openEditorTool(services, toolId, stickerCount = 0) {
   const projectId = services.createId();
-  const overlays = Array.from({ length: stickerCount }, (_, z) =>
-    createOverlay({
-      id: services.createId(),
-      projectId,
-      kind: 'sticker',
-      assetId: 'gift',
-      endMs: 2000,
-      z,
-    }),
-  );
+  const overlays = Array.from({ length: stickerCount }, () => ({
+    id: services.createId(),
+    kind: 'sticker',
+    assetId: 'gift',
+  }));
   await seedProject(services, { id: projectId, overlays });
   const app = await renderApp(services, `/editor?projectId=${projectId}`);
   await advanceTime(100);

@@ -3,12 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { selectComposition } from '@/domain/composition';
-import { createOverlay } from '@/domain/record-factories';
 import { TRACK_INSET } from '@/features/editor/timeline-layout';
 
 import { advanceTime, renderApp } from './render-app';
-import { readStoredRecords, seedProject } from './seed-records';
+import { readStoredRows, seedProject, selectProjectRows } from './seed-records';
 import { createFakeEngineView } from '../fakes/fake-engine';
 import { createFakeServices } from '../fakes/fake-services';
 
@@ -66,9 +64,7 @@ export async function renderEditor({ overlays = [], ...project } = {}, engineHan
   await seedProject(services, {
     ...project,
     id: projectId,
-    overlays: overlays.map((fields, z) =>
-      createOverlay({ projectId, endMs: 60_000, z, ...fields }),
-    ),
+    overlays,
   });
   const app = await renderApp(services, `/editor?projectId=${projectId}`);
   await advanceTime(SETTLE_DELAY_MS);
@@ -83,6 +79,6 @@ export async function renderEditor({ overlays = [], ...project } = {}, engineHan
     services,
     engine,
     getLastRequest: (method) => engine[method].mock.lastCall?.[0],
-    readProject: async () => selectComposition(await readStoredRecords(services), projectId),
+    readProject: async () => selectProjectRows(await readStoredRows(services), projectId),
   };
 }

@@ -1,7 +1,7 @@
 import { exportProject } from '@/features/export/export-project';
 import { createPost } from '@/features/posts/post-actions';
 import { createRecordStore } from '@/store/record-store';
-import { createMissingThumbnails } from '@/store/thumbnail-actions';
+import { maintainThumbnails } from '@/store/thumbnail-actions';
 
 import { readStoredRecords, seedProject } from './seed-records';
 
@@ -15,7 +15,7 @@ export async function seedRenderedProject(services, projectFields = {}) {
   jest.useRealTimers();
   const projectId = await seedProject(services, projectFields);
   const store = await openStore(services);
-  await createMissingThumbnails(services, store);
+  await maintainThumbnails(services, store);
   await exportProject(services, store, projectId, () => undefined, new AbortController().signal);
   return store.getState().projects.find(({ id }) => id === projectId);
 }

@@ -3,33 +3,36 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import type { Records } from '@/domain/records';
-import { getStorageKey, loadRecords, RECORD_TYPES, SCHEMA_VERSION } from '@/store/persistence';
+import type { KeyValueStore } from '@/services/storage';
+import { loadRows, saveRows } from '@/store/persistence';
+import { mapRecordsToRows, mapRowsToRecords } from '@/store/record-mapper';
+import { ROW_TYPES, type Rows } from '@/store/row-schemas';
 
 /** Opens a file of the dev build that does not start the app, for access to its storage. */
 export async function stopApp(page: Page): Promise<void> {
   await page.goto('/metadata.json');
 }
 
-export async function readStoredRecords(page: Page): Promise<Records> {
-  const rejectWrite = (key: string): Promise<void> =>
-    Promise.reject(new Error(`${key} holds invalid records`));
-  const { records } = await loadRecords({
+/** The dev entry's key-value store, reached from Node. */
+export function connectKeyValueStore(page: Page): KeyValueStore {
+  return {
     getItem: (key) => page.evaluate((name) => localStorage.getItem(name), key),
-    setItem: rejectWrite,
-    removeItem: rejectWrite,
-  });
-  return records;
+    setItem: (...item) => page.evaluate(([key, value]) => localStorage.setItem(key, value), item),
+    removeItem: (key) => page.evaluate((name) => localStorage.removeItem(name), key),
+    listKeys: () => page.evaluate(() => Object.keys(localStorage)),
+  };
 }
 
+export async function readStoredRows(page: Page): Promise<Rows> {
+  const { rows, invalidContentPaths } = await loadRows(connectKeyValueStore(page));
+  if (invalidContentPaths) throw new TypeError('localStorage holds invalid records');
+  return rows;
+}
+
+/** Replaces the stored records of the types in `records`. */
 export async function writeStoredRecords(page: Page, records: Partial<Records>): Promise<void> {
-  const entries = RECORD_TYPES.filter((type) => records[type]).map((type) => [
-    getStorageKey(type),
-    JSON.stringify({ schemaVersion: SCHEMA_VERSION, records: records[type] }),
-  ]);
-  await page.evaluate(
-    (items) => items.forEach(([key, value]) => localStorage.setItem(key, value)),
-    entries,
-  );
+  const rows = mapRecordsToRows({ ...mapRowsToRecords(await readStoredRows(page)), ...records });
+  await saveRows(connectKeyValueStore(page), rows, { types: ROW_TYPES, needsJournal: false });
 }
 
 /** Copies the local file at `sourcePath` to each of `paths` in the dev entry's app storage. */

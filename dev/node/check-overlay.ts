@@ -1,6 +1,6 @@
-import { type AssetType, findAsset, listAssets } from '@/domain/catalogue';
+import type { Overlay } from '@/domain/edit';
 import { MAX_OVERLAY_SCALE, MAX_TEXT_LENGTH, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
-import type { Overlay } from '@/domain/records';
+import { type AssetType, findAsset, listAssets } from '@/pipeline/catalogue';
 import { countCharacters } from '@/utils/text';
 
 const HEX_COLOR_PATTERN = /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i;

@@ -6,7 +6,7 @@ import { RenderError } from '@/pipeline/render-error';
 
 import { openInChromium } from './chromium';
 import { startNodeRenderer } from './node-renderer';
-import { loadComposition, parseRenderInput, type RenderInput } from './render-input';
+import { loadEdit, parseRenderInput, type RenderInput } from './render-input';
 
 /** Copies beside `outputPath` and then renames, so that a failure leaves no partial output. */
 function publishOutput(renderedPath: string, outputPath: string): void {
@@ -41,10 +41,10 @@ async function renderFile(inputPath: string, outputPath: string): Promise<void> 
   checkOutputPath(outputPath, inputPath, input);
   const renderer = await startNodeRenderer(openInChromium);
   try {
-    const project = await loadComposition(renderer, input, path.dirname(inputPath), console.warn);
+    const edit = await loadEdit(renderer, input, path.dirname(inputPath), console.warn);
     const startMs = performance.now();
     const { outputUri, videoMode, audioMode } = await renderer.videoRenderer.render(
-      project,
+      edit,
       (fraction) =>
         process.stderr.isTTY && process.stderr.write(`${Math.round(fraction * 100)}%\r`),
       new AbortController().signal,

@@ -2,38 +2,43 @@ import path from 'node:path';
 
 import * as z from 'zod/mini';
 
-import { normalizeComposition } from '@/domain/composition';
+import {
+  audioMixSchema,
+  type Edit,
+  effectSelectionSchema,
+  overlaySchema,
+  type Segment,
+} from '@/domain/edit';
 import {
   MAX_OVERLAY_COUNT,
   MAX_PROJECT_DURATION_MS,
   MIN_SEGMENT_DURATION_MS,
 } from '@/domain/limits';
-import { createOverlay, createProject, createSegment } from '@/domain/record-factories';
-import {
-  type Composition,
-  overlaySchema,
-  projectSchema,
-  type Segment,
-  segmentSchema,
-} from '@/domain/records';
-import { fitSegment, sumEffectiveMs } from '@/domain/timeline';
+import { clampOverlays } from '@/domain/overlay-mapping';
+import { createOverlay, createSegment, EMPTY_EDIT } from '@/domain/record-factories';
+import { resolveSpeed } from '@/domain/speeds';
+import { fitSegment, getEffectiveMs, sumEffectiveMs } from '@/domain/timeline';
 import { inspectImportedVideo } from '@/render/inspect-import';
 import type { Services } from '@/services/services';
+import { ROW_SCHEMAS } from '@/store/row-schemas';
 
 import { checkOverlay, requireAsset } from './check-overlay';
 
 z.config(z.locales.en());
 
-const PROJECT_ID = 'command-line';
-
 const inputSchema = z.strictObject({
-  project: z.optional(z.strictObject(z.partial(projectSchema).shape)),
+  project: z.optional(z.strictObject(z.partial(ROW_SCHEMAS.projects).shape)),
   segments: z
-    .array(z.strictObject({ ...z.partial(segmentSchema).shape, fileUri: z.string() }))
+    .array(z.strictObject({ ...z.partial(ROW_SCHEMAS.segments).shape, fileUri: z.string() }))
     .check(z.minLength(1)),
   overlays: z.optional(
     z
-      .array(z.strictObject({ ...z.partial(overlaySchema).shape, kind: overlaySchema.shape.kind }))
+      .array(
+        z.strictObject({
+          ...z.partial(ROW_SCHEMAS.overlays).shape,
+          kind: overlaySchema.shape.kind,
+        }),
+      )
       .check(z.maxLength(MAX_OVERLAY_COUNT)),
   ),
 });
@@ -47,18 +52,19 @@ export function parseRenderInput(json: unknown): RenderInput {
   return result.data;
 }
 
-/** Builds a composition under the Import rules. Paths are relative to `baseDirectory`. */
-export async function loadComposition(
+/** Builds an edit under the Import rules. Paths are relative to `baseDirectory`. */
+export async function loadEdit(
   { fileStorage, engineClient }: Pick<Services, 'fileStorage' | 'engineClient'>,
   input: RenderInput,
   baseDirectory: string,
   onNotice?: (message: string) => void,
-): Promise<Composition> {
-  const project = createProject({ ...input.project, id: PROJECT_ID });
-  requireAsset('colorFilterId', 'filter', project.colorFilterId);
-  requireAsset('frameId', 'frame', project.frameId);
-  requireAsset('styleId', 'style', project.styleId);
-  requireAsset('motionId', 'motion', project.motionId);
+): Promise<Edit> {
+  const effects = effectSelectionSchema.parse({ ...EMPTY_EDIT.effects, ...input.project });
+  const audio = audioMixSchema.parse({ ...EMPTY_EDIT.audio, ...input.project });
+  requireAsset('colorFilterId', 'filter', effects.colorFilterId);
+  requireAsset('frameId', 'frame', effects.frameId);
+  requireAsset('styleId', 'style', effects.styleId);
+  requireAsset('motionId', 'motion', effects.motionId);
 
   const segments: Segment[] = [];
   for (const [index, fields] of input.segments.entries()) {
@@ -76,15 +82,15 @@ export async function loadComposition(
     const requested = createSegment({
       ...fields,
       id: `segment-${index}`,
-      projectId: PROJECT_ID,
       fileUri,
       sourceDurationMs: durationMs,
       trimEndMs,
+      speed: resolveSpeed(fields.speed ?? 'medium'),
     });
     const { outcome, segment } = fitSegment(requested, sumEffectiveMs(segments));
     if (outcome === 'tooShort') {
       throw new RangeError(
-        `${fields.fileUri}: effectiveMs (${requested.effectiveMs}) must be at least ${MIN_SEGMENT_DURATION_MS}`,
+        `${fields.fileUri}: effectiveMs (${getEffectiveMs(requested)}) must be at least ${MIN_SEGMENT_DURATION_MS}`,
       );
     }
     if (outcome !== 'fitted') {
@@ -98,9 +104,7 @@ export async function loadComposition(
   const overlays = (input.overlays ?? []).map((fields, index) =>
     createOverlay({
       id: `overlay-${index}`,
-      projectId: PROJECT_ID,
       endMs: totalDurationMs,
-      z: index,
       ...fields,
       fileUri: fields.fileUri ? path.resolve(baseDirectory, fields.fileUri) : null,
     }),
@@ -111,6 +115,17 @@ export async function loadComposition(
       onNotice?.(`overlays[${index}].endMs (${overlay.endMs}) clamped to ${totalDurationMs}`);
     }
   }
-  const musicUri = project.musicUri && path.resolve(baseDirectory, project.musicUri);
-  return normalizeComposition({ ...project, musicUri, segments, overlays });
+  const drawingOrder = (input.overlays ?? [])
+    .map((fields, index) => ({ index, z: fields.z ?? index }))
+    .sort((first, second) => first.z - second.z);
+  return {
+    ...EMPTY_EDIT,
+    segments,
+    overlays: clampOverlays(
+      drawingOrder.map(({ index }) => overlays[index]),
+      totalDurationMs,
+    ),
+    effects,
+    audio: { ...audio, musicUri: audio.musicUri && path.resolve(baseDirectory, audio.musicUri) },
+  };
 }

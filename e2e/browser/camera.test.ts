@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { formatTimecode } from '@/utils/format';
-import { readStoredRecords } from '@dev/node/browser-storage';
+import { readStoredRows } from '@dev/node/browser-storage';
 
 import { exportVideo, getControl, openCamera, recordSegment } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
@@ -25,7 +25,7 @@ function getEdgeChannels(frame) {
 }
 
 async function readDurations(page) {
-  return (await readStoredRecords(page)).segments.map(({ effectiveMs }) => effectiveMs);
+  return (await readStoredRows(page)).segments.map(({ effectiveMs }) => effectiveMs);
 }
 
 test('acceptance check 2: recording limit', async ({ page }) => {
@@ -55,7 +55,7 @@ test('acceptance check 3: slow speed', async ({ page }) => {
   await expect(getControl(page, 'remaining-time')).toHaveText('30.0s left to film');
   await recordSegment(page, 10_000);
 
-  const [{ speed, sourceDurationMs, effectiveMs }] = (await readStoredRecords(page)).segments;
+  const [{ speed, sourceDurationMs, effectiveMs }] = (await readStoredRows(page)).segments;
   expect(speed).toBe('slow');
   expect(Math.abs(sourceDurationMs - 10_000)).toBeLessThan(TAP_TOLERANCE_MS);
   expect(effectiveMs).toBe(2 * sourceDurationMs);

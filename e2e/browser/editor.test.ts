@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { readStoredRecords } from '@dev/node/browser-storage';
+import { readStoredRows } from '@dev/node/browser-storage';
 
 import { getControl, openEditor, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
@@ -59,7 +59,7 @@ test('changes the speed of a tapped clip, and Back keeps the draft', async ({ pa
 
   await getControl(page, 'back-button').tap();
   await expect(getControl(page, 'open-camera-button')).toBeVisible();
-  expect(await readStoredRecords(page)).toMatchObject({
+  expect(await readStoredRows(page)).toMatchObject({
     projects: [{ status: 'draft', totalDurationMs: 6000 }],
     segments: [{ speed: 'medium' }, { speed: 'slow' }],
   });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 
 import { formatVideoFileName } from '@/services/file-paths';
-import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
+import { listStoredFiles, readStoredRows } from '@dev/node/browser-storage';
 
 import { downloadVideo, getControl, seedProject } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
@@ -37,7 +37,7 @@ async function openExport(page, devOptions = {}, segmentFields = {}) {
 
 function expectStatus(page, expectedStatus) {
   return expect
-    .poll(async () => (await readStoredRecords(page)).projects[0].status)
+    .poll(async () => (await readStoredRows(page)).projects[0].status)
     .toBe(expectedStatus);
 }
 
@@ -54,7 +54,7 @@ test('acceptance check 9: permission refused', async ({ page }) => {
   await expect(getControl(page, 'notice')).toContainText('system settings');
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Save to Library');
   expect(downloads).toEqual([]);
-  expect((await readStoredRecords(page)).projects[0].savedToLibraryAt).toBeNull();
+  expect((await readStoredRows(page)).projects[0].savedToLibraryAt).toBeNull();
 });
 
 // A trim that starts between keyframes cannot be copied.

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
+import { listStoredFiles, readStoredRows } from '@dev/node/browser-storage';
 
 import { exportVideo, getControl, openCamera } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
@@ -17,7 +17,7 @@ async function importFromHome(page, files) {
 
 function expectStoredTrims(page, expectedTrims) {
   const readTrims = async () =>
-    (await readStoredRecords(page)).segments.map((clip) => [clip.trimStartMs, clip.trimEndMs]);
+    (await readStoredRows(page)).segments.map((clip) => [clip.trimStartMs, clip.trimEndMs]);
   return expect.poll(readTrims).toEqual(expectedTrims);
 }
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { readStoredRecords } from '@dev/node/browser-storage';
+import { readStoredRows } from '@dev/node/browser-storage';
 
 import {
   exportVideo,
@@ -81,7 +81,7 @@ for (const viewport of [
     );
     await expect.poll(async () => (await measurePreview()).y).toBeLessThan(0.35);
     const gestureShape = await measurePreview();
-    expect((await readStoredRecords(page)).overlays).toMatchObject([{ y: 0.5, scale: 0.8 }]);
+    expect((await readStoredRows(page)).overlays).toMatchObject([{ y: 0.5, scale: 0.8 }]);
     await liftFingers();
     await getControl(page, 'deselect-button').tap();
     await expect(page.getByTestId('overlay-bitmap')).toHaveCount(0);
@@ -124,7 +124,7 @@ test('an overlay is shown in one place throughout a drag and a corner resize', a
   await openBlackProject(page, 0.5, [{ ...GREEN_BOX, endMs: 500 }]);
   await page.evaluate(observeCopies);
   await dragFinger(page, await getCenter(getControl(page, 'preview')), 0, 150);
-  await expect.poll(async () => (await readStoredRecords(page)).overlays[0].y).toBeGreaterThan(0.7);
+  await expect.poll(async () => (await readStoredRows(page)).overlays[0].y).toBeGreaterThan(0.7);
 
   const center = await getCenter(getControl(page, 'overlay-outline'));
   const handle = await getCenter(getControl(page, 'overlay-handle'));
@@ -135,7 +135,7 @@ test('an overlay is shown in one place throughout a drag and a corner resize', a
   await getControl(page, 'preview').tap({ position: { x: 100, y: 100 } });
   await expect(page.getByTestId('overlay-bitmap')).toHaveCount(0);
 
-  expect((await readStoredRecords(page)).overlays).toMatchObject([
+  expect((await readStoredRows(page)).overlays).toMatchObject([
     { x: 0.5, scale: expect.closeTo(2, 1), rotation: 0 },
   ]);
   const frames = await page.evaluate(() => window.copyPositions);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { collectReferencedPaths } from '@/store/file-references';
-import { listStoredFiles, readStoredRecords } from '@dev/node/browser-storage';
+import { listStoredFiles, readStoredRows } from '@dev/node/browser-storage';
 import { generateMedia } from '@dev/node/ffmpeg';
 
 import { getControl, seedProject } from '../support/app-actions';
@@ -32,7 +32,7 @@ test('acceptance check 10: post, like and delete', async ({ page }) => {
 
   const tile = getControl(page, 'post-tile');
   await expect(tile.locator('img')).toHaveJSProperty('naturalHeight', 640);
-  const { posts, segments } = await readStoredRecords(page);
+  const { posts, segments } = await readStoredRows(page);
   expect(posts).toHaveLength(1);
   const postPaths = [posts[0].videoUri, posts[0].thumbnailUri];
   expect(await listStoredFiles(page)).toEqual(expect.arrayContaining(postPaths));
@@ -56,7 +56,7 @@ test('acceptance check 10: post, like and delete', async ({ page }) => {
   await expect(page.locator('video')).toHaveCount(0);
   for (const path of postPaths) await expect.poll(() => listStoredFiles(page)).not.toContain(path);
   expect(await listStoredFiles(page)).toContain(segments[0].fileUri);
-  expect((await readStoredRecords(page)).posts).toEqual([]);
+  expect((await readStoredRows(page)).posts).toEqual([]);
 });
 
 test('sample data is added once, and keeps an edited profile and a draft', async ({ page }) => {
@@ -78,11 +78,11 @@ test('sample data is added once, and keeps an edited profile and a draft', async
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Ada 🎬')).toBeVisible();
-  const { profiles } = await readStoredRecords(page);
+  const { profiles } = await readStoredRows(page);
 
   await page.goto('/?sampleData=1');
   await expect(getControl(page, 'post-tile')).toHaveCount(6, { timeout: 60_000 });
-  const records = await readStoredRecords(page);
+  const records = await readStoredRows(page);
   expect(records.profiles).toEqual(profiles);
   expect(records.projects.map(({ id }) => id)).toContain(projectId);
 
@@ -90,6 +90,6 @@ test('sample data is added once, and keeps an edited profile and a draft', async
   await page.getByRole('tab', { name: 'Drafts, 4' }).click();
   await expect(getControl(page, 'draft-card')).toHaveCount(4);
   await expectAccessible(page);
-  expect(await readStoredRecords(page)).toEqual(records);
+  expect(await readStoredRows(page)).toEqual(records);
   expect(await listStoredFiles(page)).toEqual([...collectReferencedPaths(records)].sort());
 });

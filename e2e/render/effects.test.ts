@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { listAssets } from '@/domain/catalogue';
+import { listAssets } from '@/pipeline/catalogue';
 import { setRotation } from '@dev/node/rotation';
 
 import { generateSegment } from '../support/generate-media';

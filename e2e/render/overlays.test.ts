@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import { listAssets } from '@/domain/catalogue';
+import { listAssets } from '@/pipeline/catalogue';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
 
 import { generateSegment } from '../support/generate-media';

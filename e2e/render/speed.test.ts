@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { SPEED_FACTORS } from '@/domain/timeline';
+import { SPEED_FACTORS } from '@/domain/speeds';
+import { getEffectiveMs } from '@/domain/timeline';
 
 import { generateSegment } from '../support/generate-media';
 import {
@@ -70,9 +71,10 @@ for (const [name, sound] of Object.entries(SOUNDS)) {
       const source = sliceSamples(decodeAudio(fileUri), 0, 4000);
       const samples = decodeAudio(outputPath, 1);
       let startMs = 0;
-      for (const { speed, effectiveMs } of project.segments) {
-        const output = sliceSamples(samples, startMs, (startMs += effectiveMs));
-        const speedFactor = SPEED_FACTORS[speed];
+      for (const segment of project.segments) {
+        const speed = `speed ${segment.speed}`;
+        const output = sliceSamples(samples, startMs, (startMs += getEffectiveMs(segment)));
+        const speedFactor = segment.speed;
         expect(Math.abs(measurePitchRatio(source, output, speedFactor) - 1), speed).toBeLessThan(
           0.01,
         );

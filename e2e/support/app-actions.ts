@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-import { editComposition } from '@/domain/composition';
-import { createOverlay, createSegment } from '@/domain/record-factories';
+import { mapRowsToRecords } from '@/store/record-mapper';
+import { buildProject } from '@dev/build-project';
 import {
-  readStoredRecords,
+  readStoredRows,
   stopApp,
   writeStoredFiles,
   writeStoredRecords,
@@ -37,14 +37,16 @@ export async function seedProject(page, { segments, overlays = [], ...projectFie
     const fileUri = `imports/${id}${path.extname(sourcePath)}`;
     await writeStoredFiles(page, sourcePath, [fileUri]);
     const sourceDurationMs = Math.round(probeFile(sourcePath).video.duration * 1000);
-    storedSegments.push(createSegment({ id, projectId, fileUri, sourceDurationMs, ...fields }));
+    storedSegments.push({ id, fileUri, sourceDurationMs, ...fields });
   }
-  const records = editComposition(await readStoredRecords(page), projectId, () => ({
+  const project = buildProject({
     ...projectFields,
+    id: projectId,
     segments: storedSegments,
-    overlays: overlays.map((fields) => createOverlay({ id: randomUUID(), projectId, ...fields })),
-  }));
-  await writeStoredRecords(page, records);
+    overlays: overlays.map((fields) => ({ id: randomUUID(), ...fields })),
+  });
+  const { projects } = mapRowsToRecords(await readStoredRows(page));
+  await writeStoredRecords(page, { projects: [...projects, project] });
   return projectId;
 }
 

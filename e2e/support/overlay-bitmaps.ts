@@ -4,7 +4,7 @@ import { createOverlay } from '@/domain/record-factories';
 
 export function createOverlayPlan(fields) {
   return {
-    ...createOverlay({ id: 'overlay', projectId: 'project', endMs: 1, ...fields }),
+    ...createOverlay({ id: 'overlay', endMs: 1, ...fields }),
     fileId: fields.fileUri ?? null,
   };
 }

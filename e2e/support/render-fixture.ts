@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { test as baseTest } from '@playwright/test';
 
-import { createRenderPlan, probeSegments } from '@/render/create-plan';
+import { createRenderPlan, probeSources } from '@/render/create-plan';
 import { openInChromium } from '@dev/node/chromium';
 import { startNodeRenderer } from '@dev/node/node-renderer';
-import { loadComposition } from '@dev/node/render-input';
+import { loadEdit } from '@dev/node/render-input';
 
 import { decodeFrames } from './inspect-video';
 import { openInWebKit } from './webkit';
@@ -25,7 +25,7 @@ const IOS_API_SUBSET_SCRIPT = `
 
 export function createRenderHelpers(renderer) {
   const { fileStorage, engineClient, videoRenderer, rootDirectory, session } = renderer;
-  const loadProject = (input) => loadComposition(renderer, input, process.cwd());
+  const loadProject = (input) => loadEdit(renderer, input, process.cwd());
   return {
     ...renderer,
     loadProject,
@@ -42,7 +42,7 @@ export function createRenderHelpers(renderer) {
       const project = await loadProject(input);
       const { files, ...plan } = createRenderPlan(
         project,
-        await probeSegments(fileStorage, project),
+        await probeSources(fileStorage, project),
       );
       engineClient.grantFiles(files);
       await engineClient.sendRequest('loadPreview', plan);

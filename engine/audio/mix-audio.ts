@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 
-import type { AudioPlan, SegmentTiming } from '@/pipeline/plan';
+import type { AudioPlan, AudioSegment } from '@/pipeline/plan';
 
 import { decodeAudioRange } from './decode-audio';
 import { limitPeaks } from './limiter';
@@ -10,6 +10,7 @@ import {
   createSilence,
   fadeEdges,
   getPcmRange,
+  scalePcm,
   type StereoPcm,
 } from './pcm';
 import { stretchAudio } from './time-stretch';
@@ -36,7 +37,7 @@ function memoizeLatest<Arguments extends unknown[], T>(
   };
 }
 
-async function writeSegmentAudio(segment: SegmentTiming, track: StereoPcm): Promise<void> {
+async function writeSegmentAudio(segment: AudioSegment, track: StereoPcm): Promise<void> {
   const decoded = await decodeAudioRange(
     segment.fileId,
     segment.sourceStartMs,
@@ -51,9 +52,10 @@ async function writeSegmentAudio(segment: SegmentTiming, track: StereoPcm): Prom
   if (segment.speedFactor === 1) copyPcm(decoded.pcm, target, -decoded.startIndex);
   else stretchAudio(decoded.pcm, decoded.startIndex, segment.speedFactor, target);
   fadeEdges(target);
+  if (segment.gain !== 1) scalePcm(target, segment.gain);
 }
 
-const buildVoiceTrack = memoizeLatest(async (segments: SegmentTiming[], durationMs: number) => {
+const buildVoiceTrack = memoizeLatest(async (segments: AudioSegment[], durationMs: number) => {
   const track = createSilence(countSamples(durationMs));
   await pMap(segments, (segment) => writeSegmentAudio(segment, track), {
     concurrency: CONCURRENT_DECODE_COUNT,

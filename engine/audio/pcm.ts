@@ -37,3 +37,9 @@ export function fadeEdges(pcm: StereoPcm): void {
     }
   }
 }
+
+export function scalePcm(pcm: StereoPcm, gain: number): void {
+  for (const channel of pcm) {
+    for (let index = 0; index < channel.length; index++) channel[index] *= gain;
+  }
+}

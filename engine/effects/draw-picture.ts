@@ -1,7 +1,6 @@
 import type { VideoSample } from 'mediabunny';
 
-import type { EffectSelection } from '@/domain/records';
-import type { VideoSegment } from '@/pipeline/plan';
+import type { Appearance, EffectSelection } from '@/domain/edit';
 
 import { applyBlur, halveResolution } from './blur';
 import { trimCanvasCache } from './canvas-cache';
@@ -15,7 +14,7 @@ import { applySplit } from './splits';
 import type { CanvasContext } from '../compositor/canvas';
 import { applyStyle } from './styles/apply-style';
 
-export type PictureEffects = EffectSelection & Pick<VideoSegment, 'blur' | 'vignette'>;
+export type PictureEffects = EffectSelection & Pick<Appearance, 'blur' | 'vignette'>;
 
 function createPicturePainter(
   paintSource: Painter,

@@ -1,4 +1,4 @@
-import type { EffectSelection } from '@/domain/records';
+import type { EffectSelection } from '@/domain/edit';
 
 import { applyBlur, halveResolution } from './blur';
 import { centerRect, createRect, scaleSize, type Size } from './geometry';

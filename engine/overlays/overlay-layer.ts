@@ -1,5 +1,5 @@
-import { isOverlayVisible } from '@/domain/overlay-rules';
 import type { OverlayPlan } from '@/pipeline/plan';
+import type { Scene } from '@/pipeline/scene';
 
 import { type Artwork, REFERENCE_SIZE } from './artwork';
 import { loadArtworks } from './load-artworks';
@@ -115,19 +115,19 @@ function drawOverlay(context: CanvasContext, loaded: LoadedOverlay, timeMs: numb
   context.drawImage(frame.canvas, raster.left, raster.top);
 }
 
-/** Loads `overlays`, and returns a function that draws those visible at `timeMs`, in order. */
+/** Loads `overlays`, and returns a function that draws those of a scene, in order. */
 export async function createOverlayLayer(
   overlays: readonly OverlayPlan[],
-): Promise<(context: CanvasContext, timeMs: number) => void> {
+): Promise<(context: CanvasContext, scene: Scene) => void> {
   const artworks = await loadArtworks(overlays);
   const layer = overlays.map((overlay, index): LoadedOverlay => {
-    const { id, startMs, endMs, z, ...appearance } = overlay;
+    const { id, startMs, endMs, ...appearance } = overlay;
     return { overlay, artwork: artworks[index], key: JSON.stringify(appearance) };
   });
-  return (context, timeMs) => {
+  return (context, scene) => {
     updateRasters(layer, context.canvas);
     for (const loaded of layer) {
-      if (isOverlayVisible(loaded.overlay, timeMs)) drawOverlay(context, loaded, timeMs);
+      if (scene.overlays.includes(loaded.overlay)) drawOverlay(context, loaded, scene.timeMs);
     }
   };
 }

@@ -11,17 +11,17 @@ export class KeyframeReader {
   private keyframe: { timestamp: number; sample: VideoSample | null } | null = null;
 
   /**
-   * Returns the last keyframe up to `elapsedMs` of output time into `segment`, which stays open until
+   * Returns the last keyframe of `segment` up to `sourceTimeMs`, which stays open until
    * the next call or `close`. Returns null if the trim removes that keyframe.
    */
-  getKeyframe(segment: SegmentTiming, elapsedMs: number): Promise<VideoSample | null> {
-    const { fileId, sourceStartMs, speedFactor } = segment;
+  getKeyframe(segment: SegmentTiming, sourceTimeMs: number): Promise<VideoSample | null> {
+    const { fileId, sourceStartMs } = segment;
     if (this.file?.fileId !== fileId) this.close();
     const { input } = (this.file ??= { fileId, input: openVideoInput(fileId) });
     return classifyErrors('fileDamaged', fileId, async () => {
       const track = await input.getPrimaryVideoTrack();
       if (!track) return null;
-      const seconds = (sourceStartMs + elapsedMs * speedFactor + TIMESTAMP_TOLERANCE_MS) / 1000;
+      const seconds = (sourceTimeMs + TIMESTAMP_TOLERANCE_MS) / 1000;
       const packet = await new EncodedPacketSink(track).getKeyPacket(seconds, {
         metadataOnly: true,
       });

@@ -1,15 +1,10 @@
 import type { VideoSample } from 'mediabunny';
 
-import type { EffectSelection } from '@/domain/records';
-import {
-  type AudioPlan,
-  findSegmentIndex,
-  HD_SIZE,
-  OUTPUT_FRAME_RATE,
-  type VideoPlan,
-} from '@/pipeline/plan';
+import type { EffectSelection } from '@/domain/edit';
+import { type AudioPlan, HD_SIZE, type VideoPlan } from '@/pipeline/plan';
 import { isCancellationError } from '@/pipeline/render-error';
 import { serializeError } from '@/pipeline/rpc-peer';
+import { evaluateScene, getFrameIndex, type Scene } from '@/pipeline/scene';
 
 import { callApp } from '../app-bridge';
 import { AudioClock } from './audio-clock';
@@ -32,17 +27,13 @@ const FAST_SCRUB_TIMEOUT_MS = 80;
 
 type Accuracy = 'exact' | 'keyframe';
 
-function getFrameIndex(timeMs: number): number {
-  return Math.floor((timeMs * OUTPUT_FRAME_RATE) / 1000);
-}
-
 /** Plays a plan in a loop. The picture follows the audio clock, and drops frames when behind. */
 export class PreviewPlayer {
   private readonly clock = new AudioClock();
   private readonly audioMixLoader = new AudioMixLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
   private readonly keyframeReader = new KeyframeReader();
-  private scene: { plan: VideoPlan; compositor: Compositor } | null = null;
+  private loaded: { plan: VideoPlan; compositor: Compositor } | null = null;
   private requestedPlan: VideoPlan | null = null;
   private lastSample: VideoSample | null = null;
   private lastFrameIndex = -1;
@@ -61,7 +52,7 @@ export class PreviewPlayer {
     if (this.clock.timeMs > video.durationMs) this.clock.seekToTime(video.durationMs);
     const compositor = await createCompositor(video);
     if (this.requestedPlan !== video) return;
-    this.scene = { plan: video, compositor };
+    this.loaded = { plan: video, compositor };
     await this.requestDraw();
   }
 
@@ -137,37 +128,34 @@ export class PreviewPlayer {
 
   private async readSample(
     { segments }: VideoPlan,
-    segmentIndex: number,
-    timeMs: number,
+    { segmentIndex, sourceTimeMs }: Scene,
     accuracy: Accuracy,
   ): Promise<VideoSample> {
     const segment = segments[segmentIndex];
-    const elapsedMs = timeMs - segment.outputStartMs;
     if (accuracy === 'keyframe') {
       // Their read-ahead would compete for the bridge.
       this.timelineReader.closeReaders();
-      const keyframe = await this.keyframeReader.getKeyframe(segment, elapsedMs);
+      const keyframe = await this.keyframeReader.getKeyframe(segment, sourceTimeMs);
       if (keyframe) return keyframe;
     }
     const nextSegment = this.clock.isPlaying
       ? (segments[segmentIndex + 1] ?? segments[0])
       : undefined;
-    return this.timelineReader.getFrame(segment, elapsedMs, nextSegment);
+    return this.timelineReader.getFrame(segment, sourceTimeMs, nextSegment);
   }
 
   /** Reports a failure to the app instead of rejecting. */
   private async drawAtClock(accuracy: Accuracy): Promise<void> {
     this.lastFrameIndex = getFrameIndex(this.clock.timeMs);
-    if (!this.scene) return;
-    const { plan, compositor } = this.scene;
-    const timeMs = Math.min(this.clock.timeMs, plan.durationMs - 1);
-    const segmentIndex = findSegmentIndex(plan.segments, timeMs);
+    if (!this.loaded) return;
+    const { plan, compositor } = this.loaded;
+    const scene = evaluateScene(plan, this.lastFrameIndex);
     try {
-      const sample = await this.readSample(plan, segmentIndex, timeMs, accuracy);
+      const sample = await this.readSample(plan, scene, accuracy);
       const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
       const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
       resizeCanvas(this.context, width, height);
-      compositor.drawFrame(this.context, sample, segmentIndex, timeMs);
+      compositor.drawScene(this.context, scene, sample);
       this.lastSample?.close();
       this.lastSample = sample.clone();
     } catch (error) {

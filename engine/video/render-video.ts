@@ -3,19 +3,14 @@ import { EncodedVideoPacketSource, VideoSample, VideoSampleSource } from 'mediab
 import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/pipeline/plan';
 import { throwIfAborted } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
+import { getFrameIndex } from '@/pipeline/scene';
 
 import { callApp } from '../app-bridge';
 import { runEncoder, writeMp4Output } from '../bridge-files';
 import { type EncodeRange, encodeRanges } from './encode-ranges';
 import { selectEncoderSettings } from './encoder-settings';
 import { FrameCopier } from './frame-copier';
-import {
-  type FrameRange,
-  getFrameIndex,
-  getFrameTimeMs,
-  readSourceFrames,
-  type SourceFrame,
-} from './source-frames';
+import { type FrameRange, readSourceFrames, type SourceFrame } from './source-frames';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import { createCompositor } from '../compositor/compositor';
 
@@ -64,9 +59,10 @@ export async function renderVideo(
 
   /** The caller closes the result. */
   async function composeFrame(sourceFrame: SourceFrame): Promise<VideoSample> {
-    const { sample, segmentIndex, frameIndex } = sourceFrame;
+    const { sample, scene } = sourceFrame;
+    const { frameIndex } = scene;
     const pixels = await sourceFrame.pixels;
-    compositor.drawFrame(context, sample, segmentIndex, getFrameTimeMs(frameIndex), pixels);
+    compositor.drawScene(context, scene, sample, pixels);
     reportFrame(frameIndex);
     const timing = { timestamp: frameIndex / OUTPUT_FRAME_RATE, duration: 1 / OUTPUT_FRAME_RATE };
     const snapshot = new VideoSample(context.canvas, timing);

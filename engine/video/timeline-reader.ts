@@ -16,21 +16,20 @@ export class TimelineReader {
   private readonly readers = new Map<string, FrameReader>();
 
   /**
-   * Returns the frame shown `elapsedMs` of output time into `segment`; it stays open until the next
-   * call. `nextSegment` is preloaded near the end of `segment`.
+   * Returns the frame of `segment` at `sourceTimeMs`; it stays open until the next call.
+   * `nextSegment` is preloaded near the end of `segment`.
    */
   getFrame(
     segment: SegmentTiming,
-    elapsedMs: number,
+    sourceTimeMs: number,
     nextSegment?: SegmentTiming,
   ): Promise<VideoSample> {
-    const isNearEnd = segment.outputEndMs - segment.outputStartMs - elapsedMs <= PRELOAD_MS;
+    const isNearEnd = (segment.sourceEndMs - sourceTimeMs) / segment.speedFactor <= PRELOAD_MS;
     const preloadedSegment = isNearEnd ? nextSegment : undefined;
     this.closeReaders(
       (preloadedSegment ? [segment, preloadedSegment] : [segment]).map(getRangeKey),
     );
 
-    const sourceTimeMs = segment.sourceStartMs + elapsedMs * segment.speedFactor;
     const frame = this.openReader(segment, sourceTimeMs).getFrame(sourceTimeMs);
     if (preloadedSegment) this.openReader(preloadedSegment, preloadedSegment.sourceStartMs);
     return frame;

@@ -1,7 +1,7 @@
 import { chars } from '@iconify-json/fluent-emoji-flat';
 import emojiData from 'emojibase-data/en/compact.json';
 
-import type { CatalogueEntry } from '@/domain/catalogue';
+import type { CatalogueEntry } from '@/pipeline/catalogue';
 
 import { convertToId } from './names';
 import { hasEmoji } from './svg';

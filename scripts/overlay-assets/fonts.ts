@@ -1,4 +1,4 @@
-import type { CatalogueEntry } from '@/domain/catalogue';
+import type { CatalogueEntry } from '@/pipeline/catalogue';
 
 /** In picker order: a varied selection, then sans, display, serif, script, handwriting and mono. */
 const FAMILY_WEIGHTS = {

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { CatalogueEntry } from '@/domain/catalogue';
+import type { CatalogueEntry } from '@/pipeline/catalogue';
 
 import { writeProjectFile } from '../project-files';
 import {

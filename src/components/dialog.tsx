@@ -6,6 +6,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Button } from './button';
+import { TapGuard } from './tap-guard';
 import { Touchable } from './touchable';
 
 /** iOS does not present a dialog or a picker while another is still fading out. */
@@ -60,6 +61,7 @@ export function Dialog({
           )}
         </View>
       </ScrollView>
+      <TapGuard />
     </Modal>
   );
 }

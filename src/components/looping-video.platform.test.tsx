@@ -1,8 +1,9 @@
+import { videoPlayers } from '@dev/jest/native-video';
+
 import { act, render } from '@testing-library/react-native';
 
 import { ServicesContext } from '@/services/services';
 import { createFakeServices } from '@dev/fakes/fake-services';
-import { videoPlayers } from '@dev/jest/native-video';
 
 import { LoopingVideo } from './looping-video';
 

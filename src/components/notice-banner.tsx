@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { dismissNotice, useNoticeStore } from '@/store/notice-store';
+import { advanceNotice, useNoticeStore } from '@/store/notice-store';
 
 import { AppText } from './app-text';
 import { HEADER_HEIGHT } from './screen-header';
@@ -26,7 +26,7 @@ export function NoticeBanner(): ReactElement | null {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
     const displayMs = Math.max(MIN_DISPLAY_MS, notice.message.length * READING_MS_PER_CHARACTER);
-    const timeoutId = setTimeout(dismissNotice, displayMs);
+    const timeoutId = setTimeout(advanceNotice, displayMs);
     return () => clearTimeout(timeoutId);
   }, [notice]);
 

@@ -12,20 +12,30 @@ export const HEADER_HEIGHT = 56;
 interface ScreenHeaderProps {
   title: string;
   onBack(): void;
+  /** Controls that precede `children`. With them, the title moves beside Back. */
+  toolbar?: ReactNode;
   /** Shown at the trailing edge. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  onBack,
+  toolbar,
+  children,
+}: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.leading}>
+      <View style={!toolbar && styles.leading}>
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} testID="back-button" />
       </View>
       <AppText role="heading" isBold numberOfLines={1}>
         {title}
       </AppText>
-      <View style={styles.trailing}>{children}</View>
+      <View style={styles.trailing}>
+        {toolbar}
+        {children}
+      </View>
     </View>
   );
 }
@@ -38,5 +48,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   leading: { flex: 1, alignItems: 'flex-start' },
-  trailing: { flex: 1, alignItems: 'flex-end' },
+  trailing: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+  },
 });

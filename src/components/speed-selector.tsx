@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPEED_LABELS, SPEED_NAMES, SPEEDS } from '@/constants/speeds';
+import { formatSpeed, SPEED_NAMES } from '@/constants/speeds';
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
-import type { Speed } from '@/domain/records';
+import { RECORDING_SPEEDS, type RecordingSpeed } from '@/domain/speeds';
 import { useServices } from '@/services/services';
 
 import { AppText } from './app-text';
@@ -11,8 +11,8 @@ import { Touchable } from './touchable';
 
 interface SpeedSelectorProps {
   label: string;
-  selectedSpeed: Speed;
-  onSelect(speed: Speed): void;
+  selectedSpeed: RecordingSpeed;
+  onSelect(speed: RecordingSpeed): void;
   disabled?: boolean;
   trackColor?: string;
   /** Each chip's `testID` is this prefix, a hyphen and its speed. */
@@ -31,13 +31,13 @@ export function SpeedSelector({
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <View style={[styles.track, { backgroundColor: trackColor }]} />
-      {SPEEDS.map((speed) => {
+      {RECORDING_SPEEDS.map((speed) => {
         const isSelected = speed === selectedSpeed;
         return (
           <Touchable
             key={speed}
             role="radio"
-            aria-label={`${SPEED_NAMES[speed]}, ${SPEED_LABELS[speed]}`}
+            aria-label={`${SPEED_NAMES[speed]}, ${formatSpeed(speed)}`}
             aria-checked={isSelected}
             disabled={disabled}
             testID={`${testIdPrefix}-${speed}`}
@@ -49,7 +49,7 @@ export function SpeedSelector({
             }}>
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               <AppText variant="footnote" color={isSelected ? 'black' : 'white'} isBold isNumeric>
-                {SPEED_LABELS[speed]}
+                {formatSpeed(speed)}
               </AppText>
             </View>
           </Touchable>

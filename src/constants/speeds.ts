@@ -1,5 +1,10 @@
-import type { Speed } from '@/domain/records';
+import { type RecordingSpeed, resolveSpeed, type Speed } from '@/domain/speeds';
+export const SPEED_NAMES: Record<RecordingSpeed, string> = {
+  slow: 'Slow',
+  medium: 'Medium',
+  fast: 'Fast',
+};
 
-export const SPEEDS: readonly Speed[] = ['slow', 'medium', 'fast'];
-export const SPEED_LABELS: Record<Speed, string> = { slow: '0.5×', medium: '1×', fast: '2×' };
-export const SPEED_NAMES: Record<Speed, string> = { slow: 'Slow', medium: 'Medium', fast: 'Fast' };
+export function formatSpeed(speed: Speed | RecordingSpeed): string {
+  return `${resolveSpeed(speed)}×`;
+}

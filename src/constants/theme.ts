@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import type { Speed } from '@/domain/records';
+import type { RecordingSpeed } from '@/domain/speeds';
 
 const LIGHT_PALETTE = {
   background: '#FFFFFF',
@@ -49,7 +49,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
 /** For the static styles of screens that are always dark. */
 export const DARK_PALETTE = PALETTES.dark;
 
-export const SPEED_COLORS: Record<Speed, string> = {
+export const SPEED_COLORS: Record<RecordingSpeed, string> = {
   slow: '#3CD3FE',
   medium: DARK_PALETTE.accent,
   fast: '#FFD600',

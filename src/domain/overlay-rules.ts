@@ -1,4 +1,4 @@
-import type { Overlay } from './records';
+import type { Overlay } from './edit';
 
 export const MIN_OVERLAY_SCALE = 0.25;
 export const MAX_OVERLAY_SCALE = 4;
@@ -46,11 +46,6 @@ export function isOverlayVisible(
 ): boolean {
   const adjustedTimeMs = timeMs + FRAME_TIME_EPSILON_MS;
   return startMs <= adjustedTimeMs && adjustedTimeMs < endMs;
-}
-
-/** Returns a `z` above all of `overlays`. */
-export function getNextZ(overlays: readonly Pick<Overlay, 'z'>[]): number {
-  return Math.max(-1, ...overlays.map(({ z }) => z)) + 1;
 }
 
 /** Returns a centre for a new overlay that none of `overlays` has. */

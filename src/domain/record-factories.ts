@@ -1,66 +1,72 @@
+import type { Appearance, Edit, Overlay, Segment } from './edit';
 import { MAX_VOLUME } from './limits';
-import type { Composition, Overlay, Project, Records, Segment } from './records';
-import { computeEffectiveMs } from './timeline';
+import type { Project } from './records';
 
 type Fields<T, RequiredKey extends keyof T> = Partial<T> & Pick<T, RequiredKey>;
 
-export function createEmptyRecords(): Records {
-  return { segments: [], overlays: [], projects: [], posts: [], mediaItems: [], profiles: [] };
-}
+export const DEFAULT_APPEARANCE: Appearance = {
+  blur: false,
+  vignette: false,
+  fit: 'contain',
+  cropPosition: 0.5,
+  rotation: 0,
+};
+
+export const EMPTY_EDIT: Edit = {
+  segments: [],
+  pendingSegments: [],
+  overlays: [],
+  effects: { colorFilterId: null, frameId: null, styleId: null, splitId: 'none', motionId: null },
+  audio: {
+    voiceVolume: MAX_VOLUME,
+    musicUri: null,
+    musicOffsetMs: 0,
+    musicVolume: MAX_VOLUME / 2,
+    musicFadeOut: false,
+  },
+};
 
 export function createProject(fields: Fields<Project, 'id'>): Project {
   return {
+    name: null,
     status: 'draft',
-    totalDurationMs: 0,
-    colorFilterId: null,
-    frameId: null,
-    styleId: null,
-    splitId: 'none',
-    motionId: null,
-    musicUri: null,
-    musicOffsetMs: 0,
-    voiceVolume: MAX_VOLUME,
-    musicVolume: MAX_VOLUME / 2,
     recordingSpeed: 'medium',
+    coverUri: null,
     outputUri: null,
     renderHash: null,
     savedToLibraryAt: null,
     updatedAt: new Date().toISOString(),
+    edit: EMPTY_EDIT,
+    thumbnails: {},
     ...fields,
   };
-}
-
-export function createEmptyComposition(id: string): Composition {
-  return { ...createProject({ id }), segments: [], overlays: [] };
 }
 
 /** Creates a segment that spans its whole source unless `fields` has a trim. */
 export function createSegment(
-  fields: Fields<Segment, 'id' | 'projectId' | 'fileUri' | 'sourceDurationMs'>,
+  fields: Fields<Segment, 'id' | 'fileUri' | 'sourceDurationMs'>,
 ): Segment {
-  const segment: Omit<Segment, 'effectiveMs'> = {
-    order: 0,
+  return {
     sourceType: 'import',
     fileName: null,
-    thumbnailUri: null,
     camera: null,
-    speed: 'medium',
-    blur: false,
-    vignette: false,
+    timeOrigin: 'playback',
     trimStartMs: 0,
     trimEndMs: fields.sourceDurationMs,
     unclampedTrimEndMs: null,
+    speed: 1,
+    interpolation: true,
+    volume: MAX_VOLUME,
+    ...DEFAULT_APPEARANCE,
     ...fields,
   };
-  return { ...segment, effectiveMs: computeEffectiveMs(segment) };
 }
 
-export function createOverlay(
-  fields: Fields<Overlay, 'id' | 'projectId' | 'kind' | 'endMs'>,
-): Overlay {
+export function createOverlay(fields: Fields<Overlay, 'id' | 'kind' | 'endMs'>): Overlay {
   return {
     assetId: null,
     fileUri: null,
+    fileName: null,
     text: null,
     fontId: null,
     textColor: null,
@@ -72,7 +78,6 @@ export function createOverlay(
     scale: 1,
     rotation: 0,
     startMs: 0,
-    z: 0,
     ...fields,
   };
 }

@@ -1,28 +1,32 @@
+import type { Edit, Segment, TrimEdge, TrimRange } from './edit';
 import { MAX_PROJECT_DURATION_MS, MIN_SEGMENT_DURATION_MS } from './limits';
-import type { Overlay, Segment, Speed } from './records';
-
-/** Source milliseconds per output millisecond. */
-export const SPEED_FACTORS: Record<Speed, number> = { slow: 0.5, medium: 1, fast: 2 };
+import type { Speed } from './speeds';
 
 export type SegmentFit =
   | { outcome: 'fitted' | 'clamped'; segment: Segment }
-  | { outcome: 'tooShort' | 'noTimeLeft'; segment: null };
+  | { outcome: 'tooShort' | 'durationLimitReached'; segment: null };
 
 /** Returns the output duration of a trimmed range, rounded down to whole ms. */
-export function computeEffectiveMs(
-  segment: Pick<Segment, 'trimStartMs' | 'trimEndMs' | 'speed'>,
-): number {
-  return Math.floor((segment.trimEndMs - segment.trimStartMs) / SPEED_FACTORS[segment.speed]);
+export function getEffectiveMs(segment: TrimRange & Pick<Segment, 'speed'>): number {
+  return Math.floor((segment.trimEndMs - segment.trimStartMs) / segment.speed);
 }
 
 export function sumEffectiveMs(segments: readonly Segment[]): number {
-  return segments.reduce((totalMs, segment) => totalMs + segment.effectiveMs, 0);
+  return segments.reduce((totalMs, segment) => totalMs + getEffectiveMs(segment), 0);
+}
+
+export function getDurationMs({ segments }: Edit): number {
+  return sumEffectiveMs(segments);
 }
 
 /** Returns the output time at which each segment starts. */
 export function getOutputStartTimesMs(segments: readonly Segment[]): number[] {
   let endMs = 0;
-  return segments.map(({ effectiveMs }) => (endMs += effectiveMs) - effectiveMs);
+  return segments.map((segment) => {
+    const startMs = endMs;
+    endMs += getEffectiveMs(segment);
+    return startMs;
+  });
 }
 
 /** Returns the output time left for another segment; 0 when it is below the segment minimum. */
@@ -31,45 +35,32 @@ export function getRemainingOutputMs(totalDurationMs: number): number {
   return remainingMs < MIN_SEGMENT_DURATION_MS ? 0 : remainingMs;
 }
 
+/** Returns the whole source ms that last `outputMs` at `speed`, or as little less as possible. */
+export function getSourceLengthMs(outputMs: number, speed: Speed): number {
+  return speed < 1 ? Math.floor(outputMs * speed) : Math.ceil(outputMs * speed);
+}
+
 /** Returns the source time in ms that fills the project at `speed`. */
 export function getRemainingCaptureMs(totalDurationMs: number, speed: Speed): number {
-  return Math.floor(getRemainingOutputMs(totalDurationMs) * SPEED_FACTORS[speed]);
+  return getSourceLengthMs(getRemainingOutputMs(totalDurationMs), speed);
 }
 
 /**
  * Applies the segment minimum and the project limit to `segment`, given the total duration of
- * the other segments. The trim that an earlier clamp replaced is restored as far as it fits.
+ * the other segments. A segment that is too long is shortened at `clampedEdge`.
  */
-export function fitSegment(segment: Segment, otherDurationMs: number): SegmentFit {
-  const requestedEndMs = segment.unclampedTrimEndMs ?? segment.trimEndMs;
-  const requestedMs = computeEffectiveMs({ ...segment, trimEndMs: requestedEndMs });
-  if (requestedMs < MIN_SEGMENT_DURATION_MS) return { outcome: 'tooShort', segment: null };
-  const remainingSourceMs = getRemainingCaptureMs(otherDurationMs, segment.speed);
-  if (remainingSourceMs === 0) return { outcome: 'noTimeLeft', segment: null };
+export function fitSegment(
+  segment: Segment,
+  otherDurationMs: number,
+  clampedEdge: TrimEdge = 'trimEndMs',
+): SegmentFit {
+  const effectiveMs = getEffectiveMs(segment);
+  if (effectiveMs < MIN_SEGMENT_DURATION_MS) return { outcome: 'tooShort', segment: null };
+  if (effectiveMs <= getRemainingOutputMs(otherDurationMs)) return { outcome: 'fitted', segment };
 
-  const isClamped = requestedMs > getRemainingOutputMs(otherDurationMs);
-  const trimEndMs = isClamped ? segment.trimStartMs + remainingSourceMs : requestedEndMs;
-  return {
-    outcome: isClamped ? 'clamped' : 'fitted',
-    segment: {
-      ...segment,
-      trimEndMs,
-      unclampedTrimEndMs: isClamped ? requestedEndMs : null,
-      effectiveMs: computeEffectiveMs({ ...segment, trimEndMs }),
-    },
-  };
-}
-
-/** Fits a changed version of one of `segments` beside all the others. */
-export function fitChangedSegment(segments: readonly Segment[], changed: Segment): SegmentFit {
-  return fitSegment(changed, sumEffectiveMs(segments.filter(({ id }) => id !== changed.id)));
-}
-
-/** Clamps each overlay range to `totalDurationMs` and drops overlays whose range becomes empty. */
-export function clampOverlays(overlays: readonly Overlay[], totalDurationMs: number): Overlay[] {
-  return overlays
-    .map((overlay) =>
-      overlay.endMs > totalDurationMs ? { ...overlay, endMs: totalDurationMs } : overlay,
-    )
-    .filter(({ startMs, endMs }) => startMs < endMs);
+  const lengthMs = getRemainingCaptureMs(otherDurationMs, segment.speed);
+  if (lengthMs === 0) return { outcome: 'durationLimitReached', segment: null };
+  const edgeMs =
+    clampedEdge === 'trimEndMs' ? segment.trimStartMs + lengthMs : segment.trimEndMs - lengthMs;
+  return { outcome: 'clamped', segment: { ...segment, [clampedEdge]: edgeMs } };
 }

@@ -1,6 +1,12 @@
 import * as z from 'zod/mini';
 
-import { effectSelectionSchema, overlaySchema } from '@/domain/records';
+import {
+  type Appearance,
+  appearanceSchema,
+  effectSelectionSchema,
+  overlaySchema,
+} from '@/domain/edit';
+import { DEFAULT_APPEARANCE } from '@/domain/record-factories';
 
 export const OUTPUT_FRAME_RATE = 30;
 export const AAC_FRAME_SAMPLE_COUNT = 1024;
@@ -20,13 +26,18 @@ const segmentTimingSchema = z.object({
 });
 
 const videoSegmentSchema = z.extend(segmentTimingSchema, {
-  blur: z.boolean(),
-  vignette: z.boolean(),
+  interpolation: z.boolean(),
+  appearance: appearanceSchema,
 });
 
+/** `gain` is linear amplitude from 0 to 1, here and in the audio plan. */
+const audioSegmentSchema = z.extend(segmentTimingSchema, { gain: z.number() });
+
 export const overlayPlanSchema = z.extend(
-  z.omit(overlaySchema, { projectId: true, fileUri: true }),
-  { fileId: z.nullable(z.string()) },
+  z.omit(overlaySchema, { fileUri: true, fileName: true }),
+  {
+    fileId: z.nullable(z.string()),
+  },
 );
 
 export const videoPlanSchema = z.object({
@@ -35,21 +46,23 @@ export const videoPlanSchema = z.object({
   durationMs: z.number(),
   segments: z.array(videoSegmentSchema).check(z.minLength(1)),
   effects: effectSelectionSchema,
-  /** Sorted by `z`, lowest first. */
+  /** In drawing order, lowest first. */
   overlays: z.array(overlayPlanSchema),
 });
 
 export const audioPlanSchema = z.object({
   durationMs: z.number(),
   /** Only the segments that have an audio track. */
-  segments: z.array(segmentTimingSchema),
-  /** Linear amplitude, 0 to 1. */
+  segments: z.array(audioSegmentSchema),
   voiceGain: z.number(),
-  music: z.nullable(z.object({ fileId: z.string(), offsetMs: z.number(), gain: z.number() })),
+  music: z.nullable(
+    z.object({ fileId: z.string(), offsetMs: z.number(), gain: z.number(), fadesOut: z.boolean() }),
+  ),
 });
 
 export type SegmentTiming = z.infer<typeof segmentTimingSchema>;
 export type VideoSegment = z.infer<typeof videoSegmentSchema>;
+export type AudioSegment = z.infer<typeof audioSegmentSchema>;
 export type OverlayPlan = z.infer<typeof overlayPlanSchema>;
 export type VideoPlan = z.infer<typeof videoPlanSchema>;
 export type AudioPlan = z.infer<typeof audioPlanSchema>;
@@ -63,16 +76,15 @@ export interface RenderPlan {
   files: FileTable;
 }
 
+export function isDefaultAppearance(appearance: Appearance): boolean {
+  const fields = Object.keys(DEFAULT_APPEARANCE) as (keyof Appearance)[];
+  return fields.every((field) => appearance[field] === DEFAULT_APPEARANCE[field]);
+}
+
 export function hasVisualEffect({ segments, effects, overlays }: VideoPlan): boolean {
   return (
     overlays.length > 0 ||
-    segments.some(({ blur, vignette }) => blur || vignette) ||
+    segments.some(({ appearance }) => !isDefaultAppearance(appearance)) ||
     Object.values(effects).some((id) => id !== null && id !== 'none')
   );
-}
-
-/** Returns the index of the segment shown at `outputTimeMs`; the last segment from its end on. */
-export function findSegmentIndex(segments: readonly SegmentTiming[], outputTimeMs: number): number {
-  const index = segments.findIndex(({ outputEndMs }) => outputTimeMs < outputEndMs);
-  return index === -1 ? segments.length - 1 : index;
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { effectSelectionSchema } from '@/domain/records';
+import { effectSelectionSchema } from '@/domain/edit';
 
 import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
 import { RENDER_ERROR_CODES } from './render-error';

@@ -1,6 +1,6 @@
 import { parse } from 'react-native-svg';
 
-import { listAssets } from '@/domain/catalogue';
+import { listAssets } from '@/pipeline/catalogue';
 import { nodeBundledAssets } from '@dev/node/node-bundled-assets';
 
 import { readAssetSvg } from './bundled-art';

@@ -1,4 +1,4 @@
-import { type AssetType, findAsset } from '@/domain/catalogue';
+import { type AssetType, findAsset } from '@/pipeline/catalogue';
 import { RenderError } from '@/pipeline/render-error';
 import type { BundledAssets } from '@/services/bundled-assets';
 import { cacheAsync } from '@/utils/cache-async';

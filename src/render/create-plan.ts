@@ -1,14 +1,16 @@
 import pMap from 'p-map';
 
+import { appearanceSchema, type Edit } from '@/domain/edit';
 import { MAX_VOLUME } from '@/domain/limits';
-import { type Composition, effectSelectionSchema } from '@/domain/records';
-import { getOutputStartTimesMs, SPEED_FACTORS, sumEffectiveMs } from '@/domain/timeline';
+import { getDurationMs, getEffectiveMs, getOutputStartTimesMs } from '@/domain/timeline';
 import {
-  type SegmentTiming,
+  type AudioSegment,
   type FileTable,
   FULL_HD_SIZE,
   HD_SIZE,
   type RenderPlan,
+  type SegmentTiming,
+  type VideoSegment,
 } from '@/pipeline/plan';
 import type { FileStorage } from '@/services/storage';
 
@@ -25,27 +27,59 @@ export function getFileId(path: string): string {
   return fileId;
 }
 
-/** Returns the source of each segment, in segment order. */
-export function probeSegments(
+/** The properties of each source file, by path. */
+export type SourceTable = ReadonlyMap<string, VideoSourceInfo>;
+
+export async function probeSources(
   fileStorage: FileStorage,
-  { segments }: Composition,
+  { segments }: Edit,
   signal?: AbortSignal,
-): Promise<VideoSourceInfo[]> {
+): Promise<SourceTable> {
   const yieldIfDue = createYieldPoint(signal);
-  return pMap(
-    segments,
-    ({ fileUri }) => yieldIfDue().then(() => probeVideo(fileStorage, fileUri)),
+  const entries = await pMap(
+    new Set(segments.map(({ fileUri }) => fileUri)),
+    async (path) => {
+      await yieldIfDue();
+      return [path, await probeVideo(fileStorage, path)] as const;
+    },
     { concurrency: CONCURRENT_READ_COUNT },
   );
+  return new Map(entries);
 }
 
-/** Describes the edit as plain data. `sources` has one entry per segment. */
-export function createRenderPlan(
-  composition: Composition,
-  sources: readonly VideoSourceInfo[],
-): RenderPlan {
-  const { segments, overlays, musicUri } = composition;
-  if (segments.length === 0) throw new RangeError('composition.segments must not be empty');
+export function getSource(sources: SourceTable, path: string): VideoSourceInfo {
+  const source = sources.get(path);
+  if (!source) throw new RangeError(`sources has no entry for path (${path})`);
+  return source;
+}
+
+/** Joins neighbours that only a cut separates, so that a cut changes neither picture nor sound. */
+function joinContiguousItems<T extends SegmentTiming>(items: readonly T[]): T[] {
+  const joined: T[] = [];
+  for (const item of items) {
+    const previous = joined.at(-1);
+    const { sourceEndMs, outputEndMs } = item;
+    const continuation = previous && {
+      ...previous,
+      sourceStartMs: previous.sourceEndMs,
+      outputStartMs: previous.outputEndMs,
+      sourceEndMs,
+      outputEndMs,
+    };
+    if (previous && JSON.stringify(continuation) === JSON.stringify(item)) {
+      joined[joined.length - 1] = { ...previous, sourceEndMs, outputEndMs };
+    } else {
+      joined.push(item);
+    }
+  }
+  return joined;
+}
+
+/** Describes the edit as plain data, with opaque file ids in place of paths. */
+export function createRenderPlan(edit: Edit, sources: SourceTable): RenderPlan {
+  const { segments, overlays, effects } = edit;
+  const { voiceVolume, musicUri, musicOffsetMs, musicVolume, musicFadeOut } = edit.audio;
+  if (segments.length === 0) throw new RangeError('edit.segments must not be empty');
 
   const files: FileTable = {};
   function registerFile(path: string): string {
@@ -54,17 +88,25 @@ export function createRenderPlan(
     return fileId;
   }
 
-  const durationMs = sumEffectiveMs(segments);
+  const durationMs = getDurationMs(edit);
   const startTimesMs = getOutputStartTimesMs(segments);
-  const timings = segments.map((segment, index): SegmentTiming => ({
-    fileId: registerFile(segment.fileUri),
-    sourceStartMs: sources[index].originMs + segment.trimStartMs,
-    sourceEndMs: sources[index].originMs + segment.trimEndMs,
-    outputStartMs: startTimesMs[index],
-    outputEndMs: startTimesMs[index] + segment.effectiveMs,
-    speedFactor: SPEED_FACTORS[segment.speed],
-  }));
-  const exceedsHd = sources.some(
+  const videoSegments: VideoSegment[] = [];
+  const audioSegments: AudioSegment[] = [];
+  segments.forEach((segment, index) => {
+    const source = getSource(sources, segment.fileUri);
+    const timing: SegmentTiming = {
+      fileId: registerFile(segment.fileUri),
+      sourceStartMs: source.originMs + segment.trimStartMs,
+      sourceEndMs: source.originMs + segment.trimEndMs,
+      outputStartMs: startTimesMs[index],
+      outputEndMs: startTimesMs[index] + getEffectiveMs(segment),
+      speedFactor: segment.speed,
+    };
+    const { interpolation } = segment;
+    videoSegments.push({ ...timing, interpolation, appearance: appearanceSchema.parse(segment) });
+    if (source.audio) audioSegments.push({ ...timing, gain: segment.volume / MAX_VOLUME });
+  });
+  const exceedsHd = [...sources.values()].some(
     ({ width, height }) => width > HD_SIZE.width || height > HD_SIZE.height,
   );
 
@@ -73,30 +115,25 @@ export function createRenderPlan(
     video: {
       ...(exceedsHd ? FULL_HD_SIZE : HD_SIZE),
       durationMs,
-      segments: segments.map(({ blur, vignette }, index) => ({
-        ...timings[index],
-        blur,
-        vignette,
+      segments: joinContiguousItems(videoSegments),
+      effects,
+      overlays: overlays.map(({ fileUri, fileName, ...overlay }) => ({
+        ...overlay,
+        fileId: fileUri === null ? null : registerFile(fileUri),
       })),
-      effects: effectSelectionSchema.parse(composition),
-      overlays: overlays
-        .map(({ projectId, fileUri, ...overlay }) => ({
-          ...overlay,
-          fileId: fileUri === null ? null : registerFile(fileUri),
-        }))
-        .sort((first, second) => first.z - second.z),
     },
     audio: {
       durationMs,
-      segments: timings.filter((_, index) => sources[index].audio !== null),
-      voiceGain: composition.voiceVolume / MAX_VOLUME,
+      segments: joinContiguousItems(audioSegments),
+      voiceGain: voiceVolume / MAX_VOLUME,
       music:
-        musicUri === null || composition.musicVolume === 0
+        musicUri === null || musicVolume === 0
           ? null
           : {
               fileId: registerFile(musicUri),
-              offsetMs: composition.musicOffsetMs,
-              gain: composition.musicVolume / MAX_VOLUME,
+              offsetMs: musicOffsetMs,
+              gain: musicVolume / MAX_VOLUME,
+              fadesOut: musicFadeOut,
             },
     },
   };

@@ -1,5 +1,5 @@
+import type { Edit } from '@/domain/edit';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
-import type { Composition } from '@/domain/records';
 import {
   convertToRenderError,
   type RenderError,
@@ -40,16 +40,16 @@ export function describeImportError(fileName: string | undefined, cause: unknown
   return describeFileError(subject, error) ?? `${subject} could not be added. ${instruction}`;
 }
 
-function describeFile(path: string | null, { segments, musicUri }: Composition): string {
+function describeFile(path: string | null, { segments, audio }: Edit): string {
   const index = segments.findIndex(({ fileUri }) => fileUri === path);
-  if (index === -1) return path === musicUri ? 'The music' : 'A sticker';
+  if (index === -1) return path === audio.musicUri ? 'The music' : 'A sticker';
   const { fileName } = segments[index];
   return fileName === null ? `Clip ${index + 1}` : `Clip ${index + 1} (${fileName})`;
 }
 
-/** Tells the user why `composition` could not be previewed or exported, and what to do. */
-export function describeRenderError(error: RenderError, composition: Composition): string {
-  const fileErrorMessage = describeFileError(describeFile(error.file, composition), error);
+/** Tells the user why `edit` could not be previewed or exported, and what to do. */
+export function describeRenderError(error: RenderError, edit: Edit): string {
+  const fileErrorMessage = describeFileError(describeFile(error.file, edit), error);
   if (fileErrorMessage !== null) {
     return isPermanentFileError(error)
       ? `${fileErrorMessage} Remove it and try again.`

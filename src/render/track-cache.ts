@@ -1,8 +1,7 @@
 import { tryDeleteFile, writeFile } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { FileStorage, FileWriter } from '@/services/storage';
-
-import { hashValue } from './render-hash';
+import { hashTree } from '@/utils/hash';
 
 let temporaryFileCount = 0;
 
@@ -21,10 +20,10 @@ export class TrackCache {
 
   /** Returns the path of the track for `plan`, calling `writeTrack` only if it is not cached. */
   async getTrackPath(
-    plan: unknown,
+    plan: object,
     writeTrack: (writer: FileWriter) => Promise<unknown>,
   ): Promise<string> {
-    const hash = hashValue(plan);
+    const hash = hashTree(plan);
     const cached = this.entry;
     if (cached?.hash === hash && (await this.fileStorage.getByteCount(cached.path)) !== null) {
       return cached.path;

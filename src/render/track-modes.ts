@@ -1,19 +1,19 @@
 import { EncodedPacketSink, type Input } from 'mediabunny';
 import pMap from 'p-map';
 
-import type { Composition, Segment } from '@/domain/records';
 import { getDescriptionBytes, serializeDecoderConfig } from '@/pipeline/decoder-config';
 import {
   AAC_FRAME_SAMPLE_COUNT,
-  type SegmentTiming,
   FULL_HD_SIZE,
   hasVisualEffect,
   type RenderPlan,
+  type SegmentTiming,
 } from '@/pipeline/plan';
 import type { TrackMode } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 
 import { isAfterSegmentEnd, getSegmentStartSeconds } from './copy-packets';
+import { getSource, type SourceTable } from './create-plan';
 import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import type { VideoSourceInfo } from './probe';
 import type { YieldPoint } from './yield-point';
@@ -69,15 +69,11 @@ function hasIdrSlice(data: Uint8Array, config: VideoDecoderConfig): boolean {
   return false;
 }
 
-/**
- * With B-frames, the last frames of a segment may refer to a frame after its end. A user's trim is
- * then transcoded, to stay exact; after a clamp (`isClamped`) the preceding frame is held instead.
- */
+/** With B-frames, the last frames of a segment may refer to a frame after its end. */
 async function canCopyVideoRange(
   sink: EncodedPacketSink,
   source: VideoSourceInfo,
   segment: SegmentTiming,
-  isClamped: boolean,
 ): Promise<boolean> {
   const startSeconds = getSegmentStartSeconds(segment);
   const firstPacket = await sink.getPacket(startSeconds, METADATA_ONLY);
@@ -94,7 +90,7 @@ async function canCopyVideoRange(
     if (isAfterSegmentEnd(packet, segment)) excessPacketCount++;
     else if (excessPacketCount > 0) return false;
     else packetCount++;
-    if (excessPacketCount > (isClamped ? 0 : MAX_REORDERED_FRAME_COUNT)) break;
+    if (excessPacketCount > MAX_REORDERED_FRAME_COUNT) break;
   }
   const outputSeconds = (segment.outputEndMs - segment.outputStartMs) / 1000;
   return packetCount <= outputSeconds * MAX_COPIED_FRAME_RATE;
@@ -124,35 +120,31 @@ async function canCopyAudioRange(input: Input, segment: SegmentTiming): Promise<
 /** Decides for each track whether the source packets can be copied into the output. */
 export async function selectTrackModes(
   fileStorage: FileStorage,
-  { segments }: Composition,
-  sources: readonly VideoSourceInfo[],
-  { video, audio }: RenderPlan,
+  sourceTable: SourceTable,
+  { video, audio, files }: RenderPlan,
   yieldIfDue: YieldPoint,
 ): Promise<TrackModes> {
+  const sources = video.segments.map(({ fileId }) => getSource(sourceTable, files[fileId]));
   let canCopyVideo = !hasVisualEffect(video) && isSingleFormat(sources.map(getVideoFormatKey));
   let canCopyAudio =
     audio.music === null &&
     audio.voiceGain === 1 &&
-    audio.segments.every(({ speedFactor }) => speedFactor === 1) &&
+    audio.segments.every(({ speedFactor, gain }) => speedFactor === 1 && gain === 1) &&
     isSingleFormat(sources.map(getAudioFormatKey));
 
-  async function inspectSegment(
-    { fileUri, unclampedTrimEndMs }: Segment,
-    index: number,
-  ): Promise<void> {
+  async function inspectSegment(segment: SegmentTiming, index: number): Promise<void> {
     await yieldIfDue();
     if (!canCopyVideo && !canCopyAudio) return;
-    const segment = video.segments[index];
+    const fileUri = files[segment.fileId];
     await readInput(fileStorage, fileUri, async (input) => {
       const sink = new EncodedPacketSink(await requireVideoTrack(input, fileUri));
-      const isClamped = unclampedTrimEndMs !== null;
-      if (canCopyVideo && !(await canCopyVideoRange(sink, sources[index], segment, isClamped)))
+      if (canCopyVideo && !(await canCopyVideoRange(sink, sources[index], segment)))
         canCopyVideo = false;
       if (canCopyAudio && !(await canCopyAudioRange(input, segment))) canCopyAudio = false;
     });
   }
 
-  await pMap(segments, inspectSegment, { concurrency: CONCURRENT_READ_COUNT });
+  await pMap(video.segments, inspectSegment, { concurrency: CONCURRENT_READ_COUNT });
   return {
     videoMode: canCopyVideo ? 'copy' : 'transcode',
     audioMode: canCopyAudio ? 'copy' : 'transcode',

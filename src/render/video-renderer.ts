@@ -1,4 +1,4 @@
-import type { Composition } from '@/domain/records';
+import type { Edit } from '@/domain/edit';
 import type { AudioPlan, RenderPlan, VideoPlan } from '@/pipeline/plan';
 import { convertToRenderError, RenderError, throwIfAborted } from '@/pipeline/render-error';
 import type { RequestOptions } from '@/pipeline/rpc-peer';
@@ -10,7 +10,7 @@ import type { FileStorage } from '@/services/storage';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import type { EngineClient } from './bridge/engine-client';
-import { createRenderPlan, probeSegments } from './create-plan';
+import { createRenderPlan, probeSources } from './create-plan';
 import { muxOutput, type TrackSegment, verifyOutput } from './mux';
 import { createTemporaryPath, TrackCache } from './track-cache';
 import { selectTrackModes, type TrackModes } from './track-modes';
@@ -62,13 +62,13 @@ export function createVideoRenderer(
   const enqueueJob = createSerialQueue();
 
   async function planRender(
-    project: Composition,
+    edit: Edit,
     signal: AbortSignal,
   ): Promise<{ plan: RenderPlan; modes: TrackModes }> {
-    const sources = await probeSegments(fileStorage, project, signal);
-    const plan = createRenderPlan(project, sources);
+    const sources = await probeSources(fileStorage, edit, signal);
+    const plan = createRenderPlan(edit, sources);
     const yieldIfDue = createYieldPoint(signal);
-    return { plan, modes: await selectTrackModes(fileStorage, project, sources, plan, yieldIfDue) };
+    return { plan, modes: await selectTrackModes(fileStorage, sources, plan, yieldIfDue) };
   }
 
   function transcodeVideo(
@@ -89,13 +89,13 @@ export function createVideoRenderer(
     );
   }
 
-  async function renderProject(
-    project: Composition,
+  async function renderEdit(
+    edit: Edit,
     temporaryPath: string,
     onProgress: ProgressListener,
     renderSignal: AbortSignal,
   ): Promise<RenderResult> {
-    const { plan, modes } = await planRender(project, renderSignal);
+    const { plan, modes } = await planRender(edit, renderSignal);
     const { video, audio, files } = plan;
     const getListener = combineProgress(modes, onProgress);
     const [videoPath, audioPath] = await runTasks(renderSignal, [
@@ -129,11 +129,11 @@ export function createVideoRenderer(
   }
 
   return {
-    render: (project, onProgress, signal) =>
+    render: (edit, onProgress, signal) =>
       enqueueJob(async () => {
         const temporaryPath = createTemporaryPath('output');
         try {
-          return await renderProject(project, temporaryPath, onProgress, signal);
+          return await renderEdit(edit, temporaryPath, onProgress, signal);
         } catch (cause) {
           await tryDeleteFile(fileStorage, temporaryPath);
           const error = convertToRenderError(cause, 'writeFailed');
@@ -147,9 +147,9 @@ export function createVideoRenderer(
           throw error;
         }
       }),
-    prepareAudio: (project, signal) =>
+    prepareAudio: (edit, signal) =>
       enqueueJob(async () => {
-        const { plan, modes } = await planRender(project, signal);
+        const { plan, modes } = await planRender(edit, signal);
         if (modes.audioMode === 'copy') return;
         await transcodeAudio(plan.audio, { files: plan.files, signal });
       }),

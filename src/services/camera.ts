@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { CameraFacing } from '@/domain/records';
+import type { CameraFacing } from '@/domain/edit';
 
 import type { PermissionState } from './system';
 

@@ -26,10 +26,6 @@ export function getExtension(path: string): string {
   return /\.[a-z0-9]{1,5}$/i.exec(path)?.[0].toLowerCase() ?? '';
 }
 
-export function isRecordingPath(path: string): boolean {
-  return path.startsWith(`${DIRECTORIES.recordings}/`);
-}
-
 /** Returns the path that the file at `path` would have in `directory`. */
 export function replaceDirectory(path: string, directory: string): string {
   return `${directory}/${getFileName(path)}`;
@@ -38,4 +34,10 @@ export function replaceDirectory(path: string, directory: string): string {
 /** Returns a finished video's filename in local time, such as `Takelet-2027-01-07-181502.mp4`. */
 export function formatVideoFileName(date: Date): string {
   return `Takelet-${lightFormat(date, 'yyyy-MM-dd-HHmmss')}.mp4`;
+}
+
+/** Returns the date that `formatVideoFileName` put in `path`; null for any other name. */
+export function parseVideoDate(path: string): Date | null {
+  const match = /(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)(\d\d)\.mp4$/.exec(path);
+  return match && new Date(`${match[1]}T${match.slice(2).join(':')}`);
 }

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-import type { Composition } from '@/domain/records';
+import type { Edit } from '@/domain/edit';
 
 export type TrackMode = 'copy' | 'transcode';
 
@@ -13,16 +13,16 @@ export interface RenderResult {
 
 export interface VideoRenderer {
   /**
-   * Renders `project` to a new file. `onProgress` receives a non-decreasing fraction from 0 to 1.
+   * Renders `edit` to a new file. `onProgress` receives a non-decreasing fraction from 0 to 1.
    * Rejects with a `RenderError`, and then leaves no partial file.
    */
   render(
-    project: Composition,
+    edit: Edit,
     onProgress: (fraction: number) => void,
     signal: AbortSignal,
   ): Promise<RenderResult>;
-  /** Renders and caches the audio track, if `project` needs one transcoded, ahead of `render`. */
-  prepareAudio(project: Composition, signal: AbortSignal): Promise<void>;
+  /** Renders and caches the audio track, if `edit` needs one transcoded, ahead of `render`. */
+  prepareAudio(edit: Edit, signal: AbortSignal): Promise<void>;
 }
 
 export interface EngineViewHandle {

@@ -3,6 +3,7 @@ export interface KeyValueStore {
   /** Replaces the value atomically. */
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  listKeys(): Promise<string[]>;
 }
 
 /** Random access to one file. Ranges are in bytes, and `end` is exclusive. */

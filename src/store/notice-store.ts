@@ -7,13 +7,36 @@ export interface Notice {
   kind: NoticeKind;
 }
 
-export const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
+interface NoticeState {
+  notice: Notice | null;
+  /** The latest lesser notice that arrived during a warning. */
+  deferredNotice: Notice | null;
+}
 
-/** Shows `message` in the toast, replacing the current one. */
+export const useNoticeStore = create<NoticeState>(() => ({ notice: null, deferredNotice: null }));
+
+/** Shows `message` in the toast. It follows a visible warning, unless it is a warning itself. */
 export function displayNotice(message: string, kind: NoticeKind = 'info'): void {
-  useNoticeStore.setState({ notice: { message, kind } });
+  const isDeferred = useNoticeStore.getState().notice?.kind === 'warning' && kind !== 'warning';
+  useNoticeStore.setState({ [isDeferred ? 'deferredNotice' : 'notice']: { message, kind } });
+}
+
+/** Ends the visible notice, and shows the deferred one. */
+export function advanceNotice(): void {
+  useNoticeStore.setState(({ deferredNotice }) => ({
+    notice: deferredNotice,
+    deferredNotice: null,
+  }));
+}
+
+/** Dismisses every notice but a warning. */
+export function dismissLesserNotices(): void {
+  useNoticeStore.setState(({ notice }) => ({
+    notice: notice?.kind === 'warning' ? notice : null,
+    deferredNotice: null,
+  }));
 }
 
 export function dismissNotice(): void {
-  useNoticeStore.setState({ notice: null });
+  useNoticeStore.setState({ notice: null, deferredNotice: null });
 }

@@ -1,38 +1,18 @@
 import * as z from 'zod/mini';
 
-import { createEmptyRecords } from '@/domain/record-factories';
-import {
-  mediaItemSchema,
-  overlaySchema,
-  postSchema,
-  profileSchema,
-  projectSchema,
-  type Records,
-  segmentSchema,
-} from '@/domain/records';
 import type { KeyValueStore } from '@/services/storage';
 
-export const SCHEMA_VERSION = 1;
+import { listMentionedPaths, writeBackup } from './backups';
+import { migrateRows, SCHEMA_VERSION, type UnvalidatedRows } from './migrations/migrations';
+import { mapRowTypes, ROW_SCHEMAS, ROW_TYPES, type Rows, type RowType } from './row-schemas';
 
-export type RecordType = keyof Records;
-
-/** In write order. Segments come first because `reconcileRecords` derives projects from them. */
-const RECORD_SCHEMAS = {
-  segments: segmentSchema,
-  overlays: overlaySchema,
-  projects: projectSchema,
-  posts: postSchema,
-  mediaItems: mediaItemSchema,
-  profiles: profileSchema,
-} satisfies Record<RecordType, z.ZodMiniType>;
-
-export const RECORD_TYPES = Object.keys(RECORD_SCHEMAS) as RecordType[];
-
-/** Holds the key of the newest backup. */
-const LATEST_BACKUP_KEY = 'takelet.latestBackup';
+/** While it exists, this key holds the value of every type, one per line, and overrides their keys. */
+const JOURNAL_KEY = 'takelet.journal';
 
 const versionSchema = z.object({ schemaVersion: z.int() });
 const envelopeSchema = z.extend(versionSchema, { records: z.array(z.unknown()) });
+
+type Envelope = z.infer<typeof envelopeSchema>;
 
 export class NewerSchemaError extends Error {
   constructor(key: string, schemaVersion: number) {
@@ -41,15 +21,23 @@ export class NewerSchemaError extends Error {
   }
 }
 
-export interface LoadedRecords {
-  records: Records;
-  /** Types whose stored value had invalid content during this load. */
-  damagedTypes: RecordType[];
-  /** A backup may refer to files that no valid record refers to. */
-  hasBackup: boolean;
+/** What the next save must write, besides its own changes. */
+export interface UnsavedState {
+  types: readonly RowType[];
+  /** True after a migration, whose keys must all change or none. */
+  needsJournal: boolean;
 }
 
-export function getStorageKey(type: RecordType): string {
+export interface LoadedRows {
+  rows: Rows;
+  unsaved: UnsavedState;
+  /** Types whose key is absent or is no envelope. Their files can exist without records. */
+  missingTypes: RowType[];
+  /** The paths that invalid content named; null if all content was valid. */
+  invalidContentPaths: string[] | null;
+}
+
+export function getStorageKey(type: RowType): string {
   return `takelet.${type}`;
 }
 
@@ -61,56 +49,69 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseValue(type: RecordType, value: string): { valid: unknown[]; isDamaged: boolean } {
-  const json = parseJson(value);
+function parseEnvelope(type: RowType, value: string | null): Envelope | undefined {
+  const json = parseJson(value ?? 'null');
   const schemaVersion = versionSchema.safeParse(json).data?.schemaVersion ?? SCHEMA_VERSION;
-  if (schemaVersion > SCHEMA_VERSION)
+  if (schemaVersion > SCHEMA_VERSION) {
     throw new NewerSchemaError(getStorageKey(type), schemaVersion);
-
-  const stored = envelopeSchema.safeParse(json).data?.records;
-  const valid = (stored ?? []).flatMap(
-    (record) => RECORD_SCHEMAS[type].safeParse(record).data ?? [],
-  );
-  return { valid, isDamaged: valid.length !== stored?.length };
+  }
+  return envelopeSchema.safeParse(json).data;
 }
 
 /**
- * Reads and validates every record, and backs up the raw value of a key with invalid content.
- * Rejects, having changed no record, if a read or a backup fails or a schemaVersion is too new.
+ * Reads, migrates and validates every row, and backs up invalid content. Rejects, having changed
+ * no row, if a read or a backup fails or a schemaVersion is too new.
  */
-export async function loadRecords(keyValueStore: KeyValueStore): Promise<LoadedRecords> {
-  const [latestBackupKey, ...values] = await Promise.all(
-    [LATEST_BACKUP_KEY, ...RECORD_TYPES.map(getStorageKey)].map((key) =>
-      keyValueStore.getItem(key),
-    ),
+export async function loadRows(keyValueStore: KeyValueStore): Promise<LoadedRows> {
+  const [journal, ...keyValues] = await Promise.all(
+    [JOURNAL_KEY, ...ROW_TYPES.map(getStorageKey)].map((key) => keyValueStore.getItem(key)),
   );
-  const records = createEmptyRecords();
-  const damagedValues = new Map<RecordType, string>();
-  RECORD_TYPES.forEach((type, index) => {
-    const value = values[index];
-    if (value === null) return;
-    const { valid, isDamaged } = parseValue(type, value);
-    Object.assign(records, { [type]: valid });
-    if (isDamaged) damagedValues.set(type, value);
-  });
+  const lines = journal?.split('\n') ?? keyValues;
+  const values = mapRowTypes((type) => lines[ROW_TYPES.indexOf(type)] ?? null);
+  const envelopes = mapRowTypes((type) => parseEnvelope(type, values[type]));
+  const versions = mapRowTypes((type) => envelopes[type]?.schemaVersion ?? SCHEMA_VERSION);
+  const storedRows: UnvalidatedRows = mapRowTypes((type) =>
+    (envelopes[type]?.records ?? []).map((row) => Object(row)),
+  );
+  const migratedRows = migrateRows(storedRows, versions);
 
-  for (const [type, value] of damagedValues) {
-    const backupKey = `takelet.backup.${type}.${Date.now()}`;
-    await keyValueStore.setItem(backupKey, value);
-    await keyValueStore.setItem(LATEST_BACKUP_KEY, backupKey);
-  }
+  const invalidTexts = new Map<RowType, string>();
+  const rows = mapRowTypes((type) => {
+    const results = migratedRows[type].map((row) => ROW_SCHEMAS[type].safeParse(row));
+    const invalidRows = envelopes[type]?.records.filter((_, index) => !results[index].success);
+    if (!invalidRows && values[type] !== null) invalidTexts.set(type, values[type]);
+    if (invalidRows?.length) {
+      invalidTexts.set(type, JSON.stringify({ ...envelopes[type], records: invalidRows }));
+    }
+    return results.flatMap(({ data }) => data ?? []);
+  }) as Rows;
+  for (const [type, text] of invalidTexts) await writeBackup(keyValueStore, type, text);
+
   return {
-    records,
-    damagedTypes: [...damagedValues.keys()],
-    hasBackup: latestBackupKey !== null || damagedValues.size > 0,
+    rows,
+    unsaved: {
+      types: ROW_TYPES.filter((type) => !envelopes[type] || invalidTexts.has(type)),
+      needsJournal: journal !== null || ROW_TYPES.some((type) => versions[type] < SCHEMA_VERSION),
+    },
+    missingTypes: ROW_TYPES.filter((type) => !envelopes[type]),
+    invalidContentPaths:
+      invalidTexts.size > 0 ? [...invalidTexts.values()].flatMap(listMentionedPaths) : null,
   };
 }
 
-export function saveRecords(
+/** Writes the rows of `types` one key at a time; with `needsJournal`, of all types as one change. */
+export async function saveRows(
   keyValueStore: KeyValueStore,
-  type: RecordType,
-  records: Records[RecordType],
+  rows: Rows,
+  { types, needsJournal }: UnsavedState,
 ): Promise<void> {
-  const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, records });
-  return keyValueStore.setItem(getStorageKey(type), value);
+  const writtenTypes = ROW_TYPES.filter((type) => needsJournal || types.includes(type));
+  const values = writtenTypes.map((type) =>
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, records: rows[type] }),
+  );
+  if (needsJournal) await keyValueStore.setItem(JOURNAL_KEY, values.join('\n'));
+  for (const [index, type] of writtenTypes.entries()) {
+    await keyValueStore.setItem(getStorageKey(type), values[index]);
+  }
+  if (needsJournal) await keyValueStore.removeItem(JOURNAL_KEY);
 }

@@ -1,43 +1,37 @@
-import { editComposition, patchRecord, removeProject } from '@/domain/composition';
+import { findProject, isProjectFrozen, listUnchangedCopies } from '@/domain/project-selectors';
 import { getNextStatus, type StatusEvent } from '@/domain/project-status';
-import type { Composition, Project } from '@/domain/records';
-import { clampOverlays, sumEffectiveMs } from '@/domain/timeline';
+import { createProject } from '@/domain/record-factories';
+import type { Project } from '@/domain/records';
+import { patchById } from '@/utils/collections';
 
-import { displayNotice } from './notice-store';
+import { closeEditSessions } from './edit-sessions';
 import type { RecordStore } from './record-store';
 
-/**
- * Applies a user's edit to a project, creating it if absent, and announces overlays that a
- * shorter timeline removed. Resolves with whether the change was saved.
- */
-export function editProject(
-  store: RecordStore,
-  projectId: string,
-  applyEdit: (composition: Composition) => Partial<Composition>,
-): Promise<boolean> {
-  return store.updateRecords((records) =>
-    editComposition(records, projectId, (current) => {
-      const edited = { ...current, ...applyEdit(current) };
-      const keptOverlays = clampOverlays(edited.overlays, sumEffectiveMs(edited.segments));
-      const removedCount = edited.overlays.length - keptOverlays.length;
-      if (removedCount > 0) {
-        const subject =
-          removedCount === 1 ? 'A sticker or text was' : `${removedCount} stickers or texts were`;
-        displayNotice(`${subject} removed because the video is now shorter.`);
-      }
-      return edited;
-    }),
-  );
+/** The edit changes only through `dispatchCommand`. */
+export type ProjectChanges = Partial<Omit<Project, 'id' | 'edit'>>;
+
+/** Returns the stored project `projectId`, or a new one that is not stored yet. */
+export function getProjectOrDefault(store: RecordStore, projectId: string): Project {
+  return findProject(store.getState(), projectId) ?? createProject({ id: projectId });
 }
 
-/** Changes fields that do not affect the video, without counting as an edit. */
+/** Stores `project`, in place of the one with its id if there is one. */
+export function saveProject(store: RecordStore, project: Project): Promise<boolean> {
+  return store.updateRecords(({ projects }) => ({
+    projects: findProject({ projects }, project.id)
+      ? patchById(projects, project.id, project)
+      : [...projects, project],
+  }));
+}
+
+/** Changes a project if it exists, without counting as an edit. */
 export function patchProject(
   store: RecordStore,
   projectId: string,
-  changes: Partial<Project>,
+  changes: ProjectChanges,
 ): Promise<boolean> {
   return store.updateRecords(({ projects }) => ({
-    projects: patchRecord(projects, projectId, changes),
+    projects: patchById(projects, projectId, changes),
   }));
 }
 
@@ -46,12 +40,33 @@ export function applyStatusEvent(
   store: RecordStore,
   projectId: string,
   event: StatusEvent,
-  changes: Partial<Project> = {},
+  changes: ProjectChanges = {},
 ): Promise<boolean> {
-  const status = store.getState().projects.find(({ id }) => id === projectId)?.status ?? 'draft';
+  const { status } = getProjectOrDefault(store, projectId);
   return patchProject(store, projectId, { ...changes, status: getNextStatus(status, event) });
 }
 
+/** Deletes a project and its undo history. */
 export function deleteProject(store: RecordStore, projectId: string): Promise<boolean> {
-  return store.updateRecords((records) => removeProject(records, projectId));
+  closeEditSessions(store, [projectId]);
+  return store.updateRecords(({ projects }) => ({
+    projects: projects.filter(({ id }) => id !== projectId),
+  }));
+}
+
+/** Returns the id of `project`, or that of an unchanged copy if a post has frozen it. */
+export function obtainEditableProjectId(
+  store: RecordStore,
+  project: Project,
+  createId: () => string,
+): string {
+  const records = store.getState();
+  if (!isProjectFrozen(records, project.id)) return project.id;
+  const existingCopy = listUnchangedCopies(records).find(
+    ({ post }) => post.projectId === project.id,
+  );
+  if (existingCopy) return existingCopy.project.id;
+  const copy = { ...project, id: createId() };
+  void saveProject(store, copy);
+  return copy.id;
 }

@@ -1,81 +1,98 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Records } from '@/domain/records';
-import { tryDeleteFile, writeFile } from '@/services/file-operations';
-import { DIRECTORIES, isRecordingPath, replaceDirectory } from '@/services/file-paths';
+import { tryDeleteFile } from '@/services/file-operations';
 import type { FileStorage, KeyValueStore } from '@/services/storage';
 import { tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { collectReferencedPaths, listReleasedPaths } from './file-references';
+import { collectReferencedPaths } from './file-references';
 import { displayNotice } from './notice-store';
-import { RECORD_TYPES, type RecordType, saveRecords } from './persistence';
+import { saveRows, type UnsavedState } from './persistence';
+import { mapRecordsToRows } from './record-mapper';
+import { ROW_TYPES, validateRows } from './row-schemas';
 
 export interface RecordStore extends Omit<StoreApi<Records>, 'setState'> {
   /**
    * Changes the in-memory records synchronously, saves the changed types, and then deletes each
    * file that no record refers to any more. Resolves with whether the save succeeded. After a
    * failure the user is told, the in-memory state stays, and the next update saves it again.
+   * Throws, having changed nothing, if a changed record is invalid.
    */
   updateRecords(getChanges: (records: Records) => Partial<Records>): Promise<boolean>;
   /** Protects `paths` from deletion until the returned function is called. */
-  retainFiles(paths: readonly string[]): () => void;
+  retainFiles(paths: Iterable<string>): () => void;
 }
 
-/** `unsavedTypes` are the types of `initialRecords` that differ from their stored value. */
+/** Follows the files that lose their last reference. Neither method rejects. */
+export interface FileReleaseObserver {
+  /** Awaited before each save of records that do not refer to the existing file at `path`. */
+  onReleased(path: string): Promise<void>;
+  /** The file at `path` was deleted, or a record refers to it again. */
+  onSettled(path: string): Promise<void>;
+}
+
+interface RecordStoreOptions {
+  unsaved?: UnsavedState;
+  releaseObserver?: FileReleaseObserver;
+}
+
+/** Returns the records of `records` that are not, by identity, in `other`. */
+function subtractRecords(records: Records, other: Records): Records {
+  const difference = { ...records };
+  for (const type of Object.keys(records) as (keyof Records)[]) {
+    const sharedRecords = records[type] === other[type] ? null : new Set<object>(other[type]);
+    const changedRecords =
+      sharedRecords && records[type].filter((item) => !sharedRecords.has(item));
+    Object.assign(difference, { [type]: changedRecords ?? [] });
+  }
+  return difference;
+}
+
 export function createRecordStore(
   { keyValueStore, fileStorage }: { keyValueStore: KeyValueStore; fileStorage: FileStorage },
   initialRecords: Records,
-  unsavedTypes: readonly RecordType[] = [],
+  { unsaved, releaseObserver }: RecordStoreOptions = {},
 ): RecordStore {
   const { setState, ...store } = createStore<Records>(() => initialRecords);
   const enqueueTask = createSerialQueue();
-  const savedRecords = new Map(RECORD_TYPES.map((type) => [type, initialRecords[type]]));
-  unsavedTypes.forEach((type) => savedRecords.delete(type));
+  const unsavedTypes = new Set(unsaved?.types);
+  let needsJournal = unsaved?.needsJournal ?? false;
   const releasedPaths = new Set<string>();
-  const markedPaths = new Set<string>();
-  const retentions = new Set<readonly string[]>();
+  const retentions = new Set<ReadonlySet<string>>();
 
-  /** The marker stops start-up from recovering a recording that the user removed. */
-  async function markRecordingRemoved(path: string): Promise<void> {
-    if (!isRecordingPath(path) || markedPaths.has(path)) return;
-    const markerPath = replaceDirectory(path, DIRECTORIES.removed);
-    if (await tryOperation(`Writing ${markerPath}`, () => writeFile(fileStorage, markerPath))) {
-      markedPaths.add(path);
-    }
-  }
-
-  async function deleteMarker(path: string): Promise<void> {
-    if (!markedPaths.delete(path)) return;
-    await tryDeleteFile(fileStorage, replaceDirectory(path, DIRECTORIES.removed));
+  async function saveRecords(records: Records, types: UnsavedState['types']): Promise<boolean> {
+    if (types.length === 0 && !needsJournal) return true;
+    const isSaved = await tryOperation('Saving records', () =>
+      saveRows(keyValueStore, mapRecordsToRows(records), { types, needsJournal }),
+    );
+    if (isSaved) needsJournal = false;
+    else types.forEach((type) => unsavedTypes.add(type));
+    return isSaved;
   }
 
   async function deleteUnreferencedFiles(paths: readonly string[], saved: Records): Promise<void> {
     for (const path of paths) {
       // A newer state may refer to the file again; the flush queued for it decides.
       if (store.getState() !== saved) return;
-      if ([...retentions].some((retainedPaths) => retainedPaths.includes(path))) continue;
+      if ([...retentions].some((retainedPaths) => retainedPaths.has(path))) continue;
       releasedPaths.delete(path);
-      if (await tryDeleteFile(fileStorage, path)) await deleteMarker(path);
+      if (await tryDeleteFile(fileStorage, path)) await releaseObserver?.onSettled(path);
     }
   }
 
   async function flushChanges(): Promise<boolean> {
     const records = store.getState();
+    const types = [...unsavedTypes];
+    unsavedTypes.clear();
     const referencedPaths = releasedPaths.size > 0 ? collectReferencedPaths(records) : new Set();
     const restoredPaths = [...releasedPaths].filter((path) => referencedPaths.has(path));
     restoredPaths.forEach((path) => releasedPaths.delete(path));
     const unreferencedPaths = [...releasedPaths];
-    for (const path of restoredPaths) await deleteMarker(path);
-    for (const path of unreferencedPaths) await markRecordingRemoved(path);
+    for (const path of restoredPaths) await releaseObserver?.onSettled(path);
+    for (const path of unreferencedPaths) await releaseObserver?.onReleased(path);
 
-    const isSaved = await tryOperation('Saving records', async () => {
-      for (const type of RECORD_TYPES) {
-        if (savedRecords.get(type) === records[type]) continue;
-        await saveRecords(keyValueStore, type, records[type]);
-        savedRecords.set(type, records[type]);
-      }
-    });
+    const isSaved = await saveRecords(records, types);
     if (isSaved) await deleteUnreferencedFiles(unreferencedPaths, records);
     else displayNotice('Could not save', 'warning');
     return isSaved;
@@ -85,15 +102,28 @@ export function createRecordStore(
     ...store,
     updateRecords(getChanges) {
       const previous = store.getState();
-      setState(getChanges(previous));
-      listReleasedPaths(previous, store.getState()).forEach((path) => releasedPaths.add(path));
+      const next = { ...previous, ...getChanges(previous) };
+      const [removed, added] = [subtractRecords(previous, next), subtractRecords(next, previous)];
+      const [removedRows, addedRows] = [removed, added].map(mapRecordsToRows);
+      validateRows(addedRows);
+
+      for (const type of ROW_TYPES) {
+        const isChanged = JSON.stringify(removedRows[type]) !== JSON.stringify(addedRows[type]);
+        if (isChanged) unsavedTypes.add(type);
+      }
+      const keptPaths = collectReferencedPaths(added);
+      for (const path of collectReferencedPaths(removed)) {
+        if (!keptPaths.has(path)) releasedPaths.add(path);
+      }
+      setState(next);
       return enqueueTask(flushChanges);
     },
     retainFiles(paths) {
-      const retainedPaths = [...paths];
+      const retainedPaths = new Set(paths);
       retentions.add(retainedPaths);
       return () => {
-        if (retentions.delete(retainedPaths)) void enqueueTask(flushChanges);
+        const isDeletionDue = [...retainedPaths].some((path) => releasedPaths.has(path));
+        if (retentions.delete(retainedPaths) && isDeletionDue) void enqueueTask(flushChanges);
       };
     },
   };

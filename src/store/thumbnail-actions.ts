@@ -1,12 +1,18 @@
-import { patchRecord } from '@/domain/composition';
+import type { Segment } from '@/domain/edit';
+import { findProject } from '@/domain/project-selectors';
+import type { Post, Project, Records } from '@/domain/records';
+import { getThumbnailKey } from '@/domain/thumbnails';
 import { tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
+import { patchById } from '@/utils/collections';
 import { tryOperation } from '@/utils/log-error';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 import type { RecordStore } from './record-store';
 
 const SEGMENT_THUMBNAIL_SIZE = 256;
+const POST_THUMBNAIL_SIZE = 640;
 /** Many videos fade in from black, so a thumbnail is taken at an offset from the start. */
 const MAX_THUMBNAIL_OFFSET_MS = 1000;
 
@@ -32,37 +38,103 @@ export async function storeThumbnail(
   return path;
 }
 
-/** Gives a segment a thumbnail of its current trim. A failure leaves the segment as it is. */
-export function updateSegmentThumbnail(
+export function storePostThumbnail(
   services: ThumbnailServices,
-  store: RecordStore,
-  segmentId: string,
-): Promise<boolean> {
-  return tryOperation('Creating a thumbnail', async () => {
-    const segment = store.getState().segments.find(({ id }) => id === segmentId);
-    if (!segment) return;
-    const range = { startMs: segment.trimStartMs, endMs: segment.trimEndMs };
-    const thumbnailUri = await storeThumbnail(
-      services,
-      segment.fileUri,
-      range,
-      SEGMENT_THUMBNAIL_SIZE,
-    );
-    if (!store.getState().segments.some(({ id }) => id === segmentId)) {
-      await tryDeleteFile(services.fileStorage, thumbnailUri);
-      return;
-    }
-    await store.updateRecords(({ segments }) => ({
-      segments: patchRecord(segments, segmentId, { thumbnailUri }),
-    }));
-  });
+  { videoUri, durationMs }: Pick<Post, 'videoUri' | 'durationMs'>,
+): Promise<string> {
+  return storeThumbnail(services, videoUri, { startMs: 0, endMs: durationMs }, POST_THUMBNAIL_SIZE);
 }
 
-export async function createMissingThumbnails(
+function listSegments({ edit }: Project): Segment[] {
+  return [...edit.segments, ...edit.pendingSegments];
+}
+
+const listSegmentsWithoutThumbnail = memoizeByIdentity((project: Project) =>
+  listSegments(project).filter((segment) => !project.thumbnails[getThumbnailKey(segment)]),
+);
+
+/** An absent thumbnail. `attachThumbnail` returns null if its record is gone by then. */
+interface ThumbnailTask {
+  id: string;
+  extractThumbnail(): Promise<string>;
+  attachThumbnail(records: Records, thumbnailUri: string): Partial<Records> | null;
+}
+
+function createSegmentTask(
   services: ThumbnailServices,
-  store: RecordStore,
-): Promise<void> {
-  for (const { id, thumbnailUri } of store.getState().segments) {
-    if (thumbnailUri === null) await updateSegmentThumbnail(services, store, id);
+  projectId: string,
+  segment: Segment,
+): ThumbnailTask {
+  const key = getThumbnailKey(segment);
+  const range = { startMs: segment.trimStartMs, endMs: segment.trimEndMs };
+  return {
+    id: `${projectId} ${key}`,
+    extractThumbnail: () =>
+      storeThumbnail(services, segment.fileUri, range, SEGMENT_THUMBNAIL_SIZE),
+    attachThumbnail(records, thumbnailUri) {
+      const project = findProject(records, projectId);
+      const usedKeys = project ? listSegments(project).map(getThumbnailKey) : [];
+      if (!project || !usedKeys.includes(key)) return null;
+      const entries = Object.entries({ ...project.thumbnails, [key]: { thumbnailUri } });
+      const thumbnails = Object.fromEntries(entries.filter((entry) => usedKeys.includes(entry[0])));
+      return { projects: patchById(records.projects, projectId, { thumbnails }) };
+    },
+  };
+}
+
+function createPostTask(services: ThumbnailServices, post: Post): ThumbnailTask {
+  return {
+    id: post.id,
+    extractThumbnail: () => storePostThumbnail(services, post),
+    attachThumbnail: ({ posts }, thumbnailUri) =>
+      posts.some(({ id }) => id === post.id)
+        ? { posts: patchById(posts, post.id, { thumbnailUri }) }
+        : null,
+  };
+}
+
+function* listTasks(services: ThumbnailServices, records: Records): Generator<ThumbnailTask> {
+  for (const post of records.posts) {
+    if (post.thumbnailUri === null) yield createPostTask(services, post);
   }
+  for (const project of records.projects) {
+    for (const segment of listSegmentsWithoutThumbnail(project)) {
+      yield createSegmentTask(services, project.id, segment);
+    }
+  }
+}
+
+/**
+ * Extracts, one at a time, each thumbnail that a segment or post lacks, now and after every change.
+ * One that fails is not tried again until the next start. Resolves when the first pass ends.
+ */
+export function maintainThumbnails(services: ThumbnailServices, store: RecordStore): Promise<void> {
+  const failedTaskIds = new Set<string>();
+  let isRunning = false;
+
+  function findTask(): ThumbnailTask | undefined {
+    for (const task of listTasks(services, store.getState())) {
+      if (!failedTaskIds.has(task.id)) return task;
+    }
+  }
+
+  async function runTask(task: ThumbnailTask): Promise<void> {
+    const isCreated = await tryOperation(`Creating the thumbnail of ${task.id}`, async () => {
+      const thumbnailUri = await task.extractThumbnail();
+      const changes = task.attachThumbnail(store.getState(), thumbnailUri);
+      if (changes) await store.updateRecords(() => changes);
+      else await tryDeleteFile(services.fileStorage, thumbnailUri);
+    });
+    if (!isCreated) failedTaskIds.add(task.id);
+  }
+
+  async function runTasks(): Promise<void> {
+    if (isRunning) return;
+    isRunning = true;
+    for (let task = findTask(); task; task = findTask()) await runTask(task);
+    isRunning = false;
+  }
+
+  store.subscribe(() => void runTasks());
+  return runTasks();
 }

@@ -1,9 +1,12 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import { selectComposition } from '@/domain/composition';
-import type { Composition, Records } from '@/domain/records';
+import type { Edit } from '@/domain/edit';
+import type { History } from '@/domain/history';
+import { findProject } from '@/domain/project-selectors';
+import type { Project, Records } from '@/domain/records';
 
+import { getSessionStore } from './edit-sessions';
 import type { RecordStore } from './record-store';
 
 export const RecordStoreContext = createContext<RecordStore | null>(null);
@@ -19,13 +22,19 @@ export function useRecords<T>(selectValue: (records: Records) => T): T {
   return useStore(useRecordStore(), selectValue);
 }
 
-/** Returns null when the project has no record. */
-export function useComposition(projectId: string): Composition | null {
-  const projects = useRecords((records) => records.projects);
-  const segments = useRecords((records) => records.segments);
-  const overlays = useRecords((records) => records.overlays);
-  return useMemo(
-    () => selectComposition({ projects, segments, overlays }, projectId),
-    [projects, segments, overlays, projectId],
+/** Returns undefined while the project has no record. */
+export function useProject(projectId: string): Project | undefined {
+  return useRecords((records) => findProject(records, projectId));
+}
+
+/** Returns the undo history of a project; undefined before its first command. */
+export function useHistory(projectId: string): History | undefined {
+  return useStore(getSessionStore(useRecordStore()), (sessions) => sessions[projectId]?.history);
+}
+
+/** Returns the project's edit, with the change of a gesture in progress applied. */
+export function usePreviewEdit({ id, edit }: Project): Edit {
+  return (
+    useStore(getSessionStore(useRecordStore()), (sessions) => sessions[id]?.previewEdit) ?? edit
   );
 }

@@ -1,20 +1,26 @@
 import { BYTES_PER_MB } from './units';
 
-/** Formats as `m:ss`, rounded to the nearest second. */
-export function formatMinutesSeconds(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+/** Rounds to the nearest displayed value. Every duration is rounded here, so that all agree. */
+function roundToSeconds(durationMs: number, fractionDigitCount: number): number {
+  return Math.round(durationMs / 10 ** (3 - fractionDigitCount)) / 10 ** fractionDigitCount;
 }
 
-/** Formats as `m:ss.t`, rounded down to a tenth of a second. */
-export function formatTimecode(timeMs: number): string {
-  const tenths = Math.floor(timeMs / 100);
-  return `${formatMinutesSeconds(Math.floor(tenths / 10) * 1000)}.${tenths % 10}`;
+/** Formats as `m:ss.t`, or with another number of digits after the point. */
+export function formatTimecode(timeMs: number, fractionDigitCount = 1): string {
+  const totalSeconds = roundToSeconds(timeMs, fractionDigitCount);
+  const seconds = totalSeconds % 60;
+  const secondsText = `${seconds < 10 ? '0' : ''}${seconds.toFixed(fractionDigitCount)}`;
+  return `${Math.floor(totalSeconds / 60)}:${secondsText}`;
+}
+
+/** Formats as `m:ss`. */
+export function formatMinutesSeconds(durationMs: number): string {
+  return formatTimecode(durationMs, 0);
 }
 
 /** Formats as seconds with one decimal, such as `2.5s`. */
 export function formatSeconds(durationMs: number): string {
-  return `${(durationMs / 1000).toFixed(1)}s`;
+  return `${roundToSeconds(durationMs, 1).toFixed(1)}s`;
 }
 
 export function formatByteCount(byteCount: number): string {

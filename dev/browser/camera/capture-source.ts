@@ -1,4 +1,4 @@
-import type { CameraFacing } from '@/domain/records';
+import type { CameraFacing } from '@/domain/edit';
 
 import { drawSyntheticScene } from './synthetic-scene';
 import { createSyntheticSound, SOUND_SAMPLE_RATE } from './synthetic-sound';

@@ -1,4 +1,4 @@
-import type { CameraFacing } from '@/domain/records';
+import type { CameraFacing } from '@/domain/edit';
 
 import { drawCoastScene } from './coast-scene';
 import { drawPortraitScene } from './portrait-scene';

@@ -1,4 +1,4 @@
-import type { CameraFacing } from '@/domain/records';
+import type { CameraFacing } from '@/domain/edit';
 
 export const SOUND_SAMPLE_RATE = 48_000;
 const NOTE_SECONDS = 1;

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { listAssets } from '@/domain/catalogue';
 import notices from '@/generated/notices.json';
+import { listAssets } from '@/pipeline/catalogue';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { renderApp } from '@dev/jest/render-app';

@@ -21,8 +21,8 @@ async function touchButton(pressMs, waitMs) {
   await sendEvent('onResponderRelease', waitMs);
 }
 
-async function readDurations({ readComposition }) {
-  return (await readComposition()).segments.map(({ effectiveMs }) => effectiveMs);
+async function readDurations({ readProject }) {
+  return (await readProject()).segments.map(({ effectiveMs }) => effectiveMs);
 }
 
 // Pressability calls onPress before onPressOut for a press under 130 ms, and after it otherwise.

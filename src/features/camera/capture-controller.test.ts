@@ -19,26 +19,26 @@ describe('the limit', () => {
   ])(
     'is reached after $recordedMs ms by $trimEndMs ms of real time at $speed speed',
     async ({ recordedMs, speed, trimEndMs }) => {
-      const { startRecording, getComposition } = await createCaptureFixture({
+      const { startRecording, getProjectRows } = await createCaptureFixture({
         recordedMs,
         faults: { startDelayMs: 300 },
       });
       startRecording({ speed });
       await advanceTime(trimEndMs + 1500);
 
-      expect(getComposition().totalDurationMs).toBe(60_000);
-      expect(getComposition().segments.at(-1)).toMatchObject({ speed, trimEndMs });
+      expect(getProjectRows().totalDurationMs).toBe(60_000);
+      expect(getProjectRows().segments.at(-1)).toMatchObject({ speed, trimEndMs });
       expect(getNoticeMessage()).toBeNull();
     },
   );
 
   it('clamps a segment whose camera overshoots a stop just before the limit', async () => {
-    const { recordSegment, getComposition } = await createCaptureFixture({
+    const { recordSegment, getProjectRows } = await createCaptureFixture({
       recordedMs: 57_000,
       faults: { overshootMs: 700 },
     });
     await recordSegment(2900);
-    expect(getComposition().segments[1]).toMatchObject({
+    expect(getProjectRows().segments[1]).toMatchObject({
       sourceDurationMs: 3600,
       effectiveMs: 3000,
     });
@@ -54,7 +54,7 @@ describe('the limit', () => {
     ['stopRequested', 60_000],
     ['appInterrupted', 59_700],
   ])('after %s at the limit, a late camera reaches %i ms', async (type, totalDurationMs) => {
-    const { controller, startRecording, getComposition } = await createCaptureFixture({
+    const { controller, startRecording, getProjectRows } = await createCaptureFixture({
       recordedMs: 58_000,
       faults: { startDelayMs: 300 },
     });
@@ -62,7 +62,7 @@ describe('the limit', () => {
     await advanceTime(2000);
     controller.dispatchEvent({ type });
     await advanceTime(2000);
-    expect(getComposition()).toMatchObject({ totalDurationMs });
+    expect(getProjectRows()).toMatchObject({ totalDurationMs });
   });
 });
 
@@ -74,15 +74,15 @@ describe.each([
   const faults = { startDelayMs: 200 };
 
   it(`keeps ${minimumMs} ms of real time`, async () => {
-    const { recordSegment, getComposition } = await createCaptureFixture({ faults });
+    const { recordSegment, getProjectRows } = await createCaptureFixture({ faults });
     await recordSegment(faults.startDelayMs + minimumMs, { speed });
-    expect(getComposition().segments).toMatchObject([{ trimEndMs: minimumMs, effectiveMs: 500 }]);
+    expect(getProjectRows().segments).toMatchObject([{ trimEndMs: minimumMs, effectiveMs: 500 }]);
   });
 
   it(`drops ${minimumMs - 1} ms with a notice, and leaves no file`, async () => {
-    const { services, recordSegment, getComposition } = await createCaptureFixture({ faults });
+    const { services, recordSegment, getProjectRows } = await createCaptureFixture({ faults });
     await recordSegment(faults.startDelayMs + minimumMs - 1, { speed });
-    expect(getComposition()).toBeNull();
+    expect(getProjectRows()).toBeNull();
     expect(getNoticeMessage()).toBe('That clip was too short to keep.');
     expect([...services.fileStorage.files, ...services.fileStorage.cachedFiles]).toEqual([]);
   });
@@ -90,7 +90,7 @@ describe.each([
 
 describe('a faulty camera', () => {
   it('receives a deferred stop, repeated until the recording ends', async () => {
-    const { view, controller, startRecording, getComposition } = await createCaptureFixture({
+    const { view, controller, startRecording, getProjectRows } = await createCaptureFixture({
       faults: { lostStopCount: 2 },
     });
     const stopRecording = jest.spyOn(view, 'stopRecording');
@@ -101,7 +101,7 @@ describe('a faulty camera', () => {
 
     await advanceTime(5000);
     expect(stopRecording).toHaveBeenCalledTimes(3);
-    expect(getComposition().totalDurationMs).toBe(950);
+    expect(getProjectRows().totalDurationMs).toBe(950);
   });
 
   it('is remounted when its promise never settles', async () => {
@@ -135,12 +135,12 @@ describe('a faulty camera', () => {
   it.each([true, false])(
     'keeps the segment when the disk fills (rejectsAtEnd: %s)',
     async (rejectsAtEnd) => {
-      const { services, recordSegment, getComposition } = await createCaptureFixture({
+      const { services, recordSegment, getProjectRows } = await createCaptureFixture({
         faults: { selfStopMs: 3000, rejectsAtEnd },
       });
       services.fileStorage.freeByteCount = 40_000_000;
       await recordSegment(5000);
-      expect(getComposition().totalDurationMs).toBe(3000);
+      expect(getProjectRows().totalDurationMs).toBe(3000);
       expect(getNoticeMessage()).toMatch(/almost out of space/);
     },
   );
@@ -159,10 +159,10 @@ describe('a start that cannot run at once', () => {
   }
 
   it('runs after the previous segment is stored, with the time that is then left', async () => {
-    const { startRecording, getComposition } = await createStoppingFixture();
+    const { startRecording, getProjectRows } = await createStoppingFixture();
     startRecording();
     await advanceTime(4000);
-    expect(getComposition().segments.map(({ effectiveMs }) => effectiveMs)).toEqual([
+    expect(getProjectRows().segments.map(({ effectiveMs }) => effectiveMs)).toEqual([
       57_000, 1000, 2000,
     ]);
   });
@@ -180,9 +180,9 @@ describe('a start that cannot run at once', () => {
   });
 
   it('runs after a camera switch, although no ready event follows it', async () => {
-    const { controller, recordSegment, getComposition } = await createCaptureFixture();
+    const { controller, recordSegment, getProjectRows } = await createCaptureFixture();
     controller.dispatchEvent({ type: 'cameraSwitched' });
     await recordSegment(SWITCH_DURATION_MS + 1000);
-    expect(getComposition().totalDurationMs).toBe(1000);
+    expect(getProjectRows().totalDurationMs).toBe(1000);
   });
 });

@@ -1,13 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MIN_EXPORT_FREE_BYTES, MIN_SEGMENT_DURATION_MS } from '@/domain/limits';
-import { SPEED_FACTORS } from '@/domain/timeline';
+import { SPEED_FACTORS } from '@/domain/speeds';
+import { getDurationMs } from '@/domain/timeline';
+import {
+  addRecordedSegment,
+  getStartMarkerPath,
+  isCreatedSince,
+  moveRecording,
+} from '@/features/recordings/store-recording';
 import type { CameraHandle } from '@/services/camera';
 import { writeFile } from '@/services/file-operations';
 import type { Services } from '@/services/services';
 import { displayNotice } from '@/store/notice-store';
+import { getProjectOrDefault } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
-import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
 import { logError, tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -22,12 +29,6 @@ import {
   isCaptureBusy,
   type StopCause,
 } from './capture-state';
-import {
-  addRecordedSegment,
-  getStartMarkerPath,
-  isCreatedSince,
-  moveRecording,
-} from './store-recording';
 
 const NOTICES = {
   tooShort: 'That clip was too short to keep.',
@@ -63,7 +64,6 @@ export function createCaptureController(
   services: Services,
   store: RecordStore,
   projectId: string,
-  onSegmentAdded: () => void,
 ): CaptureController {
   const { camera, fileStorage, haptics } = services;
   const stateStore = createStore<CaptureState>(() => INITIAL_CAPTURE_STATE);
@@ -75,11 +75,10 @@ export function createCaptureController(
   function dispatchEvent(event: CaptureEvent): void {
     const nowMs = performance.now();
     const previous = stateStore.getState();
-    const project = store.getState().projects.find(({ id }) => id === projectId);
     const { state, commands } = reduceCapture(previous, event, {
       nowMs,
       unixTimeMs: Date.now(),
-      totalDurationMs: project?.totalDurationMs ?? 0,
+      totalDurationMs: getDurationMs(getProjectOrDefault(store, projectId).edit),
     });
     const delayMs = Math.ceil(getNextDeadlineMs(state) - nowMs);
     clearTimeout(timeoutId);
@@ -139,13 +138,10 @@ export function createCaptureController(
     const { descriptor } = attempt;
     try {
       const path = await moveRecording(fileStorage, cacheUri, descriptor);
-      // Reported first, so that the notice of a later failure replaces it.
-      if (cause === 'camera') await tryOperation('Reporting an early stop', reportEarlyStop);
-      const { outcome, segmentId } = await addRecordedSegment(services, store, path, descriptor);
-      if (outcome === 'added') onSegmentAdded();
-      else if (outcome === 'unplayable') reportFailure(attempt, cause);
-      else displayNotice(NOTICES[outcome]);
-      if (segmentId !== null) void updateSegmentThumbnail(services, store, segmentId);
+      const outcome = await addRecordedSegment(services, store, path, descriptor);
+      if (outcome === 'unplayable') reportFailure(attempt, cause);
+      else if (outcome !== 'added') displayNotice(NOTICES[outcome]);
+      else if (cause === 'camera') await tryOperation('Reporting an early stop', reportEarlyStop);
     } catch (error) {
       displayNotice(NOTICES.storageFailed, 'warning');
       throw error;

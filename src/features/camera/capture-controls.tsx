@@ -11,11 +11,14 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { SpeedSelector } from '@/components/speed-selector';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
+import { findRestoreCommand } from '@/domain/history';
+import type { Project } from '@/domain/records';
+import { dispatchCommand } from '@/store/edit-actions';
+import { useHistory, useRecordStore } from '@/store/use-records';
 
 import { CaptureButton } from './capture-button';
 import type { CaptureController } from './capture-controller';
 import { type CaptureState, isCameraOpen, isCaptureActive } from './capture-state';
-import type { UndoHistory } from './undo-history';
 import type { CaptureOptionsProps } from './use-capture-options';
 
 const LIMIT_MESSAGE = 'All 60 seconds are used';
@@ -39,8 +42,7 @@ function getCaptureLabel(state: CaptureState): string {
 
 interface CaptureControlsProps extends CaptureOptionsProps {
   controller: CaptureController;
-  history: UndoHistory;
-  hasSegments: boolean;
+  project: Project;
   isBusy: boolean;
   isFull: boolean;
   onImport(): void;
@@ -49,10 +51,9 @@ interface CaptureControlsProps extends CaptureOptionsProps {
 /** The speed chips, and the row with the capture button. */
 export function CaptureControls({
   controller,
-  history,
+  project,
   options,
   onChangeOptions,
-  hasSegments,
   isBusy,
   isFull,
   onImport,
@@ -62,7 +63,10 @@ export function CaptureControls({
   const isActive = useStore(stateStore, isCaptureActive);
   const isOpen = useStore(stateStore, isCameraOpen);
   const captureLabel = useStore(stateStore, getCaptureLabel);
-  const canRedo = useStore(history.entryStore, (entries) => entries.length > 0);
+  const store = useRecordStore();
+  const history = useHistory(project.id);
+  const restoreCommand = history && findRestoreCommand(history);
+  const lastSegment = project.edit.segments.at(-1);
   const otherFacing = facing === 'back' ? 'front' : 'back';
 
   function toggleRecording(): void {
@@ -101,8 +105,14 @@ export function CaptureControls({
             caption="Undo"
             variant="video"
             testID="undo-button"
-            disabled={isBusy || !hasSegments}
-            onPress={history.undoSegment}
+            disabled={isBusy || !lastSegment}
+            onPress={() =>
+              lastSegment &&
+              dispatchCommand(store, project.id, {
+                type: 'removeSegment',
+                segmentId: lastSegment.id,
+              })
+            }
           />
           <IconButton
             icon={Redo2}
@@ -110,8 +120,8 @@ export function CaptureControls({
             caption="Redo"
             variant="video"
             testID="redo-button"
-            disabled={isBusy || !canRedo}
-            onPress={history.redoSegment}
+            disabled={isBusy || !restoreCommand}
+            onPress={() => restoreCommand && dispatchCommand(store, project.id, restoreCommand)}
           />
         </View>
         <CaptureButton

@@ -7,7 +7,8 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
-import type { Composition } from '@/domain/records';
+import type { Edit } from '@/domain/edit';
+import { getDurationMs } from '@/domain/timeline';
 
 import { CAPTURE_HEADER_HEIGHT } from './camera-layout';
 import type { CaptureController } from './capture-controller';
@@ -22,7 +23,7 @@ const COUNTDOWN_SECONDS = [3, 10];
 
 interface CaptureHeaderProps extends CaptureOptionsProps {
   controller: CaptureController;
-  composition: Composition;
+  edit: Edit;
   isBusy: boolean;
   isFull: boolean;
   onClose(): void;
@@ -30,7 +31,7 @@ interface CaptureHeaderProps extends CaptureOptionsProps {
 
 export function CaptureHeader({
   controller,
-  composition,
+  edit,
   options,
   onChangeOptions,
   isBusy,
@@ -39,13 +40,13 @@ export function CaptureHeader({
 }: CaptureHeaderProps): ReactElement {
   const { recordingSpeed, countdownSeconds } = options;
   const activity = useStore(controller.stateStore, (state) => state.activity);
-  const liveDurationMs = useLiveDuration(composition.totalDurationMs, activity);
+  const liveDurationMs = useLiveDuration(getDurationMs(edit), activity);
   const hasCountdown = countdownSeconds > 0;
   const nextCountdownSeconds = COUNTDOWN_SECONDS.find((seconds) => seconds > countdownSeconds) ?? 0;
   return (
     <View style={styles.header}>
       <CaptureProgressBar
-        segments={composition.segments}
+        segments={edit.segments}
         liveDurationMs={liveDurationMs}
         speed={recordingSpeed}
       />

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { SPEEDS } from '@/constants/speeds';
-import { SPEED_FACTORS } from '@/domain/timeline';
+import { SPEED_FACTORS, RECORDING_SPEEDS } from '@/domain/speeds';
+import { getDurationMs } from '@/domain/timeline';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { createCaptureFixture } from '@dev/jest/camera-controller';
+import { getRows } from '@dev/jest/seed-records';
 
 import { LIMIT_OVERRUN_MS } from './capture-machine';
 import { isCaptureBusy } from './capture-state';
@@ -25,7 +26,7 @@ function createRareArbitrary(arbitrary) {
   return fc.oneof({ weight: 4, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
 }
 
-const speedArbitrary = fc.constantFrom(...SPEEDS);
+const speedArbitrary = fc.constantFrom(...RECORDING_SPEEDS);
 const faultsArbitrary = fc.record({
   startDelayMs: fc.nat(1500),
   rejectsEarlyStop: fc.boolean(),
@@ -124,8 +125,7 @@ async function createSession(recordedMs) {
 }
 
 function describeSegments(store) {
-  return store
-    .getState()
+  return getRows(store)
     .segments.map(({ sourceDurationMs, speed }) => `${sourceDurationMs} ${speed}`)
     .sort();
 }
@@ -158,10 +158,7 @@ it('never loses a finished segment, passes the limit or stays locked, in any eve
       const seededSegments = describeSegments(store);
       let maxTotalMs = 0;
       store.subscribe(({ projects }) => {
-        maxTotalMs = Math.max(
-          maxTotalMs,
-          ...projects.map(({ totalDurationMs }) => totalDurationMs),
-        );
+        maxTotalMs = Math.max(maxTotalMs, ...projects.map(({ edit }) => getDurationMs(edit)));
       });
 
       for (const step of steps) {
@@ -181,10 +178,10 @@ it('never loses a finished segment, passes the limit or stays locked, in any eve
       // The camera records again, after Retry if it failed, unless the project is full.
       controller.dispatchEvent({ type: 'remountRequested' });
       await jest.advanceTimersByTimeAsync(2 * OPEN_DELAY_MS);
-      const totalMs = session.getComposition()?.totalDurationMs ?? 0;
+      const totalMs = session.getProjectRows()?.totalDurationMs ?? 0;
       services.camera.faults = {};
       await session.recordSegment(500);
-      expect(session.getComposition().totalDurationMs).toBe(
+      expect(session.getProjectRows().totalDurationMs).toBe(
         totalMs > 59_500 ? totalMs : totalMs + 500,
       );
       expect(services.camera.overlappingStartCount).toBe(0);
@@ -211,7 +208,7 @@ it('stops at exactly 60,000 ms after any recorded segments, start delay and over
       lostStopCount: fc.nat(5),
     }),
     async (recordings, speed, faults) => {
-      const { services, controller, recordSegment, startRecording, getComposition } =
+      const { services, controller, recordSegment, startRecording, getProjectRows } =
         await createCaptureFixture();
       for (const [durationMs, recordedSpeed] of recordings) {
         await recordSegment(durationMs, { speed: recordedSpeed });
@@ -220,7 +217,7 @@ it('stops at exactly 60,000 ms after any recorded segments, start delay and over
       startRecording({ speed });
       await jest.advanceTimersByTimeAsync(130_000);
 
-      expect(getComposition().totalDurationMs).toBe(60_000);
+      expect(getProjectRows().totalDurationMs).toBe(60_000);
       expect(isCaptureBusy(controller.stateStore.getState())).toBe(false);
     },
   );

@@ -1,3 +1,4 @@
+import { SPEED_FACTORS } from '@/domain/speeds';
 import { getRemainingCaptureMs } from '@/domain/timeline';
 
 import {
@@ -176,7 +177,7 @@ function advancePendingStart(state: CaptureState, context: CaptureContext): Capt
   if (camera.status !== 'ready' || activity.phase !== 'idle') {
     return { state: { ...state, pendingStart: { settings, countdownEndMs: null } } };
   }
-  const limitMs = getRemainingCaptureMs(totalDurationMs, settings.speed);
+  const limitMs = getRemainingCaptureMs(totalDurationMs, SPEED_FACTORS[settings.speed]);
   if (limitMs === 0) return { state: { ...state, pendingStart: null } };
 
   const attempt = { descriptor: { ...settings, startedAtMs: unixTimeMs }, limitMs, startMs: nowMs };

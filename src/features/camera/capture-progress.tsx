@@ -3,29 +3,36 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
-import { SPEED_LABELS } from '@/constants/speeds';
+import { formatSpeed } from '@/constants/speeds';
 import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
+import type { Segment } from '@/domain/edit';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
-import type { Segment, Speed } from '@/domain/records';
-import { getRemainingOutputMs, sumEffectiveMs } from '@/domain/timeline';
+import { classifySpeed, type RecordingSpeed, type Speed } from '@/domain/speeds';
+import { getEffectiveMs, getRemainingOutputMs, sumEffectiveMs } from '@/domain/timeline';
 import { formatSeconds } from '@/utils/format';
 
-/** Share of the bar that one character of a label needs on the narrowest screen. */
-const CHARACTER_SHARE = 0.025;
+/** Fraction of the bar that one character of a label needs on the narrowest screen. */
+const CHARACTER_WIDTH_FRACTION = 0.025;
 
 interface SegmentBlockProps {
   speed: Speed;
-  /** Share of the bar, from 0 to 1. */
-  share: number;
+  /** Fraction of the bar, from 0 to 1. */
+  fraction: number;
 }
 
-const SegmentBlock = memo(function SegmentBlock({ speed, share }: SegmentBlockProps): ReactElement {
-  const label = SPEED_LABELS[speed];
+const SegmentBlock = memo(function SegmentBlock({
+  speed,
+  fraction,
+}: SegmentBlockProps): ReactElement {
+  const label = formatSpeed(speed);
   return (
     <View
       testID="progress-block"
-      style={[styles.block, { width: `${100 * share}%`, backgroundColor: SPEED_COLORS[speed] }]}>
-      {share >= label.length * CHARACTER_SHARE && (
+      style={[
+        styles.block,
+        { width: `${100 * fraction}%`, backgroundColor: SPEED_COLORS[classifySpeed(speed)] },
+      ]}>
+      {fraction >= label.length * CHARACTER_WIDTH_FRACTION && (
         <AppText color="black" isBold allowFontScaling={false} style={styles.label}>
           {label}
         </AppText>
@@ -37,7 +44,7 @@ const SegmentBlock = memo(function SegmentBlock({ speed, share }: SegmentBlockPr
 interface CaptureProgressBarProps {
   segments: readonly Segment[];
   liveDurationMs: SharedValue<number>;
-  speed: Speed;
+  speed: RecordingSpeed;
 }
 
 export function CaptureProgressBar({
@@ -67,7 +74,7 @@ export function CaptureProgressBar({
           <SegmentBlock
             key={segment.id}
             speed={segment.speed}
-            share={segment.effectiveMs / (storedDurationMs + remainingMs)}
+            fraction={getEffectiveMs(segment) / (storedDurationMs + remainingMs)}
           />
         ))}
         <Animated.View

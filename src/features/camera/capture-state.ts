@@ -1,4 +1,4 @@
-import type { RecordingDescriptor } from './recording-name';
+import type { RecordingDescriptor } from '@/features/recordings/recording-name';
 
 export type CaptureSettings = Omit<RecordingDescriptor, 'startedAtMs'>;
 

@@ -5,8 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/app-text';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
-import type { Speed } from '@/domain/records';
-import { SPEED_FACTORS } from '@/domain/timeline';
+import { type RecordingSpeed, SPEED_FACTORS } from '@/domain/speeds';
 import { useSampledValue } from '@/hooks/use-sampled-value';
 import { formatSeconds, formatTimecode } from '@/utils/format';
 
@@ -14,7 +13,7 @@ const MAX_FONT_SCALE = 1.15;
 
 interface CaptureTimerProps {
   liveDurationMs: SharedValue<number>;
-  speed: Speed;
+  speed: RecordingSpeed;
   isRecording: boolean;
   isFull: boolean;
 }

@@ -24,17 +24,17 @@ describe('speed', () => {
   });
 
   it('is remembered with the filter, effects and camera when the project is reopened', async () => {
-    const { services, view, readComposition } = await renderCamera();
+    const { services, view, readProject } = await renderCamera();
     await pressButton('speed-slow');
     await pressButton('vignette-button');
     await pressButton('filters-button');
     fireEvent.press(screen.getByRole('radio', { name: 'Warm' }));
     await pressButton('switch-camera-button', 1000);
     await recordSegment(1000);
-    const { id, segments, updatedAt } = await readComposition();
+    const { id, segments, updatedAt } = await readProject();
     expect(segments).toMatchObject([{ speed: 'slow', camera: 'front', effectiveMs: 2000 }]);
     await pressButton('speed-fast');
-    expect(await readComposition()).toMatchObject({ updatedAt });
+    expect(await readProject()).toMatchObject({ updatedAt });
 
     view.unmount();
     await renderApp(services, `/camera?projectId=${id}`);
@@ -68,7 +68,7 @@ describe('countdown', () => {
     [1, 3],
     [2, 10],
   ])('after %i presses, delays the recording by %i s', async (pressCount, seconds) => {
-    const { readComposition } = await renderCamera();
+    const { readProject } = await renderCamera();
     for (let index = 0; index < pressCount; index++) await pressButton('countdown-button');
     await pressButton('capture-button');
     for (let remainingSeconds = seconds; remainingSeconds > 0; remainingSeconds--) {
@@ -79,7 +79,7 @@ describe('countdown', () => {
 
     await advanceTime(1500);
     await pressButton('capture-button', 100);
-    expect((await readComposition()).totalDurationMs).toBe(1500);
+    expect((await readProject()).totalDurationMs).toBe(1500);
   });
 
   it.each([
@@ -132,7 +132,7 @@ it('zooms each camera by a pinch or a screen reader action, from 1 to 8', async 
 });
 
 it('imports a first clip into the project that has the chosen filter, and records after it', async () => {
-  const { services, view, readComposition } = await renderCamera();
+  const { services, view, readProject } = await renderCamera();
   const cacheUri = services.fileStorage.addCachedFile('a.mp4', await createVideoBytes(2000));
   services.mediaPicker.pickVideos = async () => [{ cacheUri, name: 'a.mp4', byteCount: null }];
   await pressButton('filters-button');
@@ -144,14 +144,14 @@ it('imports a first clip into the project that has the chosen filter, and record
 
   await pressButton('back-button');
   await recordSegment(1000);
-  expect(await readComposition()).toMatchObject({
+  expect(await readProject()).toMatchObject({
     colorFilterId: 'warm',
     segments: [{ sourceType: 'import' }, { sourceType: 'camera' }],
   });
 });
 
 it('can undo and redo the only clip of the Editor below it', async () => {
-  const { view, readComposition } = await renderCamera({});
+  const { view, readProject } = await renderCamera({});
   await pressButton('next-button', 100);
   await pressButton('add-clip-button', 100);
   await pressButton('undo-button', 100);
@@ -160,7 +160,7 @@ it('can undo and redo the only clip of the Editor below it', async () => {
   await pressButton('redo-button');
   await pressButton('next-button', 100);
   expect(view.getPathname()).toBe('/editor');
-  expect((await readComposition()).totalDurationMs).toBe(2000);
+  expect((await readProject()).totalDurationMs).toBe(2000);
 });
 
 it('mounts few of 110 thumbnails, and does not re-render the screen as time passes', async () => {

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ConfirmDialog } from '@/components/dialog';
-import { createEmptyComposition } from '@/domain/record-factories';
-import { getRemainingOutputMs } from '@/domain/timeline';
+import { createProject } from '@/domain/record-factories';
+import { getDurationMs, getRemainingOutputMs } from '@/domain/timeline';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { editProject } from '@/store/project-actions';
-import { useComposition, useRecordStore } from '@/store/use-records';
+import { dispatchCommand } from '@/store/edit-actions';
+import { getProjectOrDefault } from '@/store/project-actions';
+import { useProject, useRecordStore } from '@/store/use-records';
 
 import { CameraFrame } from './camera-frame';
 import { CaptureControls } from './capture-controls';
@@ -25,40 +25,26 @@ import { Viewfinder } from './viewfinder';
 export function CaptureView({ projectId }: { projectId: string }): ReactElement {
   const store = useRecordStore();
   const navigation = useScreenNavigation();
-  const composition = useComposition(projectId) ?? createEmptyComposition(projectId);
-  const { controller, history } = useCaptureSession(projectId);
-  const optionsProps = useCaptureOptions(composition);
+  const project = useProject(projectId) ?? createProject({ id: projectId });
+  const controller = useCaptureSession(projectId);
+  const optionsProps = useCaptureOptions(project);
   const isBusy = useStore(controller.stateStore, isCaptureBusy);
   const isAtLimit = useStore(controller.stateStore, hasReachedLimit);
   const hasFailed = useStore(controller.stateStore, ({ camera }) => camera.status === 'failed');
   const [reviewedId, setReviewedId] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const { segments, totalDurationMs, colorFilterId } = composition;
-  const isFull = isAtLimit || getRemainingOutputMs(totalDurationMs) === 0;
+  const { segments, effects } = project.edit;
+  const isFull = isAtLimit || getRemainingOutputMs(getDurationMs(project.edit)) === 0;
   const reviewedSegment = segments.find(({ id }) => id === reviewedId);
 
-  function hasStoredSegments(): boolean {
-    return store.getState().segments.some((segment) => segment.projectId === projectId);
-  }
-
   function closeCamera(): void {
-    void controller.finishRecording().then(() => {
-      const canRedo = history.entryStore.getState().length > 0;
-      if (canRedo && !hasStoredSegments()) setIsConfirmingDiscard(true);
-      else navigation.closeScreen();
-    });
+    void controller.finishRecording().then(navigation.closeScreen);
   }
 
   async function openEditor(): Promise<void> {
     await controller.finishRecording();
-    if (hasStoredSegments()) navigation.continueToScreen('/editor', { projectId });
-  }
-
-  function deleteReviewedSegment(): void {
-    void editProject(store, projectId, (current) => ({
-      segments: current.segments.filter(({ id }) => id !== reviewedId),
-    }));
+    const { edit } = getProjectOrDefault(store, projectId);
+    if (edit.segments.length > 0) navigation.continueToScreen('/editor', { projectId });
   }
 
   useHardwareBack(reviewedSegment ? () => setReviewedId(null) : closeCamera);
@@ -67,9 +53,16 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
     return (
       <SegmentReview
         segment={reviewedSegment}
-        colorFilterId={colorFilterId}
+        index={segments.indexOf(reviewedSegment)}
+        colorFilterId={effects.colorFilterId}
         onClose={() => setReviewedId(null)}
-        onDelete={deleteReviewedSegment}
+        onDelete={() => {
+          setReviewedId(null);
+          dispatchCommand(store, projectId, {
+            type: 'removeSegment',
+            segmentId: reviewedSegment.id,
+          });
+        }}
       />
     );
   }
@@ -80,6 +73,7 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
       segmentStrip={
         <SegmentStrip
           segments={segments}
+          thumbnails={project.thumbnails}
           isBusy={isBusy}
           onSelect={setReviewedId}
           onNext={() => void openEditor()}
@@ -88,7 +82,7 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
       <CaptureHeader
         {...optionsProps}
         controller={controller}
-        composition={composition}
+        edit={project.edit}
         isBusy={isBusy}
         isFull={isFull}
         onClose={closeCamera}
@@ -99,21 +93,11 @@ export function CaptureView({ projectId }: { projectId: string }): ReactElement 
       <CaptureControls
         {...optionsProps}
         controller={controller}
-        history={history}
-        hasSegments={segments.length > 0}
+        project={project}
         isBusy={isBusy}
         isFull={isFull}
         onImport={() => navigation.openScreen('/import', { projectId, pick: '1' })}
       />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard this draft?"
-          message="You undid all of its clips. Redo brings them back; closing deletes them for good."
-          confirmLabel="Discard"
-          onConfirm={navigation.closeScreen}
-          onDismiss={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </CameraFrame>
   );
 }

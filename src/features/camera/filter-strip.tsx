@@ -5,7 +5,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { ControlCaption } from '@/components/control-caption';
 import { Touchable } from '@/components/touchable';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
-import { listAssets } from '@/domain/catalogue';
+import { listAssets } from '@/pipeline/catalogue';
 import { useServices } from '@/services/services';
 
 import { FilterLayers } from './live-effects';

@@ -5,8 +5,8 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/app-text';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
-import { findAsset } from '@/domain/catalogue';
-import type { Project, Segment } from '@/domain/records';
+import type { EffectSelection, Segment } from '@/domain/edit';
+import { findAsset } from '@/pipeline/catalogue';
 import { getFilterLayers, VIGNETTE_STOPS } from '@/pipeline/color-filters';
 
 import { CAPTURE_HEADER_HEIGHT } from './camera-layout';
@@ -18,7 +18,7 @@ const TINT_STRENGTH = 0.4;
 /** These change contrast or chroma, and do not move the picture toward the layer's colour. */
 const TONAL_BLEND_MODES: readonly string[] = ['saturation', 'color-burn', 'color-dodge'];
 
-type FilterProps = Pick<Project, 'colorFilterId'>;
+type FilterProps = Pick<EffectSelection, 'colorFilterId'>;
 type LiveEffectsProps = FilterProps & Pick<Segment, 'blur' | 'vignette'>;
 
 /** Blends a colour filter with the earlier children of its parent. */

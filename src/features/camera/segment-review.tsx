@@ -1,22 +1,22 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { ConfirmDialog } from '@/components/dialog';
 import { LoopingVideo } from '@/components/looping-video';
 import { PortraitFrame } from '@/components/portrait-frame';
 import { ScreenHeader } from '@/components/screen-header';
-import { SPEED_LABELS } from '@/constants/speeds';
+import { formatSpeed } from '@/constants/speeds';
 import { SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
-import { SPEED_FACTORS } from '@/domain/timeline';
+import type { Segment } from '@/domain/edit';
+import { getEffectiveMs } from '@/domain/timeline';
 import { formatSeconds } from '@/utils/format';
 
 import { LiveEffects } from './live-effects';
 
 interface SegmentReviewProps {
   segment: Segment;
+  index: number;
   colorFilterId: string | null;
   onClose(): void;
   onDelete(): void;
@@ -25,16 +25,16 @@ interface SegmentReviewProps {
 /** Plays one recorded clip in place of the camera, and offers to delete it. */
 export function SegmentReview({
   segment,
+  index,
   colorFilterId,
   onClose,
   onDelete,
 }: SegmentReviewProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { order, effectiveMs, speed, blur, vignette } = segment;
+  const { speed, blur, vignette } = segment;
   return (
     <>
       <ScreenHeader
-        title={`Clip ${order + 1} · ${formatSeconds(effectiveMs)} · ${SPEED_LABELS[speed]}`}
+        title={`Clip ${index + 1} · ${formatSeconds(getEffectiveMs(segment))} · ${formatSpeed(speed)}`}
         onBack={onClose}
       />
       <PortraitFrame>
@@ -42,8 +42,7 @@ export function SegmentReview({
           path={segment.fileUri}
           startMs={segment.trimStartMs}
           endMs={segment.trimEndMs}
-          speedFactor={SPEED_FACTORS[speed]}
-          isPaused={isConfirming}
+          speedFactor={speed}
         />
         <LiveEffects colorFilterId={colorFilterId} blur={blur} vignette={vignette} />
       </PortraitFrame>
@@ -53,17 +52,8 @@ export function SegmentReview({
         variant="secondary"
         testID="delete-button"
         style={styles.button}
-        onPress={() => setIsConfirming(true)}
+        onPress={onDelete}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          title="Delete this clip?"
-          message="It will be removed from this video for good."
-          confirmLabel="Delete"
-          onConfirm={onDelete}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

@@ -6,9 +6,13 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { StoredImage } from '@/components/stored-image';
 import { Touchable } from '@/components/touchable';
-import { SPEED_LABELS } from '@/constants/speeds';
+import { formatSpeed } from '@/constants/speeds';
 import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Segment } from '@/domain/edit';
+import type { Thumbnails } from '@/domain/records';
+import { classifySpeed } from '@/domain/speeds';
+import { findThumbnailUri } from '@/domain/thumbnails';
+import { getEffectiveMs } from '@/domain/timeline';
 import { formatSeconds } from '@/utils/format';
 
 import { SEGMENT_STRIP_HEIGHT } from './camera-layout';
@@ -19,18 +23,24 @@ const MAX_FONT_SCALE = 1.2;
 
 interface SegmentThumbnailProps {
   segment: Segment;
+  index: number;
+  thumbnailUri: string | null;
   disabled: boolean;
   onSelect(segmentId: string): void;
 }
 
 const SegmentThumbnail = memo(function SegmentThumbnail({
-  segment: { id, order, thumbnailUri, effectiveMs, speed },
+  segment,
+  index,
+  thumbnailUri,
   disabled,
   onSelect,
 }: SegmentThumbnailProps): ReactElement {
+  const { id, speed } = segment;
+  const effectiveMs = getEffectiveMs(segment);
   return (
     <Touchable
-      aria-label={`Clip ${order + 1}, ${formatSeconds(effectiveMs)}, ${SPEED_LABELS[speed]}`}
+      aria-label={`Clip ${index + 1}, ${formatSeconds(effectiveMs)}, ${formatSpeed(speed)}`}
       testID="clip-thumbnail"
       disabled={disabled}
       style={styles.item}
@@ -41,8 +51,8 @@ const SegmentThumbnail = memo(function SegmentThumbnail({
           color="black"
           isBold
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.speed, { backgroundColor: SPEED_COLORS[speed] }]}>
-          {SPEED_LABELS[speed]}
+          style={[styles.speed, { backgroundColor: SPEED_COLORS[classifySpeed(speed)] }]}>
+          {formatSpeed(speed)}
         </AppText>
         <AppText
           variant="caption"
@@ -60,6 +70,7 @@ const SegmentThumbnail = memo(function SegmentThumbnail({
 
 interface SegmentStripProps {
   segments: readonly Segment[];
+  thumbnails: Thumbnails;
   isBusy: boolean;
   onSelect(segmentId: string): void;
   onNext(): void;
@@ -67,6 +78,7 @@ interface SegmentStripProps {
 
 export function SegmentStrip({
   segments,
+  thumbnails,
   isBusy,
   onSelect,
   onNext,
@@ -90,8 +102,14 @@ export function SegmentStrip({
           getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.clips}
-          renderItem={({ item }) => (
-            <SegmentThumbnail segment={item} disabled={isBusy} onSelect={onSelect} />
+          renderItem={({ item, index }) => (
+            <SegmentThumbnail
+              segment={item}
+              index={segments.length - 1 - index}
+              thumbnailUri={findThumbnailUri(thumbnails, item)}
+              disabled={isBusy}
+              onSelect={onSelect}
+            />
           )}
         />
       )}

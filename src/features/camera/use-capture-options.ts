@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
-import type { CameraFacing, Composition, Project } from '@/domain/records';
-import { editProject, patchProject } from '@/store/project-actions';
+import type { CameraFacing, EffectSelection } from '@/domain/edit';
+import type { Project } from '@/domain/records';
+import { dispatchCommand } from '@/store/edit-actions';
+import { getProjectOrDefault, saveProject } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
 interface SessionOptions {
@@ -12,7 +14,9 @@ interface SessionOptions {
   countdownSeconds: number;
 }
 
-export type CaptureOptions = SessionOptions & Pick<Project, 'recordingSpeed' | 'colorFilterId'>;
+export type CaptureOptions = SessionOptions &
+  Pick<Project, 'recordingSpeed'> &
+  Pick<EffectSelection, 'colorFilterId'>;
 
 export interface CaptureOptionsProps {
   options: CaptureOptions;
@@ -20,11 +24,11 @@ export interface CaptureOptionsProps {
 }
 
 /** The Camera's choices. Speed and filter are the project's; the rest follow its last recording. */
-export function useCaptureOptions(composition: Composition): CaptureOptionsProps {
+export function useCaptureOptions(project: Project): CaptureOptionsProps {
   const store = useRecordStore();
-  const { id, segments } = composition;
+  const { id, edit } = project;
   const [sessionOptions, setSessionOptions] = useState((): SessionOptions => {
-    const lastRecording = segments.filter(({ camera }) => camera !== null).at(-1);
+    const lastRecording = edit.segments.filter(({ camera }) => camera !== null).at(-1);
     return {
       facing: lastRecording?.camera ?? 'back',
       blur: lastRecording?.blur ?? false,
@@ -37,16 +41,17 @@ export function useCaptureOptions(composition: Composition): CaptureOptionsProps
   return {
     options: {
       ...sessionOptions,
-      recordingSpeed: composition.recordingSpeed,
-      colorFilterId: composition.colorFilterId,
+      recordingSpeed: project.recordingSpeed,
+      colorFilterId: edit.effects.colorFilterId,
     },
     onChangeOptions({ recordingSpeed, colorFilterId, ...changes }) {
       setSessionOptions((current) => ({ ...current, ...changes }));
-      if (colorFilterId !== undefined) void editProject(store, id, () => ({ colorFilterId }));
-      if (recordingSpeed === undefined) return;
-      // Only an edit creates the record, but an edit would return a posted project to Drafts.
-      if (segments.length === 0) void editProject(store, id, () => ({ recordingSpeed }));
-      else void patchProject(store, id, { recordingSpeed });
+      if (colorFilterId !== undefined) {
+        dispatchCommand(store, id, { type: 'updateEffects', changes: { colorFilterId } });
+      }
+      if (recordingSpeed !== undefined) {
+        void saveProject(store, { ...getProjectOrDefault(store, id), recordingSpeed });
+      }
     },
   };
 }

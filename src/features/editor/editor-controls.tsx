@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
-import type { Composition, Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
+import type { Project } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
 import { RangeHandles } from './range-handles';
@@ -17,7 +18,7 @@ import type { OverlayEditing } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
 
 interface EditorControlsProps {
-  composition: Composition;
+  project: Project;
   selectedOverlay: Overlay | undefined;
   editing: OverlayEditing;
   playback: PreviewPlayback;
@@ -26,7 +27,7 @@ interface EditorControlsProps {
 
 /** The buttons on both sides keep the timeline out of the edges where Android's Back swipe starts. */
 export function EditorControls({
-  composition,
+  project,
   selectedOverlay,
   editing,
   playback,
@@ -39,9 +40,9 @@ export function EditorControls({
       <View style={[styles.row, styles.statusRow]}>
         <TimeDisplay playback={playback} selectedOverlay={selectedOverlay} editing={editing} />
         {selectedOverlay ? (
-          <OverlayActions overlay={selectedOverlay} />
+          <OverlayActions projectId={project.id} overlay={selectedOverlay} />
         ) : (
-          <ProjectActions composition={composition} playback={playback} />
+          <ProjectActions project={project} playback={playback} />
         )}
       </View>
       <View style={styles.row}>
@@ -55,7 +56,7 @@ export function EditorControls({
           onPress={() => setPlaying(!isPlaying)}
         />
         <Timeline
-          composition={composition}
+          project={project}
           playback={playback}
           renderControls={(pointsPerMs) =>
             selectedOverlay && (
@@ -75,7 +76,7 @@ export function EditorControls({
           variant="surface"
           size={36}
           testID="add-clip-button"
-          onPress={() => openScreen('/camera', { projectId: composition.id })}
+          onPress={() => openScreen('/camera', { projectId: project.id })}
         />
       </View>
     </>

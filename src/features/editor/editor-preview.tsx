@@ -7,7 +7,7 @@ import { EngineSurface } from '@/components/engine-surface';
 import { MessageState } from '@/components/message-state';
 import { PortraitFrame } from '@/components/portrait-frame';
 import { DARK_PALETTE, RADII } from '@/constants/theme';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { describeRenderError } from '@/render/error-messages';
 
@@ -15,14 +15,14 @@ import type { FrameSize } from './overlay-geometry';
 import type { PreviewPlanState } from './use-preview-plan';
 
 interface EditorPreviewProps {
-  composition: Composition;
+  project: Project;
   preview: PreviewPlanState;
   /** Returns the views that lie over the picture. */
   renderLayer(frame: FrameSize): ReactNode;
 }
 
 export function EditorPreview({
-  composition,
+  project,
   preview: { isReady, error, engineKey, restartEngine },
   renderLayer,
 }: EditorPreviewProps): ReactElement {
@@ -50,11 +50,11 @@ export function EditorPreview({
           <MessageState
             icon={TriangleAlert}
             title="Could not show the preview"
-            message={describeRenderError(error, composition)}>
-            {composition.segments.some(({ fileUri }) => fileUri === error.file) && (
+            message={describeRenderError(error, project.edit)}>
+            {project.edit.segments.some(({ fileUri }) => fileUri === error.file) && (
               <Button
                 label="Edit Clips"
-                onPress={() => openScreen('/import', { projectId: composition.id })}
+                onPress={() => openScreen('/import', { projectId: project.id })}
               />
             )}
             <Button label="Retry" variant="secondary" onPress={restartEngine} />

@@ -5,14 +5,16 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
+import { HistoryButtons } from '@/components/history-buttons';
 import { HomeRedirect } from '@/components/home-redirect';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { TapGuard } from '@/components/tap-guard';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { getDurationMs } from '@/domain/timeline';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { useComposition } from '@/store/use-records';
+import { usePreviewEdit, useProject } from '@/store/use-records';
 
 import { EditorControls } from './editor-controls';
 import { EditorLayout } from './editor-layout';
@@ -26,17 +28,17 @@ import { useEditorPreview } from './use-editor-preview';
 import { useOverlayEditing } from './use-overlay-editing';
 import { usePreviewPlayback } from './use-preview-playback';
 
-function ProjectEditor({ composition }: { composition: Composition }): ReactElement {
-  const { overlays } = composition;
+function ProjectEditor({ project }: { project: Project }): ReactElement {
+  const { overlays } = project.edit;
   const { openScreen, closeScreen } = useScreenNavigation();
   const insets = useSafeAreaInsets();
   const { selectedToolId, selectedOverlayId, clearSelection } = useEditorState((state) => state);
   const selectedOverlay = overlays.find(({ id }) => id === selectedOverlayId && !selectedToolId);
   const sheetInset = useSharedValue(0);
-  const editing = useOverlayEditing(overlays);
-  const playback = usePreviewPlayback(composition.totalDurationMs);
-  const preview = useEditorPreview(composition, selectedOverlay, playback);
-  useAudioPreparation(composition, preview.isReady);
+  const editing = useOverlayEditing(project.id, overlays);
+  const playback = usePreviewPlayback(getDurationMs(project.edit));
+  const preview = useEditorPreview(usePreviewEdit(project), selectedOverlay, playback);
+  useAudioPreparation(project.edit, preview.isReady);
   useHardwareBack(selectedToolId || selectedOverlay ? clearSelection : closeScreen);
   // Another screen can remove the selected clip or overlay.
   useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
@@ -48,19 +50,22 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
         // A change of `aria-hidden` would otherwise reparent the engine's native view.
         collapsable={false}
         style={[styles.content, { paddingBottom: insets.bottom }]}>
-        <ScreenHeader title="Edit" onBack={closeScreen}>
+        <ScreenHeader
+          title="Edit"
+          onBack={closeScreen}
+          toolbar={<HistoryButtons projectId={project.id} />}>
           <Button
             label="Export"
             isCompact
             testID="export-button"
-            onPress={() => openScreen('/export', { projectId: composition.id })}
+            onPress={() => openScreen('/export', { projectId: project.id })}
           />
         </ScreenHeader>
         <EditorLayout
           sheetInset={sheetInset}
           preview={
             <EditorPreview
-              composition={composition}
+              project={project}
               preview={preview}
               renderLayer={(frame) => (
                 <OverlayLayer
@@ -74,7 +79,7 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
             />
           }>
           <EditorControls
-            composition={composition}
+            project={project}
             selectedOverlay={selectedOverlay}
             editing={editing}
             playback={playback}
@@ -86,7 +91,7 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
         {selectedToolId !== 'text' && <TapGuard />}
       </View>
       <ToolPanels
-        composition={composition}
+        project={project}
         playback={playback}
         canPlay={preview.isReady}
         sheetInset={sheetInset}
@@ -98,12 +103,12 @@ function ProjectEditor({ composition }: { composition: Composition }): ReactElem
 export function EditorScreen(): ReactElement {
   const [editorStore] = useState(createEditorStore);
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const composition = useComposition(projectId);
-  if (!composition || composition.segments.length === 0) return <HomeRedirect />;
+  const project = useProject(projectId);
+  if (!project || project.edit.segments.length === 0) return <HomeRedirect />;
   return (
     <Screen isAlwaysDark extendsToBottom>
       <EditorStoreContext value={editorStore}>
-        <ProjectEditor key={projectId} composition={composition} />
+        <ProjectEditor key={projectId} project={project} />
       </EditorStoreContext>
     </Screen>
   );

@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { OPTION_TILE_WIDTH, OptionTile } from '@/components/option-tile';
 import { SPACING } from '@/constants/theme';
-import { type AssetType, listAssets } from '@/domain/catalogue';
-import { type Composition, type EffectSelection, effectSelectionSchema } from '@/domain/records';
+import type { EffectSelection } from '@/domain/edit';
+import type { Project } from '@/domain/records';
+import { type AssetType, listAssets } from '@/pipeline/catalogue';
 import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
-import { editProject } from '@/store/project-actions';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import type { EffectToolId } from './editor-store';
@@ -31,7 +32,7 @@ const EFFECT_TOOLS: Record<EffectToolId, EffectTool> = {
 
 interface EffectPanelProps {
   toolId: EffectToolId;
-  composition: Composition;
+  project: Project;
   isPreviewLoaded: boolean;
   /** The user chose an option other than None. */
   onApplied?(): void;
@@ -40,7 +41,7 @@ interface EffectPanelProps {
 /** One choice from a catalogue type. Each option shows its result on the previewed frame. */
 export function EffectPanel({
   toolId,
-  composition,
+  project,
   isPreviewLoaded,
   onApplied,
 }: EffectPanelProps): ReactElement {
@@ -52,14 +53,14 @@ export function EffectPanel({
     () => [{ id: noneId, name: 'None' }, ...listAssets(assetType)],
     [assetType, noneId],
   );
-  const selectedIndex = options.findIndex(({ id }) => id === composition[field]);
+  const selectedIndex = options.findIndex(({ id }) => id === project.edit.effects[field]);
 
   const [thumbnailUris, setThumbnailUris] = useState<Record<number, string | undefined>>({});
   // The requests leave together, so that all options show one frame also during playback.
   const requestThumbnails = useEffectEvent(() =>
     Promise.all(
       options.map(async ({ id }, index) => {
-        const effects = effectSelectionSchema.parse({ ...composition, [field]: id });
+        const effects = { ...project.edit.effects, [field]: id };
         const { base64 } = await engineClient.sendRequest('renderEffectThumbnail', { effects });
         setThumbnailUris((uris) => ({ ...uris, [index]: `data:image/jpeg;base64,${base64}` }));
       }),
@@ -70,9 +71,9 @@ export function EffectPanel({
   }, [isPreviewLoaded]);
 
   function selectOption(id: string | null): void {
-    if (id !== composition[field]) {
+    if (id !== project.edit.effects[field]) {
       haptics.playPattern('selection');
-      void editProject(store, composition.id, () => ({ [field]: id }));
+      dispatchCommand(store, project.id, { type: 'updateEffects', changes: { [field]: id } });
     }
     if (id !== noneId) onApplied?.();
   }

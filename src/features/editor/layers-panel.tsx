@@ -5,8 +5,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { OptionTile } from '@/components/option-tile';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
+import type { Overlay } from '@/domain/edit';
 import { MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
-import type { Overlay } from '@/domain/records';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
 import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 import { formatSeconds } from '@/utils/format';
@@ -58,7 +58,7 @@ export function LayersPanel({
   return (
     <FlatList
       horizontal
-      data={[...overlays].sort((first, second) => second.z - first.z)}
+      data={[...overlays].reverse()}
       renderItem={({ item }) => <LayerTile overlay={item} onSelect={onSelect} />}
       windowSize={3}
       showsHorizontalScrollIndicator={false}

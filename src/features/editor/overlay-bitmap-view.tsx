@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
 import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 
 import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
@@ -25,10 +25,10 @@ export function OverlayBitmapView({
   frame,
   editing: { liveOverlays },
   playback: { playheadMs, pausedTimeMs, durationMs },
-  preview: { drawnComposition, reportBitmapDisplayed },
+  preview: { drawnEdit, reportBitmapDisplayed },
 }: OverlayBitmapViewProps): ReactElement {
   const bitmap = useOverlayBitmap(overlay, dependsOnTime(overlay) ? pausedTimeMs : 0);
-  const drawnOverlay = drawnComposition?.overlays.find(({ id }) => id === overlay.id);
+  const drawnOverlay = drawnEdit?.overlays.find(({ id }) => id === overlay.id);
 
   const animatedStyle = useAnimatedStyle(() => {
     // While the engine draws the overlay too, the bitmap covers that copy exactly.

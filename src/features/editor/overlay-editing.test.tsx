@@ -82,14 +82,16 @@ it('moves, scales and rotates with accessibility actions', async () => {
   ]);
 });
 
-it('selects a covered overlay outside its range from Layers, and brings it to the front', async () => {
+it('selects a covered overlay outside its range from Layers, and changes nothing', async () => {
   const editor = await renderEditor({ overlays: [{ ...TEXT, startMs: 1500 }, STICKER, SNOW] });
   await pressControl('layers-button');
   await fireAndSettle(screen.getByLabelText('Hello, 1.5s to 2.0s'), 'press');
 
   expect(screen.getByTestId('range-display')).toHaveTextContent('Shown 1.5s – 2.0s');
   expect(editor.getLastRequest('seekPreview')).toEqual({ timeMs: 1500 });
-  expect(listDrawnIds(editor)).toEqual(['sticker', 'snow', 'text']);
+  expect(listDrawnIds(editor)).toEqual(['text', 'sticker', 'snow']);
+  await tapPreview(CENTER);
+  expect(screen.getByTestId('edit-undo-button')).toBeDisabled();
 });
 
 it('shows an overlay throughout both hand-overs between the engine and the bitmap', async () => {
@@ -145,13 +147,12 @@ it('reopens a text on the second tap', async () => {
   expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
 });
 
-it('deletes a sticker at once, and a text after a question', async () => {
-  const { readProject } = await renderEditor({ overlays: [TEXT, STICKER] });
-  for (let count = 0; count < 2; count++) {
-    await tapPreview(CENTER);
-    await pressControl('delete-overlay-button');
-    expect((await readProject()).overlays).toMatchObject([TEXT]);
-  }
-  await pressControl('confirm-button');
-  expect((await readProject()).overlays).toEqual([]);
+it('deletes an overlay without a question, and Undo restores it', async () => {
+  const { readProject } = await renderEditor({ overlays: [STICKER, TEXT] });
+  await tapPreview(CENTER);
+  await pressControl('delete-overlay-button');
+  expect((await readProject()).overlays).toMatchObject([STICKER]);
+  expect(screen.getByTestId('notice')).toHaveTextContent('Text removed.');
+  await pressControl('edit-undo-button');
+  expect((await readProject()).overlays).toMatchObject([STICKER, TEXT]);
 });

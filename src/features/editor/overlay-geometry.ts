@@ -1,8 +1,8 @@
 import { clamp } from 'react-native-reanimated';
 
 import { MIN_TARGET_SIZE } from '@/constants/theme';
+import type { Overlay } from '@/domain/edit';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
-import type { Overlay } from '@/domain/records';
 import type { OverlaySizes } from '@/features/overlays/use-overlay-requests';
 import type { OverlaySize } from '@/pipeline/protocol';
 
@@ -143,5 +143,5 @@ export function findOverlayAtPoint(
       if (!size || overlay.kind === 'animated') return false;
       return containsPoint(getTouchBox(overlay, size, frame), point);
     })
-    .sort((first, second) => second.z - first.z)[0];
+    .at(-1);
 }

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_TAP_DISTANCE } from '@/constants/interaction';
-import type { Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
 
 import { useEditorState } from './editor-store';
 import { OverlayBitmapView } from './overlay-bitmap-view';
@@ -66,9 +66,9 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     'worklet';
     // The preview is scaled down while a tool is open, and only plays and pauses.
     if (selectedToolId !== null) return [];
-    return Object.values(liveOverlays.get()).filter((overlay) =>
-      isShownAtPlayhead(overlay, playheadMs.get(), durationMs),
-    );
+    return overlays
+      .map((overlay) => liveOverlays.get()[overlay.id] ?? overlay)
+      .filter((overlay) => isShownAtPlayhead(overlay, playheadMs.get(), durationMs));
   };
 
   const findTarget = (point: Point): { overlay?: Overlay; part: 'handle' | 'body' | 'none' } => {

@@ -1,11 +1,10 @@
-import type { Overlay } from '@/domain/records';
+import type { TimeRange } from '@/domain/edit';
 
 const RANGE_STEP_MS = 100;
 /** On a long video a step is about 1 pt wide, so a handle snaps to a whole second within this distance. */
 const SECOND_SNAP = { points: 2, maxMs: 150 };
 
-export type RangeEdge = 'startMs' | 'endMs';
-export type TimeRange = Pick<Overlay, RangeEdge>;
+export type RangeEdge = keyof TimeRange;
 
 /** Rounds the time under a dragged handle to a step. */
 export function snapRangeTime(timeMs: number, pointsPerMs: number): number {

@@ -9,14 +9,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII } from '@/constants/theme';
-import type { Overlay } from '@/domain/records';
+import type { Overlay, TimeRange } from '@/domain/edit';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
-import { useRecordStore } from '@/store/use-records';
 
-import { moveRangeEdge, type RangeEdge, snapRangeTime, type TimeRange } from './overlay-range';
+import { moveRangeEdge, type RangeEdge, snapRangeTime } from './overlay-range';
 import { getTimeAdjustableProps } from './time-adjustable';
 import { TIMELINE_HEIGHT, TRACK_HEIGHT, TRACK_INSET } from './timeline-layout';
-import { commitOverlay, type OverlayEditing } from './use-overlay-editing';
+import type { OverlayEditing } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
 
 const BORDER_WIDTH = 2;
@@ -35,10 +34,9 @@ function RangeHandle({
   range,
   overlay,
   pointsPerMs,
-  editing: { beginGesture, updateGesture, endGesture },
+  editing: { beginGesture, updateGesture, endGesture, commitChanges },
   playback: { durationMs, scrubToTime },
 }: RangeHandlesProps & { edge: RangeEdge; range: DerivedValue<TimeRange> }): ReactElement {
-  const store = useRecordStore();
   const touchOriginX = useSharedValue(0);
   const isStart = edge === 'startMs';
 
@@ -81,7 +79,7 @@ function RangeHandle({
     label: `${isStart ? 'Start' : 'End'} of ${describeOverlay(overlay)}`,
     timeMs: overlay[edge],
     durationMs,
-    onAdjust: (stepMs) => commitOverlay(store, overlay.id, moveEdge(overlay, stepMs)),
+    onAdjust: (stepMs) => commitChanges(overlay.id, moveEdge(overlay, stepMs)),
   });
   return (
     <GestureDetector gesture={pan}>

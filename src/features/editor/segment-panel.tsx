@@ -10,13 +10,14 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { SpeedSelector } from '@/components/speed-selector';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
-import { getOutputStartTimesMs } from '@/domain/timeline';
+import type { Segment } from '@/domain/edit';
+import { classifySpeed, SPEED_FACTORS } from '@/domain/speeds';
+import { getEffectiveMs, getOutputStartTimesMs } from '@/domain/timeline';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 import { formatSeconds } from '@/utils/format';
 
-import { changeSegmentSpeed, patchSegment } from './clip-actions';
 import { useEditorState } from './editor-store';
 import { findSegmentAtTime } from './timeline-layout';
 import { ToolButton } from './tool-button';
@@ -28,6 +29,7 @@ const SEGMENT_EFFECTS = [
 ] as const;
 
 interface SegmentPanelProps {
+  projectId: string;
   segments: readonly Segment[];
   /** Index in `segments` of the selected clip. */
   index: number;
@@ -59,7 +61,7 @@ export function SegmentStepper({ segments, index, playback }: SegmentPanelProps)
         isBold
         isNumeric
         maxFontSizeMultiplier={1.2}>
-        {`Clip ${index + 1} of ${segments.length} · ${formatSeconds(segments[index].effectiveMs)}`}
+        {`Clip ${index + 1} of ${segments.length} · ${formatSeconds(getEffectiveMs(segments[index]))}`}
       </AppText>
       <IconButton
         icon={ChevronRight}
@@ -71,7 +73,12 @@ export function SegmentStepper({ segments, index, playback }: SegmentPanelProps)
   );
 }
 
-export function SegmentPanel({ segments, index, playback }: SegmentPanelProps): ReactElement {
+export function SegmentPanel({
+  projectId,
+  segments,
+  index,
+  playback,
+}: SegmentPanelProps): ReactElement {
   const store = useRecordStore();
   const { openScreen } = useScreenNavigation();
   const segment = segments[index];
@@ -82,11 +89,16 @@ export function SegmentPanel({ segments, index, playback }: SegmentPanelProps): 
     <View style={[styles.row, styles.panel]}>
       <SpeedSelector
         label="Clip speed"
-        selectedSpeed={segment.speed}
+        selectedSpeed={classifySpeed(segment.speed)}
         trackColor={DARK_PALETTE.surfacePressed}
         testIdPrefix="clip-speed"
         onSelect={(speed) => {
-          if (changeSegmentSpeed(store, segments, segment, speed)) seekToSegmentStart();
+          const result = dispatchCommand(store, projectId, {
+            type: 'setSegmentSpeed',
+            segmentId: segment.id,
+            speed: SPEED_FACTORS[speed],
+          });
+          if ('edit' in result) seekToSegmentStart();
         }}
       />
       {SEGMENT_EFFECTS.map(({ field, label, icon }) => (
@@ -99,7 +111,11 @@ export function SegmentPanel({ segments, index, playback }: SegmentPanelProps): 
           isActive={segment[field]}
           testID={`clip-${field}-switch`}
           onPress={() => {
-            patchSegment(store, segment, { [field]: !segment[field] });
+            dispatchCommand(store, projectId, {
+              type: 'updateSegment',
+              segmentId: segment.id,
+              changes: { [field]: !segment[field] },
+            });
             if (findSegmentAtTime(segments, playback.playheadMs.get()) !== segment) {
               seekToSegmentStart();
             }
@@ -111,9 +127,7 @@ export function SegmentPanel({ segments, index, playback }: SegmentPanelProps): 
         label="Trim"
         aria-label="Trim and reorder clips"
         testID="trim-clips-button"
-        onPress={() =>
-          openScreen('/import', { projectId: segment.projectId, segmentId: segment.id })
-        }
+        onPress={() => openScreen('/import', { projectId, segmentId: segment.id })}
       />
     </View>
   );

@@ -4,17 +4,17 @@ import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { ConfirmDialog } from '@/components/dialog';
 import { IconButton } from '@/components/icon-button';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
-import type { Composition, Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
+import type { Project } from '@/domain/records';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
-import { editProject } from '@/store/project-actions';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import { useEditorState } from './editor-store';
@@ -40,17 +40,20 @@ function PillButton({
 }
 
 /** The buttons beside the time display while an overlay is selected. */
-export function OverlayActions({ overlay }: { overlay: Overlay }): ReactElement {
+export function OverlayActions({
+  projectId,
+  overlay,
+}: {
+  projectId: string;
+  overlay: Overlay;
+}): ReactElement {
   const store = useRecordStore();
   const { selectTool, editText, clearSelection } = useEditorState((state) => state);
-  const [isConfirming, setIsConfirming] = useState(false);
   const isText = overlay.kind === 'text';
 
   function deleteOverlay(): void {
     clearSelection();
-    void editProject(store, overlay.projectId, ({ overlays }) => ({
-      overlays: overlays.filter(({ id }) => id !== overlay.id),
-    }));
+    dispatchCommand(store, projectId, { type: 'removeOverlay', overlayId: overlay.id });
   }
 
   return (
@@ -67,7 +70,7 @@ export function OverlayActions({ overlay }: { overlay: Overlay }): ReactElement 
         icon={Trash}
         label={`Delete ${describeOverlay(overlay)}`}
         testID="delete-overlay-button"
-        onPress={isText ? () => setIsConfirming(true) : deleteOverlay}
+        onPress={deleteOverlay}
       />
       <IconButton
         icon={Layers}
@@ -76,27 +79,20 @@ export function OverlayActions({ overlay }: { overlay: Overlay }): ReactElement 
         onPress={() => selectTool('layers')}
       />
       <IconButton icon={Check} label="Deselect" testID="deselect-button" onPress={clearSelection} />
-      {isConfirming && (
-        <ConfirmDialog
-          title="Delete this text?"
-          message="It will be removed from your video."
-          confirmLabel="Delete"
-          onConfirm={deleteOverlay}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }
 
 interface ProjectActionsProps {
-  composition: Composition;
+  project: Project;
   playback: PreviewPlayback;
 }
 
 /** The buttons beside the time display while no overlay is selected. */
 export function ProjectActions({
-  composition: { segments, overlays },
+  project: {
+    edit: { segments, overlays },
+  },
   playback: { playheadMs },
 }: ProjectActionsProps): ReactElement {
   const { selectedToolId, selectTool, selectSegment } = useEditorState((state) => state);

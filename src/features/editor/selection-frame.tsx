@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
+import type { Overlay } from '@/domain/edit';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
-import type { Overlay } from '@/domain/records';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
 import type { OverlaySize } from '@/pipeline/protocol';
-import { useRecordStore } from '@/store/use-records';
 
 import {
   constrainTransform,
@@ -17,7 +16,7 @@ import {
   getTouchBox,
   isShownAtPlayhead,
 } from './overlay-geometry';
-import { commitOverlay, type OverlayEditing } from './use-overlay-editing';
+import type { OverlayEditing } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
 
 /** The gestures, as steps for a screen reader. */
@@ -49,10 +48,9 @@ export function SelectionFrame({
   overlay,
   size,
   frame,
-  editing: { liveOverlays },
+  editing: { liveOverlays, commitChanges },
   playback: { playheadMs, durationMs },
 }: SelectionFrameProps): ReactElement {
-  const store = useRecordStore();
   const liveOverlay = useDerivedValue(() => liveOverlays.get()[overlay.id] ?? overlay);
   const layerStyle = useAnimatedStyle(() => ({
     opacity: isShownAtPlayhead(liveOverlay.get(), playheadMs.get(), durationMs) ? 1 : 0,
@@ -94,7 +92,7 @@ export function SelectionFrame({
           const action = ACCESSIBILITY_STEPS.find(({ name }) => name === nativeEvent.actionName);
           if (!action) return;
           const stepped = { ...overlay, [action.field]: overlay[action.field] + action.step };
-          commitOverlay(store, overlay.id, constrainTransform(stepped));
+          commitChanges(overlay.id, constrainTransform(stepped));
         }}>
         <View style={styles.handle}>
           <MoveDiagonal2 size={14} color={DARK_PALETTE.black} />

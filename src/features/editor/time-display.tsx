@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
-import type { Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
 import { useSampledValue } from '@/hooks/use-sampled-value';
 import { formatSeconds, formatTimecode } from '@/utils/format';
 

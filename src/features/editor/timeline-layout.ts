@@ -1,5 +1,5 @@
-import type { Segment } from '@/domain/records';
-import { getOutputStartTimesMs } from '@/domain/timeline';
+import type { Segment } from '@/domain/edit';
+import { getEffectiveMs, getOutputStartTimesMs } from '@/domain/timeline';
 
 export const TRACK_HEIGHT = 44;
 /** Room on each side of the track for a range handle. */
@@ -12,7 +12,7 @@ const MIN_TILE_WIDTH = 14;
 export interface FilmstripTile {
   left: number;
   width: number;
-  thumbnailUri: string | null;
+  segment: Segment;
 }
 
 /** Returns the segment shown at `timeMs`; the last one from the end of the video on. */
@@ -33,8 +33,8 @@ export function layOutFilmstrip(
 ): FilmstripTile[] {
   const tiles: FilmstripTile[] = [];
   let left = 0;
-  for (const { effectiveMs, thumbnailUri } of segments) {
-    const segmentWidth = effectiveMs * pointsPerMs;
+  for (const segment of segments) {
+    const segmentWidth = getEffectiveMs(segment) * pointsPerMs;
     const previousTile = tiles.at(-1);
     if (previousTile && previousTile.width < TILE_WIDTH && segmentWidth < MIN_TILE_WIDTH) {
       previousTile.width += segmentWidth;
@@ -42,7 +42,7 @@ export function layOutFilmstrip(
       const tileCount = Math.max(1, Math.round(segmentWidth / TILE_WIDTH));
       const width = segmentWidth / tileCount;
       for (let index = 0; index < tileCount; index++) {
-        tiles.push({ left: left + index * width, width, thumbnailUri });
+        tiles.push({ left: left + index * width, width, segment });
       }
     }
     left += segmentWidth;

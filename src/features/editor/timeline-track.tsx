@@ -4,10 +4,13 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/app-text';
 import { StoredImage } from '@/components/stored-image';
-import { SPEED_LABELS, SPEEDS } from '@/constants/speeds';
+import { formatSpeed } from '@/constants/speeds';
 import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
-import { getOutputStartTimesMs } from '@/domain/timeline';
+import type { Segment } from '@/domain/edit';
+import type { Thumbnails } from '@/domain/records';
+import { classifySpeed, RECORDING_SPEEDS } from '@/domain/speeds';
+import { findThumbnailUri } from '@/domain/thumbnails';
+import { getEffectiveMs, getOutputStartTimesMs } from '@/domain/timeline';
 
 import { layOutFilmstrip, TRACK_HEIGHT } from './timeline-layout';
 
@@ -18,20 +21,21 @@ const MIN_DIVIDED_SEGMENT_WIDTH = 8;
 
 interface TimelineTrackProps {
   segments: readonly Segment[];
+  thumbnails: Thumbnails;
   pointsPerMs: number;
 }
 
 /** Thumbnails, with each clip's boundary and speed drawn over them in four paths. */
 export const TimelineTrack = memo(function TimelineTrack({
   segments,
+  thumbnails,
   pointsPerMs,
 }: TimelineTrackProps): ReactElement {
   const startTimesMs = getOutputStartTimesMs(segments);
-  const clips = segments.map(({ id, speed, effectiveMs }, index) => ({
-    id,
-    speed,
+  const clips = segments.map((segment, index) => ({
+    ...segment,
     left: startTimesMs[index] * pointsPerMs,
-    width: effectiveMs * pointsPerMs,
+    width: getEffectiveMs(segment) * pointsPerMs,
   }));
   const dividerPath = clips
     .slice(1)
@@ -43,16 +47,20 @@ export const TimelineTrack = memo(function TimelineTrack({
 
   return (
     <View aria-hidden style={styles.track}>
-      {layOutFilmstrip(segments, pointsPerMs).map(({ thumbnailUri, ...position }, index) => (
-        <StoredImage key={index} path={thumbnailUri} style={[styles.tile, position]} />
+      {layOutFilmstrip(segments, pointsPerMs).map(({ segment, ...position }, index) => (
+        <StoredImage
+          key={index}
+          path={findThumbnailUri(thumbnails, segment)}
+          style={[styles.tile, position]}
+        />
       ))}
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height={TRACK_HEIGHT}>
-          {SPEEDS.map((speed) => (
+          {RECORDING_SPEEDS.map((speed) => (
             <Path
               key={speed}
               d={clips
-                .filter((clip) => clip.speed === speed)
+                .filter((clip) => classifySpeed(clip.speed) === speed)
                 .map(
                   ({ left, width }) => `M${left} ${TRACK_HEIGHT - SPEED_BAR_HEIGHT / 2}h${width}`,
                 )
@@ -65,7 +73,7 @@ export const TimelineTrack = memo(function TimelineTrack({
         </Svg>
       </View>
       {clips
-        .filter(({ speed, width }) => speed !== 'medium' && width >= MIN_LABELED_SEGMENT_WIDTH)
+        .filter(({ speed, width }) => speed !== 1 && width >= MIN_LABELED_SEGMENT_WIDTH)
         .map(({ id, speed, left }) => (
           <AppText
             key={id}
@@ -73,7 +81,7 @@ export const TimelineTrack = memo(function TimelineTrack({
             isBold
             maxFontSizeMultiplier={1}
             style={[styles.speedLabel, { left }]}>
-            {SPEED_LABELS[speed]}
+            {formatSpeed(speed)}
           </AppText>
         ))}
     </View>

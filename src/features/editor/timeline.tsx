@@ -6,8 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
-import type { Composition } from '@/domain/records';
-import { getOutputStartTimesMs } from '@/domain/timeline';
+import type { Project } from '@/domain/records';
+import { getDurationMs, getEffectiveMs, getOutputStartTimesMs } from '@/domain/timeline';
 import { useSampledValue } from '@/hooks/use-sampled-value';
 
 import { useEditorState } from './editor-store';
@@ -19,15 +19,15 @@ import type { PreviewPlayback } from './use-preview-playback';
 const OUTLINE_WIDTH = 2;
 
 interface TimelineProps {
-  composition: Composition;
+  project: Project;
   playback: PreviewPlayback;
   /** Returns controls that lie over the track. */
   renderControls?(pointsPerMs: number): ReactNode;
 }
 
 /** The timeline as a screen reader sees it. It is a leaf, because it re-renders with the time. */
-function PlayheadAdjustable({ composition, playback }: TimelineProps): ReactElement {
-  const { totalDurationMs: durationMs } = composition;
+function PlayheadAdjustable({ project, playback }: TimelineProps): ReactElement {
+  const durationMs = getDurationMs(project.edit);
   const timeMs = useSampledValue(playback.playheadMs, 100);
   const adjustableProps = getTimeAdjustableProps({
     label: 'Timeline',
@@ -39,8 +39,9 @@ function PlayheadAdjustable({ composition, playback }: TimelineProps): ReactElem
 }
 
 /** The clips side by side in output time. Dragging scrubs, and a tap also selects the clip. */
-export function Timeline({ composition, playback, renderControls }: TimelineProps): ReactElement {
-  const { segments, totalDurationMs } = composition;
+export function Timeline({ project, playback, renderControls }: TimelineProps): ReactElement {
+  const { segments } = project.edit;
+  const totalDurationMs = getDurationMs(project.edit);
   const { playheadMs, scrubToTime } = playback;
   const selectedSegmentId = useEditorState((state) => state.selectedSegmentId);
   const selectSegment = useEditorState((state) => state.selectSegment);
@@ -88,8 +89,12 @@ export function Timeline({ composition, playback, renderControls }: TimelineProp
       }}>
       <GestureDetector gesture={gesture}>
         <View style={styles.touchArea}>
-          <TimelineTrack segments={segments} pointsPerMs={pointsPerMs} />
-          <PlayheadAdjustable composition={composition} playback={playback} />
+          <TimelineTrack
+            segments={segments}
+            thumbnails={project.thumbnails}
+            pointsPerMs={pointsPerMs}
+          />
+          <PlayheadAdjustable project={project} playback={playback} />
         </View>
       </GestureDetector>
       {selectedIndex !== -1 && (
@@ -98,7 +103,7 @@ export function Timeline({ composition, playback, renderControls }: TimelineProp
             styles.segmentOutline,
             {
               marginLeft: getOutputStartTimesMs(segments)[selectedIndex] * pointsPerMs,
-              width: segments[selectedIndex].effectiveMs * pointsPerMs + 2 * OUTLINE_WIDTH,
+              width: getEffectiveMs(segments[selectedIndex]) * pointsPerMs + 2 * OUTLINE_WIDTH,
             },
           ]}
         />

@@ -5,11 +5,12 @@ import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-nat
 
 import { AppText } from '@/components/app-text';
 import { SPACING } from '@/constants/theme';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
 import { MusicPanel } from '@/features/music/music-panel';
 import { AnimatedPanel } from '@/features/overlays/animated-panel';
 import { StickerPanel } from '@/features/overlays/sticker-panel';
 import { TextComposer } from '@/features/overlays/text-composer';
+import { getProjectOrDefault } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import { type PanelId, useEditorState } from './editor-store';
@@ -21,7 +22,6 @@ import { SHEET_HEADER_HEIGHT, ToolSheet } from './tool-sheet';
 import { TOOL_TABS_HEIGHT } from './tool-tabs';
 import { TOOL_NAMES } from './tools';
 import { dependsOnTime } from './use-editor-preview';
-import { commitOverlay } from './use-overlay-editing';
 import type { PreviewPlayback } from './use-preview-playback';
 
 function getContentHeight(panelId: PanelId, windowHeight: number): number {
@@ -38,7 +38,7 @@ function getContentHeight(panelId: PanelId, windowHeight: number): number {
 }
 
 interface ToolPanelsProps {
-  composition: Composition;
+  project: Project;
   playback: PreviewPlayback;
   canPlay: boolean;
   /** Receives the height in pt that the sheet needs above the tool tabs. */
@@ -47,7 +47,7 @@ interface ToolPanelsProps {
 
 /** The selected tool: a panel in the bottom sheet, or the Text Composer over the whole screen. */
 export function ToolPanels({
-  composition,
+  project,
   playback,
   canPlay,
   sheetInset,
@@ -79,31 +79,37 @@ export function ToolPanels({
   useEffect(() => {
     if (selectedToolId === 'music' && canPlay) setPlaying(true);
     if (selectedToolId === 'text') setPlaying(false);
-  }, [canPlay, composition.musicUri, selectedToolId]);
+  }, [canPlay, project.edit.audio.musicUri, selectedToolId]);
 
   function revealOverlay(overlayId: string, { isNew = false } = {}): void {
-    // `composition` lacks an overlay that was added in the same event.
-    const overlay = store.getState().overlays.find(({ id }) => id === overlayId);
+    // `project` lacks an overlay that was added in the same event.
+    const overlay = getProjectOrDefault(store, project.id).edit.overlays.find(
+      ({ id }) => id === overlayId,
+    );
     if (!overlay) return;
     selectOverlay(overlayId);
-    commitOverlay(store, overlayId);
     playback.setPlaying(canPlay && isNew && dependsOnTime(overlay));
     if (!isShownAtPlayhead(overlay, playback.playheadMs.get(), playback.durationMs)) {
       playback.seekToTime(overlay.startMs);
     }
   }
 
-  const { segments, overlays } = composition;
+  const { segments, overlays } = project.edit;
   const segmentIndex = segments.findIndex(({ id }) => id === panel?.segmentId);
-  const segmentProps = { segments, index: Math.max(0, segmentIndex), playback };
-  const pickerProps = { composition, onAdded: (id: string) => revealOverlay(id, { isNew: true }) };
+  const segmentProps = {
+    projectId: project.id,
+    segments,
+    index: Math.max(0, segmentIndex),
+    playback,
+  };
+  const pickerProps = { project, onAdded: (id: string) => revealOverlay(id, { isNew: true }) };
 
   function renderPanel(panelId: PanelId): ReactElement {
     switch (panelId) {
       case 'clip':
         return <SegmentPanel {...segmentProps} />;
       case 'music':
-        return <MusicPanel composition={composition} />;
+        return <MusicPanel project={project} />;
       case 'stickers':
         return <StickerPanel {...pickerProps} />;
       case 'animated':
@@ -115,7 +121,7 @@ export function ToolPanels({
           <EffectPanel
             key={panelId}
             toolId={panelId}
-            composition={composition}
+            project={project}
             isPreviewLoaded={canPlay}
             onApplied={panelId === 'motion' ? () => playback.setPlaying(canPlay) : undefined}
           />
@@ -145,11 +151,7 @@ export function ToolPanels({
         </ToolSheet>
       )}
       {selectedToolId === 'text' && (
-        <TextComposer
-          composition={composition}
-          overlayId={selectedOverlayId}
-          onClose={selectOverlay}
-        />
+        <TextComposer project={project} overlayId={selectedOverlayId} onClose={selectOverlay} />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Composition, Overlay } from '@/domain/records';
+import type { Edit, Overlay } from '@/domain/edit';
 import { type OverlaySizes, useOverlaySizes } from '@/features/overlays/use-overlay-requests';
 
 import { type PreviewPlanState, usePreviewPlan } from './use-preview-plan';
@@ -18,13 +18,13 @@ export function dependsOnTime({ kind }: Overlay): boolean {
 }
 
 /**
- * Previews `composition`, with `selectedOverlay` as a bitmap that gestures move without the bridge.
+ * Previews `edit`, with `selectedOverlay` as a bitmap that gestures move without the bridge.
  * The two views cannot change in the same frame, so they overlap instead of leaving a gap: the
  * engine omits an overlay after its bitmap is displayed, and the bitmap goes after the engine has
  * drawn the overlay again. An overlay that moves by itself is a bitmap only on a paused frame.
  */
 export function useEditorPreview(
-  composition: Composition,
+  edit: Edit,
   selectedOverlay: Overlay | undefined,
   { pausedTimeMs, playheadMs }: PreviewPlayback,
 ): EditorPreviewState {
@@ -33,15 +33,15 @@ export function useEditorPreview(
   const bitmapId = isMoving ? undefined : selectedOverlay?.id;
   const omittedId = displayedIds.find((id) => id === bitmapId);
 
-  const engineComposition = useMemo(
-    () => ({ ...composition, overlays: composition.overlays.filter(({ id }) => id !== omittedId) }),
-    [composition, omittedId],
+  const engineEdit = useMemo(
+    () => ({ ...edit, overlays: edit.overlays.filter(({ id }) => id !== omittedId) }),
+    [edit, omittedId],
   );
-  const plan = usePreviewPlan(engineComposition, playheadMs);
+  const plan = usePreviewPlan(engineEdit, playheadMs);
   // Measuring also has the engine load the fonts and art while the app still probes the clips.
-  const overlaySizes = useOverlaySizes(composition.overlays, plan.engineKey);
+  const overlaySizes = useOverlaySizes(edit.overlays, plan.engineKey);
 
-  const isDrawPending = plan.drawnComposition !== engineComposition;
+  const isDrawPending = plan.drawnEdit !== engineEdit;
   const keptIds = displayedIds.filter((id) => plan.isReady && (id === omittedId || isDrawPending));
   if (keptIds.length < displayedIds.length) setDisplayedIds(keptIds);
 
@@ -50,8 +50,6 @@ export function useEditorPreview(
       setDisplayedIds((ids) => (ids.includes(overlayId) ? ids : [...ids, overlayId])),
     [],
   );
-  const bitmapOverlays = composition.overlays.filter(
-    ({ id }) => id === bitmapId || keptIds.includes(id),
-  );
+  const bitmapOverlays = edit.overlays.filter(({ id }) => id === bitmapId || keptIds.includes(id));
   return { ...plan, bitmapOverlays, overlaySizes, reportBitmapDisplayed };
 }

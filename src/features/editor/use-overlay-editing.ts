@@ -2,17 +2,12 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { patchRecord } from '@/domain/composition';
-import { getNextZ } from '@/domain/overlay-rules';
-import type { Overlay } from '@/domain/records';
-import { editProject } from '@/store/project-actions';
-import type { RecordStore } from '@/store/record-store';
+import type { Overlay } from '@/domain/edit';
+import type { OverlayChanges } from '@/domain/overlay-commands';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
-import type { OverlayTransform } from './overlay-geometry';
-import type { RangeEdge, TimeRange } from './overlay-range';
-
-export type OverlayChanges = Partial<OverlayTransform & TimeRange>;
+import type { RangeEdge } from './overlay-range';
 
 export type GestureName = 'pan' | 'pinch' | 'rotation' | RangeEdge;
 
@@ -30,29 +25,12 @@ export interface OverlayEditing {
     getChanges: (initial: Overlay, current: Overlay) => OverlayChanges,
   ): void;
   endGesture(name: GestureName): void;
-}
-
-/** Stores `changes` and brings the overlay to the front. Nothing is written if nothing differs. */
-export function commitOverlay(
-  store: RecordStore,
-  overlayId: string,
-  changes: OverlayChanges = {},
-): void {
-  const storedOverlays = store.getState().overlays;
-  const overlay = storedOverlays.find(({ id }) => id === overlayId);
-  if (!overlay) return;
-  const otherOverlays = storedOverlays.filter(
-    (other) => other !== overlay && other.projectId === overlay.projectId,
-  );
-  const edited = { ...overlay, ...changes, z: Math.max(overlay.z, getNextZ(otherOverlays)) };
-  if (JSON.stringify(edited) === JSON.stringify(overlay)) return;
-  void editProject(store, overlay.projectId, ({ overlays }) => ({
-    overlays: patchRecord(overlays, overlayId, edited),
-  }));
+  /** Stores `changes` as one step. Unlike the other methods, it is not a worklet. */
+  commitChanges(overlayId: string, changes: OverlayChanges): void;
 }
 
 /** Mirrors `overlays` on the UI thread, where gestures change them. */
-export function useOverlayEditing(overlays: readonly Overlay[]): OverlayEditing {
+export function useOverlayEditing(projectId: string, overlays: readonly Overlay[]): OverlayEditing {
   const store = useRecordStore();
   const liveOverlays = useSharedValue<Record<string, Overlay>>({});
   /** The edited overlay as it was when each running gesture began. */
@@ -68,13 +46,16 @@ export function useOverlayEditing(overlays: readonly Overlay[]): OverlayEditing 
   }, [initialOverlays, liveOverlays, overlays]);
 
   const commitChanges = useCallback(
-    (overlayId: string, changes: OverlayChanges) => commitOverlay(store, overlayId, changes),
-    [store],
+    (overlayId: string, changes: OverlayChanges) => {
+      dispatchCommand(store, projectId, { type: 'updateOverlay', overlayId, changes });
+    },
+    [projectId, store],
   );
 
   return useMemo<OverlayEditing>(
     () => ({
       liveOverlays,
+      commitChanges,
       beginGesture: (name, overlayId) => {
         'worklet';
         const overlay = liveOverlays.get()[overlayId];

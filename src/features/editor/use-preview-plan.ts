@@ -2,20 +2,19 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Composition } from '@/domain/records';
+import type { Edit } from '@/domain/edit';
 import {
   convertToRenderError,
   isCancellationError,
   type RenderError,
   throwIfAborted,
 } from '@/pipeline/render-error';
-import { createRenderPlan, probeSegments } from '@/render/create-plan';
-import type { VideoSourceInfo } from '@/render/probe';
+import { createRenderPlan, probeSources, type SourceTable } from '@/render/create-plan';
 import { useServices } from '@/services/services';
 
 export interface PreviewPlanState {
-  /** The composition that the engine drew last; null until its first frame. */
-  drawnComposition: Composition | null;
+  /** The edit that the engine drew last; null until its first frame. */
+  drawnEdit: Edit | null;
   error: RenderError | null;
   /** True when the engine shows a picture. */
   isReady: boolean;
@@ -24,14 +23,11 @@ export interface PreviewPlanState {
   restartEngine(): void;
 }
 
-/** Keeps the engine's preview synchronized with `composition` while the screen is in focus. */
-export function usePreviewPlan(
-  composition: Composition,
-  playheadMs: SharedValue<number>,
-): PreviewPlanState {
+/** Keeps the engine's preview synchronized with `edit` while the screen is in focus. */
+export function usePreviewPlan(edit: Edit, playheadMs: SharedValue<number>): PreviewPlanState {
   const { engineClient, fileStorage } = useServices();
   const isFocused = useIsFocused();
-  const [drawnComposition, setDrawnComposition] = useState<Composition | null>(null);
+  const [drawnEdit, setDrawnEdit] = useState<Edit | null>(null);
   const [error, setError] = useState<RenderError | null>(null);
   const [engineKey, setEngineKey] = useState(0);
   const revokeFilesRef = useRef<(() => void) | null>(null);
@@ -43,42 +39,42 @@ export function usePreviewPlan(
   useEffect(
     () =>
       engineClient.addListener((event) => {
-        if (event.type === 'disconnected') setDrawnComposition(null);
+        if (event.type === 'disconnected') setDrawnEdit(null);
         if ('error' in event) reportError(event.error);
       }),
     [engineClient, reportError],
   );
   useEffect(() => () => revokeFilesRef.current?.(), []);
 
-  const loadPlan = useEffectEvent(async (sources: VideoSourceInfo[], signal: AbortSignal) => {
+  const loadPlan = useEffectEvent(async (sources: SourceTable, signal: AbortSignal) => {
     throwIfAborted(signal);
-    const { files, ...plan } = createRenderPlan(composition, sources);
+    const { files, ...plan } = createRenderPlan(edit, sources);
     revokeFilesRef.current?.();
     revokeFilesRef.current = engineClient.grantFiles(files);
     if (playheadMs.get() > plan.video.durationMs) playheadMs.set(plan.video.durationMs);
     // A new engine starts at 0.
-    if (!drawnComposition) {
+    if (!drawnEdit) {
       await engineClient.sendRequest('seekPreview', { timeMs: playheadMs.get() }, { signal });
     }
     setError(null);
     await engineClient.sendRequest('loadPreview', plan, { signal });
-    setDrawnComposition(composition);
+    setDrawnEdit(edit);
   });
   useEffect(() => {
     if (!isFocused) return;
     const controller = new AbortController();
-    probeSegments(fileStorage, composition, controller.signal)
+    probeSources(fileStorage, edit, controller.signal)
       .then((sources) => loadPlan(sources, controller.signal))
       .catch(reportError);
     return () => controller.abort();
-  }, [composition, engineKey, fileStorage, isFocused, reportError]);
+  }, [edit, engineKey, fileStorage, isFocused, reportError]);
 
   const restartEngine = useCallback(() => {
     setError(null);
-    setDrawnComposition(null);
+    setDrawnEdit(null);
     setEngineKey((key) => key + 1);
   }, []);
 
-  const isReady = drawnComposition !== null && error === null;
-  return { drawnComposition, error, isReady, engineKey, restartEngine };
+  const isReady = drawnEdit !== null && error === null;
+  return { drawnEdit, error, isReady, engineKey, restartEngine };
 }

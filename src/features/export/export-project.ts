@@ -1,18 +1,12 @@
-import { selectComposition } from '@/domain/composition';
+import { hashEdit } from '@/domain/edit';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
-import type { Composition } from '@/domain/records';
+import { findProject, getCurrentOutputUri } from '@/domain/project-selectors';
 import { convertToRenderError, throwIfAborted } from '@/pipeline/render-error';
-import { computeRenderHash } from '@/render/render-hash';
 import { tryDeleteFile } from '@/services/file-operations';
 import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
 import { applyStatusEvent } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
-
-/** Returns `outputUri` if it was rendered from the project as it is now, and otherwise null. */
-export function getCurrentOutputUri(composition: Composition): string | null {
-  return composition.renderHash === computeRenderHash(composition) ? composition.outputUri : null;
-}
 
 /**
  * Renders a project unless its video is current, moves its status, and returns the video's path.
@@ -27,14 +21,14 @@ export async function exportProject(
   signal: AbortSignal,
 ): Promise<string> {
   throwIfAborted(signal);
-  const composition = selectComposition(store.getState(), projectId);
-  if (!composition) throw new RangeError(`projectId (${projectId}) has no record`);
+  const project = findProject(store.getState(), projectId);
+  if (!project) throw new RangeError(`projectId (${projectId}) has no record`);
 
   const cancelExport = (): void => void applyStatusEvent(store, projectId, 'cancel');
   signal.addEventListener('abort', cancelExport);
-  const currentOutputUri = getCurrentOutputUri(composition);
+  const currentOutputUri = getCurrentOutputUri(project);
   // Reopening a finished video writes nothing, so that a kill cannot turn it into a draft.
-  const isRendered = composition.status === 'rendered' && currentOutputUri !== null;
+  const isRendered = project.status === 'rendered' && currentOutputUri !== null;
   if (!isRendered) void applyStatusEvent(store, projectId, 'export');
   try {
     const isReusable =
@@ -51,12 +45,12 @@ export async function exportProject(
     await requireFreeSpace(fileStorage, MIN_EXPORT_FREE_BYTES);
     throwIfAborted(signal);
     onProgress(0);
-    const { outputUri } = await videoRenderer.render(composition, onProgress, signal);
+    const { outputUri } = await videoRenderer.render(project.edit, onProgress, signal);
     if (signal.aborted) await tryDeleteFile(fileStorage, outputUri);
     throwIfAborted(signal);
     await applyStatusEvent(store, projectId, 'succeed', {
       outputUri,
-      renderHash: computeRenderHash(composition),
+      renderHash: hashEdit(project.edit),
       savedToLibraryAt: null,
     });
     return outputUri;

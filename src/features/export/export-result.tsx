@@ -9,6 +9,7 @@ import { LoopingVideo } from '@/components/looping-video';
 import { Touchable } from '@/components/touchable';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import type { Project } from '@/domain/records';
+import { getDurationMs } from '@/domain/timeline';
 import { PostButton } from '@/features/posts/post-button';
 
 import { ExportLayout } from './export-layout';
@@ -53,7 +54,11 @@ export function ExportResult({
           testID="edit-video-button"
           onPress={onEdit}
         />
-        <VideoSummary key={videoPath} videoPath={videoPath} durationMs={project.totalDurationMs} />
+        <VideoSummary
+          key={videoPath}
+          videoPath={videoPath}
+          durationMs={getDurationMs(project.edit)}
+        />
         <IconButton
           icon={House}
           label="Home"

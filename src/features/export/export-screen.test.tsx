@@ -1,14 +1,15 @@
+import { videoPlayers } from '@dev/jest/native-video';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { editProject } from '@/store/project-actions';
+import { dispatchCommand } from '@/store/edit-actions';
 import { createFakeEngineView } from '@dev/fakes/fake-engine';
 import { createFakeRenderer } from '@dev/fakes/fake-renderer';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { openExport, pressButton } from '@dev/jest/export-actions';
-import { videoPlayers } from '@dev/jest/native-video';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { getRows, readStoredRows } from '@dev/jest/seed-records';
 
 const RENDER_DURATION_MS = 10_000;
 
@@ -39,7 +40,7 @@ function listRenders({ fileStorage }) {
 }
 
 async function readStoredStatus(services) {
-  return (await readStoredRecords(services)).projects[0].status;
+  return (await readStoredRows(services)).projects[0].status;
 }
 
 function reopenExport(projectId) {
@@ -197,7 +198,11 @@ describe('a finished video', () => {
   it('is reused after an edit that was reverted', async () => {
     const { services, store, projectId } = await restartAfterExport();
     for (const splitId of ['two', 'none']) {
-      await act(() => editProject(store, projectId, () => ({ splitId })));
+      await act(
+        () =>
+          dispatchCommand(store, projectId, { type: 'updateEffects', changes: { splitId } })
+            .isSaved,
+      );
     }
     reopenExport(projectId);
     await advanceTime();
@@ -209,11 +214,15 @@ describe('a finished video', () => {
   it('is replaced and deleted by the export that follows an edit', async () => {
     const { services, store, projectId } = await restartAfterExport();
     const supersededPaths = listRenders(services);
-    await act(() => editProject(store, projectId, () => ({ splitId: 'two' })));
+    await act(
+      () =>
+        dispatchCommand(store, projectId, { type: 'updateEffects', changes: { splitId: 'two' } })
+          .isSaved,
+    );
     reopenExport(projectId);
     await advanceTime(RENDER_DURATION_MS);
 
-    expect(listRenders(services)).toEqual([store.getState().projects[0].outputUri]);
+    expect(listRenders(services)).toEqual([getRows(store).projects[0].outputUri]);
     expect(listRenders(services)).not.toEqual(supersededPaths);
   });
 

@@ -11,19 +11,25 @@ import { HomeRedirect } from '@/components/home-redirect';
 import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { describeRenderError, isPermanentFileError } from '@/render/error-messages';
-import { useComposition } from '@/store/use-records';
+import { useServices } from '@/services/services';
+import { obtainEditableProjectId } from '@/store/project-actions';
+import { useProject, useRecordStore } from '@/store/use-records';
 
 import { ExportProgress } from './export-progress';
 import { ExportResult } from './export-result';
 import { useExportJob } from './use-export-job';
 
-function ExportContent({ composition }: { composition: Composition }): ReactElement {
-  const { job, retryExport } = useExportJob(composition);
+function ExportContent({ project }: { project: Project }): ReactElement {
+  const { job, retryExport } = useExportJob(project);
   const { closeScreen, continueToScreen } = useScreenNavigation();
-  const openEditor = (): void => continueToScreen('/editor', { projectId: composition.id });
+  const { createId } = useServices();
+  const store = useRecordStore();
+  const openEditor = (): void =>
+    continueToScreen('/editor', { projectId: obtainEditableProjectId(store, project, createId) });
 
   switch (job.status) {
     case 'running':
@@ -31,7 +37,7 @@ function ExportContent({ composition }: { composition: Composition }): ReactElem
         // The key gives each attempt a new engine.
         <ExportProgress
           key={job.attemptId}
-          coverPath={composition.segments[0].thumbnailUri}
+          coverPath={findFirstThumbnailUri(project)}
           fraction={job.fraction}
           remainingMs={job.remainingMs}
           onCancel={closeScreen}
@@ -48,7 +54,7 @@ function ExportContent({ composition }: { composition: Composition }): ReactElem
     case 'finished':
       return (
         <ExportResult
-          project={composition}
+          project={project}
           videoPath={job.outputUri}
           onEdit={openEditor}
           onDone={() => continueToScreen('/')}
@@ -62,7 +68,7 @@ function ExportContent({ composition }: { composition: Composition }): ReactElem
         <MessageState
           icon={isBlocked ? HardDrive : TriangleAlert}
           title={isBlocked ? 'Not enough space' : 'Could not export'}
-          message={describeRenderError(job.error, composition)}>
+          message={describeRenderError(job.error, project.edit)}>
           <Button
             label="Retry"
             icon={RotateCw}
@@ -84,13 +90,13 @@ function ExportContent({ composition }: { composition: Composition }): ReactElem
 
 export function ExportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const composition = useComposition(projectId);
+  const project = useProject(projectId);
   const { closeScreen } = useScreenNavigation();
-  if (!composition || composition.segments.length === 0) return <HomeRedirect />;
+  if (!project || project.edit.segments.length === 0) return <HomeRedirect />;
   return (
     <Screen>
       <ScreenHeader title="Export" onBack={closeScreen} />
-      <ExportContent key={projectId} composition={composition} />
+      <ExportContent key={projectId} project={project} />
     </Screen>
   );
 }

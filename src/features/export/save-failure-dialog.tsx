@@ -33,13 +33,13 @@ export function SaveFailureDialog({
 }: SaveFailureDialogProps): ReactElement {
   const { openScreen } = useScreenNavigation();
   const project = useRecords((records) => {
-    const video = identifyVideo(records, videoPath);
-    return records.projects.find(({ id }) => id === video?.projectId);
+    const videoKey = identifyVideo(records, videoPath);
+    return records.projects.find(({ outputUri }) => videoKey !== null && outputUri === videoKey);
   });
 
   function renderActions(): ReactElement | null {
     if (failure.status === 'fileMissing') {
-      if (!project || project.totalDurationMs === 0) return null;
+      if (!project || project.edit.segments.length === 0) return null;
       const exportAgain = (): void => {
         onDismiss();
         if (onExportAgain) onExportAgain();

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { createPost } from '@/features/posts/post-actions';
-import { deleteProject, editProject } from '@/store/project-actions';
+import { dispatchCommand } from '@/store/edit-actions';
+import { deleteProject } from '@/store/project-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { openExport, pressButton } from '@dev/jest/export-actions';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { getRows, readStoredRows } from '@dev/jest/seed-records';
 
 const SAVE_DURATION_MS = 2000;
 
@@ -82,17 +83,19 @@ it('remembers Saved across a restart, and asks before a second copy', async () =
 
 it('shares Saved with a post, which keeps it when an edit and an export reset it', async () => {
   const services = createServices();
-  const { store, projectId } = await openExport(services, { segments: [{}, {}] });
+  const { store, projectId } = await openExport(services, { segments: [{}, { id: 'last' }] });
   await act(() => createPost(services, store, projectId));
   await pressButton('Save to Library', SAVE_DURATION_MS);
   await pressButton('Home');
 
-  await act(() => editProject(store, projectId, ({ segments }) => ({ segments: [segments[0]] })));
+  await act(
+    () => dispatchCommand(store, projectId, { type: 'removeSegment', segmentId: 'last' }).isSaved,
+  );
   await navigateTo(`/export?projectId=${projectId}`);
 
   expect(getSaveButton()).toHaveTextContent('Save to Library');
-  expect(await readStoredRecords(services)).toMatchObject({
-    projects: [{ savedToLibraryAt: null }],
+  expect(await readStoredRows(services)).toMatchObject({
+    projects: [{ savedToLibraryAt: null }, { savedToLibraryAt: expect.any(String) }],
     posts: [{ savedToLibraryAt: expect.any(String) }],
   });
 });
@@ -101,7 +104,7 @@ it('saves the file of a post from the Post Viewer, and marks its project too', a
   const services = createServices();
   const { store, getProject } = await openExport(services);
   await pressButton('Post to Profile');
-  const [post] = store.getState().posts;
+  const [post] = getRows(store).posts;
   await navigateTo(`/post?postId=${post.id}`);
 
   await pressButton('Save to Library');

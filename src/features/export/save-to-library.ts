@@ -61,15 +61,15 @@ export async function saveToLibrary(
   store: RecordStore,
   videoPath: string,
 ): Promise<SaveResult> {
-  const video = identifyVideo(store.getState(), videoPath);
-  if (!video) return { status: 'fileMissing' };
-  const unregisterSave = registerSave(store, video);
+  const videoKey = identifyVideo(store.getState(), videoPath);
+  if (!videoKey) return { status: 'fileMissing' };
+  const unregisterSave = registerSave(store, videoKey);
   const releaseFile = store.retainFiles([videoPath]);
   try {
     const failure = await copyToLibrary(services, videoPath);
     if (failure) return failure;
     const isRecordSaved = await store.updateRecords((records) =>
-      markVideoSaved(records, video, new Date().toISOString()),
+      markVideoSaved(records, videoKey, new Date().toISOString()),
     );
     return { status: 'saved', isRecordSaved };
   } finally {

@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useReducer } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
-import type { Composition } from '@/domain/records';
+import { getCurrentOutputUri } from '@/domain/project-selectors';
+import type { Project } from '@/domain/records';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useWakeLock } from '@/hooks/use-wake-lock';
 import { convertToRenderError } from '@/pipeline/render-error';
@@ -11,19 +12,19 @@ import { useRecordStore } from '@/store/use-records';
 import { logError } from '@/utils/log-error';
 
 import { createExportJob, type ExportJob, reduceExportJob } from './export-job';
-import { exportProject, getCurrentOutputUri } from './export-project';
+import { exportProject } from './export-project';
 
 /**
  * Exports the project while the screen is in focus. Leaving the screen cancels the export, and
  * leaving the app cancels it until the app returns.
  */
-export function useExportJob(composition: Composition): { job: ExportJob; retryExport(): void } {
+export function useExportJob(project: Project): { job: ExportJob; retryExport(): void } {
   const services = useServices();
   const store = useRecordStore();
   const [job, dispatchEvent] = useReducer(reduceExportJob, null, () =>
-    createExportJob(getCurrentOutputUri(composition)),
+    createExportJob(getCurrentOutputUri(project)),
   );
-  const projectId = composition.id;
+  const projectId = project.id;
   const { attemptId } = job;
   const isEnabled = useIsFocused() && job.status !== 'suspended';
 

@@ -1,49 +1,41 @@
-import type { Project, Records } from '@/domain/records';
-
+import { findProject } from '@/domain/project-selectors';
+import type { Post, Records } from '@/domain/records';
 type VideoRecords = Pick<Records, 'projects' | 'posts'>;
 
-/** A project's output and the posts made from it are separate files of one video. */
-export interface VideoIdentity {
-  projectId: string;
-  renderHash: string | null;
+/** Returns the post that has `videoPath`, or whose project has it as its output. */
+function findPost({ projects, posts }: VideoRecords, videoPath: string): Post | undefined {
+  const projectIds = projects
+    .filter(({ outputUri }) => outputUri === videoPath)
+    .map(({ id }) => id);
+  return posts.find((post) => post.videoUri === videoPath || projectIds.includes(post.projectId));
 }
 
-/** Returns null when `videoPath` is neither a project's `outputUri` nor a post's `videoUri`. */
-export function identifyVideo(
-  { projects, posts }: VideoRecords,
-  videoPath: string,
-): VideoIdentity | null {
-  const project = projects.find(({ outputUri }) => outputUri === videoPath);
-  if (project) return identifyOutput(project);
-  return posts.find(({ videoUri }) => videoUri === videoPath) ?? null;
-}
-
-function identifyOutput({ id, renderHash }: Project): VideoIdentity {
-  return { projectId: id, renderHash };
-}
-
-export function isSameVideo(first: VideoIdentity, second: VideoIdentity | null): boolean {
-  return first.projectId === second?.projectId && first.renderHash === second.renderHash;
+/**
+ * Returns a key that a project's output shares with the post made from it; null when `videoPath`
+ * is neither a project's `outputUri` nor a post's `videoUri`.
+ */
+export function identifyVideo(records: VideoRecords, videoPath: string): string | null {
+  if (records.projects.some(({ outputUri }) => outputUri === videoPath)) return videoPath;
+  const post = findPost(records, videoPath);
+  return post ? (findProject(records, post.projectId)?.outputUri ?? videoPath) : null;
 }
 
 export function isVideoSaved(records: VideoRecords, videoPath: string): boolean {
-  const video = identifyVideo(records, videoPath);
-  return [
-    ...records.projects.filter((project) => isSameVideo(identifyOutput(project), video)),
-    ...records.posts.filter((post) => isSameVideo(post, video)),
-  ].some(({ savedToLibraryAt }) => savedToLibraryAt !== null);
+  const project = records.projects.find(({ outputUri }) => outputUri === videoPath);
+  return Boolean(project?.savedToLibraryAt ?? findPost(records, videoPath)?.savedToLibraryAt);
 }
 
-/** Sets `savedToLibraryAt` on every record that holds `video`. */
+/** Sets `savedToLibraryAt` on every record that holds the video with the key `videoKey`. */
 export function markVideoSaved(
-  { projects, posts }: VideoRecords,
-  video: VideoIdentity,
+  records: VideoRecords,
+  videoKey: string,
   savedToLibraryAt: string,
 ): VideoRecords {
+  const savedPost = findPost(records, videoKey);
   return {
-    projects: projects.map((project) =>
-      isSameVideo(identifyOutput(project), video) ? { ...project, savedToLibraryAt } : project,
+    projects: records.projects.map((project) =>
+      project.outputUri === videoKey ? { ...project, savedToLibraryAt } : project,
     ),
-    posts: posts.map((post) => (isSameVideo(post, video) ? { ...post, savedToLibraryAt } : post)),
+    posts: records.posts.map((post) => (post === savedPost ? { ...post, savedToLibraryAt } : post)),
   };
 }

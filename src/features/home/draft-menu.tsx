@@ -17,7 +17,7 @@ import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { deleteProject } from '@/store/project-actions';
-import { useRecords, useRecordStore } from '@/store/use-records';
+import { useRecordStore } from '@/store/use-records';
 import { formatWeekdayTime } from '@/utils/format-date';
 
 const ENTERING_ANIMATION = FadeIn.duration(150);
@@ -54,7 +54,6 @@ export function DraftMenu({ project, onClose }: DraftMenuProps): ReactElement {
   const { openScreen } = useScreenNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const hasPost = useRecords(({ posts }) => posts.some((post) => post.projectId === project.id));
   const [isConfirming, setIsConfirming] = useState(false);
   useHardwareBack(onClose);
 
@@ -67,11 +66,7 @@ export function DraftMenu({ project, onClose }: DraftMenuProps): ReactElement {
     return (
       <ConfirmDialog
         title="Delete this draft?"
-        message={
-          hasPost
-            ? 'Its clips and edits are deleted for good; what you posted stays, but can’t be edited again.'
-            : 'Its clips and edits are deleted for good.'
-        }
+        message="Its clips and edits are deleted for good."
         confirmLabel="Delete"
         onConfirm={() => void deleteProject(store, project.id)}
         onDismiss={onClose}

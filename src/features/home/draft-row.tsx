@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
-import type { Project, Segment } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { getDurationMs } from '@/domain/timeline';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { formatCount, formatMinutesSeconds } from '@/utils/format';
@@ -15,16 +16,15 @@ import { useMissingFileCount } from './use-missing-file-count';
 
 interface DraftRowProps {
   project: Project;
-  segments: readonly Segment[];
   onOpenMenu(project: Project): void;
 }
 
 export const DraftRow = memo(function DraftRow({
   project,
-  segments,
   onOpenMenu,
 }: DraftRowProps): ReactElement {
   const { openScreen } = useScreenNavigation();
+  const { segments } = project.edit;
   const missingCount = useMissingFileCount(segments.map(({ fileUri }) => fileUri));
   // The day is relative to the current date, which can change while the app is in the background.
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
@@ -32,19 +32,21 @@ export const DraftRow = memo(function DraftRow({
   const title = formatWeekdayTime(project.updatedAt);
   const details = [
     formatCount(segments.length, 'clip'),
-    formatMinutesSeconds(project.totalDurationMs),
+    formatMinutesSeconds(getDurationMs(project.edit)),
     formatDay(project.updatedAt),
   ];
 
   return (
     <ProjectCard
-      segments={segments}
+      project={project}
       title={title}
       detail={details.join(' · ')}
       warning={missingCount > 0 ? `${formatCount(missingCount, 'clip')} missing` : undefined}
       testID="draft-card"
       style={styles.card}
-      onPress={() => openScreen('/editor', { projectId: project.id })}>
+      onPress={() =>
+        openScreen(segments.length > 0 ? '/editor' : '/camera', { projectId: project.id })
+      }>
       <IconButton
         icon={Ellipsis}
         label={`Options for the draft from ${title}`}

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
-import { groupByProjectId, selectDrafts } from '@/domain/composition';
+import { selectDrafts } from '@/domain/project-selectors';
 import type { Project } from '@/domain/records';
 import { useRecords } from '@/store/use-records';
 
@@ -41,8 +41,6 @@ export function HomeList({
 }: HomeListProps): ReactElement {
   const posts = useRecords((records) => records.posts);
   const projects = useRecords((records) => records.projects);
-  const segments = useRecords((records) => records.segments);
-  const segmentsByProject = useMemo(() => groupByProjectId(segments), [segments]);
   const postRows = useMemo(() => createPostRows(posts), [posts]);
   const { draftRows, pendingProjects } = useMemo(
     () => ({
@@ -61,13 +59,7 @@ export function HomeList({
 
   function renderRow({ item: row }: ListRenderItemInfo<HomeRow>): ReactElement {
     if (row.kind === 'posts') return <PostRow posts={row.posts} />;
-    return (
-      <DraftRow
-        project={row.project}
-        segments={segmentsByProject.get(row.project.id) ?? []}
-        onOpenMenu={onOpenDraftMenu}
-      />
-    );
+    return <DraftRow project={row.project} onOpenMenu={onOpenDraftMenu} />;
   }
 
   return (
@@ -83,7 +75,7 @@ export function HomeList({
       ListHeaderComponent={
         <>
           <ProfileSummary />
-          <PendingExports projects={pendingProjects} segmentsByProject={segmentsByProject} />
+          <PendingExports projects={pendingProjects} />
           <HomeTabs
             selectedTab={selectedTab}
             draftCount={draftRows.length}

@@ -1,6 +1,5 @@
-import { groupByProjectId } from '@/domain/composition';
+import { selectDrafts } from '@/domain/project-selectors';
 import type { Post, Project, Records } from '@/domain/records';
-import { findCurrentPost } from '@/features/posts/post-actions';
 
 export const GRID_COLUMN_COUNT = 3;
 
@@ -31,12 +30,8 @@ export function selectPendingExports({
   projects,
   posts,
 }: Pick<Records, 'projects' | 'posts'>): Project[] {
-  const postsByProject = groupByProjectId(posts);
-  const pendingProjects = projects.filter(
-    (project) =>
-      project.status === 'rendered' &&
-      project.savedToLibraryAt === null &&
-      !findCurrentPost(postsByProject.get(project.id) ?? [], project),
+  const pendingProjects = selectDrafts({ projects, posts }).filter(
+    ({ status, savedToLibraryAt }) => status === 'rendered' && savedToLibraryAt === null,
   );
   // The filename of `outputUri` holds the time of the export.
   return pendingProjects.sort((first, second) =>

@@ -7,7 +7,7 @@ import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 import { seedPost, seedRenderedProject } from '@dev/jest/seed-posts';
-import { readStoredRecords, seedProject, writeStoredRecords } from '@dev/jest/seed-records';
+import { getRows, readStoredRows, seedProject, writeStoredRecords } from '@dev/jest/seed-records';
 
 let services;
 beforeEach(() => {
@@ -89,7 +89,7 @@ it.each([
   await pressButton(/^Video,/);
   fireEvent.press(screen.getByTestId('like-button'));
   await advanceTime();
-  const { profiles, segments } = store.getState();
+  const { profiles, segments } = getRows(store);
   view.unmount();
 
   fileStorage.resolveUri = async (path) =>
@@ -121,16 +121,14 @@ describe('Drafts', () => {
     expect(screen.getByText(/^Your clips are in Drafts/)).toBeOnTheScreen();
     await selectTab('Drafts, 1');
     await pressButton(/1 clip · 0:02/);
-    expect(view.getPathnameWithParams()).toBe(
-      `/editor?projectId=${store.getState().projects[0].id}`,
-    );
+    expect(view.getPathnameWithParams()).toBe(`/editor?projectId=${getRows(store).projects[0].id}`);
   });
 
   it('updates a draft’s day when the app resumes after midnight', async () => {
     await seedProject(services);
     const { store } = await renderApp(services, '/?tab=drafts');
     await changeAppState('background');
-    jest.setSystemTime(addDays(store.getState().projects[0].updatedAt, 1));
+    jest.setSystemTime(addDays(getRows(store).projects[0].updatedAt, 1));
     await changeAppState('active');
     expect(screen.getByTestId('draft-card')).toHaveTextContent(/Yesterday$/);
     jest.setSystemTime(jest.getRealSystemTime());
@@ -140,14 +138,14 @@ describe('Drafts', () => {
     await seedRenderedProject(services);
     await renderApp(services, '/?tab=drafts');
     for (const answer of ['Cancel', 'Delete']) {
-      expect((await readStoredRecords(services)).segments).toHaveLength(1);
+      expect((await readStoredRows(services)).segments).toHaveLength(1);
       await pressButton(/^Options/);
       await pressButton('Delete');
       await pressButton(answer);
     }
 
     expect(screen.getByText('No drafts')).toBeOnTheScreen();
-    expect(await readStoredRecords(services)).toMatchObject({ projects: [], segments: [] });
+    expect(await readStoredRows(services)).toMatchObject({ projects: [], segments: [] });
     expect([...services.fileStorage.files.keys()]).toEqual([]);
   });
 
@@ -159,7 +157,7 @@ describe('Drafts', () => {
     await pressButton(/^Options/);
     await pressButton('Delete');
     await pressButton('Delete');
-    expect((await readStoredRecords(services)).projects).toEqual([]);
+    expect((await readStoredRows(services)).projects).toEqual([]);
   });
 
   it('closes the menu with the platform’s back action', async () => {

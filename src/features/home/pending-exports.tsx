@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import type { Project, Segment } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { getDurationMs } from '@/domain/timeline';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { formatMinutesSeconds } from '@/utils/format';
@@ -12,29 +13,25 @@ import { ProjectCard } from './project-card';
 
 interface PendingExportsProps {
   projects: readonly Project[];
-  segmentsByProject: ReadonlyMap<string, readonly Segment[]>;
 }
 
 /**
  * Puts each finished video that is neither saved nor posted one tap from Home. iOS can restart the
  * app when the user leaves the Export screen to grant photo library access.
  */
-export function PendingExports({
-  projects,
-  segmentsByProject,
-}: PendingExportsProps): ReactElement | null {
+export function PendingExports({ projects }: PendingExportsProps): ReactElement | null {
   const { openScreen } = useScreenNavigation();
   const palette = usePalette();
 
-  function renderCard({ id, totalDurationMs }: Project, style: ViewStyle): ReactElement {
+  function renderCard(project: Project, style: ViewStyle): ReactElement {
     return (
       <ProjectCard
-        segments={segmentsByProject.get(id) ?? []}
+        project={project}
         title="Your video is ready"
-        detail={`${formatMinutesSeconds(totalDurationMs)} · Save, share or post it`}
+        detail={`${formatMinutesSeconds(getDurationMs(project.edit))} · Save, share or post it`}
         testID="pending-export-card"
         style={style}
-        onPress={() => openScreen('/export', { projectId: id })}>
+        onPress={() => openScreen('/export', { projectId: project.id })}>
         <View style={styles.chevron}>
           <ChevronRight size={22} color={palette.accent} />
         </View>

@@ -70,7 +70,7 @@ export const PostRow = memo(function PostRow({ posts }: { posts: Post[] }): Reac
         const post = posts.at(columnIndex);
         return (
           <View key={post?.id ?? columnIndex} style={styles.cell}>
-            {post && <PostTile post={post} />}
+            {post && <PostTile key={post.thumbnailUri} post={post} />}
           </View>
         );
       })}

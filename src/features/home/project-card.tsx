@@ -6,12 +6,12 @@ import { AppText } from '@/components/app-text';
 import { StoredImage } from '@/components/stored-image';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { usePalette } from '@/hooks/use-palette';
 
 interface ProjectCardProps extends Pick<TouchableProps, 'onPress' | 'style' | 'testID'> {
-  /** The first in playback order supplies the cover. */
-  segments: readonly Segment[];
+  project: Project;
   title: string;
   detail: string;
   warning?: string;
@@ -20,7 +20,7 @@ interface ProjectCardProps extends Pick<TouchableProps, 'onPress' | 'style' | 't
 }
 
 export function ProjectCard({
-  segments,
+  project,
   title,
   detail,
   warning,
@@ -36,7 +36,7 @@ export function ProjectCard({
         {...touchableProps}
         style={[styles.card, { backgroundColor: palette.surface }]}>
         <StoredImage
-          path={segments.find(({ order }) => order === 0)?.thumbnailUri ?? null}
+          path={findFirstThumbnailUri(project)}
           fallback={<Film size={20} color={palette.secondaryText} />}
           style={styles.cover}
         />

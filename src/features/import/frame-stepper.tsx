@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { RADII } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Segment, TrimEdge } from '@/domain/edit';
 import { usePalette } from '@/hooks/use-palette';
 
 import { EDGE_NAMES, formatFrameTime } from './import-messages';
-import { type Direction, shiftTrim, type TrimEdge } from './trim-range';
+import { type Direction, shiftTrim } from './trim-range';
 import type { SegmentActions } from './use-segment-selection';
 
 const REPEAT_DELAY_MS = 350;

@@ -1,12 +1,11 @@
+import type { Rejection } from '@/domain/command-result';
+import type { Segment, TrimEdge } from '@/domain/edit';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
-import type { Segment } from '@/domain/records';
 import type { RenderError } from '@/pipeline/render-error';
 import { describeFileError, ENGINE_UNSUPPORTED_MESSAGE } from '@/render/error-messages';
-import { formatSeconds, formatTimecode } from '@/utils/format';
+import { formatTimecode } from '@/utils/format';
 
-import type { TrimEdge } from './trim-range';
-
-export type RefusalCause = 'tooShort' | 'noTimeLeft' | RenderError;
+export type RefusalCause = Rejection | RenderError;
 
 const LIMIT_NAME = `the ${MAX_PROJECT_DURATION_MS / 1000}-second limit`;
 
@@ -20,18 +19,13 @@ export function getSegmentName({ fileName, camera }: Segment): string {
 
 /** Formats as `m:ss.hh`, which tells adjacent frames apart. */
 export function formatFrameTime(timeMs: number): string {
-  return `${formatTimecode(timeMs)}${Math.floor(timeMs / 10) % 10}`;
-}
-
-export function describeClamp({ fileName, effectiveMs }: Segment): string {
-  const subject = fileName === null ? 'The clip' : `“${fileName}”`;
-  return `${subject} was trimmed to ${formatSeconds(effectiveMs)} to fit ${LIMIT_NAME}.`;
+  return formatTimecode(timeMs, 2);
 }
 
 export function describeRefusal(fileName: string, cause: RefusalCause): string {
   const subject = `“${fileName}”`;
   if (cause === 'tooShort') return `${subject} is shorter than half a second.`;
-  if (cause === 'noTimeLeft') return `${subject} was left out: your video is at ${LIMIT_NAME}.`;
+  if (typeof cause === 'string') return `${subject} was left out: your video is at ${LIMIT_NAME}.`;
   switch (cause.code) {
     case 'insufficientSpace':
       return `${subject} does not fit in the free space on this device.`;

@@ -5,31 +5,24 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { ConfirmDialog } from '@/components/dialog';
+import { HistoryButtons } from '@/components/history-buttons';
 import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
-import { useComposition, useRecordStore } from '@/store/use-records';
+import { useProject } from '@/store/use-records';
 
 import { FrameStepper } from './frame-stepper';
 import { ImportProgress } from './import-progress';
 import { RefusalList } from './refusal-list';
 import { RunningTotal } from './running-total';
-import { removeSegment } from './segment-edits';
 import { SegmentList } from './segment-list';
 import { SegmentPreview } from './segment-preview';
 import { useSegmentSelection } from './use-segment-selection';
 import { useVideoImport } from './use-video-import';
-
-const REMOVAL_MESSAGES: Record<Segment['sourceType'], string> = {
-  camera: 'This recording will be deleted for good.',
-  import: 'The original video in your library is not affected.',
-};
 
 /**
  * Adds, trims, reorders and removes the clips of the project `projectId`, or of a new one without
@@ -44,14 +37,13 @@ export function ImportScreen(): ReactElement {
   const palette = usePalette();
   const router = useRouter();
   const { closeScreen, continueToScreen } = useScreenNavigation();
-  const store = useRecordStore();
   const selection = useSegmentSelection(
-    useComposition(projectId)?.segments ?? [],
+    projectId,
+    useProject(projectId)?.edit.segments ?? [],
     params.segmentId ?? null,
   );
   const { segments, selectedSegment, previewMode, actions } = selection;
   const { state, startImport, dismissRefusals } = useVideoImport(projectId, opensPicker);
-  const [segmentToRemove, setSegmentToRemove] = useState<Segment | null>(null);
   const isBusy = state.phase !== 'idle';
   const isEmpty = !isBusy && segments.length === 0;
 
@@ -74,7 +66,10 @@ export function ImportScreen(): ReactElement {
     <Screen>
       {/* The back swipe on iOS would take over a drag of a trim handle. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <ScreenHeader title={opensPicker ? 'Import' : 'Clips'} onBack={closeScreen}>
+      <ScreenHeader
+        title={opensPicker ? 'Import' : 'Clips'}
+        onBack={closeScreen}
+        toolbar={<HistoryButtons projectId={projectId} />}>
         {!isEmpty && (
           <Button
             label="Add"
@@ -96,7 +91,7 @@ export function ImportScreen(): ReactElement {
             <SegmentPreview
               key={selectedSegment.id}
               segment={selectedSegment}
-              mode={segmentToRemove ? 'paused' : previewMode}
+              mode={previewMode}
               onModeChange={(mode) => actions.selectSegment(selectedSegment.id, mode)}
             />
           )}
@@ -125,7 +120,7 @@ export function ImportScreen(): ReactElement {
         </MessageState>
       ) : (
         <>
-          <SegmentList selection={selection} onRemove={setSegmentToRemove} />
+          <SegmentList projectId={projectId} selection={selection} />
           <View style={[styles.footer, { borderColor: palette.hairline }]}>
             <RunningTotal segments={segments} />
             <Button
@@ -137,15 +132,6 @@ export function ImportScreen(): ReactElement {
             />
           </View>
         </>
-      )}
-      {segmentToRemove && (
-        <ConfirmDialog
-          title={`Remove clip ${segmentToRemove.order + 1}?`}
-          message={REMOVAL_MESSAGES[segmentToRemove.sourceType]}
-          confirmLabel="Remove"
-          onConfirm={() => void removeSegment(store, segmentToRemove)}
-          onDismiss={() => setSegmentToRemove(null)}
-        />
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
-import { readStoredRecords, seedProject } from '@dev/jest/seed-records';
+import { getRows, readStoredRows, seedProject } from '@dev/jest/seed-records';
 
 let services;
 
@@ -30,7 +30,7 @@ async function importFiles(contents, query = '') {
 
 /** Asserts that the stored clips have `fileNames`, and that no other imported file remains. */
 async function expectStoredSegments(fileNames) {
-  const { segments } = await readStoredRecords(services);
+  const { segments } = await readStoredRows(services);
   expect(segments.map(({ fileName }) => fileName)).toEqual(fileNames);
   expect(await services.fileStorage.listFiles('imports')).toEqual(
     segments.filter(({ sourceType }) => sourceType === 'import').map(({ fileUri }) => fileUri),
@@ -64,7 +64,7 @@ it('clamps the clip that passes the limit, and names those that are left out', a
   await importFiles({ 'a.mp4': 3000, 'b.mp4': 1000, 'c.mp4': 1000 }, `&projectId=${projectId}`);
 
   const [, clamped] = await expectStoredSegments([null, 'a.mp4']);
-  expect(clamped).toMatchObject({ trimEndMs: 2000, unclampedTrimEndMs: 3000 });
+  expect(clamped).toMatchObject({ trimEndMs: 2000, sourceDurationMs: 3000 });
   expect(screen.getByTestId('notice')).toHaveTextContent(/“a.mp4” was trimmed to 2.0s/);
   expect(screen.getByTestId('refusal-list')).toHaveTextContent(
     /“b.mp4” was left out.*“c.mp4” was left out/,
@@ -134,7 +134,7 @@ it('returns to Home, with no project, when the first picker is cancelled', async
   await pressButton('Import videos', 100);
   expect(pickVideos).toHaveBeenCalledTimes(1);
   expect(view.getPathname()).toBe('/');
-  expect(store.getState().projects).toEqual([]);
+  expect(getRows(store).projects).toEqual([]);
 });
 
 it('deletes the files that are still unchecked when the user leaves', async () => {

@@ -1,7 +1,7 @@
+import type { Segment } from '@/domain/edit';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import { createSegment } from '@/domain/record-factories';
-import type { Segment } from '@/domain/records';
-import { fitSegment, getRemainingOutputMs } from '@/domain/timeline';
+import { getDurationMs, getRemainingOutputMs } from '@/domain/timeline';
 import { classifyErrors, convertToRenderError, isCancellationError } from '@/pipeline/render-error';
 import { inspectImportedVideo } from '@/render/inspect-import';
 import { deleteCachedFiles } from '@/services/cached-files';
@@ -10,9 +10,10 @@ import { DIRECTORIES, getExtension } from '@/services/file-paths';
 import { requireFreeSpace } from '@/services/free-space';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
-import { editProject } from '@/store/project-actions';
+import { displayCommandNotices } from '@/store/command-messages';
+import { executeCommand } from '@/store/edit-actions';
+import { getProjectOrDefault } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
-import { updateSegmentThumbnail } from '@/store/thumbnail-actions';
 import { logError } from '@/utils/log-error';
 
 import { describeRefusal, type RefusalCause } from './import-messages';
@@ -36,9 +37,8 @@ async function appendVideo(
   file: PickedFile,
   path: string,
 ): Promise<{ segment: Segment } | { cause: RefusalCause }> {
-  const getTotalDurationMs = (): number =>
-    store.getState().projects.find(({ id }) => id === projectId)?.totalDurationMs ?? 0;
-  if (getRemainingOutputMs(getTotalDurationMs()) === 0) return { cause: 'noTimeLeft' };
+  const { edit } = getProjectOrDefault(store, projectId);
+  if (getRemainingOutputMs(getDurationMs(edit)) === 0) return { cause: 'durationLimitReached' };
 
   try {
     // The picker's copy already occupies its space, so a file larger than the free space is
@@ -47,12 +47,11 @@ async function appendVideo(
     await classifyErrors('writeFailed', path, () => fileStorage.moveFromCache(file.cacheUri, path));
     const { durationMs } = await inspectImportedVideo(fileStorage, engineClient, path, signal);
     const source = { fileUri: path, fileName: file.name, sourceDurationMs: durationMs };
-    const { outcome, segment } = fitSegment(
-      createSegment({ id: createId(), projectId, ...source }),
-      getTotalDurationMs(),
-    );
-    if (!segment) return { cause: outcome };
-    await editProject(store, projectId, ({ segments }) => ({ segments: [...segments, segment] }));
+    const segment = createSegment({ id: createId(), ...source });
+    const result = executeCommand(store, projectId, { type: 'addSegment', segment });
+    if ('rejection' in result) return { cause: result.rejection };
+    displayCommandNotices(result.notices);
+    await result.isSaved;
     return { segment };
   } catch (error) {
     if (!isCancellationError(error)) logError(`Importing ${path}`, error);
@@ -69,7 +68,7 @@ export async function importVideos(
   files: readonly PickedFile[],
   onFileStart: (fileIndex: number) => void,
 ): Promise<VideoImportResult> {
-  const { services, store, signal } = job;
+  const { services, signal } = job;
   const result: VideoImportResult = { addedSegments: [], refusals: [] };
   for (const [fileIndex, file] of files.entries()) {
     if (!signal.aborted) {
@@ -78,7 +77,6 @@ export async function importVideos(
       const appended = await appendVideo(job, file, path);
       if ('segment' in appended) {
         result.addedSegments.push(appended.segment);
-        void updateSegmentThumbnail(services, store, appended.segment.id);
       } else {
         result.refusals.push(describeRefusal(file.name, appended.cause));
         await tryDeleteFile(services.fileStorage, path);

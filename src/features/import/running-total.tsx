@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { RADII, SPACING } from '@/constants/theme';
+import type { Segment } from '@/domain/edit';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
-import type { Segment } from '@/domain/records';
 import { sumEffectiveMs } from '@/domain/timeline';
 import { usePalette } from '@/hooks/use-palette';
 import { formatCount, formatMinutesSeconds, formatTimecode } from '@/utils/format';

@@ -7,15 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { Touchable } from '@/components/touchable';
-import { SPEED_LABELS } from '@/constants/speeds';
+import { formatSpeed } from '@/constants/speeds';
 import { RADII, SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Segment } from '@/domain/edit';
+import { getEffectiveMs } from '@/domain/timeline';
 import { usePalette } from '@/hooks/use-palette';
 import { formatSeconds } from '@/utils/format';
 
 import { formatFrameTime, getSegmentName } from './import-messages';
 import { TRIM_BAR_HEIGHT, TrimBar } from './trim-bar';
-import type { Direction } from './trim-range';
 import type { SegmentActions } from './use-segment-selection';
 
 const TITLE_ROW_HEIGHT = 54;
@@ -27,15 +27,17 @@ export const SEGMENT_CARD_HEIGHT =
 
 interface SegmentCardProps {
   segment: Segment;
+  index: number;
   isSelected: boolean;
   isLast: boolean;
   actions: SegmentActions;
-  onMove(segment: Segment, direction: Direction): void;
+  onMove(segment: Segment, index: number): void;
   onRemove(segment: Segment): void;
 }
 
 export const SegmentCard = memo(function SegmentCard({
   segment,
+  index,
   isSelected,
   isLast,
   actions,
@@ -43,10 +45,10 @@ export const SegmentCard = memo(function SegmentCard({
   onRemove,
 }: SegmentCardProps): ReactElement {
   const palette = usePalette();
-  const { id, order, speed, trimStartMs, trimEndMs, effectiveMs } = segment;
-  const position = order + 1;
-  const title = `${getSegmentName(segment)}${speed === 'medium' ? '' : ` · ${SPEED_LABELS[speed]}`}`;
-  const times = `${formatSeconds(effectiveMs)} · ${formatFrameTime(trimStartMs)}–${formatFrameTime(trimEndMs)}`;
+  const { id, speed, trimStartMs, trimEndMs } = segment;
+  const position = index + 1;
+  const title = `${getSegmentName(segment)}${speed === 1 ? '' : ` · ${formatSpeed(speed)}`}`;
+  const times = `${formatSeconds(getEffectiveMs(segment))} · ${formatFrameTime(trimStartMs)}–${formatFrameTime(trimEndMs)}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   const borderColor = isSelected ? palette.accent : palette.surface;
 
@@ -71,14 +73,14 @@ export const SegmentCard = memo(function SegmentCard({
         <IconButton
           icon={ArrowUp}
           label={`Move clip ${position} earlier`}
-          disabled={order === 0}
-          onPress={() => onMove(segment, -1)}
+          disabled={index === 0}
+          onPress={() => onMove(segment, index - 1)}
         />
         <IconButton
           icon={ArrowDown}
           label={`Move clip ${position} later`}
           disabled={isLast}
-          onPress={() => onMove(segment, 1)}
+          onPress={() => onMove(segment, index + 1)}
         />
         <IconButton
           icon={Trash}
@@ -86,7 +88,7 @@ export const SegmentCard = memo(function SegmentCard({
           onPress={() => onRemove(segment)}
         />
       </View>
-      <TrimBar segment={segment} actions={actions} />
+      <TrimBar segment={segment} index={index} actions={actions} />
     </View>
   );
 });

@@ -2,35 +2,39 @@ import { type ReactElement, useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Segment } from '@/domain/edit';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import { SEGMENT_CARD_HEIGHT, SegmentCard } from './segment-card';
-import { moveSegment } from './segment-edits';
-import type { Direction } from './trim-range';
 import type { SegmentSelection } from './use-segment-selection';
 
 const ROW_HEIGHT = SEGMENT_CARD_HEIGHT + SPACING.sm;
 
 interface SegmentListProps {
+  projectId: string;
   selection: SegmentSelection;
-  onRemove(segment: Segment): void;
 }
 
 /** Mounts only the cards near the viewport, because each one decodes a filmstrip. */
-export function SegmentList({ selection, onRemove }: SegmentListProps): ReactElement {
+export function SegmentList({ projectId, selection }: SegmentListProps): ReactElement {
   const { segments, selectedSegment, actions } = selection;
   const store = useRecordStore();
   const listRef = useRef<FlatList<Segment>>(null);
   const laidOutCountRef = useRef(0);
 
   const handleMove = useCallback(
-    (segment: Segment, direction: Direction) => {
-      void moveSegment(store, segment, direction);
+    (segment: Segment, index: number) => {
+      dispatchCommand(store, projectId, { type: 'moveSegment', segmentId: segment.id, index });
       actions.selectSegment(segment.id);
-      listRef.current?.scrollToIndex({ index: segment.order + direction, viewPosition: 0.5 });
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     },
-    [store, actions],
+    [projectId, store, actions],
+  );
+  const handleRemove = useCallback(
+    ({ id }: Segment) =>
+      dispatchCommand(store, projectId, { type: 'removeSegment', segmentId: id }),
+    [projectId, store],
   );
 
   function scrollToSelectedSegment(): void {
@@ -60,11 +64,12 @@ export function SegmentList({ selection, onRemove }: SegmentListProps): ReactEle
         <View style={styles.row}>
           <SegmentCard
             segment={item}
+            index={index}
             isSelected={item === selectedSegment}
             isLast={index === segments.length - 1}
             actions={actions}
             onMove={handleMove}
-            onRemove={onRemove}
+            onRemove={handleRemove}
           />
         </View>
       )}

@@ -7,8 +7,7 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { LoopingVideo } from '@/components/looping-video';
 import { SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
-import { SPEED_FACTORS } from '@/domain/timeline';
+import type { Segment } from '@/domain/edit';
 import { convertToRenderError, RenderError } from '@/pipeline/render-error';
 import { describeFileError } from '@/render/error-messages';
 import { probeVideo, type VideoSourceInfo } from '@/render/probe';
@@ -59,7 +58,7 @@ export function SegmentPreview({
         path={fileUri}
         startMs={startMs}
         endMs={endMs}
-        speedFactor={SPEED_FACTORS[speed]}
+        speedFactor={speed}
         isPaused={!isPlaying}
         stillTimeMs={stillTimesMs[mode]}
       />

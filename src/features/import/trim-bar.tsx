@@ -7,12 +7,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { RADII } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Segment, TrimEdge } from '@/domain/edit';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Filmstrip, FILMSTRIP_HEIGHT } from './filmstrip';
 import { EDGE_NAMES, formatFrameTime } from './import-messages';
-import { shiftTrim, type TrimEdge } from './trim-range';
+import { shiftTrim } from './trim-range';
 import type { SegmentActions } from './use-segment-selection';
 import { HANDLE_WIDTH, useTrimGesture } from './use-trim-gesture';
 
@@ -24,19 +24,25 @@ const MIN_ACCESSIBILITY_STEP_MS = 200;
 
 interface TrimBarProps {
   segment: Segment;
+  index: number;
   actions: SegmentActions;
 }
 
-function TrimHandle({ segment, actions, edge }: TrimBarProps & { edge: TrimEdge }): ReactElement {
+function TrimHandle({
+  segment,
+  index,
+  actions,
+  edge,
+}: TrimBarProps & { edge: TrimEdge }): ReactElement {
   const palette = usePalette();
-  const { id, order, sourceDurationMs } = segment;
+  const { id, sourceDurationMs } = segment;
   const Icon = edge === 'trimStartMs' ? ChevronLeft : ChevronRight;
   const stepMs = Math.max(MIN_ACCESSIBILITY_STEP_MS, sourceDurationMs / ACCESSIBILITY_STEP_COUNT);
   return (
     <View
       accessible
       accessibilityRole="adjustable"
-      aria-label={`${EDGE_NAMES[edge]} of clip ${order + 1}`}
+      aria-label={`${EDGE_NAMES[edge]} of clip ${index + 1}`}
       aria-valuemin={0}
       aria-valuemax={sourceDurationMs}
       aria-valuenow={segment[edge]}
@@ -53,7 +59,7 @@ function TrimHandle({ segment, actions, edge }: TrimBarProps & { edge: TrimEdge 
 }
 
 /** A filmstrip of the whole source, with the trimmed range framed between two handles. */
-export function TrimBar({ segment, actions }: TrimBarProps): ReactElement {
+export function TrimBar({ segment, index, actions }: TrimBarProps): ReactElement {
   const palette = usePalette();
   const [stripWidth, setStripWidth] = useState(1);
   const { fileUri, sourceDurationMs } = segment;
@@ -84,9 +90,9 @@ export function TrimBar({ segment, actions }: TrimBarProps): ReactElement {
         <Animated.View style={[maskStyle, styles.startMask, startMaskStyle]} />
         <Animated.View style={[maskStyle, styles.endMask, endMaskStyle]} />
         <Animated.View style={[styles.frame, frameStyle]}>
-          <TrimHandle segment={segment} actions={actions} edge="trimStartMs" />
+          <TrimHandle index={index} segment={segment} actions={actions} edge="trimStartMs" />
           <View testID="trim-range" style={[styles.range, { borderColor: palette.accent }]} />
-          <TrimHandle segment={segment} actions={actions} edge="trimEndMs" />
+          <TrimHandle index={index} segment={segment} actions={actions} edge="trimEndMs" />
         </Animated.View>
       </View>
     </GestureDetector>

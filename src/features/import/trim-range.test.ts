@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { SPEEDS } from '@/constants/speeds';
-import { computeEffectiveMs } from '@/domain/timeline';
+import { SPEEDS } from '@/domain/speeds';
+import { getEffectiveMs } from '@/domain/timeline';
 
 import { shiftTrim, snapTrim, stepTrim } from './trim-range';
 
-const SOURCE = { trimStartMs: 1000, trimEndMs: 2000, sourceDurationMs: 3000, speed: 'medium' };
+const SOURCE = { trimStartMs: 1000, trimEndMs: 2000, sourceDurationMs: 3000, speed: 1 };
 
 it('keeps any sequence of shifts inside the source and above the minimum', () => {
   const shift = fc.tuple(
@@ -14,15 +14,15 @@ it('keeps any sequence of shifts inside the source and above the minimum', () =>
   );
   fc.assert(
     fc.property(fc.constantFrom(...SPEEDS), fc.array(shift), (speed, shifts) => {
-      let source = { ...SOURCE, speed };
+      let source = { ...SOURCE, trimEndMs: 3000, speed };
       for (const [target, deltaMs] of shifts) {
-        const previousMs = computeEffectiveMs(source);
+        const previousMs = getEffectiveMs(source);
         source = { ...source, ...shiftTrim(source, target, deltaMs) };
         expect([source.trimStartMs, source.trimEndMs].every(Number.isInteger)).toBe(true);
         expect(source.trimStartMs).toBeGreaterThanOrEqual(0);
         expect(source.trimEndMs).toBeLessThanOrEqual(3000);
-        expect(computeEffectiveMs(source)).toBeGreaterThanOrEqual(500);
-        if (target === 'range') expect(computeEffectiveMs(source)).toBe(previousMs);
+        expect(getEffectiveMs(source)).toBeGreaterThanOrEqual(500);
+        if (target === 'range') expect(getEffectiveMs(source)).toBe(previousMs);
       }
     }),
   );

@@ -1,11 +1,8 @@
+import type { Segment, TrimEdge, TrimRange } from '@/domain/edit';
 import { MIN_SEGMENT_DURATION_MS } from '@/domain/limits';
-import type { Segment } from '@/domain/records';
-import { SPEED_FACTORS } from '@/domain/timeline';
 
-export type TrimEdge = 'trimStartMs' | 'trimEndMs';
 /** One edge, or both edges together. */
 export type TrimTarget = TrimEdge | 'range';
-export type TrimRange = Pick<Segment, TrimEdge>;
 export type Direction = -1 | 1;
 type TrimmedSource = TrimRange & Pick<Segment, 'sourceDurationMs' | 'speed'>;
 
@@ -18,7 +15,7 @@ export function shiftTrim(source: TrimmedSource, target: TrimTarget, deltaMs: nu
   const { trimStartMs, trimEndMs, sourceDurationMs, speed } = source;
   const movesStart = target !== 'trimEndMs';
   const movesEnd = target !== 'trimStartMs';
-  const removableMs = trimEndMs - trimStartMs - MIN_SEGMENT_DURATION_MS * SPEED_FACTORS[speed];
+  const removableMs = trimEndMs - trimStartMs - MIN_SEGMENT_DURATION_MS * speed;
   const minShiftMs = movesStart ? -trimStartMs : -removableMs;
   const maxShiftMs = movesEnd ? sourceDurationMs - trimEndMs : removableMs;
   const shiftMs = Math.min(maxShiftMs, Math.max(minShiftMs, Math.round(deltaMs)));

@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { createSegment } from '@/domain/record-factories';
-import type { Segment } from '@/domain/records';
+import type { Segment, TrimEdge, TrimRange } from '@/domain/edit';
 import { useServices } from '@/services/services';
 import { useRecordStore } from '@/store/use-records';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { type TrimChange, trimSegment } from './segment-edits';
-import { getLeadingEdge, type TrimEdge, type TrimRange, type TrimTarget } from './trim-range';
+import { getLeadingEdge, type TrimTarget } from './trim-range';
 
 /** An edge stands for a pause on the first or last frame of the range. */
 export type PreviewMode = 'playing' | 'paused' | TrimEdge;
@@ -35,6 +34,7 @@ export interface SegmentSelection {
 }
 
 export function useSegmentSelection(
+  projectId: string,
   storedSegments: readonly Segment[],
   initialSegmentId: string | null,
 ): SegmentSelection {
@@ -53,17 +53,15 @@ export function useSegmentSelection(
       previewTrim: (segmentId, target, pendingRange) =>
         setState({ segmentId, previewMode: getLeadingEdge(target), pendingRange }),
       async commitTrim(segmentId, change) {
-        await enqueueTask(() => trimSegment(services, store, segmentId, change));
+        await enqueueTask(() => trimSegment(services, store, projectId, segmentId, change));
         setState({ segmentId, previewMode: getLeadingEdge(change.target) });
       },
     };
-  }, [services, store]);
+  }, [projectId, services, store]);
 
   const { segmentId, previewMode, pendingRange } = state;
   const segments = storedSegments.map((segment) =>
-    pendingRange && segment.id === segmentId
-      ? createSegment({ ...segment, ...pendingRange })
-      : segment,
+    pendingRange && segment.id === segmentId ? { ...segment, ...pendingRange } : segment,
   );
   const selectedSegment = segments.find(({ id }) => id === segmentId) ?? segments.at(0);
   return { segments, selectedSegment, previewMode, actions };

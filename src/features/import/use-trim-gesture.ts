@@ -4,9 +4,9 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MIN_TARGET_SIZE } from '@/constants/theme';
-import type { Segment } from '@/domain/records';
+import type { Segment, TrimRange } from '@/domain/edit';
 
-import { shiftTrim, type TrimRange, type TrimTarget } from './trim-range';
+import { shiftTrim, type TrimTarget } from './trim-range';
 import type { SegmentActions } from './use-segment-selection';
 
 export const HANDLE_WIDTH = 24;

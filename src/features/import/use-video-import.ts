@@ -2,11 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useWakeLock } from '@/hooks/use-wake-lock';
 import { useServices } from '@/services/services';
-import { displayNotice } from '@/store/notice-store';
 import { useRecordStore } from '@/store/use-records';
 import { logError } from '@/utils/log-error';
 
-import { describeClamp, PICKER_FAILURE_MESSAGE } from './import-messages';
+import { PICKER_FAILURE_MESSAGE } from './import-messages';
 import { type VideoImportResult, importVideos } from './import-videos';
 
 export type ImportState =
@@ -51,11 +50,7 @@ export function useVideoImport(projectId: string, isInitiallyPicking: boolean): 
     const result = await pickAndImport(signal);
     controllerRef.current = null;
     setState({ phase: 'idle', refusals: result.refusals });
-    if (signal.aborted) return null;
-
-    const clamped = result.addedSegments.find((segment) => segment.unclampedTrimEndMs !== null);
-    if (clamped) displayNotice(describeClamp(clamped));
-    return result;
+    return signal.aborted ? null : result;
   }
 
   return { state, startImport, dismissRefusals: () => setState(IDLE_STATE) };

@@ -19,7 +19,10 @@ interface MixerSliderProps {
   maxValue: number;
   formatValue?(value: number): string;
   disabled?: boolean;
-  onChange(value: number): void;
+  /** Called during a drag. */
+  onPreview(value: number): void;
+  /** Called once, on release. */
+  onCommit(value: number): void;
 }
 
 export function MixerSlider({
@@ -29,28 +32,33 @@ export function MixerSlider({
   maxValue,
   formatValue = String,
   disabled = false,
-  onChange,
+  onPreview,
+  onCommit,
 }: MixerSliderProps): ReactElement {
   const palette = usePalette();
   const [pendingValue, setPendingValue] = useState<number | null>(null);
   const latestValueRef = useRef<number | null>(null);
-  const shownValue = pendingValue ?? value;
+  const displayedValue = pendingValue ?? value;
 
-  function flushValue(): void {
-    if (latestValueRef.current !== null) onChange(latestValueRef.current);
-    latestValueRef.current = null;
-    setPendingValue(null);
+  function clampValue(sliderValue: number): number {
+    return Math.min(maxValue, Math.max(0, Math.round(sliderValue)));
   }
 
-  function scheduleValue(sliderValue: number): void {
-    if (latestValueRef.current === null) setTimeout(flushValue, CHANGE_INTERVAL_MS);
-    latestValueRef.current = Math.min(maxValue, Math.max(0, Math.round(sliderValue)));
+  function flushPreview(): void {
+    if (latestValueRef.current !== null) onPreview(latestValueRef.current);
+    latestValueRef.current = null;
+  }
+
+  function schedulePreview(sliderValue: number): void {
+    if (latestValueRef.current === null) setTimeout(flushPreview, CHANGE_INTERVAL_MS);
+    latestValueRef.current = clampValue(sliderValue);
     setPendingValue(latestValueRef.current);
   }
 
   function commitValue(sliderValue: number): void {
-    scheduleValue(sliderValue);
-    flushValue();
+    latestValueRef.current = null;
+    setPendingValue(null);
+    onCommit(clampValue(sliderValue));
   }
 
   return (
@@ -61,12 +69,12 @@ export function MixerSlider({
       aria-disabled={disabled}
       aria-valuemin={0}
       aria-valuemax={maxValue}
-      aria-valuenow={shownValue}
-      aria-valuetext={formatValue(shownValue)}
+      aria-valuenow={displayedValue}
+      aria-valuetext={formatValue(displayedValue)}
       accessibilityActions={disabled ? [] : ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         commitValue(
-          shownValue + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,
+          displayedValue + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,
         )
       }
       style={[styles.row, disabled && styles.disabled]}>
@@ -75,7 +83,7 @@ export function MixerSlider({
       </AppText>
       <View aria-hidden style={styles.track}>
         <Slider
-          value={shownValue}
+          value={displayedValue}
           maximumValue={maxValue}
           disabled={disabled}
           tapToSeek
@@ -83,12 +91,12 @@ export function MixerSlider({
           maximumTrackTintColor={palette.hairline}
           thumbTintColor={palette.text}
           style={styles.slider}
-          onValueChange={scheduleValue}
+          onValueChange={schedulePreview}
           onSlidingComplete={commitValue}
         />
       </View>
       <AppText variant="detail" color="secondaryText" isNumeric style={styles.value}>
-        {formatValue(shownValue)}
+        {formatValue(displayedValue)}
       </AppText>
     </View>
   );

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/dialog';
+import type { AudioMix } from '@/domain/edit';
 import { MAX_VOLUME } from '@/domain/limits';
-import type { Composition, MediaItem, Project } from '@/domain/records';
+import type { MediaItem, Project } from '@/domain/records';
 import { useServices } from '@/services/services';
+import { dispatchCommand, previewCommand } from '@/store/edit-actions';
 import { removeMediaItem } from '@/store/media-item-actions';
-import { editProject } from '@/store/project-actions';
 import { useRecords, useRecordStore } from '@/store/use-records';
 import { formatMinutesSeconds } from '@/utils/format';
 
@@ -15,21 +16,25 @@ import { MixerSlider } from './mixer-slider';
 import { MusicList } from './music-list';
 
 /** The music picker and the mixer. */
-export function MusicPanel({ composition }: { composition: Composition }): ReactElement {
+export function MusicPanel({ project }: { project: Project }): ReactElement {
   const services = useServices();
   const store = useRecordStore();
   const items = useRecords((records) => records.mediaItems).filter(({ kind }) => kind === 'music');
   const [isImporting, setIsImporting] = useState(false);
   const [itemToRemove, setItemToRemove] = useState<MediaItem | null>(null);
-  const { musicUri, musicOffsetMs, voiceVolume, musicVolume } = composition;
+  const { musicUri, musicOffsetMs, voiceVolume, musicVolume } = project.edit.audio;
   const musicDurationMs = items.find(({ fileUri }) => fileUri === musicUri)?.durationMs ?? 0;
   const maxOffsetSeconds = Math.max(
     Math.ceil(musicDurationMs / 1000) - 1,
     Math.ceil(musicOffsetMs / 1000),
   );
 
-  function applyChanges(changes: Partial<Project>): void {
-    void editProject(store, composition.id, () => changes);
+  function applyChanges(changes: Partial<AudioMix>): void {
+    dispatchCommand(store, project.id, { type: 'updateAudio', changes });
+  }
+
+  function previewChanges(changes: Partial<AudioMix>): void {
+    previewCommand(store, project.id, { type: 'updateAudio', changes });
   }
 
   function selectMusic(path: string | null): void {
@@ -58,7 +63,8 @@ export function MusicPanel({ composition }: { composition: Composition }): React
         accessibilityLabel="Voice volume"
         value={voiceVolume}
         maxValue={MAX_VOLUME}
-        onChange={(value) => applyChanges({ voiceVolume: value })}
+        onPreview={(value) => previewChanges({ voiceVolume: value })}
+        onCommit={(value) => applyChanges({ voiceVolume: value })}
       />
       <MixerSlider
         label="Music"
@@ -66,7 +72,8 @@ export function MusicPanel({ composition }: { composition: Composition }): React
         value={musicVolume}
         maxValue={MAX_VOLUME}
         disabled={musicUri === null}
-        onChange={(value) => applyChanges({ musicVolume: value })}
+        onPreview={(value) => previewChanges({ musicVolume: value })}
+        onCommit={(value) => applyChanges({ musicVolume: value })}
       />
       <MixerSlider
         label="Start"
@@ -75,7 +82,8 @@ export function MusicPanel({ composition }: { composition: Composition }): React
         maxValue={Math.max(1, maxOffsetSeconds)}
         formatValue={(seconds) => formatMinutesSeconds(seconds * 1000)}
         disabled={musicUri === null || maxOffsetSeconds < 1}
-        onChange={(seconds) => applyChanges({ musicOffsetMs: seconds * 1000 })}
+        onPreview={(seconds) => previewChanges({ musicOffsetMs: seconds * 1000 })}
+        onCommit={(seconds) => applyChanges({ musicOffsetMs: seconds * 1000 })}
       />
       {itemToRemove && (
         <ConfirmDialog

@@ -5,8 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { OptionTile } from '@/components/option-tile';
 import { StoredImage } from '@/components/stored-image';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
-import { listAssets } from '@/domain/catalogue';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { findFirstThumbnailUri } from '@/domain/thumbnails';
+import { listAssets } from '@/pipeline/catalogue';
 
 import { type OverlayContent, useAddOverlay } from './use-add-overlay';
 import { useOverlayBitmap } from './use-overlay-requests';
@@ -35,13 +36,13 @@ function AnimationPicture({ assetId }: { assetId: string }): ReactElement {
 }
 
 interface AnimatedPanelProps {
-  composition: Composition;
+  project: Project;
   onAdded(overlayId: string): void;
 }
 
 /** One row of the animations, each drawn over the first clip. */
-export function AnimatedPanel({ composition, onAdded }: AnimatedPanelProps): ReactElement {
-  const addOverlay = useAddOverlay(composition.id, onAdded);
+export function AnimatedPanel({ project, onAdded }: AnimatedPanelProps): ReactElement {
+  const addOverlay = useAddOverlay(project.id, onAdded);
   return (
     <ScrollView
       horizontal
@@ -53,10 +54,7 @@ export function AnimatedPanel({ composition, onAdded }: AnimatedPanelProps): Rea
           label={name}
           testID={`animated-${id}`}
           onPress={() => addOverlay({ kind: 'animated', assetId: id })}>
-          <StoredImage
-            path={composition.segments[0].thumbnailUri}
-            style={StyleSheet.absoluteFill}
-          />
+          <StoredImage path={findFirstThumbnailUri(project)} style={StyleSheet.absoluteFill} />
           <AnimationPicture assetId={id} />
         </OptionTile>
       ))}

@@ -5,7 +5,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/constants/theme';
-import type { CatalogueEntry } from '@/domain/catalogue';
+import type { CatalogueEntry } from '@/pipeline/catalogue';
 import { readAssetSvg, resolveAssetUri } from '@/render/bundled-art';
 
 import { useBundledAsset } from './use-bundled-asset';

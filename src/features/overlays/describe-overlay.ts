@@ -1,5 +1,5 @@
-import { findAsset } from '@/domain/catalogue';
-import type { Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
+import { findAsset } from '@/pipeline/catalogue';
 
 const KIND_NAMES = { sticker: 'Sticker', emoji: 'Emoji', gif: 'GIF', animated: 'Animation' };
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, Text } from 'react-native';
 
 import { DARK_PALETTE, SPACING, TEXT_STYLES } from '@/constants/theme';
-import { type CatalogueEntry, listAssets } from '@/domain/catalogue';
+import { type CatalogueEntry, listAssets } from '@/pipeline/catalogue';
 import { resolveAssetUri } from '@/render/bundled-art';
 
 import { OptionChip } from './option-chip';

@@ -33,7 +33,7 @@ const REFUSAL_CAUSES: Record<AnimationErrorCode, string> = {
   frameCount: `has more than ${MAX_ANIMATION_FRAME_COUNT} frames`,
 };
 
-async function readLoopDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
+export async function readLoopDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
   const reader = await fileStorage.openReader(path);
   try {
     checkAnimationByteCount(reader.byteCount);

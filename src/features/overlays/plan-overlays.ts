@@ -12,7 +12,7 @@ export function planOverlays(contents: readonly OverlayContent[]): {
   const paths = contents.flatMap(({ fileUri }) => fileUri ?? []);
   return {
     plans: contents.map((content) => ({
-      ...createOverlay({ id: 'unsaved', projectId: 'unsaved', endMs: 1, ...content }),
+      ...createOverlay({ id: 'unsaved', endMs: 1, ...content }),
       fileId: content.fileUri ? getFileId(content.fileUri) : null,
     })),
     files: Object.fromEntries(paths.map((path) => [getFileId(path), path])),

@@ -4,7 +4,7 @@ import { createFakeServices } from '@dev/fakes/fake-services';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
 import { openEditorTool } from '@dev/jest/open-editor-tool';
 import { pressByRole, pressElement } from '@dev/jest/press';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { readStoredRows } from '@dev/jest/seed-records';
 
 const FRAME = { color: 'red', delayMs: 250 };
 const GIF_BYTES = createGifBytes(4, 4, [FRAME, FRAME]);
@@ -33,7 +33,7 @@ it.each([
   for (const tabName of tabNames) await pressByRole('tab', tabName);
   await pressElement(screen.getByTestId(`${kind}-${assetId}`));
 
-  const [previous, added] = (await readStoredRecords(services)).overlays;
+  const [previous, added] = (await readStoredRows(services)).overlays;
   expect(added).toMatchObject({ kind, assetId, startMs: 0, endMs: 2000, z: 1 });
   // An animation fills the frame, so it stays centred.
   expect(added.y === previous.y).toBe(kind === 'animated');
@@ -45,12 +45,12 @@ it('refuses the 31st overlay', async () => {
   await pressElement(screen.getByTestId('sticker-wow'));
 
   expect(screen.getByTestId('notice')).toHaveTextContent(/up to 30/);
-  expect((await readStoredRecords(services)).overlays).toHaveLength(30);
+  expect((await readStoredRows(services)).overlays).toHaveLength(30);
 });
 
 it('lists an imported GIF in other projects, and keeps its file for a draft after removal', async () => {
   const { services, view } = await importFile('cat.gif', GIF_BYTES);
-  const { mediaItems, overlays } = await readStoredRecords(services);
+  const { mediaItems, overlays } = await readStoredRows(services);
   expect(mediaItems).toMatchObject([{ kind: 'gif', name: 'cat.gif', durationMs: 500 }]);
   expect(overlays).toMatchObject([{ kind: 'gif', fileUri: mediaItems[0].fileUri }]);
   view.unmount();
@@ -62,7 +62,7 @@ it('lists an imported GIF in other projects, and keeps its file for a draft afte
   await pressElement(screen.getByTestId('confirm-button'));
 
   expect(screen.getByTestId('gif-laughing')).toBeOnTheScreen();
-  expect(await readStoredRecords(services)).toMatchObject({ mediaItems: [], overlays });
+  expect(await readStoredRows(services)).toMatchObject({ mediaItems: [], overlays });
   expect(services.fileStorage.files.get(overlays[0].fileUri)).toEqual(GIF_BYTES);
 });
 
@@ -78,7 +78,7 @@ it.each([
   const { services } = await importFile(name, createBytes());
 
   expect(screen.getByTestId('notice')).toHaveTextContent(`“${name}” ${cause}.`);
-  expect(await readStoredRecords(services)).toMatchObject({ mediaItems: [], overlays: [] });
+  expect(await readStoredRows(services)).toMatchObject({ mediaItems: [], overlays: [] });
   expect(await services.fileStorage.listFiles('media')).toEqual([]);
   expect(services.fileStorage.cachedFiles.size).toBe(0);
 });

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listAssets } from '@/domain/catalogue';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { listAssets } from '@/pipeline/catalogue';
 
 import { AssetTile } from './asset-tile';
 import { GifTab } from './gif-tab';
@@ -16,13 +16,13 @@ const EMOJI = listAssets('emoji');
 const EMOJI_CATEGORIES = [...new Set(EMOJI.flatMap(({ category }) => category ?? []))];
 
 interface StickerPanelProps {
-  composition: Composition;
+  project: Project;
   onAdded(overlayId: string): void;
 }
 
 /** The sticker, emoji and GIF picker. It fills its parent. */
-export function StickerPanel({ composition, onAdded }: StickerPanelProps): ReactElement {
-  const addOverlay = useAddOverlay(composition.id, onAdded);
+export function StickerPanel({ project, onAdded }: StickerPanelProps): ReactElement {
+  const addOverlay = useAddOverlay(project.id, onAdded);
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('Stickers');
   const [emojiCategory, setEmojiCategory] = useState(EMOJI_CATEGORIES[0]);
   return (

@@ -4,7 +4,7 @@ import { createFakeServices } from '@dev/fakes/fake-services';
 import { openEditorTool } from '@dev/jest/open-editor-tool';
 import { pressByRole, pressElement } from '@dev/jest/press';
 import { advanceTime } from '@dev/jest/render-app';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { readStoredRows } from '@dev/jest/seed-records';
 
 async function typeText(text) {
   fireEvent.changeText(screen.getByTestId('text-input'), text);
@@ -49,7 +49,7 @@ it('previews and stores the text with each chosen property', async () => {
   await pressElement(screen.getByTestId('text-done-button'));
 
   expect(screen.queryByTestId('text-composer')).toBeNull();
-  expect((await readStoredRecords(services)).overlays).toMatchObject([
+  expect((await readStoredRows(services)).overlays).toMatchObject([
     { kind: 'text', startMs: 0, endMs: 2000, ...expectedFields },
   ]);
 });
@@ -66,7 +66,7 @@ it.each([
   await pressByRole('tab', tabName);
   await pressByRole('radio', optionName);
   await pressElement(screen.getByTestId('text-done-button'));
-  expect((await readStoredRecords(services)).overlays).toMatchObject([{ shadowColor }]);
+  expect((await readStoredRows(services)).overlays).toMatchObject([{ shadowColor }]);
 });
 
 it('reopens a text and edits it in place', async () => {
@@ -76,7 +76,7 @@ it('reopens a text and edits it in place', async () => {
   await pressByRole('tab', 'Shadow');
   await pressByRole('radio', 'Red');
   await pressElement(screen.getByTestId('text-done-button'));
-  const original = (await readStoredRecords(services)).overlays[29];
+  const original = (await readStoredRows(services)).overlays[29];
 
   await pressByRole('button', /^Edit text/i);
   expect(screen.getByTestId('text-input')).toHaveDisplayValue('First');
@@ -86,7 +86,7 @@ it('reopens a text and edits it in place', async () => {
   await pressByRole('radio', 'None');
   await pressElement(screen.getByTestId('text-done-button'));
 
-  expect((await readStoredRecords(services)).overlays.slice(29)).toEqual([
+  expect((await readStoredRows(services)).overlays.slice(29)).toEqual([
     { ...original, text: 'Second', shadowColor: null },
   ]);
 });
@@ -113,7 +113,7 @@ it('asks before it discards typed text', async () => {
   await pressBack();
   await pressElement(screen.getByTestId('confirm-button'));
   expect(screen.queryByTestId('text-composer')).toBeNull();
-  expect((await readStoredRecords(services)).overlays).toEqual([]);
+  expect((await readStoredRows(services)).overlays).toEqual([]);
 });
 
 it('refuses the 31st overlay before anything is typed', async () => {

@@ -7,25 +7,27 @@ import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
 import { ScreenHeader } from '@/components/screen-header';
 import { DARK_PALETTE } from '@/constants/theme';
-import { patchRecord } from '@/domain/composition';
+import { MAX_OVERLAY_COUNT } from '@/domain/limits';
 import {
   MAX_TEXT_LENGTH,
   resolveTextAppearance,
   type TextAppearance,
 } from '@/domain/overlay-rules';
-import type { Composition } from '@/domain/records';
+import type { Project } from '@/domain/records';
+import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { editProject } from '@/store/project-actions';
+import { displayRejection } from '@/store/command-messages';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 import { countCharacters } from '@/utils/text';
 
 import { TextEntry } from './text-entry';
 import { TextOptions } from './text-options';
 import { TextPreview } from './text-preview';
-import { displayOverlayLimitNotice, isAtOverlayLimit, useAddOverlay } from './use-add-overlay';
+import { useAddOverlay } from './use-add-overlay';
 
 interface TextComposerProps {
-  composition: Composition;
+  project: Project;
   /** The text overlay to edit; null to add one. */
   overlayId: string | null;
   /** Receives the id of the added or edited overlay, or null if there is none. */
@@ -39,11 +41,11 @@ function resolveNewAppearance(selectedFields: Partial<TextAppearance>): TextAppe
   return resolveTextAppearance({ shadowColor, ...selectedFields });
 }
 
-function TextForm({ composition, overlayId, onClose }: TextComposerProps): ReactElement {
+function TextForm({ project, overlayId, onClose }: TextComposerProps): ReactElement {
   const store = useRecordStore();
   const insets = useSafeAreaInsets();
-  const addOverlay = useAddOverlay(composition.id, onClose);
-  const overlay = composition.overlays.find(({ id }) => id === overlayId);
+  const addOverlay = useAddOverlay(project.id, onClose);
+  const overlay = project.edit.overlays.find(({ id }) => id === overlayId);
   const storedAppearance = resolveTextAppearance(overlay ?? {});
   const [typedText, setTypedText] = useState(overlay?.text ?? '');
   const [selectedFields, setSelectedFields] = useState<Partial<TextAppearance>>({});
@@ -64,9 +66,11 @@ function TextForm({ composition, overlayId, onClose }: TextComposerProps): React
     isSubmittedRef.current = true;
     if (!overlay) return addOverlay({ kind: 'text', text, ...appearance });
     if (hasChanges) {
-      void editProject(store, composition.id, ({ overlays }) => ({
-        overlays: patchRecord(overlays, overlay.id, { text, ...appearance }),
-      }));
+      dispatchCommand(store, project.id, {
+        type: 'updateOverlay',
+        overlayId: overlay.id,
+        changes: { text, ...appearance },
+      });
     }
     onClose(overlay.id);
   }
@@ -102,7 +106,7 @@ function TextForm({ composition, overlayId, onClose }: TextComposerProps): React
         <TextPreview
           text={text}
           appearance={appearance}
-          backgroundPath={composition.segments[0].thumbnailUri}
+          backgroundPath={findFirstThumbnailUri(project)}
         />
         <TextOptions
           appearance={appearance}
@@ -128,9 +132,11 @@ function TextForm({ composition, overlayId, onClose }: TextComposerProps): React
  * mounted. If no overlay can be added, it closes with a notice before anything is typed.
  */
 export function TextComposer(props: TextComposerProps): ReactElement | null {
-  const [isRefused] = useState(props.overlayId === null && isAtOverlayLimit(props.composition));
+  const [isRefused] = useState(
+    props.overlayId === null && props.project.edit.overlays.length >= MAX_OVERLAY_COUNT,
+  );
   const refuseText = useEffectEvent(() => {
-    displayOverlayLimitNotice();
+    displayRejection('overlayLimitReached');
     props.onClose(null);
   });
   useEffect(() => {

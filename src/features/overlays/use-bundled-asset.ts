@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { AssetType } from '@/domain/catalogue';
+import type { AssetType } from '@/pipeline/catalogue';
 import type { BundledAssets } from '@/services/bundled-assets';
 import { useServices } from '@/services/services';
 import { logError } from '@/utils/log-error';

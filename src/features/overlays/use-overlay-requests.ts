@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Overlay } from '@/domain/records';
+import type { Overlay } from '@/domain/edit';
 import type { OverlaySize } from '@/pipeline/protocol';
 import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
@@ -22,7 +22,7 @@ export function useOverlaySizes(overlays: readonly Overlay[], engineKey: number)
   const isFocused = useIsFocused();
   const [sizesById, setSizesById] = useState<OverlaySizes>({});
   const contentKey = JSON.stringify(
-    overlays.map(({ x, y, scale, rotation, startMs, endMs, z, ...content }) => content),
+    overlays.map(({ x, y, scale, rotation, startMs, endMs, ...content }) => content),
   );
   const measureOverlays = useEffectEvent((signal: AbortSignal) => {
     const { plans, files } = planOverlays(overlays);

@@ -1,17 +1,25 @@
-import { patchRecord } from '@/domain/composition';
-import type { Post, Project } from '@/domain/records';
+import {
+  createPostFinder,
+  findProject,
+  getCurrentOutputUri,
+  listUnchangedCopies,
+} from '@/domain/project-selectors';
+import type { Post, Records } from '@/domain/records';
+import { getDurationMs } from '@/domain/timeline';
 import { RenderError } from '@/pipeline/render-error';
 import { findUnusedVideoPath, tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES, replaceDirectory } from '@/services/file-paths';
 import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
+import { closeEditSessions } from '@/store/edit-sessions';
+import { collectReferencedPaths } from '@/store/file-references';
 import type { RecordStore } from '@/store/record-store';
-import { storeThumbnail } from '@/store/thumbnail-actions';
+import { storePostThumbnail } from '@/store/thumbnail-actions';
+import { patchById, removeById } from '@/utils/collections';
 import { createSerialQueue } from '@/utils/serial-queue';
 import { BYTES_PER_MB } from '@/utils/units';
 
-const POST_THUMBNAIL_SIZE = 640;
 /** Left free after the copy, for the thumbnail and the records. */
 const RESERVED_BYTE_COUNT = 5 * BYTES_PER_MB;
 
@@ -19,14 +27,10 @@ type PostServices = Pick<Services, 'fileStorage' | 'thumbnailExtractor' | 'creat
 
 const enqueueTask = createSerialQueue();
 
-/** Returns the post of the project's current video, if there is one. */
-export function findCurrentPost(
-  posts: readonly Post[],
-  project: Project | undefined,
-): Post | undefined {
-  return posts.find(
-    ({ projectId, renderHash }) => projectId === project?.id && renderHash === project.renderHash,
-  );
+/** Returns the post that shows the current edit of the project `projectId`, if there is one. */
+export function findCurrentPost(records: Records, projectId: string): Post | undefined {
+  const project = findProject(records, projectId);
+  return project && createPostFinder(records)(project.edit);
 }
 
 async function requireSpaceForCopy(fileStorage: FileStorage, sourcePath: string): Promise<void> {
@@ -50,8 +54,7 @@ async function storePostFiles(
       : await findUnusedVideoPath(fileStorage, DIRECTORIES.posts, new Date());
   try {
     await fileStorage.copyFile(outputUri, videoUri);
-    const range = { startMs: 0, endMs: durationMs };
-    const thumbnailUri = await storeThumbnail(services, videoUri, range, POST_THUMBNAIL_SIZE);
+    const thumbnailUri = await storePostThumbnail(services, { videoUri, durationMs });
     return { videoUri, thumbnailUri };
   } catch (error) {
     await tryDeleteFile(fileStorage, videoUri);
@@ -60,65 +63,66 @@ async function storePostFiles(
 }
 
 /**
- * Posts the project's finished video, unless it already has a post whose file exists. Resolves with
- * whether a new post was saved. A rejection leaves no file and no record.
+ * Posts the project's finished video with a frozen copy of the project, unless it already has a post
+ * whose file exists. Resolves with whether a post was saved. A rejection leaves no file or record.
  */
 export async function createPost(
   services: PostServices,
   store: RecordStore,
   projectId: string,
 ): Promise<boolean> {
-  const project = store.getState().projects.find(({ id }) => id === projectId);
-  if (!project?.outputUri || project.renderHash === null) {
-    throw new RenderError('fileMissing', `projectId (${projectId}) has no outputUri`);
-  }
-  const { outputUri, renderHash, totalDurationMs: durationMs } = project;
-  // Taken before the copy, so that an edit made meanwhile keeps the project in Drafts.
-  const createdAt = new Date().toISOString();
+  const project = findProject(store.getState(), projectId);
+  const outputUri = project && getCurrentOutputUri(project);
+  if (!outputUri) throw new RenderError('fileMissing', `projectId (${projectId}) has no outputUri`);
+  const durationMs = getDurationMs(project.edit);
 
   return enqueueTask(async () => {
-    const existingPost = findCurrentPost(store.getState().posts, project);
+    const existingPost = createPostFinder(store.getState())(project.edit);
     if (existingPost && (await services.fileStorage.getByteCount(existingPost.videoUri)) !== null) {
       return false;
     }
     const files = await storePostFiles(services, outputUri, durationMs);
     return store.updateRecords(({ posts, projects }) => {
+      if (existingPost) return { posts: patchById(posts, existingPost.id, files) };
       // A save to the library may have finished during the copy.
       const { savedToLibraryAt } =
         projects.find((candidate) => candidate.outputUri === outputUri) ?? project;
+      const frozenProject = { ...project, id: services.createId(), savedToLibraryAt };
       const post: Post = {
         id: services.createId(),
-        projectId,
+        projectId: frozenProject.id,
         ...files,
         durationMs,
         liked: false,
         likeCount: 0,
-        renderHash,
         savedToLibraryAt,
-        createdAt,
+        createdAt: new Date().toISOString(),
       };
-      return { posts: [...posts.filter(({ id }) => id !== existingPost?.id), post] };
+      return { projects: [...projects, frozenProject], posts: [...posts, post] };
     });
-  }).finally(store.retainFiles([outputUri]));
+  }).finally(store.retainFiles(collectReferencedPaths(project)));
 }
 
 /** There is one user, so `likeCount` is 1 when liked and 0 otherwise. */
 export function toggleLike(store: RecordStore, postId: string): Promise<boolean> {
   return store.updateRecords(({ posts }) => {
     const liked = !posts.find(({ id }) => id === postId)?.liked;
-    return { posts: patchRecord(posts, postId, { liked, likeCount: liked ? 1 : 0 }) };
+    return { posts: patchById(posts, postId, { liked, likeCount: liked ? 1 : 0 }) };
   });
 }
 
-/** The store then deletes the post's video and thumbnail. Its project stays, with its own files. */
+/** Deletes a post with its video. Its frozen project becomes a draft, in place of unchanged copies. */
 export function deletePost(store: RecordStore, post: Post): Promise<boolean> {
+  const copyIds = listUnchangedCopies(store.getState())
+    .filter((copy) => copy.post.id === post.id)
+    .map(({ project }) => project.id);
+  closeEditSessions(store, copyIds);
   return store.updateRecords(({ posts, projects }) => ({
-    posts: posts.filter(({ id }) => id !== post.id),
-    // Home offers a `rendered` project for saving, which is wrong for a video just deleted.
-    projects: projects.map((project) =>
-      project.status === 'rendered' && findCurrentPost([post], project)
-        ? { ...project, status: 'draft' }
-        : project,
+    posts: removeById(posts, post.id),
+    projects: patchById(
+      projects.filter(({ id }) => !copyIds.includes(id)),
+      post.projectId,
+      { status: 'draft', outputUri: null, renderHash: null, savedToLibraryAt: null },
     ),
   }));
 }

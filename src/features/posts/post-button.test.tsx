@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { probeVideo } from '@/render/probe';
-import { deleteProject, editProject } from '@/store/project-actions';
+import { dispatchCommand } from '@/store/edit-actions';
+import { deleteProject, obtainEditableProjectId } from '@/store/project-actions';
 import { createRecordStore } from '@/store/record-store';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
-import { advanceTime, renderApp } from '@dev/jest/render-app';
+import { renderApp } from '@dev/jest/render-app';
 import { seedPost, seedRenderedProject } from '@dev/jest/seed-posts';
 import { readStoredRecords } from '@dev/jest/seed-records';
 
@@ -33,7 +34,6 @@ it('posts a copy under the same filename, and shows it on the Videos tab', async
   const [post] = await readPosts();
   expect(post).toMatchObject({
     videoUri: project.outputUri.replace('renders/', 'posts/'),
-    renderHash: project.renderHash,
     savedToLibraryAt: expect.any(String),
     durationMs: 2000,
     likeCount: 0,
@@ -88,12 +88,13 @@ it('leads to the existing post of an unchanged video', async () => {
 });
 
 it('leaves a post unchanged when its project is edited, exported and posted again', async () => {
-  const post = await seedPost(services, { segments: [{}, {}] });
+  const post = await seedPost(services, { segments: [{}, { id: 'last' }] });
   const { store } = await renderApp(services, '/?tab=drafts');
-  // The fake clock can stop in the millisecond in which the post was created.
-  await advanceTime(1000);
-  await act(() =>
-    editProject(store, post.projectId, ({ segments }) => ({ segments: [segments[0]] })),
+  const projectId = await act(async () =>
+    obtainEditableProjectId(store, store.getState().projects[0], services.createId),
+  );
+  await act(
+    () => dispatchCommand(store, projectId, { type: 'removeSegment', segmentId: 'last' }).isSaved,
   );
   await pressButton(/^Options/);
   await pressButton('Export', 1000);

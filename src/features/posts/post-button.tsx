@@ -34,8 +34,7 @@ export function PostButton({ projectId, style }: PostButtonProps): ReactElement 
   const store = useRecordStore();
   const { continueToScreen } = useScreenNavigation();
   const [isPosting, setIsPosting] = useState(false);
-  const project = useRecords(({ projects }) => projects.find(({ id }) => id === projectId));
-  const post = useRecords(({ posts }) => findCurrentPost(posts, project));
+  const post = useRecords((records) => findCurrentPost(records, projectId));
   const { isMissing } = useFileUri(post?.videoUri ?? null);
   const isPosted = post !== undefined && !isMissing;
 

@@ -6,32 +6,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
-import type { Post } from '@/domain/records';
+import type { Post, Project } from '@/domain/records';
 import { SaveToLibraryButton } from '@/features/export/save-to-library-button';
 import { ShareButton } from '@/features/export/share-button';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
-import { displayNotice } from '@/store/notice-store';
+import { obtainEditableProjectId } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import { toggleLike } from './post-actions';
 
 interface PostRailProps {
   post: Post;
-  /** False when the post's project or all of its segments were deleted. */
-  hasProject: boolean;
+  /** Undefined when the post's edit no longer exists. */
+  project: Project | undefined;
   onDelete(): void;
 }
 
-export function PostRail({ post, hasProject, onDelete }: PostRailProps): ReactElement {
-  const { haptics } = useServices();
+export function PostRail({ post, project, onDelete }: PostRailProps): ReactElement {
+  const { haptics, createId } = useServices();
   const store = useRecordStore();
   const { openScreen } = useScreenNavigation();
-
-  function openProject(): void {
-    if (hasProject) openScreen('/editor', { projectId: post.projectId });
-    else displayNotice('This video can’t be edited, because its clips were deleted.');
-  }
 
   return (
     <View style={styles.rail}>
@@ -52,7 +47,17 @@ export function PostRail({ post, hasProject, onDelete }: PostRailProps): ReactEl
       />
       <ShareButton videoPath={post.videoUri} variant="rail" />
       <SaveToLibraryButton videoPath={post.videoUri} variant="rail" />
-      <IconButton icon={Pencil} label="Edit" caption="Edit" variant="video" onPress={openProject} />
+      {project && (
+        <IconButton
+          icon={Pencil}
+          label="Edit"
+          caption="Edit"
+          variant="video"
+          onPress={() =>
+            openScreen('/editor', { projectId: obtainEditableProjectId(store, project, createId) })
+          }
+        />
+      )}
       <IconButton
         icon={Trash}
         label="Delete"

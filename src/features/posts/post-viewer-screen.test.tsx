@@ -1,12 +1,13 @@
+import { videoPlayers } from '@dev/jest/native-video';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteProject } from '@/store/project-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
-import { videoPlayers } from '@dev/jest/native-video';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { seedPost } from '@dev/jest/seed-posts';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { readStoredRows } from '@dev/jest/seed-records';
 
 let services;
 let post;
@@ -62,7 +63,7 @@ it('toggles the like count between 0 and 1', async () => {
     fireEvent.press(screen.getByRole('switch', { name: 'Like', checked: !liked }));
     await advanceTime();
     expect(screen.getByTestId('like-count')).toHaveTextContent(String(likeCount));
-    expect((await readStoredRecords(services)).posts).toMatchObject([{ liked, likeCount }]);
+    expect((await readStoredRows(services)).posts).toMatchObject([{ liked, likeCount }]);
   }
 });
 
@@ -85,7 +86,7 @@ it('asks first, deletes only the post’s files, and returns its project to Draf
   const initialPaths = [...files.keys()];
   await pressButton('Delete');
   await pressButton('Cancel');
-  expect((await readStoredRecords(services)).posts).toEqual([post]);
+  expect((await readStoredRows(services)).posts).toEqual([post]);
 
   await pressButton('Delete');
   expect(screen.getByText(/its clips go back to Drafts/)).toBeOnTheScreen();
@@ -94,19 +95,19 @@ it('asks first, deletes only the post’s files, and returns its project to Draf
   expect(screen.getByText('No videos yet')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Drafts, 1' })).toBeOnTheScreen();
   expect(screen.queryByTestId('pending-export-card')).toBeNull();
-  expect((await readStoredRecords(services)).posts).toEqual([]);
+  expect((await readStoredRows(services)).posts).toEqual([]);
   expect(initialPaths.filter((path) => !files.has(path))).toEqual([
+    post.videoUri.replace('posts/', 'renders/'),
     post.videoUri,
     post.thumbnailUri,
   ]);
   expect(videoPlayers.some(({ playing }) => playing)).toBe(false);
 });
 
-it('explains that a post without a project cannot be edited or return to Drafts', async () => {
+it('offers neither Edit nor a return to Drafts for a post without a project', async () => {
   const { store } = await openViewer();
   await act(() => deleteProject(store, post.projectId));
-  await pressButton('Edit');
-  expect(screen.getByTestId('notice')).toHaveTextContent(/its clips were deleted/);
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   await pressButton('Delete');
   expect(screen.getByText('It is removed from your profile for good.')).toBeOnTheScreen();
 });
@@ -134,7 +135,7 @@ describe('a post whose file is missing', () => {
   it('is replaced when its project is posted again', async () => {
     await pressButton('Export Again', 100);
     await pressButton('Post to Profile');
-    const { posts } = await readStoredRecords(services);
+    const { posts } = await readStoredRows(services);
     expect(posts).toHaveLength(1);
     expect(services.fileStorage.files.has(posts[0].videoUri)).toBe(true);
     expect(screen.getByTestId('post-tile')).toHaveTextContent('0:02');

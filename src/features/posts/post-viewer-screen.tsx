@@ -12,11 +12,11 @@ import { IconButton } from '@/components/icon-button';
 import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';
 import { SPACING } from '@/constants/theme';
-import { selectDrafts } from '@/domain/composition';
+import { selectDrafts } from '@/domain/project-selectors';
 import type { Post, Records } from '@/domain/records';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { useRecords, useRecordStore } from '@/store/use-records';
+import { useProject, useRecords, useRecordStore } from '@/store/use-records';
 
 import { deletePost } from './post-actions';
 import { PostPlayer } from './post-player';
@@ -37,9 +37,7 @@ function PostViewer({ post }: { post: Post }): ReactElement {
   const { openScreen, closeScreen } = useScreenNavigation();
   const { isMissing } = useFileUri(post.videoUri);
   const { projectId } = post;
-  const hasProject = useRecords(({ segments }) =>
-    segments.some((segment) => segment.projectId === projectId),
-  );
+  const project = useProject(projectId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -57,20 +55,20 @@ function PostViewer({ post }: { post: Post }): ReactElement {
           icon={VideoOff}
           title="This video is missing"
           message="Its file is no longer on this device.">
-          {hasProject && (
+          {project && (
             <Button label="Export Again" onPress={() => openScreen('/export', { projectId })} />
           )}
           <Button
             label="Delete"
             icon={Trash}
-            variant={hasProject ? 'secondary' : 'primary'}
+            variant={project ? 'secondary' : 'primary'}
             testID="delete-button"
             onPress={() => setIsConfirming(true)}
           />
         </MessageState>
       ) : (
         <PostPlayer post={post} isSuspended={isConfirming}>
-          <PostRail post={post} hasProject={hasProject} onDelete={() => setIsConfirming(true)} />
+          <PostRail post={post} project={project} onDelete={() => setIsConfirming(true)} />
         </PostPlayer>
       )}
       {isConfirming && (

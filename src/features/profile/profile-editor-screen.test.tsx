@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { readStoredRows } from '@dev/jest/seed-records';
 
 /** One character of 11 UTF-16 code units. */
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
@@ -27,7 +27,7 @@ async function enterText(label, text) {
 }
 
 async function readProfiles() {
-  return (await readStoredRecords(services)).profiles;
+  return (await readStoredRows(services)).profiles;
 }
 
 it('saves trimmed text once on a double tap, and returns to Home', async () => {

@@ -2,6 +2,7 @@ import { tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
+import { readProtectedPaths } from '@/store/backups';
 import { collectReferencedPaths } from '@/store/file-references';
 import type { RecordStore } from '@/store/record-store';
 import { tryOperation } from '@/utils/log-error';
@@ -39,8 +40,8 @@ export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<vo
 }
 
 /**
- * Deletes files that no record refers to. That is safe only before any screen can write a file, so
- * a large library is listed after start-up, and its garbage is deleted by the next start-up.
+ * Deletes files that no record or backup refers to. That is safe only before a screen can write a
+ * file, so a large library is listed after start-up, and the next start-up deletes its garbage.
  */
 export async function deleteUnreferencedFiles(
   { fileStorage, keyValueStore }: Pick<Services, 'fileStorage' | 'keyValueStore'>,
@@ -52,13 +53,18 @@ export async function deleteUnreferencedFiles(
     else await keyValueStore.setItem(CANDIDATES_KEY, paths.join('\n'));
   }
 
-  const { segments, posts } = store.getState();
-  const isDeferred = 2 * (segments.length + posts.length) > MAX_BLOCKING_FILE_COUNT;
+  const { projects, posts } = store.getState();
+  const segmentCount = projects.reduce((count, { edit }) => count + edit.segments.length, 0);
+  const isDeferred = 2 * (segmentCount + posts.length) > MAX_BLOCKING_FILE_COUNT;
   const candidatePaths = isDeferred
     ? ((await keyValueStore.getItem(CANDIDATES_KEY))?.split('\n') ?? [])
     : await listCollectedFiles(fileStorage);
-  for (const path of selectUnreferencedPaths(store, candidatePaths))
-    await tryDeleteFile(fileStorage, path);
+  const unreferencedPaths = selectUnreferencedPaths(store, candidatePaths);
+  const protectedPaths =
+    unreferencedPaths.length > 0 ? await readProtectedPaths(keyValueStore) : [];
+  for (const path of unreferencedPaths) {
+    if (!protectedPaths.includes(path)) await tryDeleteFile(fileStorage, path);
+  }
   if (isDeferred) {
     setTimeout(
       () => void tryOperation('Listing files', storeCandidates),

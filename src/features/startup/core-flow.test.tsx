@@ -4,7 +4,7 @@ import { probeVideo } from '@/render/probe';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/camera-screen';
 import { renderApp } from '@dev/jest/render-app';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { readStoredRows } from '@dev/jest/seed-records';
 
 it('records two clips and exports one video of their total duration', async () => {
   const services = createFakeServices();
@@ -20,7 +20,7 @@ it('records two clips and exports one video of their total duration', async () =
   await pressButton('export-button', 1000);
 
   expect(screen.getByTestId('save-to-library-button')).toBeOnTheScreen();
-  const { projects, segments } = await readStoredRecords(services);
+  const { projects, segments } = await readStoredRows(services);
   expect(segments.map(({ camera }) => camera)).toEqual(['back', 'front']);
   expect(projects).toMatchObject([{ status: 'rendered', totalDurationMs: 3000 }]);
   expect(await probeVideo(services.fileStorage, projects[0].outputUri)).toMatchObject({

@@ -3,13 +3,14 @@ import { exportProject } from '@/features/export/export-project';
 import { importVideos } from '@/features/import/import-videos';
 import { createPost, deletePost } from '@/features/posts/post-actions';
 import { probeVideo } from '@/render/probe';
+import { dispatchCommand } from '@/store/edit-actions';
 import { collectReferencedPaths } from '@/store/file-references';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
-import { deleteProject, editProject } from '@/store/project-actions';
+import { deleteProject } from '@/store/project-actions';
 import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
-import { seedProject } from '@dev/jest/seed-records';
+import { getRows, seedProject } from '@dev/jest/seed-records';
 import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
 
 import { openRecordStore } from './open-record-store';
@@ -46,8 +47,9 @@ async function createUsedDevice() {
   for (const id of projectIds)
     await settleWithTimers(exportProject(services, store, id, jest.fn(), signal));
   await createPost(services, store, 'posted');
-  await editProject(store, 'edited', ({ segments }) => ({ segments: [...segments].reverse() }));
-  return { services, records: store.getState() };
+  const segmentId = listSegments(getRows(store), 'edited')[0].id;
+  await dispatchCommand(store, 'edited', { type: 'moveSegment', segmentId, index: 1 }).isSaved;
+  return { services, records: getRows(store) };
 }
 
 /** `runAction` resolves with false, or rejects, when its caller has a failure to show. */
@@ -55,7 +57,7 @@ const SCENARIOS = {
   record: {
     async runAction(services, store) {
       const bytes = await createVideoBytes(1000);
-      const controller = createCaptureController(services, store, 'edited', jest.fn());
+      const controller = createCaptureController(services, store, 'edited');
       const stopped = new Promise((stopRecording) => {
         const startRecording = () =>
           stopped.then(() => services.fileStorage.addCachedFile(`Camera/${Date.now()}.mp4`, bytes));
@@ -104,7 +106,7 @@ const SCENARIOS = {
     isApplied: ({ posts }) => posts.length === 2,
   },
   'delete a post': {
-    runAction: (_, store) => deletePost(store, store.getState().posts[0]),
+    runAction: (_, store) => deletePost(store, getRows(store).posts[0]),
     isApplied: ({ posts }) => posts.length === 0,
     isTarget: (record) => 'videoUri' in record,
   },
@@ -117,7 +119,7 @@ const SCENARIOS = {
 
 /** Restarts on `device`, and checks that nothing was lost and that nothing is left over. */
 async function expectIntactAfterRestart(device, initialRecords, scenario, mustBeApplied) {
-  const records = (await startApp(device)).getState();
+  const records = getRows(await startApp(device));
   const { segments, posts, projects } = records;
   if (mustBeApplied) expect(scenario.isApplied(records)).toBe(true);
 

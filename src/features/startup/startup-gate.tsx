@@ -7,7 +7,7 @@ import type { RecordStore } from '@/store/record-store';
 import { RecordStoreContext } from '@/store/use-records';
 import { logError } from '@/utils/log-error';
 
-import { openRecordStore } from './open-record-store';
+import { getRecordStore } from './open-record-store';
 import { LoadFailedScreen, UpdateRequiredScreen } from './startup-screens';
 
 type StartupResult = { store: RecordStore } | { error: unknown };
@@ -22,7 +22,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
       void hideAsync();
       return;
     }
-    openRecordStore(services).then(
+    getRecordStore(services).then(
       (store) => setResult({ store }),
       (error: unknown) => {
         logError('Opening stored data', error);

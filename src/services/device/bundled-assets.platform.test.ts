@@ -1,8 +1,9 @@
+import { writeNativeFile } from '@dev/jest/native-file-system';
+
 import { Paths } from 'expo-file-system';
 import { NativeModules, Platform } from 'react-native';
 
 import { ASSET_MODULES } from '@/generated/asset-modules';
-import { writeNativeFile } from '@dev/jest/native-file-system';
 
 const [FIRST_FILE, SECOND_FILE] = Object.keys(ASSET_MODULES).filter((file) =>
   file.endsWith('.gif'),

@@ -1,9 +1,9 @@
+import { nativeAudioModule, nativeCameraModule, nativeCameraView } from '@dev/jest/native-camera';
+
 import { render, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
-
-import { nativeAudioModule, nativeCameraModule, nativeCameraView } from '@dev/jest/native-camera';
 
 import { deviceCamera } from './camera';
 

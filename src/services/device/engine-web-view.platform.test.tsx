@@ -1,9 +1,10 @@
+import { emitWebViewEvent, getWebViewProps, nativeWebView } from '@dev/jest/native-web-view';
+
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { ENGINE_HTML } from '@/generated/engine-html';
-import { emitWebViewEvent, getWebViewProps, nativeWebView } from '@dev/jest/native-web-view';
 
 import { EngineWebView } from './engine-web-view';
 

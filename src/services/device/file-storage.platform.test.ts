@@ -1,10 +1,10 @@
-import { File, Paths } from 'expo-file-system';
-
 import {
   emptyNativeDirectory,
   listNativeFiles,
   writeNativeFile,
 } from '@dev/jest/native-file-system';
+
+import { File, Paths } from 'expo-file-system';
 
 import { deviceFileStorage as storage } from './file-storage';
 

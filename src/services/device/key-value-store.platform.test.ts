@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { nativeDatabase } from '@dev/jest/native-async-storage';
+
+import { randomUUID } from 'node:crypto';
 
 import { createDeviceKeyValueStore } from './key-value-store';
 

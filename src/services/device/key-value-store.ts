@@ -68,5 +68,6 @@ export function createDeviceKeyValueStore(createId: () => string): KeyValueStore
       await AsyncStorage.removeItem(key);
       await deleteStaleParts(key, []);
     },
+    listKeys: async () => (await AsyncStorage.getAllKeys()).filter((key) => !key.includes('#')),
   };
 }

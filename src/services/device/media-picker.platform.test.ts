@@ -1,12 +1,12 @@
-import { Paths } from 'expo-file-system';
-import { VideoExportPreset } from 'expo-image-picker';
-
 import {
   emptyNativeDirectory,
   listNativeFiles,
   writeNativeFile,
 } from '@dev/jest/native-file-system';
 import { nativePickers } from '@dev/jest/native-pickers';
+
+import { Paths } from 'expo-file-system';
+import { VideoExportPreset } from 'expo-image-picker';
 
 import { deviceMediaPicker } from './media-picker';
 

@@ -1,10 +1,11 @@
+import { nativeLibrary, resetNativeLibrary } from '@dev/jest/native-media-library';
+
 import { screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { openExport, pressButton } from '@dev/jest/export-actions';
-import { nativeLibrary, resetNativeLibrary } from '@dev/jest/native-media-library';
 import { changeAppState } from '@dev/jest/render-app';
 
 import { devicePhotoLibrary } from './photo-library';

@@ -1,3 +1,12 @@
+import '@dev/jest/native-application';
+import '@dev/jest/native-async-storage';
+import '@dev/jest/native-image-manipulator';
+import '@dev/jest/native-pickers';
+import { nativeCameraView } from '@dev/jest/native-camera';
+import { listNativeFiles, writeNativeFile } from '@dev/jest/native-file-system';
+import { nativeLibrary, resetNativeLibrary } from '@dev/jest/native-media-library';
+import { emitWebViewEvent, nativeWebView } from '@dev/jest/native-web-view';
+
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
@@ -10,15 +19,7 @@ import { Platform } from 'react-native';
 
 import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
-import '@dev/jest/native-application';
-import '@dev/jest/native-async-storage';
-import { nativeCameraView } from '@dev/jest/native-camera';
-import { listNativeFiles, writeNativeFile } from '@dev/jest/native-file-system';
-import '@dev/jest/native-image-manipulator';
-import { nativeLibrary, resetNativeLibrary } from '@dev/jest/native-media-library';
-import '@dev/jest/native-pickers';
-import { emitWebViewEvent, nativeWebView } from '@dev/jest/native-web-view';
-import { readStoredRecords } from '@dev/jest/seed-records';
+import { readStoredRows } from '@dev/jest/seed-records';
 
 /** Android's front and back recordings have opposite rotations, so they cannot share a track. */
 const { extension, frontRotation, isTranscoded } = Platform.select({
@@ -128,7 +129,7 @@ it('records with both cameras, exports, and hands the video to the photo library
   expect(await audio.computeDuration()).toBeCloseTo(3, 2);
   expect(savedBytes.indexOf('moov')).toBeLessThan(savedBytes.indexOf('mdat'));
 
-  expect(await readStoredRecords(services)).toMatchObject({
+  expect(await readStoredRows(services)).toMatchObject({
     projects: [{ status: 'rendered', savedToLibraryAt: expect.any(String) }],
     segments: ['back', 'front'].map((camera) => ({ camera, thumbnailUri: expect.any(String) })),
   });

@@ -1,5 +1,3 @@
-import { File, Paths } from 'expo-file-system';
-
 import {
   emptyNativeDirectory,
   listNativeFiles,
@@ -7,6 +5,8 @@ import {
 } from '@dev/jest/native-file-system';
 import { nativeImageManipulator, unreleasedImages } from '@dev/jest/native-image-manipulator';
 import { videoPlayers } from '@dev/jest/native-video';
+
+import { File, Paths } from 'expo-file-system';
 
 import { deviceThumbnailExtractor as extractor } from './thumbnail-extractor';
 

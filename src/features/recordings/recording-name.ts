@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import { cameraFacingSchema, speedSchema } from '@/domain/records';
+import { cameraFacingSchema } from '@/domain/edit';
+import { recordingSpeedSchema } from '@/domain/speeds';
 import { getFileName } from '@/services/file-paths';
 
 const SEPARATOR = '_';
@@ -9,7 +10,7 @@ const descriptorSchema = z.object({
   /** Unix time. */
   startedAtMs: z.int(),
   projectId: z.string(),
-  speed: speedSchema,
+  speed: recordingSpeedSchema,
   camera: cameraFacingSchema,
   blur: z.boolean(),
   vignette: z.boolean(),

@@ -1,10 +1,9 @@
-import { selectDrafts } from '@/domain/composition';
 import { openRecordStore } from '@/features/startup/open-record-store';
-import { editProject } from '@/store/project-actions';
+import { dispatchCommand, stepHistory } from '@/store/edit-actions';
+import { deleteProject } from '@/store/project-actions';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
 import { createCaptureFixture, getNoticeMessage, PROJECT_ID } from '@dev/jest/camera-controller';
-
-import { createUndoHistory } from './undo-history';
+import { getRows } from '@dev/jest/seed-records';
 
 const SETTINGS = { speed: 'slow', camera: 'front', blur: true, vignette: true };
 
@@ -17,12 +16,19 @@ async function restartApp(services) {
   await jest.advanceTimersByTimeAsync(100);
   const store = await openRecordStore(services);
   await jest.advanceTimersByTimeAsync(100);
-  return store.getState();
+  return getRows(store);
 }
 
 function listDirectories({ fileStorage }) {
   const paths = [...fileStorage.files.keys(), ...fileStorage.cachedFiles.keys()];
   return paths.map((path) => path.split('/')[0]).sort();
+}
+
+function removeOnlySegment(store) {
+  dispatchCommand(store, PROJECT_ID, {
+    type: 'removeSegment',
+    segmentId: getRows(store).segments[0].id,
+  });
 }
 
 beforeEach(() => {
@@ -45,7 +51,7 @@ it.each([
     const records = await restartApp(services);
     expect(getNoticeMessage()).toBe('Recovered 1 clip into Drafts.');
     expect(records.segments).toMatchObject([{ order: 0 }, { ...SETTINGS, order: 1 }]);
-    expect(selectDrafts(records)).toMatchObject([{ id: PROJECT_ID, totalDurationMs: 5000 }]);
+    expect(records.projects).toMatchObject([{ id: PROJECT_ID, totalDurationMs: 5000 }]);
     expect(listDirectories(services)).toEqual([
       'recordings',
       'recordings',
@@ -74,8 +80,33 @@ it('recovers a segment into a new draft when its project has been filled', async
   await recordSegment(2000);
   await recordSegment(3000);
 
-  const drafts = selectDrafts(await restartApp(services));
-  expect(drafts.map(({ totalDurationMs }) => totalDurationMs)).toEqual([2000, 60_000]);
+  const drafts = (await restartApp(services)).projects;
+  expect(drafts.map(({ totalDurationMs }) => totalDurationMs)).toEqual([60_000, 2000]);
+});
+
+it('keeps the filter that was chosen before the first segment', async () => {
+  const { services, store, recordSegment } = await createCaptureFixture();
+  await dispatchCommand(store, PROJECT_ID, {
+    type: 'updateEffects',
+    changes: { colorFilterId: 'warm' },
+  }).isSaved;
+  killAtNextCall(services.keyValueStore, 'setItem');
+  await recordSegment(2000);
+
+  expect((await restartApp(services)).projects).toMatchObject([
+    { colorFilterId: 'warm', totalDurationMs: 2000 },
+  ]);
+});
+
+it('recovers a segment at its position in recording order', async () => {
+  const { services, recordSegment } = await createCaptureFixture();
+  await recordSegment(1000);
+  jest.spyOn(services.fileStorage, 'moveFromCache').mockRejectedValueOnce(new Error('EIO'));
+  await recordSegment(2000);
+  await recordSegment(3000);
+
+  const { segments } = await restartApp(services);
+  expect(segments.map(({ effectiveMs }) => effectiveMs)).toEqual([1000, 2000, 3000]);
 });
 
 it('recovers a cached file that has no marker, and deletes a truncated one', async () => {
@@ -94,14 +125,17 @@ it.each([
 ])('leaves %s as the user did', async (_, actionNames, expectedDirectories) => {
   const { services, store, recordSegment } = await createCaptureFixture();
   await recordSegment(2000);
-  const history = createUndoHistory(services, store, PROJECT_ID);
+  const history = {
+    undoSegment: () => removeOnlySegment(store),
+    redoSegment: () => stepHistory(store, PROJECT_ID, -1),
+  };
   for (const actionName of actionNames) {
     history[actionName]();
     await jest.advanceTimersByTimeAsync(100);
   }
   expect(listDirectories(services)).toContain('recordings');
 
-  expect((await restartApp(services)).segments).toEqual(store.getState().segments);
+  expect((await restartApp(services)).segments).toEqual(getRows(store).segments);
   expect(listDirectories(services)).toEqual(expectedDirectories);
 });
 
@@ -109,7 +143,7 @@ it('does not recover a deleted segment whose file outlived a kill', async () => 
   const { services, store, recordSegment } = await createCaptureFixture();
   await recordSegment(2000);
   killAtNextCall(services.fileStorage, 'deleteFile');
-  void editProject(store, PROJECT_ID, () => ({ segments: [] }));
+  void deleteProject(store, PROJECT_ID);
   await jest.advanceTimersByTimeAsync(100);
   expect(listDirectories(services)).toContain('recordings');
 

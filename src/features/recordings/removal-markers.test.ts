@@ -1,25 +1,27 @@
-import { createUndoHistory } from '@/features/camera/undo-history';
 import { openRecordStore } from '@/features/startup/open-record-store';
+import { dispatchCommand, stepHistory } from '@/store/edit-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
-import { seedProject } from '@dev/jest/seed-records';
+import { getRows, seedProject } from '@dev/jest/seed-records';
 import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
 
 /** An Undo opens and closes its marker, and writes the segments and the projects. */
 const UNDO_CALL_INDEXES = [0, 1, 2, 3];
 
 function listSegmentPaths(store) {
-  return store.getState().segments.map(({ fileUri }) => fileUri);
+  return getRows(store).segments.map(({ fileUri }) => fileUri);
 }
 
 async function openProject() {
   const services = createFakeServices();
-  const projectId = await seedProject(services, { segments: [{}, {}] });
+  const projectId = await seedProject(services, { segments: [{}, { id: 'last' }] });
   const store = await openRecordStore(services);
   await jest.runAllTimersAsync();
   return {
     services,
     paths: listSegmentPaths(store),
-    ...createUndoHistory(services, store, projectId),
+    undoSegment: () =>
+      dispatchCommand(store, projectId, { type: 'removeSegment', segmentId: 'last' }),
+    redoSegment: () => stepHistory(store, projectId, -1),
   };
 }
 

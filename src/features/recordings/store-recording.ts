@@ -1,5 +1,8 @@
+import type { Edit } from '@/domain/edit';
+import { isProjectFrozen } from '@/domain/project-selectors';
 import { createSegment } from '@/domain/record-factories';
-import { fitSegment, SPEED_FACTORS } from '@/domain/timeline';
+import { SPEED_FACTORS } from '@/domain/speeds';
+import { getDurationMs, getRemainingOutputMs } from '@/domain/timeline';
 import { RenderError } from '@/pipeline/render-error';
 import { probeVideo } from '@/render/probe';
 import type { CachedRecording } from '@/services/camera';
@@ -7,14 +10,17 @@ import { tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES, getExtension } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
-import { editProject } from '@/store/project-actions';
+import { executeCommand } from '@/store/edit-actions';
+import { getProjectOrDefault, patchProject } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 
-import { formatRecordingName, type RecordingDescriptor } from './recording-name';
+import {
+  formatRecordingName,
+  parseRecordingName,
+  type RecordingDescriptor,
+} from './recording-name';
 
-export type StoredRecording =
-  | { outcome: 'added' | 'addedToNewDraft'; segmentId: string }
-  | { outcome: 'tooShort' | 'unplayable'; segmentId: null };
+export type RecordingOutcome = 'added' | 'addedToNewDraft' | 'tooShort' | 'unplayable';
 
 /** Path of the marker that identifies a recording while it is still in the camera's cache. */
 export function getStartMarkerPath(descriptor: RecordingDescriptor): string {
@@ -49,44 +55,53 @@ async function probeDurationMs(fileStorage: FileStorage, path: string): Promise<
   }
 }
 
+/** Returns the index of the first recording that started after `startedAtMs`, or else the end. */
+function findInsertionIndex({ segments }: Edit, startedAtMs: number): number {
+  const index = segments.findIndex(
+    ({ fileUri }) => (parseRecordingName(fileUri)?.startedAtMs ?? 0) > startedAtMs,
+  );
+  return index === -1 ? segments.length : index;
+}
+
 /**
- * Appends the recording at `path` to its project, clamped to the limit; if that project is full,
- * it starts a new draft. Only a file that is unplayable or below the minimum is deleted.
+ * Appends the recording at `path` to its project, clamped to the limit; if that project is full or
+ * posted, it starts a new draft. With `isRecovered`, it goes before the recordings that followed it.
+ * Only a file that is unplayable or below the minimum is deleted.
  */
 export async function addRecordedSegment(
   { fileStorage, createId }: Pick<Services, 'fileStorage' | 'createId'>,
   store: RecordStore,
   path: string,
-  { startedAtMs, ...settings }: RecordingDescriptor,
-): Promise<StoredRecording> {
+  { startedAtMs, projectId, speed: recordingSpeed, ...settings }: RecordingDescriptor,
+  { isRecovered = false } = {},
+): Promise<RecordingOutcome> {
   const sourceDurationMs = await probeDurationMs(fileStorage, path);
   if (sourceDurationMs === null) {
     await tryDeleteFile(fileStorage, path);
-    return { outcome: 'unplayable', segmentId: null };
+    return 'unplayable';
   }
 
   // An even effectiveMs keeps the remaining time even, which a slow segment can fill exactly.
-  const stepMs = 2 * SPEED_FACTORS[settings.speed];
-  const recorded = createSegment({
+  const speed = SPEED_FACTORS[recordingSpeed];
+  const segment = createSegment({
     ...settings,
     id: createId(),
     sourceType: 'camera',
     fileUri: path,
     sourceDurationMs,
-    trimEndMs: sourceDurationMs - (sourceDurationMs % stepMs),
+    trimEndMs: sourceDurationMs - (sourceDurationMs % (2 * speed)),
+    speed,
   });
-  const project = store.getState().projects.find(({ id }) => id === settings.projectId);
-  const fit = fitSegment(recorded, project?.totalDurationMs ?? 0);
-  const isProjectFull = fit.outcome === 'noTimeLeft';
-  const { segment } = isProjectFull ? fitSegment({ ...recorded, projectId: createId() }, 0) : fit;
-  if (!segment) {
+  const { edit } = getProjectOrDefault(store, projectId);
+  const needsNewDraft =
+    getRemainingOutputMs(getDurationMs(edit)) === 0 || isProjectFrozen(store.getState(), projectId);
+  const targetId = needsNewDraft ? createId() : projectId;
+  const index = isRecovered ? findInsertionIndex(edit, startedAtMs) : undefined;
+  const result = executeCommand(store, targetId, { type: 'addSegment', segment, index });
+  if ('rejection' in result) {
     await tryDeleteFile(fileStorage, path);
-    return { outcome: 'tooShort', segmentId: null };
+    return 'tooShort';
   }
-
-  await editProject(store, segment.projectId, ({ segments }) => ({
-    segments: [...segments, segment],
-    recordingSpeed: segment.speed,
-  }));
-  return { outcome: isProjectFull ? 'addedToNewDraft' : 'added', segmentId: segment.id };
+  await patchProject(store, targetId, { recordingSpeed });
+  return needsNewDraft ? 'addedToNewDraft' : 'added';
 }

@@ -1,5 +1,5 @@
 import { tryDeleteFile } from '@/services/file-operations';
-import { DIRECTORIES, replaceDirectory } from '@/services/file-paths';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { collectReferencedPaths } from '@/store/file-references';
 import { displayNotice } from '@/store/notice-store';
@@ -8,6 +8,7 @@ import { formatCount } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 
 import { parseRecordingName, type RecordingDescriptor } from './recording-name';
+import { getRemovalMarkerPath } from './removal-markers';
 import { addRecordedSegment, isCreatedSince, moveRecording } from './store-recording';
 
 type RecoveryServices = Pick<Services, 'fileStorage' | 'camera' | 'createId'>;
@@ -53,7 +54,7 @@ export async function recoverRecordings(
   let recoveredCount = 0;
   for (const path of (await fileStorage.listFiles(DIRECTORIES.recordings)).sort()) {
     if (referencedPaths.has(path)) continue;
-    const markerPath = replaceDirectory(path, DIRECTORIES.removed);
+    const markerPath = getRemovalMarkerPath(path);
     if (removalMarkers.has(markerPath)) {
       // The marker must outlive the file.
       if (!(await tryDeleteFile(fileStorage, path))) removalMarkers.delete(markerPath);
@@ -61,8 +62,10 @@ export async function recoverRecordings(
     }
     await tryOperation(`Recovering ${path}`, async () => {
       const descriptor = parseRecordingName(path) ?? createDefaultDescriptor(createId());
-      const { segmentId } = await addRecordedSegment(services, store, path, descriptor);
-      if (segmentId !== null) recoveredCount++;
+      const outcome = await addRecordedSegment(services, store, path, descriptor, {
+        isRecovered: true,
+      });
+      if (outcome === 'added' || outcome === 'addedToNewDraft') recoveredCount++;
     });
   }
   for (const path of removalMarkers) await tryDeleteFile(fileStorage, path);
