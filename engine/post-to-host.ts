@@ -1,11 +1,6 @@
-declare global {
-  interface Window {
-    ReactNativeWebView?: { postMessage(message: string): void };
-  }
-}
+/** The object that react-native-webview defines in the page before any script runs. */
+declare const ReactNativeWebView: { postMessage(message: string): void };
 
-/** The host is a WebView on phones and the parent page of an iframe elsewhere. */
 export function postToHost(message: string): void {
-  if (window.parent === window) window.ReactNativeWebView?.postMessage(message);
-  else window.parent.postMessage(message, '*');
+  ReactNativeWebView.postMessage(message);
 }

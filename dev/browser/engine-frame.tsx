@@ -6,8 +6,9 @@ import {
   useRef,
 } from 'react';
 
-import { ENGINE_HTML } from '@/generated/engine-html';
 import type { EngineViewProps } from '@/services/renderer';
+
+import { HOSTED_ENGINE_HTML } from '../hosted-engine-html';
 
 const FRAME_STYLE: CSSProperties = {
   position: 'absolute',
@@ -39,7 +40,7 @@ export function EngineFrame({ ref, onMessage }: EngineViewProps): ReactElement {
     <iframe
       ref={frameRef}
       title="Video preview"
-      srcDoc={ENGINE_HTML}
+      srcDoc={HOSTED_ENGINE_HTML}
       allow="autoplay"
       tabIndex={-1}
       style={FRAME_STYLE}

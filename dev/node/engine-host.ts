@@ -6,12 +6,13 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { WebSocketServer } from 'ws';
 
-import { ENGINE_HTML } from '@/generated/engine-html';
 import { RenderError } from '@/pipeline/render-error';
 import type { EngineClient } from '@/render/bridge/engine-client';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-/** Relays strings between the engine's iframe and a WebSocket. */
+import { HOSTED_ENGINE_HTML } from '../hosted-engine-html';
+
+/** Relays strings between a WebSocket and the engine's iframe, as react-native-webview does. */
 const HOST_HTML = `<!doctype html>
 <body style="margin: 0">
 <iframe style="display: block; border: 0; width: 360px; height: 640px" allow="autoplay"></iframe>
@@ -19,7 +20,10 @@ const HOST_HTML = `<!doctype html>
   const frame = document.querySelector('iframe');
   const socket = new WebSocket(location.href.replace('http', 'ws'));
   socket.onopen = () => (frame.src = location.href + '/engine');
-  socket.onmessage = ({ data }) => frame.contentWindow.postMessage(data, '*');
+  socket.onmessage = ({ data }) => {
+    const target = /Android/.test(navigator.userAgent) ? frame.contentDocument : frame.contentWindow;
+    target.dispatchEvent(new MessageEvent('message', { data }));
+  };
   addEventListener('message', ({ data }) => socket.send(data));
 </script>`;
 
@@ -67,7 +71,7 @@ export async function startEngineHost<Session extends BrowserSession>(
   const basePath = `/${randomUUID()}`;
   const pages = new Map([
     [basePath, HOST_HTML],
-    [`${basePath}/engine`, ENGINE_HTML],
+    [`${basePath}/engine`, HOSTED_ENGINE_HTML],
   ]);
   const server = createServer((request, response) => {
     const html = pages.get(request.url ?? '');

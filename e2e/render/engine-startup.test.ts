@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { ENGINE_HTML } from '@/generated/engine-html';
+import { HOSTED_ENGINE_HTML } from '@dev/hosted-engine-html';
 import { openInChromium } from '@dev/node/chromium';
 import { startNodeRenderer } from '@dev/node/node-renderer';
 
 async function openWithSyntaxError(url) {
   const session = await openInChromium('about:blank');
   // The policy allows scripts by hash, so it would block the altered one before it is parsed.
-  const body = ENGINE_HTML.replace('Content-Security-Policy', '').replace(
+  const body = HOSTED_ENGINE_HTML.replace('Content-Security-Policy', '').replace(
     '</script></body>',
     '@$&',
   );
