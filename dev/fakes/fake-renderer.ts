@@ -1,5 +1,5 @@
 import { RenderError, throwIfAborted } from '@/pipeline/render-error';
-import { findUnusedVideoPath } from '@/services/file-operations';
+import { emptyDirectory, findUnusedVideoPath } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
@@ -33,5 +33,6 @@ export function createFakeRenderer(
       return { outputUri, videoMode: 'copy', audioMode: 'copy' };
     },
     prepareAudio: async () => undefined,
+    clearCache: () => emptyDirectory(fileStorage, DIRECTORIES.temporary),
   };
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Button } from './button';
+import { useTapGuardOnClose } from './screen';
 import { TapGuard } from './tap-guard';
 import { Touchable } from './touchable';
 
@@ -18,11 +19,11 @@ interface DialogProps {
   /** Adds a plain last button that calls `onDismiss`. */
   dismissLabel?: string;
   onDismiss(): void;
-  /** The buttons. */
+  /** The fields and buttons. */
   children: ReactNode;
 }
 
-/** A modal dialog, shown for as long as it is mounted. It scrolls when text is large. */
+/** A modal dialog, shown for as long as it is mounted. It stays above the keyboard, and scrolls. */
 export function Dialog({
   title,
   message,
@@ -31,6 +32,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const palette = usePalette();
+  useTapGuardOnClose();
   return (
     <Modal
       transparent
@@ -39,28 +41,34 @@ export function Dialog({
       aria-label={title}
       animationType={ANIMATION_TYPE}
       onRequestClose={onDismiss}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={{ backgroundColor: palette.backdrop }}
-        contentContainerStyle={styles.backdrop}>
-        <View
-          onAccessibilityEscape={onDismiss}
-          style={[styles.card, { backgroundColor: palette.sheet, borderColor: palette.hairline }]}>
-          <AppText role="heading" variant="heading" isCentered>
-            {title}
-          </AppText>
-          <AppText variant="detail" color="secondaryText" isCentered style={styles.message}>
-            {message}
-          </AppText>
-          {children}
-          {dismissLabel !== undefined && (
-            <Touchable onPress={onDismiss} style={styles.dismissButton}>
-              <AppText isCentered>{dismissLabel}</AppText>
-            </Touchable>
-          )}
-        </View>
-      </ScrollView>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: palette.backdrop }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.backdrop}>
+          <View
+            onAccessibilityEscape={onDismiss}
+            style={[
+              styles.card,
+              { backgroundColor: palette.sheet, borderColor: palette.hairline },
+            ]}>
+            <AppText role="heading" variant="heading" isCentered>
+              {title}
+            </AppText>
+            <AppText variant="detail" color="secondaryText" isCentered style={styles.message}>
+              {message}
+            </AppText>
+            {children}
+            {dismissLabel !== undefined && (
+              <Touchable onPress={onDismiss} style={styles.dismissButton}>
+                <AppText isCentered>{dismissLabel}</AppText>
+              </Touchable>
+            )}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
       <TapGuard />
     </Modal>
   );
@@ -97,6 +105,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   backdrop: {
     flexGrow: 1,
     alignItems: 'center',

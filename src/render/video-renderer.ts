@@ -3,7 +3,12 @@ import type { AudioPlan, RenderPlan, VideoPlan } from '@/pipeline/plan';
 import { convertToRenderError, RenderError, throwIfAborted } from '@/pipeline/render-error';
 import type { RequestOptions } from '@/pipeline/rpc-peer';
 import { runTasks } from '@/pipeline/run-tasks';
-import { findUnusedVideoPath, tryDeleteFile, writeFile } from '@/services/file-operations';
+import {
+  emptyDirectory,
+  findUnusedVideoPath,
+  tryDeleteFile,
+  writeFile,
+} from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { RenderResult, VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
@@ -153,5 +158,6 @@ export function createVideoRenderer(
         if (modes.audioMode === 'copy') return;
         await transcodeAudio(plan.audio, { files: plan.files, signal });
       }),
+    clearCache: () => enqueueJob(() => emptyDirectory(fileStorage, DIRECTORIES.temporary)),
   };
 }

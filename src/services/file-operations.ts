@@ -8,6 +8,10 @@ export function tryDeleteFile(fileStorage: FileStorage, path: string): Promise<b
   return tryOperation(`Deleting ${path}`, () => fileStorage.deleteFile(path));
 }
 
+export async function emptyDirectory(fileStorage: FileStorage, directory: string): Promise<void> {
+  for (const path of await fileStorage.listFiles(directory)) await tryDeleteFile(fileStorage, path);
+}
+
 /** Creates the file at `path` through `writeContent`, and deletes it again if that fails. */
 export async function writeFile(
   fileStorage: FileStorage,

@@ -23,6 +23,8 @@ export interface VideoRenderer {
   ): Promise<RenderResult>;
   /** Renders and caches the audio track, if `edit` needs one transcoded, ahead of `render`. */
   prepareAudio(edit: Edit, signal: AbortSignal): Promise<void>;
+  /** Deletes every cached file, after the running job. */
+  clearCache(): Promise<void>;
 }
 
 export interface EngineViewHandle {

@@ -1,4 +1,4 @@
-import { tryDeleteFile } from '@/services/file-operations';
+import { emptyDirectory, tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
@@ -34,8 +34,7 @@ function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): 
 }
 
 export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
-  for (const path of await fileStorage.listFiles(DIRECTORIES.temporary))
-    await tryDeleteFile(fileStorage, path);
+  await emptyDirectory(fileStorage, DIRECTORIES.temporary);
   await fileStorage.clearCache();
 }
 
