@@ -1,5 +1,6 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 
+import { findSoundRanges, measureAudioLevels } from './analysis/audio-requests';
 import { callApp, connectToApp } from './app-bridge';
 import { renderAudio } from './audio/render-audio';
 import { checkDecoders } from './check-decoders';
@@ -24,6 +25,8 @@ connectToApp({
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),
   setPreviewPlaying: ({ isPlaying }) => previewPlayer.setPlaying(isPlaying),
   renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),
+  measureAudioLevels: ({ plan }) => measureAudioLevels(plan),
+  findSoundRanges: ({ plan }) => findSoundRanges(plan),
   measureOverlays: ({ overlays }) => measureOverlays(overlays),
   renderOverlayBitmap: ({ overlay, timeMs }) => renderOverlayBitmap(overlay, timeMs),
 });

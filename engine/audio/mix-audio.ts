@@ -37,7 +37,7 @@ function memoizeLatest<Arguments extends unknown[], T>(
   };
 }
 
-async function writeSegmentAudio(segment: AudioSegment, track: StereoPcm): Promise<void> {
+export async function writeSegmentAudio(segment: AudioSegment, track: StereoPcm): Promise<void> {
   const decoded = await decodeAudioRange(
     segment.fileId,
     segment.sourceStartMs,

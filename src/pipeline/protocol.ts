@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { effectSelectionSchema } from '@/domain/edit';
 
+import { soundRangeSchema } from './audio-analysis';
 import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
 import { RENDER_ERROR_CODES } from './render-error';
 
@@ -49,6 +50,12 @@ export const ENGINE_METHODS = {
   renderEffectThumbnail: {
     params: z.object({ effects: effectSelectionSchema }),
     result: bytesSchema,
+  },
+  /** Returns one byte per `LEVEL_INTERVAL_MS` of the plan's voice. */
+  measureAudioLevels: { params: z.object({ plan: audioPlanSchema }), result: bytesSchema },
+  findSoundRanges: {
+    params: z.object({ plan: audioPlanSchema }),
+    result: z.object({ ranges: z.array(soundRangeSchema) }),
   },
   /** Returns one size per entry of `overlays`. */
   measureOverlays: {

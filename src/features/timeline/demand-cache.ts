@@ -1,0 +1,120 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useId } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { isCancellationError } from '@/pipeline/render-error';
+import { logError } from '@/utils/log-error';
+
+/** Loading starts when the demand has been the same for this long, so a fling loads nothing. */
+const LOAD_DELAY_MS = 80;
+
+export interface CacheEntry<Request, Value> {
+  request: Request;
+  /** Null if loading failed. */
+  value: Value | null;
+}
+
+export type CacheEntries<Request, Value> = ReadonlyMap<string, CacheEntry<Request, Value>>;
+
+interface DemandCacheOptions<Request, Value> {
+  /** Entries beyond this count are evicted, least recently demanded first. */
+  maxEntryCount: number;
+  getKey(request: Request): string;
+  /** Starts loading the first of `missing`, and any others that are cheap to load with it. */
+  loadBatch(missing: readonly Request[]): [Request, Promise<Value>][];
+  disposeValue?(value: Value): void;
+}
+
+/** Loads what mounted views ask for, one batch at a time and in their order of priority. */
+export class DemandCache<Request, Value> {
+  readonly store: StoreApi<CacheEntries<Request, Value>> = createStore<
+    CacheEntries<Request, Value>
+  >(() => new Map());
+  private readonly entries = new Map<string, CacheEntry<Request, Value>>();
+  /** The requests of each consumer, by key. */
+  private readonly demands = new Map<string, Map<string, Request>>();
+  private timeoutId: ReturnType<typeof setTimeout> | undefined;
+  private isLoading = false;
+
+  constructor(private readonly options: DemandCacheOptions<Request, Value>) {}
+
+  /** Replaces the requests of a consumer. The most urgent is first. */
+  setDemand(consumerId: string, requests: readonly Request[]): void {
+    const demand = new Map(requests.map((request) => [this.options.getKey(request), request]));
+    const previous = this.demands.get(consumerId);
+    this.demands.set(consumerId, demand);
+    for (const key of demand.keys()) {
+      const entry = this.entries.get(key);
+      if (entry && this.entries.delete(key)) this.entries.set(key, entry);
+      else if (!previous?.has(key)) this.scheduleLoading();
+    }
+  }
+
+  removeConsumer(consumerId: string): void {
+    this.demands.delete(consumerId);
+    this.publishEntries();
+  }
+
+  private scheduleLoading(): void {
+    clearTimeout(this.timeoutId);
+    this.timeoutId = setTimeout(() => {
+      this.timeoutId = undefined;
+      void this.loadMissing();
+    }, LOAD_DELAY_MS);
+  }
+
+  private getDemand(): Map<string, Request> {
+    return new Map([...this.demands.values()].flatMap((demand) => [...demand]));
+  }
+
+  private async loadMissing(): Promise<void> {
+    const missing = [...this.getDemand()].filter(([key]) => !this.entries.has(key));
+    if (this.isLoading || this.timeoutId !== undefined || missing.length === 0) return;
+    this.isLoading = true;
+    const batch = this.options.loadBatch(missing.map(([, request]) => request));
+    const results = await Promise.all(batch.map((load) => this.storeResult(...load)));
+    this.isLoading = false;
+    this.publishEntries();
+    if (results.includes('cancelled')) this.scheduleLoading();
+    else void this.loadMissing();
+  }
+
+  private async storeResult(
+    request: Request,
+    load: Promise<Value>,
+  ): Promise<'stored' | 'cancelled'> {
+    const key = this.options.getKey(request);
+    try {
+      this.entries.set(key, { request, value: await load });
+    } catch (error) {
+      if (isCancellationError(error)) return 'cancelled';
+      logError(`Loading ${key}`, error);
+      this.entries.set(key, { request, value: null });
+    }
+    return 'stored';
+  }
+
+  /** Evicts the excess entries, or all when no consumer is left, and notifies the consumers. */
+  private publishEntries(): void {
+    const maxCount = this.demands.size === 0 ? 0 : this.options.maxEntryCount;
+    const demand = this.getDemand();
+    for (const [key, { value }] of this.entries) {
+      if (this.entries.size <= maxCount || demand.has(key)) continue;
+      this.entries.delete(key);
+      if (value !== null) this.options.disposeValue?.(value);
+    }
+    this.store.setState(new Map(this.entries), true);
+  }
+}
+
+/** Returns all entries of `cache`, and has it load `requests` while the screen is in focus. */
+export function useDemand<Request, Value>(
+  cache: DemandCache<Request, Value>,
+  requests: readonly Request[],
+): CacheEntries<Request, Value> {
+  const consumerId = useId();
+  const isFocused = useIsFocused();
+  useEffect(() => cache.setDemand(consumerId, isFocused ? requests : []));
+  useEffect(() => () => cache.removeConsumer(consumerId), [cache, consumerId]);
+  return useStore(cache.store);
+}
