@@ -30,7 +30,6 @@ export function ControlCaption({
 
 const styles = StyleSheet.create({
   caption: {
-    fontSize: 10,
     paddingHorizontal: SPACING.xs + 1,
     overflow: 'hidden',
     borderRadius: RADII.thumbnail,

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppStateListener } from '@/hooks/use-app-state';
@@ -16,27 +16,32 @@ interface PlaybackProps {
   isPaused?: boolean;
   /** Pauses on the frame at this source time, which may be outside the range. */
   stillTimeMs?: number;
+  /** Source time at which the first pass starts. The default is `startMs`. */
+  resumeTimeMs?: number;
+  /** Receives the source time while a range with an `endMs` plays. */
+  onTimeChange?(timeMs: number): void;
+  /** Playback of a range with an `endMs` has reached its end. */
+  onLoop?(): void;
 }
 
 function seekPlayer(player: VideoPlayer, timeMs: number): void {
   player.currentTime = timeMs / 1000;
 }
 
-/** Seeks to `startMs` and keeps playback within the range. Returns a function that stops that. */
-function loopRange(player: VideoPlayer, startMs: number, endMs: number): () => void {
+/** Reports the source time, which is Infinity at the file's end. Returns a function that stops that. */
+function observeRange(
+  player: VideoPlayer,
+  startMs: number,
+  endMs: number,
+  onTime: (timeMs: number) => void,
+): () => void {
   // The native loop restarts at 0, which would show frames before the range.
-  player.loop = startMs === 0;
+  const isWholeFile = startMs === 0 && endMs === Infinity;
+  player.loop = isWholeFile;
   player.timeUpdateEventInterval = endMs === Infinity ? 0 : TIME_UPDATE_INTERVAL_SECONDS;
-  seekPlayer(player, startMs);
   const subscriptions = [
-    player.addListener('timeUpdate', ({ currentTime }) => {
-      if (currentTime >= endMs / 1000) seekPlayer(player, startMs);
-    }),
-    player.addListener('playToEnd', () => {
-      if (startMs === 0) return;
-      seekPlayer(player, startMs);
-      player.play();
-    }),
+    player.addListener('timeUpdate', ({ currentTime }) => onTime(currentTime * 1000)),
+    player.addListener('playToEnd', () => !isWholeFile && onTime(Infinity)),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
@@ -59,15 +64,26 @@ function PlayerView({
   speedFactor = 1,
   isPaused = false,
   stillTimeMs,
+  resumeTimeMs = startMs,
+  onTimeChange,
+  onLoop,
 }: PlaybackProps & { uri: string }): ReactElement {
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.preservesPitch = true;
   });
   const isPlaying = !isPaused && stillTimeMs === undefined;
+  const handleTime = useEffectEvent((timeMs: number) => {
+    if (!isPlaying) return;
+    if (timeMs < endMs) return onTimeChange?.(timeMs);
+    seekPlayer(player, startMs);
+    player.play();
+    onLoop?.();
+  });
   useEffect(() => {
-    if (stillTimeMs === undefined) return loopRange(player, startMs, endMs);
-    seekPlayer(player, stillTimeMs);
-  }, [player, startMs, endMs, stillTimeMs]);
+    seekPlayer(player, stillTimeMs ?? resumeTimeMs);
+    if (stillTimeMs !== undefined) return;
+    return observeRange(player, startMs, endMs, (timeMs) => handleTime(timeMs));
+  }, [player, startMs, endMs, stillTimeMs, resumeTimeMs]);
   useEffect(() => {
     if (isPlaying) startPlayback(player, speedFactor);
     else player.pause();

@@ -55,15 +55,21 @@ export function SheetItem({
 
 interface SheetProps {
   title: string;
+  closeLabel?: string;
   onClose(): void;
   children: ReactNode;
 }
 
 /**
- * A low modal sheet that ends with Cancel, for the `sheet` of a `Screen`. It is not a `Modal`,
+ * A low modal sheet that ends with `closeLabel`, for the `sheet` of a `Screen`. It is not a `Modal`,
  * because iOS presents neither a dialog nor the share sheet while a modal is closing.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  closeLabel = 'Cancel',
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
@@ -88,7 +94,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           {title}
         </AppText>
         <View>{children}</View>
-        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button
+          label={closeLabel}
+          variant="secondary"
+          testID="close-panel-button"
+          onPress={onClose}
+        />
       </ScrollView>
       <TapGuard />
     </Animated.View>
