@@ -24,6 +24,7 @@ connectToApp({
   loadPreview: ({ video, audio }) => previewPlayer.loadPlan(video, audio),
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),
   setPreviewPlaying: ({ isPlaying }) => previewPlayer.setPlaying(isPlaying),
+  resetPreview: () => previewPlayer.resetMedia(),
   renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),
   measureAudioLevels: ({ plan }) => measureAudioLevels(plan),
   findSoundRanges: ({ plan }) => findSoundRanges(plan),

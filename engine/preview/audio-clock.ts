@@ -1,24 +1,21 @@
+import { type AudioOutput, createAudioOutput, SILENT_OUTPUT } from './audio-output';
 import { SAMPLE_RATE, type StereoPcm } from '../audio/pcm';
 
-declare global {
-  interface Navigator {
-    audioSession?: { type: string };
-  }
-}
-
-/** Starts and stops fade over this time, so that a seek or a new mix does not click. */
-const FADE_SECONDS = 0.02;
-const FADE_TIME_CONSTANT = FADE_SECONDS / 5;
+/** An output whose clock has not moved for this long has stopped. Bluetooth starts within it. */
+const STALL_TIMEOUT_MS = 1500;
 
 /** Loops the preview's sound, and is the clock that the picture follows. */
 export class AudioClock {
-  private context: AudioContext | null = null;
+  private output: AudioOutput | null = null;
   private buffer: AudioBuffer | null = null;
-  private nodes: { source: AudioBufferSourceNode; fader: GainNode } | null = null;
-  /** The position when the clock was stopped, or at `startedAtSeconds` while it runs. */
+  /** The position when the clock was stopped, or at `startedAtMs` while it runs. */
   private offsetMs = 0;
-  private startedAtSeconds = 0;
+  /** On the output's clock. */
+  private startedAtMs = 0;
   private shouldPlay = false;
+  /** The last distinct time of the output, and when it was first seen. */
+  private progress: { outputTimeMs: number; observedAtMs: number } | null = null;
+  private hasStalled = false;
 
   get isPlaying(): boolean {
     return this.shouldPlay;
@@ -26,12 +23,12 @@ export class AudioClock {
 
   /** False also while playback waits for a sound. */
   get isRunning(): boolean {
-    return this.nodes !== null;
+    return this.shouldPlay && this.buffer !== null;
   }
 
-  /** The position that is audible, which trails by a fifth of a second on Bluetooth. */
+  /** The position that is audible. */
   get timeMs(): number {
-    return this.getPositionMs(this.context?.outputLatency ?? 0);
+    return this.getPositionMs(this.output?.getLatencyMs() ?? 0);
   }
 
   /**
@@ -39,60 +36,61 @@ export class AudioClock {
    * which can then have another duration.
    */
   setBuffer(pcm: StereoPcm | null): void {
-    const { timeMs } = this;
+    const { timeMs, isRunning } = this;
     this.buffer =
       pcm &&
       new AudioBuffer({ length: pcm[0].length, numberOfChannels: 2, sampleRate: SAMPLE_RATE });
     pcm?.forEach((channel, channelIndex) => this.buffer?.copyToChannel(channel, channelIndex));
-    if (pcm && this.context && this.isRunning)
-      this.startSource(this.context, this.getPositionMs(0));
+    if (this.buffer && isRunning) this.output?.startLoop(this.buffer, this.getPositionMs(0));
     else this.seekToTime(timeMs);
   }
 
   setPlaying(isPlaying: boolean): void {
+    const { timeMs } = this;
     this.shouldPlay = isPlaying;
-    this.seekToTime(this.timeMs);
+    if (this.output === SILENT_OUTPUT) this.output = null;
+    this.seekToTime(timeMs);
   }
 
   seekToTime(timeMs: number): void {
     this.offsetMs = timeMs;
-    if (!this.shouldPlay || !this.buffer) return this.stopSource();
+    this.progress = null;
+    if (!this.shouldPlay || !this.buffer) return this.output?.stopLoop();
 
-    // Without this, the ring/silent switch mutes Web Audio on iOS.
-    if (navigator.audioSession) navigator.audioSession.type = 'playback';
-    this.context ??= new AudioContext({ sampleRate: SAMPLE_RATE });
-    void this.context.resume();
     if (Math.ceil(timeMs) >= Math.round(this.buffer.duration * 1000)) this.offsetMs = 0;
-    this.startedAtSeconds = this.context.currentTime;
-    this.startSource(this.context, this.offsetMs);
+    this.output ??= createAudioOutput();
+    this.startedAtMs = this.output.getTimeMs();
+    this.output.startLoop(this.buffer, this.offsetMs);
   }
 
-  private getPositionMs(latencySeconds: number): number {
-    if (!this.context || !this.buffer || !this.isRunning) return this.offsetMs;
-    const elapsedSeconds = this.context.currentTime - this.startedAtSeconds - latencySeconds;
-    return (this.offsetMs + Math.max(0, elapsedSeconds) * 1000) % (this.buffer.duration * 1000);
+  /** Continues on `output`; by default, on a new `AudioContext`. */
+  replaceOutput(output: AudioOutput | null = null): void {
+    const { timeMs } = this;
+    this.output?.close();
+    this.output = output;
+    this.seekToTime(timeMs);
   }
 
-  private startSource(context: AudioContext, positionMs: number): void {
-    this.stopSource();
-    const source = new AudioBufferSourceNode(context, { buffer: this.buffer, loop: true });
-    const fader = new GainNode(context, { gain: 0 });
-    fader.gain.setTargetAtTime(1, context.currentTime, FADE_TIME_CONSTANT);
-    source.connect(fader).connect(context.destination);
-    source.onended = () => {
-      fader.disconnect();
-      // A running context keeps the audio hardware on, also when it is silent.
-      if (!this.shouldPlay) void context.suspend();
-    };
-    source.start(0, positionMs / 1000);
-    this.nodes = { source, fader };
+  /**
+   * Call it regularly during playback. On iOS, an `AudioContext` can stop for good, and only a new
+   * one helps. If that does not run either, playback continues in silence until the next start.
+   */
+  recoverFromStall(): void {
+    if (!this.isRunning || !this.output) return;
+    const outputTimeMs = this.output.getTimeMs();
+    const nowMs = performance.now();
+    if (outputTimeMs !== this.progress?.outputTimeMs) {
+      if (this.progress) this.hasStalled = false;
+      this.progress = { outputTimeMs, observedAtMs: nowMs };
+    } else if (nowMs - this.progress.observedAtMs >= STALL_TIMEOUT_MS) {
+      this.replaceOutput(this.hasStalled ? SILENT_OUTPUT : null);
+      this.hasStalled = true;
+    }
   }
 
-  private stopSource(): void {
-    if (!this.nodes) return;
-    const { source, fader } = this.nodes;
-    fader.gain.setTargetAtTime(0, source.context.currentTime, FADE_TIME_CONSTANT);
-    source.stop(source.context.currentTime + FADE_SECONDS);
-    this.nodes = null;
+  private getPositionMs(latencyMs: number): number {
+    if (!this.output || !this.buffer || !this.shouldPlay) return this.offsetMs;
+    const elapsedMs = Math.max(0, this.output.getTimeMs() - this.startedAtMs - latencyMs);
+    return (this.offsetMs + elapsedMs) % (this.buffer.duration * 1000);
   }
 }

@@ -61,9 +61,16 @@ export class PreviewPlayer {
     return this.requestDraw();
   }
 
+  resetMedia(): Promise<void> {
+    this.timelineReader.closeReaders();
+    this.clock.replaceOutput();
+    return this.requestDraw();
+  }
+
   setPlaying(isPlaying: boolean): void {
     this.clock.setPlaying(isPlaying);
     const reportPlayback = (): void => {
+      this.clock.recoverFromStall();
       this.audioMixLoader.enforcePartialRange();
       const { timeMs, isRunning } = this.clock;
       void callApp('reportPlayback', { timeMs, isPlaying: isRunning });

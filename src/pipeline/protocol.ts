@@ -46,7 +46,9 @@ export const ENGINE_METHODS = {
   /** Resolves once the frame at `timeMs`, or that of a later seek, is drawn. */
   seekPreview: { params: z.object({ timeMs: z.number() }), result: emptySchema },
   setPreviewPlaying: { params: z.object({ isPlaying: z.boolean() }), result: emptySchema },
-  /** Returns a small JPEG of the previewed frame with `effects` and no overlays. */
+  /** Replaces the decoders and the audio output, which the background invalidates, and draws again. */
+  resetPreview: { params: emptySchema, result: emptySchema },
+  /** Returns a small JPEG of the previewed frame, or the nearest bright one, with `effects` only. */
   renderEffectThumbnail: {
     params: z.object({ effects: effectSelectionSchema }),
     result: bytesSchema,

@@ -26,7 +26,7 @@ export function dependsOnTime({ kind }: Overlay): boolean {
 export function useEditorPreview(
   edit: Edit,
   selectedOverlay: Overlay | undefined,
-  { pausedTimeMs, playheadMs }: PreviewPlayback,
+  { pausedTimeMs, controller }: PreviewPlayback,
 ): EditorPreviewState {
   const [displayedIds, setDisplayedIds] = useState<readonly string[]>([]);
   const isMoving = selectedOverlay && dependsOnTime(selectedOverlay) && pausedTimeMs === null;
@@ -37,7 +37,7 @@ export function useEditorPreview(
     () => ({ ...edit, overlays: edit.overlays.filter(({ id }) => id !== omittedId) }),
     [edit, omittedId],
   );
-  const plan = usePreviewPlan(engineEdit, playheadMs);
+  const plan = usePreviewPlan(engineEdit, controller);
   // Measuring also has the engine load the fonts and art while the app still probes the clips.
   const overlaySizes = useOverlaySizes(edit.overlays, plan.engineKey);
 
