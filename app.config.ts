@@ -19,6 +19,18 @@ const microphonePermission = 'Takelet uses the microphone to record sound with y
 const photosPermission = 'Takelet opens only the videos and photos that you pick.';
 const savePhotosPermission = 'Takelet adds your finished videos to your photo library.';
 
+/** Apple's approved reason for each API that the app or React Native uses, by its category. */
+const REQUIRED_API_REASONS = {
+  // Checks that a file fits before writing it, and shows the free space.
+  DiskSpace: ['E174.1', '85F4.1'],
+  // Reads the dates of the app's own files.
+  FileTimestamp: ['C617.1'],
+  // Measures elapsed time.
+  SystemBootTime: ['35F9.1'],
+  // Keeps the app's own settings.
+  UserDefaults: ['CA92.1'],
+};
+
 const config: ExpoConfig = {
   name: 'Takelet',
   slug: 'takelet',
@@ -33,6 +45,15 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     // The files are in device backups, so the records that refer to them must be too.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_API_REASONS).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -68,7 +89,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-build-properties',
-      { ios: { deploymentTarget: '17.4' }, android: { minSdkVersion: 29 } },
+      // Built with Xcode 27, an app without scene support does not launch on iOS 27.
+      {
+        ios: { deploymentTarget: '17.4', enableSceneSupport: true },
+        android: { minSdkVersion: 29 },
+      },
     ],
   ],
 };

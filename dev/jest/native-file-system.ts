@@ -1,8 +1,12 @@
 import { Directory, File } from 'expo-file-system';
 
+export const nativeDisk = { freeByteCount: 64 * 2 ** 30 };
+
 // jest-expo uses expo-file-system's own in-memory native module, but replaces the whole legacy API
 // with empty functions. This gives the legacy calls that the app makes the same files.
 const legacyApi = jest.requireMock('expo-file-system/legacy');
+legacyApi.getFreeDiskStorageAsync = async () => nativeDisk.freeByteCount;
+legacyApi.copyAsync.mockImplementation(({ from, to }) => new File(from).copy(new File(to)));
 legacyApi.readDirectoryAsync.mockImplementation(async (uri) =>
   new Directory(uri).list().map(({ name }) => name),
 );

@@ -34,7 +34,8 @@ export function AboutHeader(): ReactElement {
           </AppText>
           <AppText variant="detail" color="secondaryText">
             There are no accounts, analytics or uploads. Your clips, videos and profile are kept on
-            this device, and you decide what to share.
+            this device, and you decide what to share. A backup of this device can include your
+            videos.
           </AppText>
         </View>
       </View>

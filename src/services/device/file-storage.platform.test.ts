@@ -1,6 +1,7 @@
 import {
   emptyNativeDirectory,
   listNativeFiles,
+  nativeDisk,
   writeNativeFile,
 } from '@dev/jest/native-file-system';
 
@@ -44,6 +45,11 @@ it('moves and copies a cache file with an escaped name into new directories', as
   expect(await storage.listFiles('media')).toEqual(['media/a b.mp3']);
   expect(await storage.resolveUri('media/a b.mp3')).toBe(`${Paths.document.uri}media/a%20b.mp3`);
   expect(await storage.getByteCount('posts/c.mp3')).toBe(1);
+});
+
+it('reports the space that the system lets the app use', async () => {
+  expect(nativeDisk.freeByteCount).not.toBe(Paths.availableDiskSpace);
+  expect(await storage.getFreeByteCount()).toBe(nativeDisk.freeByteCount);
 });
 
 it('reports a missing file without throwing, except when it is opened', async () => {

@@ -1,6 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readAsStringAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import {
+  getFreeDiskStorageAsync,
+  readAsStringAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
 
 import type { FileReader, FileStorage } from '../storage';
 
@@ -59,7 +63,8 @@ export const deviceFileStorage: FileStorage = {
     const file = getDocumentFile(path);
     return file.exists ? file.size : null;
   },
-  getFreeByteCount: async () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` omits purgeable space on iOS, and counts reserved blocks on Android.
+  getFreeByteCount: () => getFreeDiskStorageAsync(),
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     // `Directory.list` blocks the JS thread, and creates a native object for each entry.

@@ -1,3 +1,4 @@
+import '@dev/jest/native-application';
 import {
   emptyNativeDirectory,
   listNativeFiles,
@@ -5,8 +6,9 @@ import {
 } from '@dev/jest/native-file-system';
 import { nativePickers } from '@dev/jest/native-pickers';
 
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { VideoExportPreset } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { deviceMediaPicker } from './media-picker';
 
@@ -48,16 +50,41 @@ it('deletes the copies made before one video failed the selection', async () => 
   expect(listNativeFiles(Paths.cache)).toEqual([]);
 });
 
-it('returns the cache copy of a document', async () => {
-  const uri = writeNativeFile(Paths.cache, 'DocumentPicker/a.mp3');
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, name: 'My song.mp3', size: 1 }] });
-  expect(await deviceMediaPicker.pickDocument(['audio/*'])).toEqual({
-    cacheUri: uri,
-    name: 'My song.mp3',
-    byteCount: 1,
+it('opens at once during an earlier conversion, and keeps the files of both', async () => {
+  let finishConversion;
+  const originalUri = writePickerCopy('long.MOV');
+  launchImageLibraryAsync.mockReturnValueOnce(
+    new Promise((resolve) => (finishConversion = resolve)),
+  );
+  const firstSelection = deviceMediaPicker.pickVideos();
+
+  const secondUri = writePickerCopy('second.mp4');
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: secondUri }] });
+  expect(await deviceMediaPicker.pickVideos()).toMatchObject([{ cacheUri: secondUri }]);
+  expect(listNativeFiles(Paths.cache)).toEqual([originalUri, secondUri]);
+
+  const firstUri = writePickerCopy('long.mp4');
+  finishConversion({ assets: [{ uri: firstUri }] });
+  await firstSelection;
+  expect(listNativeFiles(Paths.cache)).toEqual([secondUri, firstUri]);
+});
+
+it('returns a cache copy of a document, which the picker itself makes only on iOS', async () => {
+  const bytes = Uint8Array.of(1, 2, 3);
+  const providerUri = writeNativeFile(Paths.document, 'provider/42', bytes);
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+    const uri = copyToCacheDirectory
+      ? writeNativeFile(Paths.cache, 'DocumentPicker/a.mp3', bytes)
+      : providerUri;
+    return { assets: [{ uri, name: 'My song.mp3', size: 3 }] };
   });
+
+  const { cacheUri, ...details } = await deviceMediaPicker.pickDocument(['audio/*']);
+  expect(details).toEqual({ name: 'My song.mp3', byteCount: 3 });
+  expect(cacheUri).toMatch(/\/DocumentPicker\/.+\.mp3$/);
+  expect([cacheUri, providerUri].map((uri) => new File(uri).bytesSync())).toEqual([bytes, bytes]);
   expect(getDocumentAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ type: ['audio/*'], copyToCacheDirectory: true }),
+    expect.objectContaining({ type: ['audio/*'], copyToCacheDirectory: Platform.OS === 'ios' }),
   );
 });
 

@@ -1,13 +1,23 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
+import { version as reanimatedVersion } from 'react-native-reanimated/package.json';
+
+function runExpoTool(toolName, ...args) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const toolPath = require.resolve(`expo/bin/${toolName}`);
+  return JSON.parse(execFileSync(process.execPath, [toolPath, ...args, '--json'], { env }));
+}
+
+/** Returns the packages whose precompiled binary the build ignores. */
+function listSourceBuilds(platform) {
+  return runExpoTool('autolinking', 'resolve', '--platform', platform).configuration
+    .buildFromSource;
+}
+
+const config = runExpoTool('cli', 'config', '--type', 'introspect');
 /** The manifest and Info.plist after every config plugin has run. */
-const { ios, android } = JSON.parse(
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    { env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-  ),
-)._internal.modResults;
+const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 
 function listPermissions({ isRemoved }) {
@@ -16,6 +26,12 @@ function listPermissions({ isRemoved }) {
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
     .sort();
 }
+
+it('has a Reanimated that keeps animated styles after a pause', () => {
+  expect(reanimatedVersion.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(
+    0,
+  );
+});
 
 describe('iOS', () => {
   it('explains each use of the camera, the microphone and the library, and has no other', () => {
@@ -26,6 +42,31 @@ describe('iOS', () => {
       NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Takelet adds/),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Takelet opens only/),
     });
+  });
+
+  it('uses the scene life cycle, which iOS 27 requires', () => {
+    expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain('SceneDelegate');
+  });
+
+  it('declares why it reads free space and file dates, and no tracking', () => {
+    const { NSPrivacyTracking, NSPrivacyAccessedAPITypes } = config.ios.privacyManifests;
+    expect(NSPrivacyTracking).toBe(false);
+    expect(Object.fromEntries(NSPrivacyAccessedAPITypes.map(Object.values))).toMatchObject({
+      NSPrivacyAccessedAPICategoryDiskSpace: expect.arrayContaining(['E174.1']),
+      NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1'],
+    });
+  });
+
+  it('includes the records in backups, like the files', () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  it('compiles a picker that asks for a Live Photo only when one is requested', () => {
+    const source = readFileSync('node_modules/expo-image-picker/ios/MediaHandler.swift', 'utf8');
+    expect(source.match(/if .*canLoadObject\(ofClass: PHLivePhoto/g)).toEqual([
+      expect.stringContaining('if options.mediaTypes.contains(.livePhotos) &&'),
+    ]);
+    expect(listSourceBuilds('apple')).toContain('expo-image-picker');
   });
 
   it('has no background mode', () => {
@@ -69,6 +110,13 @@ describe('Android', () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
       $: { 'android:name': 'android.webkit.WebView.MetricsOptOut', 'android:value': 'true' },
     });
+  });
+
+  it('compiles the camera without ML Kit', () => {
+    expect(android.gradleProperties).toContainEqual(
+      expect.objectContaining({ key: 'expo.camera.barcode-scanner-enabled', value: 'false' }),
+    );
+    expect(listSourceBuilds('android')).toContain('expo-camera');
   });
 
   it('raises the size limit of AsyncStorage', () => {
