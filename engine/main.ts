@@ -4,7 +4,9 @@ import { findSoundRanges, measureAudioLevels } from './analysis/audio-requests';
 import { callApp, connectToApp } from './app-bridge';
 import { renderAudio } from './audio/render-audio';
 import { checkDecoders } from './check-decoders';
-import { createCanvasContext } from './compositor/canvas';
+import { createElementContext } from './compositor/canvas';
+import { Compositor } from './compositor/compositor';
+import { rasterizeSvg } from './compositor/svg-rasterizer';
 import { measureOverlays, renderOverlayBitmap } from './overlays/overlay-requests';
 import { PreviewPlayer } from './preview/preview-player';
 import { renderVideo } from './video/render-video';
@@ -12,9 +14,10 @@ import { renderVideo } from './video/render-video';
 const REQUIRED_GLOBALS = ['VideoDecoder', 'VideoEncoder', 'OfflineAudioContext', 'WebAssembly'];
 
 /** The page's only element. It shows the preview, or the frames of a running export. */
-const displayContext = createCanvasContext(9, 16, { alpha: false });
+const displayContext = createElementContext(9, 16, { alpha: false });
 document.body.append(displayContext.canvas);
-const previewPlayer = new PreviewPlayer(displayContext);
+const compositor = new Compositor(rasterizeSvg);
+const previewPlayer = new PreviewPlayer(displayContext, compositor);
 
 connectToApp({
   checkDecoders,
@@ -28,8 +31,8 @@ connectToApp({
   renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),
   measureAudioLevels: ({ plan }) => measureAudioLevels(plan),
   findSoundRanges: ({ plan }) => findSoundRanges(plan),
-  measureOverlays: ({ overlays }) => measureOverlays(overlays),
-  renderOverlayBitmap: ({ overlay, timeMs }) => renderOverlayBitmap(overlay, timeMs),
+  measureOverlays: ({ overlays }) => measureOverlays(compositor, overlays),
+  renderOverlayBitmap: ({ overlay, timeMs }) => renderOverlayBitmap(compositor, overlay, timeMs),
 });
 registerAacEncoder();
 // Removes the handler of startup-guard.ts.

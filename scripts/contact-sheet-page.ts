@@ -1,17 +1,20 @@
 /** The part of `generate-contact-sheet.ts` that runs in the browser. */
 import { VideoSample } from 'mediabunny';
 
-import type { CameraFacing } from '@/domain/edit';
+import type { Appearance, CameraFacing, EffectSelection } from '@/domain/edit';
+import { DEFAULT_APPEARANCE, EMPTY_EDIT } from '@/domain/record-factories';
 import { type AssetType, listAssets } from '@/pipeline/catalogue';
 import { FULL_HD_SIZE } from '@/pipeline/plan';
 import { drawSyntheticScene } from '@dev/browser/camera/synthetic-scene';
 
-import { createCanvasContext } from '../engine/compositor/canvas';
-import { drawPicture, type PictureEffects } from '../engine/effects/draw-picture';
+import { createCanvasContext, createElementContext } from '../engine/compositor/canvas';
+import { ResourceCache } from '../engine/compositor/resource-cache';
+import { drawPicture } from '../engine/effects/draw-picture';
 import { drawInArea } from '../engine/effects/painter';
 
 /** `stacked` shows both cameras' scenes, for a wide range of colours beside skin. */
 type Scene = CameraFacing | 'stacked';
+type PictureEffects = EffectSelection & Appearance;
 
 interface Cell {
   label: string;
@@ -23,15 +26,6 @@ const SHEET_WIDTH = 1600;
 const GAP = 12;
 const LABEL_HEIGHT = 40;
 const TIME_MS = 1000;
-const NO_EFFECTS: PictureEffects = {
-  colorFilterId: null,
-  frameId: null,
-  styleId: null,
-  splitId: 'none',
-  motionId: null,
-  blur: false,
-  vignette: false,
-};
 
 function listCells(type: AssetType, field: keyof PictureEffects, scene: Scene): Cell[] {
   return listAssets(type).map(({ id, name }) => ({
@@ -91,11 +85,12 @@ export function renderContactSheet(): string {
     const width = (SHEET_WIDTH - GAP) / cells.length - GAP;
     return { cells, width, height: Math.round((width * 16) / 9) };
   });
-  const sheet = createCanvasContext(
+  const sheet = createElementContext(
     SHEET_WIDTH,
     rows.reduce((sum, { height }) => sum + height + LABEL_HEIGHT, GAP),
   );
   const picture = createCanvasContext(FULL_HD_SIZE.width, FULL_HD_SIZE.height);
+  const cache = new ResourceCache(Infinity);
   sheet.fillStyle = '#FFFFFF';
   sheet.fillRect(0, 0, sheet.canvas.width, sheet.canvas.height);
   sheet.fillStyle = '#000000';
@@ -108,7 +103,8 @@ export function renderContactSheet(): string {
     for (const [index, { label, scene, effects }] of cells.entries()) {
       const x = Math.round(GAP + index * (width + GAP));
       const sample = createSceneSample(scene);
-      drawPicture(picture, sample, { ...NO_EFFECTS, ...effects }, TIME_MS);
+      const fields = { ...EMPTY_EDIT.effects, ...DEFAULT_APPEARANCE, ...effects };
+      drawPicture(picture, { effects: fields, appearance: fields, timeMs: TIME_MS }, sample, cache);
       sample.close();
       sheet.drawImage(picture.canvas, x, y, Math.round(width), height);
       sheet.fillText(label, x + width / 2, y + height + 23, width);

@@ -155,7 +155,7 @@ test.describe('imported files @webkit', () => {
   });
 
   test('a truncated file fails the export and is named', async ({ renderer }) => {
-    const fileUri = writeTestFile('truncated.gif', gifBytes.subarray(0, -10));
+    const fileUri = writeTestFile('truncated.gif', gifBytes.subarray(0, 50));
     await expect(
       renderer.renderProject({ segments: createSegments(1), overlays: [{ kind: 'gif', fileUri }] }),
     ).rejects.toMatchObject({ code: 'fileDamaged', file: fileUri });

@@ -1,30 +1,73 @@
-import type { VideoSample } from 'mediabunny';
-
-import type { VideoPlan } from '@/pipeline/plan';
+import type { OverlayPlan, VideoPlan } from '@/pipeline/plan';
 import type { Scene } from '@/pipeline/scene';
+import { createSerialQueue } from '@/utils/serial-queue';
+import { BYTES_PER_MB } from '@/utils/units';
 
 import type { CanvasContext } from './canvas';
-import { drawPicture } from '../effects/draw-picture';
-import { createOverlayLayer } from '../overlays/overlay-layer';
+import { ResourceCache } from './resource-cache';
+import type { RasterizeSvg } from './svg-rasterizer';
+import { drawPicture, type PictureScene } from '../effects/draw-picture';
+import type { Size } from '../effects/geometry';
+import type { SourcePicture } from '../effects/sources';
+import { ArtworkLoader } from '../overlays/artwork-loader';
+import { drawOverlays } from '../overlays/draw-overlays';
 
-/** Draws the Editor preview and the export, at any 9:16 canvas size. */
-export interface Compositor {
-  /** `sample` is the scene's decoded source frame, and `pixels` its content if that is in memory. */
+/** Exceeds what a 1080x1920 scene needs with every effect and with GIFs at their total limit. */
+const MAX_CACHE_BYTE_COUNT = 170 * BYTES_PER_MB;
+
+/** Draws the preview and the export, at any 9:16 size, on the page or in a worker. */
+export class Compositor {
+  private readonly cache = new ResourceCache(MAX_CACHE_BYTE_COUNT);
+  private readonly artworkLoader: ArtworkLoader;
+  /** Drawing calls share canvases, so each waits for the previous one. */
+  private readonly enqueue = createSerialQueue();
+
+  constructor(rasterizeSvg: RasterizeSvg) {
+    this.artworkLoader = new ArtworkLoader(this.cache, rasterizeSvg);
+  }
+
+  /** Loads the fonts and pictures of `plan` that are not cached, so that no scene waits for them. */
+  async loadPlan({ overlays }: Pick<VideoPlan, 'overlays'>): Promise<void> {
+    await this.artworkLoader.loadArtworks(overlays);
+  }
+
+  /**
+   * Replaces every pixel of `context`, in several steps. `picture` is the scene's source frame,
+   * which must stay open until the result settles.
+   */
   drawScene(
     context: CanvasContext,
-    scene: Scene,
-    sample: VideoSample,
-    pixels?: ImageData | null,
-  ): void;
-}
+    scene: PictureScene & Pick<Scene, 'overlays'>,
+    picture: SourcePicture,
+  ): Promise<void> {
+    return this.enqueue(async () => {
+      this.cache.startScene();
+      const artworks = await this.artworkLoader.loadArtworks(scene.overlays);
+      drawPicture(context, scene, picture, this.cache);
+      await drawOverlays(context, scene, artworks, this.cache);
+    });
+  }
 
-/** Resolves once every resource that the scenes of the plan need is loaded. */
-export async function createCompositor({ overlays }: VideoPlan): Promise<Compositor> {
-  const drawOverlays = await createOverlayLayer(overlays);
-  return {
-    drawScene(context, scene, sample, pixels) {
-      drawPicture(context, sample, { ...scene.effects, ...scene.appearance }, scene.timeMs, pixels);
-      drawOverlays(context, scene);
-    },
-  };
+  /** Returns each overlay's unrotated size at scale 1, in reference pixels. */
+  measureOverlays(overlays: readonly OverlayPlan[]): Promise<Size[]> {
+    return this.artworkLoader.loadArtworks(overlays);
+  }
+
+  /** Draws the unrotated content of `overlay` at output time `timeMs` over a whole new canvas. */
+  drawArtwork(context: CanvasContext, overlay: OverlayPlan, timeMs: number): Promise<void> {
+    return this.enqueue(async () => {
+      this.cache.startScene();
+      const [artwork] = await this.artworkLoader.loadArtworks([overlay]);
+      context.scale(context.canvas.width / artwork.width, context.canvas.height / artwork.height);
+      await artwork.drawContent(context, timeMs - overlay.startMs, overlay.id);
+    });
+  }
+
+  /** Releases all canvases and fonts once the pending drawing calls have settled. */
+  dispose(): void {
+    void this.enqueue(async () => {
+      this.cache.dispose();
+      this.artworkLoader.dispose();
+    });
+  }
 }

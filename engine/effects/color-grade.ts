@@ -1,12 +1,11 @@
 import { getFilterLayers, VIGNETTE_STOPS } from '@/pipeline/color-filters';
 
-import { getStaticLayer } from './canvas-cache';
 import type { Painter } from './painter';
 import type { CanvasContext } from '../compositor/canvas';
 
 export function applyColorFilter(paint: Painter, colorFilterId: string | null): Painter {
-  return (context, area) => {
-    paint(context, area);
+  return (context, area, cache) => {
+    paint(context, area, cache);
     context.save();
     for (const { color, opacity, blendMode } of getFilterLayers(colorFilterId)) {
       context.globalCompositeOperation = blendMode;
@@ -31,8 +30,9 @@ function drawVignetteLayer(context: CanvasContext): void {
 
 /** Translucent black gives the result of a `multiply` pass in a quarter of its time. */
 export function applyVignette(paint: Painter): Painter {
-  return (context, area) => {
-    paint(context, area);
-    context.drawImage(getStaticLayer('vignette', area, drawVignetteLayer), area.x, area.y);
+  return (context, area, cache) => {
+    paint(context, area, cache);
+    const layer = cache.getLayerContext('vignette', area, drawVignetteLayer);
+    context.drawImage(layer.canvas, area.x, area.y);
   };
 }

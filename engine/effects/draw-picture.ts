@@ -1,65 +1,53 @@
-import type { VideoSample } from 'mediabunny';
-
-import type { Appearance, EffectSelection } from '@/domain/edit';
+import type { Scene } from '@/pipeline/scene';
 
 import { applyBlur, halveResolution } from './blur';
-import { trimCanvasCache } from './canvas-cache';
 import { applyColorFilter, applyVignette } from './color-grade';
+import { applyFit, getCropAnchor } from './fit';
 import { drawOccasionFrame } from './frames/draw-occasion-frame';
-import { createRect, fitRect, type Size } from './geometry';
+import { createRect } from './geometry';
 import { applyMotion } from './motions';
 import type { Painter } from './painter';
-import { createPixelPainter, createSamplePainter, getDisplaySize } from './sources';
+import { createSourcePainter, getRotatedSize, type SourcePicture } from './sources';
 import { applySplit } from './splits';
 import type { CanvasContext } from '../compositor/canvas';
+import type { ResourceCache } from '../compositor/resource-cache';
 import { applyStyle } from './styles/apply-style';
 
-export type PictureEffects = EffectSelection & Pick<Appearance, 'blur' | 'vignette'>;
+export type PictureScene = Pick<Scene, 'timeMs' | 'appearance' | 'effects'>;
 
-function createPicturePainter(
+function applyPictureEffects(
   paintSource: Painter,
-  effects: PictureEffects,
-  timeMs: number,
+  { timeMs, appearance, effects }: PictureScene,
 ): Painter {
-  let paint = effects.blur ? applyBlur(paintSource) : paintSource;
+  let paint = appearance.blur ? applyBlur(paintSource) : paintSource;
   paint = applyColorFilter(paint, effects.colorFilterId);
-  if (effects.vignette) paint = applyVignette(paint);
-  if (effects.blur) paint = halveResolution(paint);
+  if (appearance.vignette) paint = applyVignette(paint);
+  if (appearance.blur) paint = halveResolution(paint);
   return applyMotion(paint, effects.motionId, timeMs);
 }
 
-function drawLetterboxed(context: CanvasContext, paint: Painter, sourceSize: Size): void {
-  const { width, height } = context.canvas;
-  const area = fitRect(sourceSize, context.canvas);
-  if (area.width < width || area.height < height) {
-    context.fillStyle = '#000000';
-    context.fillRect(0, 0, width, height);
-  }
-  paint(context, area);
-}
-
 /**
- * Fills a 9:16 canvas with `sample` and its effects at output time `timeMs`. The picture is fitted
- * on black, unless a split or a style crops it to its tiles or window. `pixels` is the upright
- * content of `sample`, if it is already in memory.
+ * Fills a 9:16 canvas with `picture` and the effects of `scene`. The fit applies to each tile of a
+ * split and to the window of a style, except that `contain` fills those: they get no black bars.
  */
 export function drawPicture(
   context: CanvasContext,
-  sample: VideoSample,
-  effects: PictureEffects,
-  timeMs: number,
-  pixels: ImageData | null = null,
+  scene: PictureScene,
+  picture: SourcePicture,
+  cache: ResourceCache,
 ): void {
-  const sourceSize = getDisplaySize(sample);
-  const paintSource = pixels ? createPixelPainter(pixels) : createSamplePainter(sample);
-  const paintPicture = createPicturePainter(paintSource, effects, timeMs);
-  const paintLayout = applyStyle(
-    applySplit(paintPicture, effects.splitId, sourceSize),
-    effects.styleId,
-    effects.frameId !== null,
+  const { appearance, effects } = scene;
+  const { fit, rotation } = appearance;
+  const area = createRect(context.canvas);
+  const sourceSize = getRotatedSize(picture, rotation);
+  const paintSource = createSourcePainter(picture, rotation, getCropAnchor(appearance, sourceSize));
+  const paintPicture = applyPictureEffects(
+    fit === 'blur' ? applyFit(paintSource, sourceSize, 'blur') : paintSource,
+    scene,
   );
-  if (paintLayout === paintPicture) drawLetterboxed(context, paintPicture, sourceSize);
-  else paintLayout(context, createRect(context.canvas));
-  drawOccasionFrame(context, effects.frameId);
-  trimCanvasCache();
+  let paint = applySplit(paintPicture, effects.splitId, fit === 'cover' ? area : sourceSize);
+  paint = applyStyle(paint, effects.styleId, effects.frameId !== null);
+  if (fit === 'contain' && paint === paintPicture) paint = applyFit(paint, sourceSize, 'black');
+  paint(context, area, cache);
+  drawOccasionFrame(context, effects.frameId, cache);
 }

@@ -11,6 +11,7 @@ export interface Size {
 export type Rect = Point & Size;
 
 export const FULL_TURN = 2 * Math.PI;
+export const CENTER: Point = { x: 0.5, y: 0.5 };
 
 export function createRect({ width, height }: Size): Rect {
   return { x: 0, y: 0, width, height };
@@ -39,8 +40,17 @@ export function centerRect({ width, height }: Size, bounds: Rect): Rect {
   };
 }
 
-/** Returns the largest centred rectangle in `bounds` that has the aspect ratio of `size`. */
-export function fitRect(size: Size, bounds: Size): Rect {
+/**
+ * Returns the largest rectangle in `bounds` that has the aspect ratio of `size`. `anchor` is the
+ * fraction of the free space that is to its left and above it.
+ */
+export function fitRect(size: Size, bounds: Size, anchor: Point = CENTER): Rect {
   const factor = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return centerRect(scaleSize(size, factor), createRect(bounds));
+  const { width, height } = scaleSize(size, factor);
+  return {
+    x: Math.floor((bounds.width - width) * anchor.x),
+    y: Math.floor((bounds.height - height) * anchor.y),
+    width,
+    height,
+  };
 }

@@ -2,13 +2,14 @@ import { FULL_TURN, scaleSize } from './geometry';
 import { drawInArea, type Painter, paintOffscreen } from './painter';
 import { createCanvasPainter } from './sources';
 import type { CanvasContext } from '../compositor/canvas';
+import type { ResourceCache } from '../compositor/resource-cache';
 
 type Picture = CanvasContext['canvas'];
 
 interface Motion {
   periodMs: number;
   /** Covers the rectangle of `picture` at the origin. `phase` runs from 0 to 1 in each period. */
-  drawPhase(context: CanvasContext, picture: Picture, phase: number): void;
+  drawPhase(context: CanvasContext, picture: Picture, phase: number, cache: ResourceCache): void;
 }
 
 const MAX_ZOOM_SCALE = 1.4;
@@ -46,14 +47,19 @@ function drawScroll(context: CanvasContext, picture: Picture, phase: number): vo
 }
 
 /** Zooms out to a grid of copies, holds it, and zooms back in on the centre copy. */
-function drawGridBox(context: CanvasContext, picture: Picture, phase: number): void {
+function drawGridBox(
+  context: CanvasContext,
+  picture: Picture,
+  phase: number,
+  cache: ResourceCache,
+): void {
   const { width, height } = picture;
   const progress = Math.sin((Math.PI / 2) * Math.min(1, 3 * phase, 3 * (1 - phase))) ** 2;
   const scale = GRID_BOX_COUNT ** -progress;
   // Bilinear filtering aliases below half size.
   const box =
     scale < 0.5
-      ? paintOffscreen('grid box', scaleSize(picture, 0.5), createCanvasPainter(picture))
+      ? paintOffscreen(cache, 'grid box', scaleSize(picture, 0.5), createCanvasPainter(picture))
       : picture;
   const [columnEdges, rowEdges] = [width, height].map((length) =>
     Array.from({ length: GRID_BOX_COUNT + 1 }, (_, index) =>
@@ -84,10 +90,10 @@ const MOTIONS = new Map<string | null, Motion>([
 export function applyMotion(paint: Painter, motionId: string | null, timeMs: number): Painter {
   const motion = MOTIONS.get(motionId);
   if (!motion) return paint;
-  return (context, area) => {
-    const picture = paintOffscreen('motion', area, paint);
+  return (context, area, cache) => {
+    const picture = paintOffscreen(cache, 'motion', area, paint);
     drawInArea(context, area, () =>
-      motion.drawPhase(context, picture, (timeMs / motion.periodMs) % 1),
+      motion.drawPhase(context, picture, (timeMs / motion.periodMs) % 1, cache),
     );
   };
 }

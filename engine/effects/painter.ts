@@ -1,21 +1,22 @@
-import { getScratchContext } from './canvas-cache';
 import { createRect, type Rect, type Size } from './geometry';
 import type { CanvasContext } from '../compositor/canvas';
+import type { ResourceCache } from '../compositor/resource-cache';
 
 /**
  * Replaces every pixel of `area`, whose coordinates are integers, and no other pixel. Each effect
  * wraps the painter of the preceding effects, so those run once, at the size that is displayed.
  */
-export type Painter = (context: CanvasContext, area: Rect) => void;
+export type Painter = (context: CanvasContext, area: Rect, cache: ResourceCache) => void;
 
 /** Returns a canvas of `size` that `paint` filled. It is valid until `purpose` is painted again. */
 export function paintOffscreen(
+  cache: ResourceCache,
   purpose: string,
   size: Size,
   paint: Painter,
 ): CanvasContext['canvas'] {
-  const context = getScratchContext(purpose, size);
-  paint(context, createRect(size));
+  const context = cache.getScratchContext(purpose, size);
+  paint(context, createRect(size), cache);
   return context.canvas;
 }
 

@@ -1,76 +1,118 @@
 import type { VideoSample } from 'mediabunny';
 
-import { createRect, fitRect, type Rect, scaleSize, type Size } from './geometry';
+import type { Appearance } from '@/domain/edit';
+
+import {
+  CENTER,
+  createRect,
+  fitRect,
+  FULL_TURN,
+  type Point,
+  type Rect,
+  scaleSize,
+  type Size,
+} from './geometry';
 import { drawInArea, drawRegion, type Painter, paintOffscreen } from './painter';
 import type { CanvasContext } from '../compositor/canvas';
+
+/** A decoded frame. `ImageData` is opaque, and has the file's own rotation applied. */
+export type SourcePicture = VideoSample | ImageData;
+
+type Rotation = Appearance['rotation'];
 
 /** Each output pixel then averages 64 source pixels; more makes no visible difference. */
 const MAX_HALVING_COUNT = 2;
 
-/** Returns a painter that crops the source to the aspect ratio of the area and scales it. */
+/** Returns a painter that crops the source at `anchor` to the area's aspect ratio and scales it. */
 function createCropPainter(
   sourceSize: Size,
-  drawCrop: (context: CanvasContext, crop: Rect, area: Rect) => void,
+  anchor: Point,
+  createRegionPainter: (crop: Rect) => Painter,
 ): Painter {
   // Bilinear filtering aliases below half size, so a larger reduction is made in steps.
-  function drawReduced(context: CanvasContext, crop: Rect, area: Rect, halvingCount: number): void {
-    if (halvingCount === MAX_HALVING_COUNT || crop.width <= 2 * area.width) {
-      drawCrop(context, crop, area);
-      return;
-    }
-    const doubled = paintOffscreen('reduction', scaleSize(area, 2), (scratch, scratchArea) =>
-      drawReduced(scratch, crop, scratchArea, halvingCount + 1),
-    );
-    drawRegion(context, doubled, createRect(doubled), area);
-  }
-  return (context, area) => drawReduced(context, fitRect(area, sourceSize), area, 0);
+  const createReducingPainter =
+    (crop: Rect, halvingCount: number): Painter =>
+    (context, area, cache) => {
+      if (halvingCount === MAX_HALVING_COUNT || crop.width <= 2 * area.width) {
+        createRegionPainter(crop)(context, area, cache);
+        return;
+      }
+      const paintDoubled = createReducingPainter(crop, halvingCount + 1);
+      const doubled = paintOffscreen(cache, 'reduction', scaleSize(area, 2), paintDoubled);
+      drawRegion(context, doubled, createRect(doubled), area);
+    };
+  return (context, area, cache) =>
+    createReducingPainter(fitRect(area, sourceSize, anchor), 0)(context, area, cache);
 }
 
-export function getDisplaySize(sample: VideoSample): Size {
-  return { width: sample.displayWidth, height: sample.displayHeight };
+export function getRotatedSize(picture: SourcePicture, rotation: Rotation): Size {
+  const [width, height] =
+    picture instanceof ImageData
+      ? [picture.width, picture.height]
+      : [picture.displayWidth, picture.displayHeight];
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
-function drawSampleRegion(
-  context: CanvasContext,
-  sample: VideoSample,
-  crop: Rect,
-  area: Rect,
-): void {
-  const scaleX = area.width / crop.width;
-  const scaleY = area.height / crop.height;
-  // WebKit ignores the source rectangle when it draws a VideoFrame, so the crop is a segment.
-  drawInArea(context, area, () => {
-    if (sample.hasAlpha !== false) {
-      context.fillStyle = '#000000';
-      context.fillRect(0, 0, area.width, area.height);
-    }
-    // Phones record rotated frames. At 1:1, filtering them costs time and changes no pixel.
-    context.imageSmoothingEnabled =
-      scaleX !== 1 ||
-      sample.squarePixelWidth !== sample.visibleRect.width ||
-      sample.squarePixelHeight !== sample.visibleRect.height;
-    context.scale(scaleX, scaleY);
-    sample.draw(context, -crop.x, -crop.y);
-  });
-}
-
-/** The painter converts the video frame once per call. */
-export function createSamplePainter(sample: VideoSample): Painter {
-  return createCropPainter(getDisplaySize(sample), (context, crop, area) =>
-    drawSampleRegion(context, sample, crop, area),
+function hasSquarePixels(picture: SourcePicture): boolean {
+  return (
+    picture instanceof ImageData ||
+    (picture.squarePixelWidth === picture.visibleRect.width &&
+      picture.squarePixelHeight === picture.visibleRect.height)
   );
 }
 
-export function createPixelPainter(pixels: ImageData): Painter {
-  const putPixels: Painter = (context, { x, y }) => context.putImageData(pixels, x, y);
-  return (context, area) => {
-    if (area.width === pixels.width && area.height === pixels.height) putPixels(context, area);
-    else createCanvasPainter(paintOffscreen('source', pixels, putPixels))(context, area);
+function createPixelPainter(pixels: ImageData): Painter {
+  return (context, { x, y }) => context.putImageData(pixels, x, y);
+}
+
+/** `crop` is a rectangle of the picture after `rotation`. */
+function createRotatedPainter(picture: SourcePicture, rotation: Rotation, crop: Rect): Painter {
+  const size = getRotatedSize(picture, 0);
+  const rotatedSize = getRotatedSize(picture, rotation);
+  const [left, top] = [-size.width / 2, -size.height / 2];
+  // WebKit ignores the source rectangle when it draws a VideoFrame, so a clip path crops it.
+  return (context, area, cache) =>
+    drawInArea(context, area, () => {
+      if (!(picture instanceof ImageData) && picture.hasAlpha !== false) {
+        context.fillStyle = '#000000';
+        context.fillRect(0, 0, area.width, area.height);
+      }
+      // At 1:1, filtering a rotated frame costs time and changes no pixel.
+      context.imageSmoothingEnabled = area.width !== crop.width || !hasSquarePixels(picture);
+      context.scale(area.width / crop.width, area.height / crop.height);
+      context.translate(rotatedSize.width / 2 - crop.x, rotatedSize.height / 2 - crop.y);
+      context.rotate((rotation * FULL_TURN) / 360);
+      if (picture instanceof ImageData) {
+        const canvas = paintOffscreen(cache, 'source', size, createPixelPainter(picture));
+        context.drawImage(canvas, left, top);
+      } else {
+        picture.draw(context, left, top);
+      }
+    });
+}
+
+/** Fills the area with the part at `anchor` of the rotated `picture`, which each call converts. */
+export function createSourcePainter(
+  picture: SourcePicture,
+  rotation: Rotation,
+  anchor: Point,
+): Painter {
+  const size = getRotatedSize(picture, rotation);
+  const paintCrop = createCropPainter(size, anchor, (crop) =>
+    createRotatedPainter(picture, rotation, crop),
+  );
+  return (context, area, cache) => {
+    const isIdentity = rotation === 0 && area.width === size.width && area.height === size.height;
+    const paint =
+      isIdentity && picture instanceof ImageData ? createPixelPainter(picture) : paintCrop;
+    paint(context, area, cache);
   };
 }
 
 export function createCanvasPainter(canvas: CanvasContext['canvas']): Painter {
-  return createCropPainter(canvas, (context, crop, area) =>
-    drawRegion(context, canvas, crop, area),
+  return createCropPainter(
+    canvas,
+    CENTER,
+    (crop) => (context, area) => drawRegion(context, canvas, crop, area),
   );
 }

@@ -1,9 +1,8 @@
 import type { EffectSelection } from '@/domain/edit';
 
-import { applyBlur, halveResolution } from './blur';
+import { createBackdropPainter } from './fit';
 import { centerRect, createRect, scaleSize, type Size } from './geometry';
 import { drawRegion, type Painter, paintOffscreen } from './painter';
-import { createCanvasPainter } from './sources';
 
 type SplitId = EffectSelection['splitId'];
 type Split = (paint: Painter, sourceSize: Size) => Painter;
@@ -12,10 +11,10 @@ type Split = (paint: Painter, sourceSize: Size) => Painter;
 const MAX_SHARP_BAND_HEIGHT = 9 / 16;
 
 function createGridSplit(columnCount: number, rowCount: number): Split {
-  return (paint) => (context, area) => {
+  return (paint) => (context, area, cache) => {
     const width = Math.ceil(area.width / columnCount);
     const height = Math.ceil(area.height / rowCount);
-    const tile = paintOffscreen('tile', { width, height }, paint);
+    const tile = paintOffscreen(cache, 'tile', { width, height }, paint);
     for (let y = 0; y < area.height; y += height) {
       for (let x = 0; x < area.width; x += width) {
         const crop = createRect({
@@ -30,11 +29,11 @@ function createGridSplit(columnCount: number, rowCount: number): Split {
 
 /** A landscape source stays whole, and an enlarged copy of it fills the bands. */
 function applyBlurredBands(paint: Painter, sourceSize: Size): Painter {
-  return (context, area) => {
+  return (context, area, cache) => {
     const { width } = area;
     const height = Math.min(area.height, scaleSize(sourceSize, width / sourceSize.width).height);
-    const picture = paintOffscreen('tile', { width, height }, paint);
-    halveResolution(applyBlur(createCanvasPainter(picture)))(context, area);
+    const picture = paintOffscreen(cache, 'tile', { width, height }, paint);
+    createBackdropPainter(picture)(context, area, cache);
     const band = {
       width,
       height: Math.min(height, Math.round(area.height * MAX_SHARP_BAND_HEIGHT)),

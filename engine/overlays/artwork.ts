@@ -18,6 +18,11 @@ export const SINGLE_FRAME: FrameSequence = { count: 1, getIndex: () => 0 };
 export interface Artwork extends Size {
   /** Null when the picture changes continuously. */
   frames: FrameSequence | null;
-  /** Draws with the top left corner at the origin. The caller restores the state of `context`. */
-  drawContent(context: CanvasContext, elapsedMs: number): void;
+  /** The size of the file that it keeps in memory. */
+  fileByteCount?: number;
+  /**
+   * Draws with the top left corner at the origin. The caller restores the state of `context`.
+   * Overlays with equal content share an artwork, and `overlayId` distinguishes them.
+   */
+  drawContent(context: CanvasContext, elapsedMs: number, overlayId: string): void | Promise<void>;
 }

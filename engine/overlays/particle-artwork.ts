@@ -93,15 +93,15 @@ function drawParticle(
   context.restore();
 }
 
-/** Returns particles that fill the frame and depend only on `seedText` and time. */
-export function createParticleArtwork(assetId: string, seedText: string): Artwork {
+/** Returns particles that fill the frame and depend only on `overlayId` and time. */
+export function createParticleArtwork(assetId: string): Artwork {
   const groups = PARTICLE_SYSTEMS[assetId];
   if (!groups) throw new RangeError(`assetId (${assetId}) is not an animation`);
-  const seed = Array.from(seedText, (character) => character.charCodeAt(0)).reduce(mixHash, 1);
   return {
     ...REFERENCE_SIZE,
     frames: null,
-    drawContent(context, elapsedMs) {
+    drawContent(context, elapsedMs, overlayId) {
+      const seed = Array.from(overlayId, (character) => character.charCodeAt(0)).reduce(mixHash, 1);
       for (const [groupIndex, group] of groups.entries()) {
         for (let index = 0; index < group.count; index++) {
           drawParticle(context, group, seed + groupIndex, index, elapsedMs);

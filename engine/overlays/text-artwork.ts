@@ -1,13 +1,10 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
-
 import { resolveTextAppearance, type TextAppearance } from '@/domain/overlay-rules';
 import type { OverlayPlan } from '@/pipeline/plan';
-import { cacheAsync } from '@/utils/cache-async';
 
-import { callApp } from '../app-bridge';
 import { type Artwork, REFERENCE_SIZE, SINGLE_FRAME } from './artwork';
 import { type TextLine, wrapText } from './wrap-text';
-import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
+import type { CanvasContext } from '../compositor/canvas';
+import type { ResourceCache } from '../compositor/resource-cache';
 import type { Size } from '../effects/geometry';
 
 /** Text is laid out at this size and then transformed, so it wraps alike on every canvas. */
@@ -37,19 +34,9 @@ interface TextLayout extends Size {
   scale: number;
 }
 
-const measuringContext = createCanvasContext(1, 1);
-
-/** Resolves with a CSS `font` value. The system's fonts supply the characters that it lacks. */
-const loadFont = cacheAsync(async (id) => {
-  const { base64 } = await callApp('readAssetFile', { type: 'font', id });
-  const family = `bundled-${id}`;
-  document.fonts.add(await new FontFace(family, fromBase64(base64)).load());
-  return `${FONT_SIZE}px ${family}, sans-serif`;
-});
-
-function measureLine(line: TextLine): MeasuredLine {
-  measuringContext.direction = line.direction;
-  const metrics = measuringContext.measureText(line.text);
+function measureLine(context: CanvasContext, line: TextLine): MeasuredLine {
+  context.direction = line.direction;
+  const metrics = context.measureText(line.text);
   const leftOverhang = Math.max(0, metrics.actualBoundingBoxLeft);
   return {
     ...line,
@@ -61,21 +48,21 @@ function measureLine(line: TextLine): MeasuredLine {
 }
 
 /** Uses the ink's extent, because the declared metrics of display fonts vary widely. */
-function layOutText(text: string, font: string, scale = 1): TextLayout {
-  Object.assign(measuringContext, { font, textAlign: 'left' });
+function layOutText(context: CanvasContext, text: string, font: string, scale = 1): TextLayout {
+  Object.assign(context, { font, textAlign: 'left' });
   const maxLineWidth = MAX_SIZE.width / scale - 2 * PADDING.x;
-  const fitsLine = (line: string): boolean =>
-    measuringContext.measureText(line).width <= maxLineWidth;
-  const lines = wrapText(text, fitsLine).map(measureLine);
+  const fitsLine = (line: string): boolean => context.measureText(line).width <= maxLineWidth;
+  const lines = wrapText(text, fitsLine).map((line) => measureLine(context, line));
   const lineHeight = Math.max(
     MIN_LINE_HEIGHT,
     ...lines.slice(1).map(({ ascent }, index) => lines[index].descent + ascent),
   );
-  const capHeight = measuringContext.measureText('H').actualBoundingBoxAscent;
+  const capHeight = context.measureText('H').actualBoundingBoxAscent;
   const firstBaseline = PADDING.y + Math.max(capHeight, lines[0].ascent);
   const lastIndex = lines.length - 1;
   const height = firstBaseline + lastIndex * lineHeight + lines[lastIndex].descent + PADDING.y;
-  if (height * scale > MAX_SIZE.height) return layOutText(text, font, scale * SHRINK_FACTOR);
+  if (height * scale > MAX_SIZE.height)
+    return layOutText(context, text, font, scale * SHRINK_FACTOR);
   const width = Math.max(...lines.map((line) => line.width)) + 2 * PADDING.x;
   return { width, height, font, lines, lineHeight, firstBaseline, scale };
 }
@@ -111,9 +98,16 @@ function drawText(context: CanvasContext, layout: TextLayout, appearance: TextAp
   }
 }
 
-export async function loadTextArtwork(overlay: OverlayPlan): Promise<Artwork> {
+export async function loadTextArtwork(
+  overlay: OverlayPlan,
+  loadFontFamily: (fontId: string) => Promise<string>,
+  cache: ResourceCache,
+): Promise<Artwork> {
   const appearance = resolveTextAppearance(overlay);
-  const layout = layOutText((overlay.text ?? '').normalize(), await loadFont(appearance.fontId));
+  // The system's fonts supply the characters that the bundled one lacks.
+  const font = `${FONT_SIZE}px ${await loadFontFamily(appearance.fontId)}, sans-serif`;
+  const measuringContext = cache.getScratchContext('text metrics', { width: 1, height: 1 });
+  const layout = layOutText(measuringContext, (overlay.text ?? '').normalize(), font);
   return {
     width: layout.width * layout.scale,
     height: layout.height * layout.scale,

@@ -1,6 +1,7 @@
 import type { VideoSample } from 'mediabunny';
 
 import type { EffectSelection } from '@/domain/edit';
+import { DEFAULT_APPEARANCE } from '@/domain/record-factories';
 import { type AudioPlan, HD_SIZE, type VideoPlan } from '@/pipeline/plan';
 import { isCancellationError } from '@/pipeline/render-error';
 import { serializeError } from '@/pipeline/rpc-peer';
@@ -10,9 +11,13 @@ import { callApp } from '../app-bridge';
 import { AudioClock } from './audio-clock';
 import { AudioMixLoader } from './audio-mix-loader';
 import { KeyframeReader } from './keyframe-reader';
-import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { type Compositor, createCompositor } from '../compositor/compositor';
-import { drawPicture } from '../effects/draw-picture';
+import {
+  type CanvasContext,
+  createCanvasContext,
+  createElementContext,
+  resizeCanvas,
+} from '../compositor/canvas';
+import type { Compositor } from '../compositor/compositor';
 import { TimelineReader } from '../video/timeline-reader';
 
 const SMALL_PREVIEW_SIZE = { width: 540, height: 960 } as const;
@@ -33,7 +38,9 @@ export class PreviewPlayer {
   private readonly audioMixLoader = new AudioMixLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
   private readonly keyframeReader = new KeyframeReader();
-  private loaded: { plan: VideoPlan; compositor: Compositor } | null = null;
+  /** A scene is drawn in several steps, which the display must not show. */
+  private readonly backBuffer = createCanvasContext(9, 16, { alpha: false });
+  private loadedPlan: VideoPlan | null = null;
   private requestedPlan: VideoPlan | null = null;
   private lastSample: VideoSample | null = null;
   private lastFrameIndex = -1;
@@ -43,16 +50,19 @@ export class PreviewPlayer {
   private isDrawing = false;
   private reportIntervalId: number | undefined;
 
-  constructor(private readonly context: CanvasContext) {}
+  constructor(
+    private readonly context: CanvasContext,
+    private readonly compositor: Compositor,
+  ) {}
 
   /** Resolves once the picture is drawn; the sound loads in the background. */
   async loadPlan(video: VideoPlan, audio: AudioPlan): Promise<void> {
     this.requestedPlan = video;
     this.audioMixLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
     if (this.clock.timeMs > video.durationMs) this.clock.seekToTime(video.durationMs);
-    const compositor = await createCompositor(video);
+    await this.compositor.loadPlan(video);
     if (this.requestedPlan !== video) return;
-    this.loaded = { plan: video, compositor };
+    this.loadedPlan = video;
     await this.requestDraw();
   }
 
@@ -84,9 +94,15 @@ export class PreviewPlayer {
   async renderEffectThumbnail(effects: EffectSelection): Promise<{ base64: string }> {
     if (!this.lastSample) await this.requestDraw();
     if (!this.lastSample) throw new Error('renderEffectThumbnail requires a drawn preview');
-    const context = createCanvasContext(THUMBNAIL_SIZE.width, THUMBNAIL_SIZE.height);
-    const pictureEffects = { ...effects, blur: false, vignette: false };
-    drawPicture(context, this.lastSample, pictureEffects, THUMBNAIL_TIME_MS);
+    const context = createElementContext(THUMBNAIL_SIZE.width, THUMBNAIL_SIZE.height);
+    const scene = {
+      effects,
+      appearance: DEFAULT_APPEARANCE,
+      overlays: [],
+      timeMs: THUMBNAIL_TIME_MS,
+    };
+    const sample = this.lastSample.clone();
+    await this.compositor.drawScene(context, scene, sample).finally(() => sample.close());
     return { base64: context.canvas.toDataURL('image/jpeg', 0.85).split(',')[1] };
   }
 
@@ -154,15 +170,17 @@ export class PreviewPlayer {
   /** Reports a failure to the app instead of rejecting. */
   private async drawAtClock(accuracy: Accuracy): Promise<void> {
     this.lastFrameIndex = getFrameIndex(this.clock.timeMs);
-    if (!this.loaded) return;
-    const { plan, compositor } = this.loaded;
+    const plan = this.loadedPlan;
+    if (!plan) return;
     const scene = evaluateScene(plan, this.lastFrameIndex);
     try {
       const sample = await this.readSample(plan, scene, accuracy);
       const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
       const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
+      resizeCanvas(this.backBuffer, width, height);
+      await this.compositor.drawScene(this.backBuffer, scene, sample);
       resizeCanvas(this.context, width, height);
-      compositor.drawScene(this.context, scene, sample);
+      this.context.drawImage(this.backBuffer.canvas, 0, 0);
       this.lastSample?.close();
       this.lastSample = sample.clone();
     } catch (error) {

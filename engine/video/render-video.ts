@@ -4,6 +4,7 @@ import { OUTPUT_FRAME_RATE, type VideoPlan } from '@/pipeline/plan';
 import { throwIfAborted } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
 import { getFrameIndex } from '@/pipeline/scene';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import { callApp } from '../app-bridge';
 import { runEncoder, writeMp4Output } from '../bridge-files';
@@ -12,7 +13,8 @@ import { selectEncoderSettings } from './encoder-settings';
 import { FrameCopier } from './frame-copier';
 import { type FrameRange, readSourceFrames, type SourceFrame } from './source-frames';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
-import { createCompositor } from '../compositor/compositor';
+import { Compositor } from '../compositor/compositor';
+import { rasterizeSvg } from '../compositor/svg-rasterizer';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
@@ -36,10 +38,9 @@ export async function renderVideo(
   outputId: number,
   request: RequestContext,
 ): Promise<void> {
-  const [{ width, height, encoding, isSoftware }, compositor] = await Promise.all([
-    selectEncoderSettings(plan.height),
-    createCompositor(plan),
-  ]);
+  const { width, height, encoding, isSoftware } = await selectEncoderSettings(plan.height);
+  const compositor = new Compositor(rasterizeSvg);
+  const enqueue = createSerialQueue();
   // A displayed canvas would also be copied to the screen, at full size, after every frame.
   const context = createCanvasContext(width, height, { alpha: false });
   resizeCanvas(displayContext, DISPLAY_SIZE.width, DISPLAY_SIZE.height);
@@ -62,7 +63,7 @@ export async function renderVideo(
     const { sample, scene } = sourceFrame;
     const { frameIndex } = scene;
     const pixels = await sourceFrame.pixels;
-    compositor.drawScene(context, scene, sample, pixels);
+    await compositor.drawScene(context, scene, pixels ?? sample);
     reportFrame(frameIndex);
     const timing = { timestamp: frameIndex / OUTPUT_FRAME_RATE, duration: 1 / OUTPUT_FRAME_RATE };
     const snapshot = new VideoSample(context.canvas, timing);
@@ -74,7 +75,7 @@ export async function renderVideo(
     await runEncoder(source, async () => {
       for await (const sourceFrame of readSourceFrames(plan, range, frameCopier)) {
         throwIfAborted(signal);
-        const frame = await composeFrame(sourceFrame);
+        const frame = await enqueue(() => composeFrame(sourceFrame));
         await source.add(frame).finally(() => frame.close());
         await drainPackets();
       }
@@ -82,6 +83,7 @@ export async function renderVideo(
   };
 
   try {
+    await compositor.loadPlan(plan);
     const track = new EncodedVideoPacketSource('avc');
     await writeMp4Output(outputId, track, async () => {
       if (await encodeRanges(ranges, encodeRange, track, request.signal)) return;
@@ -90,6 +92,7 @@ export async function renderVideo(
     });
   } finally {
     frameCopier.close();
+    compositor.dispose();
     // iOS limits total canvas memory, and frees a canvas only when it is collected or emptied.
     resizeCanvas(context, 0, 0);
   }

@@ -1,5 +1,5 @@
 /** The WebP container (RFC 9649). A browser decodes only the first frame of an animated file. */
-import type { AnimationFrame } from './animated-image';
+import type { AnimatedImage, AnimationFrame } from './animated-image';
 
 const FILE_HEADER_BYTE_COUNT = 12;
 const CHUNK_HEADER_BYTE_COUNT = 8;
@@ -11,11 +11,6 @@ const DIMENSION_MASK = 2 ** 14 - 1;
 const BITSTREAM_CHUNK_TYPES = ['ALPH', 'VP8 ', 'VP8L'];
 
 type Size = Pick<AnimationFrame, 'width' | 'height'>;
-
-export interface WebpFrame extends AnimationFrame {
-  /** The frame's alpha and bitstream chunks, with their headers. */
-  chunks: Uint8Array[];
-}
 
 interface Chunk {
   type: string;
@@ -78,35 +73,8 @@ function readCanvasSize({ type, payload }: Chunk): Size {
   return { width: bits & DIMENSION_MASK, height: (bits >>> 16) & DIMENSION_MASK };
 }
 
-function parseFrame({ payload }: Chunk): WebpFrame {
-  const flags = payload[FRAME_HEADER_BYTE_COUNT - 1];
-  return {
-    x: 2 * readInteger(payload, 0, 3),
-    y: 2 * readInteger(payload, 3, 3),
-    ...readSize(payload, 6),
-    delayMs: readInteger(payload, 12, 3),
-    disposal: flags & DISPOSE_FLAG ? 'clear' : 'keep',
-    isBlended: !(flags & NO_BLEND_FLAG),
-    chunks: selectBitstream(listChunks(payload.subarray(FRAME_HEADER_BYTE_COUNT))),
-  };
-}
-
-/** Returns the frames of a WebP file; a still image has one. Throws if the file is malformed. */
-export function parseWebp(bytes: Uint8Array): Size & { frames: WebpFrame[] } {
-  const end = CHUNK_HEADER_BYTE_COUNT + readInteger(bytes, 4, 4);
-  if (end > bytes.length) throw new RangeError(`The file has ${bytes.length} of ${end} bytes`);
-  const chunks = listChunks(bytes.subarray(FILE_HEADER_BYTE_COUNT, end));
-  const size = readCanvasSize(chunks[0]);
-  const frames = chunks.filter(({ type }) => type === 'ANMF').map(parseFrame);
-  if (frames.length === 0) {
-    const timing = { delayMs: 0, disposal: 'keep', isBlended: false } as const;
-    frames.push({ x: 0, y: 0, ...size, ...timing, chunks: selectBitstream(chunks) });
-  }
-  return { ...size, frames };
-}
-
-/** Returns the consecutive parts of a still WebP file that holds `frame` alone. */
-export function createStillWebp({ width, height, chunks }: WebpFrame): Uint8Array<ArrayBuffer>[] {
+/** `chunks` are the alpha and bitstream chunks of one frame, with their headers. */
+function createStillWebp({ width, height }: Size, chunks: Uint8Array[]): Blob {
   const features = [
     ...encodeInteger(ALPHA_FLAG, 4),
     ...encodeInteger(width - 1, 3),
@@ -114,8 +82,40 @@ export function createStillWebp({ width, height, chunks }: WebpFrame): Uint8Arra
   ];
   const header = [...encodeAscii('WEBPVP8X'), ...encodeInteger(features.length, 4), ...features];
   const byteCount = chunks.reduce((sum, { length }) => sum + length, header.length);
-  return [
-    Uint8Array.of(...encodeAscii('RIFF'), ...encodeInteger(byteCount, 4), ...header),
-    ...chunks.map((chunk) => chunk.slice()),
-  ];
+  const start = Uint8Array.of(...encodeAscii('RIFF'), ...encodeInteger(byteCount, 4), ...header);
+  return new Blob([start, ...chunks.map((chunk) => chunk.slice())], { type: 'image/webp' });
+}
+
+function parseFrame({ payload }: Chunk): AnimationFrame {
+  const flags = payload[FRAME_HEADER_BYTE_COUNT - 1];
+  const size = readSize(payload, 6);
+  const bitstream = selectBitstream(listChunks(payload.subarray(FRAME_HEADER_BYTE_COUNT)));
+  return {
+    x: 2 * readInteger(payload, 0, 3),
+    y: 2 * readInteger(payload, 3, 3),
+    ...size,
+    delayMs: readInteger(payload, 12, 3),
+    disposal: flags & DISPOSE_FLAG ? 'clear' : 'keep',
+    isBlended: !(flags & NO_BLEND_FLAG),
+    createStill: () => createStillWebp(size, bitstream),
+  };
+}
+
+/** Returns the frames of a WebP file; a still image has one. Throws if the file is malformed. */
+export function parseWebp(bytes: Uint8Array): AnimatedImage {
+  const end = CHUNK_HEADER_BYTE_COUNT + readInteger(bytes, 4, 4);
+  if (end > bytes.length) throw new RangeError(`The file has ${bytes.length} of ${end} bytes`);
+  const chunks = listChunks(bytes.subarray(FILE_HEADER_BYTE_COUNT, end));
+  const size = readCanvasSize(chunks[0]);
+  if (size.width * size.height === 0) {
+    throw new RangeError(`The canvas size (${size.width}x${size.height}) must not be empty`);
+  }
+  const frames = chunks.filter(({ type }) => type === 'ANMF').map(parseFrame);
+  if (frames.length === 0) {
+    const bitstream = selectBitstream(chunks);
+    const timing = { delayMs: 0, disposal: 'keep', isBlended: false } as const;
+    const createStill = (): Blob => createStillWebp(size, bitstream);
+    frames.push({ x: 0, y: 0, ...size, ...timing, createStill });
+  }
+  return { ...size, frames };
 }

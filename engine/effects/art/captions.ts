@@ -3,7 +3,7 @@ import outlines from './lettering.json';
 import {
   createHorizontalGradient,
   createVerticalGradient,
-  drawPlaced,
+  drawWithTransform,
   drawWithShadow,
   fillPath,
   fillRaisedPath,
@@ -35,7 +35,7 @@ export function drawCaption(
 ): void {
   const { pathData } = outlines[id];
   const scale = width / outlines[id].width;
-  drawPlaced(context, [x - width / 2, y, scale], () => {
+  drawWithTransform(context, [x - width / 2, y, scale], () => {
     for (const [color, lineWidth] of strokes) {
       drawWithShadow(context, () => strokePath(context, pathData, color, lineWidth / scale));
     }

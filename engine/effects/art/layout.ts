@@ -5,7 +5,7 @@ import {
   ART_WIDTH,
   createVerticalGradient,
   type DrawArt,
-  drawPlaced,
+  drawWithTransform,
   fillPath,
   formatRect,
   type Placement,
@@ -58,7 +58,9 @@ export function repeatAtPlacements(
   placements: readonly Placement[],
   drawItem: (index: number) => void,
 ): void {
-  placements.forEach((placement, index) => drawPlaced(context, placement, () => drawItem(index)));
+  placements.forEach((placement, index) =>
+    drawWithTransform(context, placement, () => drawItem(index)),
+  );
 }
 
 export function repeatAroundOrigin(
@@ -87,7 +89,9 @@ export function scatterAlongSides(
     const inset = 20 + (depth - 20) * getRandom(0, 1) ** 1.6;
     const x = index % 2 === 0 ? inset : ART_WIDTH - inset;
     const y = (ART_HEIGHT * (index + getRandom(0, 1))) / count;
-    drawPlaced(context, [x, y, getRandom(0.5, 1), getRandom(-40, 40)], () => drawItem(index));
+    drawWithTransform(context, [x, y, getRandom(0.5, 1), getRandom(-40, 40)], () =>
+      drawItem(index),
+    );
   }
 }
 

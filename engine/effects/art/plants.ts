@@ -2,7 +2,7 @@ import { type Cord, formatCord, repeatAlongCord, repeatAroundOrigin } from './la
 import {
   createHorizontalGradient,
   createVerticalGradient,
-  drawPlaced,
+  drawWithTransform,
   fillCircle,
   fillPath,
   fillRaisedPath,
@@ -34,17 +34,19 @@ export function drawBranch(context: CanvasContext, color: string): void {
   strokePath(context, formatCord(stem), shadeColor(color, -0.3), 4);
   repeatAlongCord(context, stem, LEAF_PAIR_COUNT, (index) => {
     const scale = 0.82 - 0.04 * index;
-    drawPlaced(context, [0, 0, scale, -40], () => drawLeaf(context, shadeColor(color, 0.12)));
-    drawPlaced(context, [10, 0, scale, 36], () => drawLeaf(context, color));
+    drawWithTransform(context, [0, 0, scale, -40], () =>
+      drawLeaf(context, shadeColor(color, 0.12)),
+    );
+    drawWithTransform(context, [10, 0, scale, 36], () => drawLeaf(context, color));
   });
-  drawPlaced(context, [298, 0, 0.6, -18], () => drawLeaf(context, color));
+  drawWithTransform(context, [298, 0, 0.6, -18], () => drawLeaf(context, color));
 }
 
 /** Draws a rose of radius 100, seen from above. */
 export function drawRose(context: CanvasContext, color: string, coreColor: string): void {
   fillRaisedPath(context, formatEllipse(0, 0, 92), coreColor);
   PETAL_RING_SCALES.forEach((scale, ringIndex) =>
-    drawPlaced(context, [ringIndex, -1.5 * ringIndex, scale, 41 * ringIndex], () =>
+    drawWithTransform(context, [ringIndex, -1.5 * ringIndex, scale, 41 * ringIndex], () =>
       repeatAroundOrigin(context, ringIndex < 3 ? 5 : 3, () => {
         fillPath(
           context,

@@ -1,6 +1,6 @@
 import type { CanvasContext } from '../../compositor/canvas';
-import { getStaticLayer } from '../canvas-cache';
-import { FULL_TURN, type Rect } from '../geometry';
+import type { ResourceCache } from '../../compositor/resource-cache';
+import { FULL_TURN, type Rect, type Size } from '../geometry';
 
 /** Art is drawn in these units at every output size. */
 export const ART_WIDTH = 1080;
@@ -10,18 +10,19 @@ export type Paint = string | CanvasGradient;
 export type DrawArt = (context: CanvasContext) => void;
 export type Placement = readonly [x: number, y: number, scale?: number, degrees?: number];
 
-/** Returns the cached canvas of `drawArt` at the size of `context`. */
+/** Returns the cached canvas of `drawArt` at `size`. */
 export function getArtLayer(
-  context: CanvasContext,
+  cache: ResourceCache,
+  size: Size,
   name: string,
   drawArt: DrawArt,
 ): CanvasContext['canvas'] {
-  return getStaticLayer(name, context.canvas, (layer) => {
+  return cache.getLayerContext(name, size, (layer) => {
     layer.scale(layer.canvas.width / ART_WIDTH, layer.canvas.height / ART_HEIGHT);
     layer.lineCap = 'round';
     layer.lineJoin = 'round';
     drawArt(layer);
-  });
+  }).canvas;
 }
 
 /** Returns the smallest rectangle of whole pixels that contains `rect`, which is in art units. */
@@ -37,7 +38,7 @@ export function convertToPixels(context: CanvasContext, rect: Rect): Rect {
   };
 }
 
-export function drawPlaced(
+export function drawWithTransform(
   context: CanvasContext,
   [x, y, scale = 1, degrees = 0]: Placement,
   drawArt: DrawArt,

@@ -15,7 +15,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
   drawClipped,
-  drawPlaced,
+  drawWithTransform,
   fillCircle,
   fillPath,
   fillRaisedPath,
@@ -100,10 +100,10 @@ function drawCake(context: CanvasContext): void {
     (index) => {
       fillPath(context, formatRect(-7, 0, 14, 66, 3), PARTY_COLORS[index + 1]);
       strokePath(context, 'M-5 16l10-6M-5 32l10-6M-5 48l10-6', '#FFFFFF', 3.5);
-      drawPlaced(context, [0, -2, 0.7], drawFlame);
+      drawWithTransform(context, [0, -2, 0.7], drawFlame);
     },
   );
-  drawPlaced(context, [0, -108, 0.72], () => drawCakeTier(context, '#3CCBEA'));
+  drawWithTransform(context, [0, -108, 0.72], () => drawCakeTier(context, '#3CCBEA'));
   fillRaisedPath(context, formatRect(-180, 0, 360, 16, 8), '#FFFFFF');
 }
 
@@ -131,7 +131,7 @@ export function drawBirthdayFrame(context: CanvasContext): void {
   repeatAtPlacements(context, BALLOONS, (index) =>
     drawBalloon(context, getCyclicItem(PARTY_COLORS, index)),
   );
-  drawPlaced(context, [540, 1662, 0.86], drawCake);
+  drawWithTransform(context, [540, 1662, 0.86], drawCake);
   drawCaption(context, {
     id: 'birthday',
     x: 540,

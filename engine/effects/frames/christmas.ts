@@ -24,7 +24,7 @@ import {
   createHorizontalGradient,
   createVerticalGradient,
   drawClipped,
-  drawPlaced,
+  drawWithTransform,
   drawWithShadow,
   fillCircle,
   fillPath,
@@ -55,8 +55,10 @@ function drawGarland(context: CanvasContext, cord: Cord): void {
   ).join('');
   NEEDLE_COLORS.forEach((color, layerIndex) =>
     repeatAlongCord(context, cord, 50 - 8 * layerIndex, () =>
-      drawPlaced(context, [0, getRandom(-30, 30), 1 - 0.08 * layerIndex, getRandom(0, 360)], () =>
-        strokePath(context, `${twigPath}M0 0H96`, color, 3.4),
+      drawWithTransform(
+        context,
+        [0, getRandom(-30, 30), 1 - 0.08 * layerIndex, getRandom(0, 360)],
+        () => strokePath(context, `${twigPath}M0 0H96`, color, 3.4),
       ),
     ),
   );
@@ -77,7 +79,7 @@ function drawBauble(context: CanvasContext, color: string): void {
   );
   fillRaisedPath(context, formatEllipse(0, 0, 52), createGlossGradient(context, 52, color));
   strokePath(context, 'M-42-26Q0-12 42-26M-40 30Q0 46 40 30', '#FFFFFFD9', 5, [0.1, 10]);
-  drawPlaced(context, [0, 9, 0.66], drawSnowflake);
+  drawWithTransform(context, [0, 9, 0.66], drawSnowflake);
   strokePath(context, 'M-30-33Q-22-41-10-43', '#FFFFFFB3', 5);
 }
 
@@ -160,7 +162,7 @@ function drawFirTree(context: CanvasContext): void {
     },
   );
   drawGlow(context, 0, -252, 80, '#FFD25E');
-  drawPlaced(context, [0, -252, 0.56], () =>
+  drawWithTransform(context, [0, -252, 0.56], () =>
     fillPath(context, STAR_PATH, createGlossGradient(context, 50, '#FFD040')),
   );
 }
@@ -188,7 +190,7 @@ export function drawChristmasFrame(context: CanvasContext): void {
       () => drawHolly(context),
     );
   });
-  drawPlaced(context, [540, 92], drawBow);
+  drawWithTransform(context, [540, 92], drawBow);
   fillPath(
     context,
     'M0 1690Q200 1640 480 1720T1080 1670V1920H0Z',

@@ -23,7 +23,7 @@ import {
   createHorizontalGradient,
   createRadialGradient,
   createVerticalGradient,
-  drawPlaced,
+  drawWithTransform,
   fillCircle,
   fillPath,
   fillRaisedPath,
@@ -62,7 +62,7 @@ function drawMarigold(context: CanvasContext, index: number): void {
 
 function drawMarigoldStrand(context: CanvasContext, x: number, flowerCount: number): void {
   const endY = 30 + 44 * flowerCount;
-  drawPlaced(context, [x, endY], () => {
+  drawWithTransform(context, [x, endY], () => {
     fillCircle(context, 0, 60, 7, '#B9791C');
     fillRaisedPath(
       context,
@@ -80,7 +80,7 @@ function drawRangoli(context: CanvasContext): void {
     fillCircle(context, 0, index % 2 === 0 ? -272 : -236, 6, GOLD),
   );
   RANGOLI_COLORS.forEach((color, ringIndex) =>
-    drawPlaced(context, [0, 0, 0.72 ** ringIndex, 11.25 * ringIndex], () => {
+    drawWithTransform(context, [0, 0, 0.72 ** ringIndex, 11.25 * ringIndex], () => {
       repeatAroundOrigin(context, 16, () => {
         fillPath(
           context,
@@ -109,7 +109,7 @@ function drawDiya(context: CanvasContext, color: string): void {
     createRadialGradient(context, 0, 0, 92, ['#FFD25E', '#B5500F', '#5E1F06']),
   );
   strokePath(context, formatEllipse(0, 0, 92, 22), GOLD, 6);
-  drawPlaced(context, [0, 4, 1.75], drawFlame);
+  drawWithTransform(context, [0, 4, 1.75], drawFlame);
 }
 
 export function drawDiwaliFrame(context: CanvasContext): void {
@@ -122,18 +122,18 @@ export function drawDiwaliFrame(context: CanvasContext): void {
   scatterAlongSides(context, 18, 140, () => drawSparkle(context, '#FFC94A'));
   drawMirrored(context, () => {
     repeatAlongCord(context, [0, 24, 540, 24, 0], 9, () =>
-      drawPlaced(context, [0, 0, 1.1, 90], () => drawLeaf(context, '#3B9440')),
+      drawWithTransform(context, [0, 0, 1.1, 90], () => drawLeaf(context, '#3B9440')),
     );
     repeatAlongCord(context, [190, 50, 550, 50, 125], 13, (index) => drawMarigold(context, index));
     [10, 7, 4].forEach((flowerCount, index) =>
       drawMarigoldStrand(context, 56 + 62 * index, flowerCount),
     );
     repeatAlongCord(context, [0, 22, 540, 22, 0], 12, (index) => drawMarigold(context, index));
-    drawPlaced(context, [0, 1600, 0.56], drawRangoli);
-    drawPlaced(context, [0, 1890, 0.8], drawRangoli);
-    drawPlaced(context, [325, 1672, 0.66], () => drawDiya(context, '#0FA3A3'));
+    drawWithTransform(context, [0, 1600, 0.56], drawRangoli);
+    drawWithTransform(context, [0, 1890, 0.8], drawRangoli);
+    drawWithTransform(context, [325, 1672, 0.66], () => drawDiya(context, '#0FA3A3'));
   });
-  drawPlaced(context, [540, 1645, 1.08], () => drawDiya(context, '#D81B74'));
+  drawWithTransform(context, [540, 1645, 1.08], () => drawDiya(context, '#D81B74'));
   drawCaption(context, {
     id: 'diwali',
     x: 540,

@@ -1,4 +1,5 @@
 import type { CanvasContext } from '../../compositor/canvas';
+import type { ResourceCache } from '../../compositor/resource-cache';
 import { convertToPixels, type DrawArt, getArtLayer } from '../art/primitives';
 import type { Rect } from '../geometry';
 import { drawRegion } from '../painter';
@@ -25,10 +26,14 @@ const FRAMES = new Map<string | null, DrawArt>([
   ['diwali', drawDiwaliFrame],
 ]);
 
-export function drawOccasionFrame(context: CanvasContext, frameId: string | null): void {
+export function drawOccasionFrame(
+  context: CanvasContext,
+  frameId: string | null,
+  cache: ResourceCache,
+): void {
   const drawArt = FRAMES.get(frameId);
   if (!drawArt) return;
-  const layer = getArtLayer(context, `frame ${frameId}`, drawArt);
+  const layer = getArtLayer(cache, context.canvas, `frame ${frameId}`, drawArt);
   const { x, y, width, height } = convertToPixels(context, EMPTY_RECT);
   const regions: Rect[] = [
     { x: 0, y: 0, width: layer.width, height: y },

@@ -19,7 +19,7 @@ import { drawBranch } from '../art/plants';
 import {
   createHorizontalGradient,
   createVerticalGradient,
-  drawPlaced,
+  drawWithTransform,
   fillCircle,
   fillPath,
   fillRaisedPath,
@@ -82,7 +82,7 @@ function drawDiploma(context: CanvasContext): void {
   fillPath(context, formatRect(-16, -29, 32, 58, 4), '#D41F35');
   repeatAroundOrigin(context, 14, () => fillCircle(context, 20, 0, 6, '#D9A232'));
   fillCircle(context, 0, 0, 19, createGlossGradient(context, 19, GOLD));
-  drawPlaced(context, [0, 0, 0.26], () => fillPath(context, STAR_PATH, '#9C6C1A'));
+  drawWithTransform(context, [0, 0, 0.26], () => fillPath(context, STAR_PATH, '#9C6C1A'));
 }
 
 export function drawGraduationFrame(context: CanvasContext): void {
@@ -104,7 +104,7 @@ export function drawGraduationFrame(context: CanvasContext): void {
   );
   repeatAtPlacements(context, TOSSED_CAPS, () => drawCap(context));
   drawMirrored(context, () => {
-    drawPlaced(context, [760, 1740, 1.05, -50], () => drawBranch(context, '#E0AE3C'));
+    drawWithTransform(context, [760, 1740, 1.05, -50], () => drawBranch(context, '#E0AE3C'));
     repeatAtPlacements(
       context,
       [
@@ -116,7 +116,7 @@ export function drawGraduationFrame(context: CanvasContext): void {
         fillRaisedPath(context, STAR_PATH, createVerticalGradient(context, -50, 50, GOLD_COLORS)),
     );
   });
-  drawPlaced(context, [540, 1770], () => drawBanner(context, GOLD, '#8C5F1A'));
+  drawWithTransform(context, [540, 1770], () => drawBanner(context, GOLD, '#8C5F1A'));
   drawCaption(context, { id: 'graduation', x: 540, y: 1801, width: 580, colors: [NAVY] });
-  drawPlaced(context, [540, 1645, 0.9, -5], drawDiploma);
+  drawWithTransform(context, [540, 1645, 0.9, -5], drawDiploma);
 }

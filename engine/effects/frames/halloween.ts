@@ -15,7 +15,7 @@ import { drawGlow } from '../art/ornaments';
 import {
   createHorizontalGradient,
   createRadialGradient,
-  drawPlaced,
+  drawWithTransform,
   drawWithShadow,
   fillCircle,
   fillPath,
@@ -148,7 +148,7 @@ function drawGraveyard(context: CanvasContext): void {
     fillPath(context, 'M-4 70V-34H-10L0-60L10-34H4V70Z', SILHOUETTE_COLOR),
   );
   strokePath(context, formatCord(fence), SILHOUETTE_COLOR, 7);
-  drawPlaced(context, [790, 1730, 1, 7], () => {
+  drawWithTransform(context, [790, 1730, 1, 7], () => {
     fillPath(
       context,
       formatRect(-48, -140, 96, 190, 46),
@@ -162,11 +162,11 @@ function drawGraveyard(context: CanvasContext): void {
 export function drawHalloweenFrame(context: CanvasContext): void {
   drawScrim(context, '#3A1466', 0, 560);
   drawScrim(context, '#7A2BB8', 1920, 1340);
-  drawPlaced(context, [890, 190], drawMoon);
-  drawPlaced(context, [14, 14], drawWeb);
+  drawWithTransform(context, [890, 190], drawMoon);
+  drawWithTransform(context, [14, 14], drawWeb);
   fillPath(context, ART_BOUNDS_PATH + formatInsetRect(24, 44), SILHOUETTE_COLOR, 'evenodd');
   strokePath(context, formatInsetRect(24, 44), '#FF8A1F', 4);
-  drawPlaced(context, [128, 590], drawSpider);
+  drawWithTransform(context, [128, 590], drawSpider);
   repeatAtPlacements(context, BATS, () => drawBat(context));
   drawGraveyard(context);
   repeatAtPlacements(

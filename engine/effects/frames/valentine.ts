@@ -16,7 +16,7 @@ import { drawHeart, drawSparkle, HEART_PATH } from '../art/ornaments';
 import { drawLeaf, drawRose } from '../art/plants';
 import {
   createVerticalGradient,
-  drawPlaced,
+  drawWithTransform,
   fillPath,
   formatEllipse,
   type Placement,
@@ -73,7 +73,7 @@ export function drawValentineFrame(context: CanvasContext): void {
   drawScrim(context, '#FF9DBB', 1920, 1480);
   drawLaceBorder(context);
   scatterAlongSides(context, 36, 165, (index) =>
-    drawPlaced(context, [0, 0, 0.42], () =>
+    drawWithTransform(context, [0, 0, 0.42], () =>
       fillPath(context, HEART_PATH, `${getCyclicItem(HEART_COLORS, Math.floor(index / 2))}E6`),
     ),
   );
@@ -95,7 +95,7 @@ export function drawValentineFrame(context: CanvasContext): void {
       ],
       (index) => {
         repeatAroundOrigin(context, 5, () =>
-          drawPlaced(context, [60, 0], () => drawLeaf(context, '#2F7D4F')),
+          drawWithTransform(context, [60, 0], () => drawLeaf(context, '#2F7D4F')),
         );
         const [color, coreColor] = ROSE_COLORS[index];
         drawRose(context, color, coreColor);
@@ -103,7 +103,7 @@ export function drawValentineFrame(context: CanvasContext): void {
     );
   });
   scatterAlongSides(context, 12, 150, () => drawSparkle(context, '#FFE3EC'));
-  drawPlaced(context, [540, 1775], () => drawBanner(context, '#D4143F', '#FFC9D8'));
+  drawWithTransform(context, [540, 1775], () => drawBanner(context, '#D4143F', '#FFC9D8'));
   drawCaption(context, {
     id: 'valentine',
     x: 540,

@@ -13,7 +13,7 @@ import {
   ART_WIDTH,
   createVerticalGradient,
   drawClipped,
-  drawPlaced,
+  drawWithTransform,
   fillCircle,
   fillPath,
   fillRaisedPath,
@@ -69,7 +69,9 @@ function drawBouquet(context: CanvasContext): void {
     () => drawBlossomSpray(context),
   );
   repeatAroundOrigin(context, 9, (index) =>
-    drawPlaced(context, [64, 0, 1.15], () => drawLeaf(context, LEAF_COLORS[2 * (index % 2)])),
+    drawWithTransform(context, [64, 0, 1.15], () =>
+      drawLeaf(context, LEAF_COLORS[2 * (index % 2)]),
+    ),
   );
   const roses: Placement[] = [
     [222, -40, 0.44],
@@ -122,11 +124,11 @@ export function drawWeddingFrame(context: CanvasContext): void {
   ]);
   strokePath(context, formatArch(50), gold, 7);
   strokePath(context, formatArch(32), gold, 2.5);
-  drawPlaced(context, [130, 140], drawBouquet);
-  drawPlaced(context, [975, 1615, 0.88, 180], drawBouquet);
-  drawPlaced(context, [80, 1645, 0.55, -90], drawBouquet);
-  drawPlaced(context, [985, 95, 0.5, 90], drawBouquet);
-  drawPlaced(context, [540, 1672], drawRings);
+  drawWithTransform(context, [130, 140], drawBouquet);
+  drawWithTransform(context, [975, 1615, 0.88, 180], drawBouquet);
+  drawWithTransform(context, [80, 1645, 0.55, -90], drawBouquet);
+  drawWithTransform(context, [985, 95, 0.5, 90], drawBouquet);
+  drawWithTransform(context, [540, 1672], drawRings);
   drawCaption(context, {
     id: 'wedding',
     x: 530,

@@ -1,4 +1,4 @@
-import { ART_WIDTH, convertToPixels, drawPlaced, getArtLayer } from '../art/primitives';
+import { ART_WIDTH, convertToPixels, drawWithTransform, getArtLayer } from '../art/primitives';
 import { type Painter, paintOffscreen } from '../painter';
 import { BOTTLE_STYLE } from './bottle';
 import type { PictureStyle } from './picture-style';
@@ -18,25 +18,30 @@ const STYLES = new Map<string | null, PictureStyle>([
 export function applyStyle(paint: Painter, styleId: string | null, hasFrame: boolean): Painter {
   const style = STYLES.get(styleId);
   if (!style) return paint;
-  return (context) => {
+  return (context, _canvasArea, cache) => {
     const { window, degrees, drawArt, drawFooter } = style;
     const area = convertToPixels(context, window);
     if (degrees === 0) {
-      paint(context, area);
+      paint(context, area, cache);
     } else {
       const scale = context.canvas.width / ART_WIDTH;
-      const picture = paintOffscreen('window', area, paint);
+      const picture = paintOffscreen(cache, 'window', area, paint);
       // The anti-aliased edge of the window would otherwise show the previous frame.
       context.fillStyle = '#000000';
       context.fillRect(0, 0, context.canvas.width, context.canvas.height);
-      drawPlaced(context, [window.x * scale, window.y * scale, 1, degrees], () =>
+      drawWithTransform(context, [window.x * scale, window.y * scale, 1, degrees], () =>
         context.drawImage(picture, 0, 0),
       );
     }
-    const layer = getArtLayer(context, `style ${styleId} ${hasFrame}`, (layerContext) => {
-      drawArt(layerContext);
-      if (!hasFrame) drawFooter?.(layerContext);
-    });
+    const layer = getArtLayer(
+      cache,
+      context.canvas,
+      `style ${styleId} ${hasFrame}`,
+      (layerContext) => {
+        drawArt(layerContext);
+        if (!hasFrame) drawFooter?.(layerContext);
+      },
+    );
     context.drawImage(layer, 0, 0);
   };
 }

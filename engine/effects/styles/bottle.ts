@@ -17,7 +17,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
   drawClipped,
-  drawPlaced,
+  drawWithTransform,
   drawWithShadow,
   erasePath,
   fillCircle,
@@ -194,7 +194,7 @@ function drawBottleNeck(context: CanvasContext): void {
     strokePath(context, twinePath, '#8A5E2E', 14);
     strokePath(context, twinePath, '#E3BF84', 9, [7, 12]);
   }
-  drawPlaced(context, [706, 410, 1, 32], () => {
+  drawWithTransform(context, [706, 410, 1, 32], () => {
     fillRaisedPath(
       context,
       'M-22-22L14-54H232V54H14L-22 22Z',
@@ -216,7 +216,7 @@ function drawStarfish(context: CanvasContext): void {
 function drawShell(context: CanvasContext): void {
   fillRaisedPath(context, 'M-26 12L-18-20H18L26 12Z', '#EDB4A6');
   for (const degrees of [-54, 54, -36, 36, -18, 18, 0]) {
-    drawPlaced(context, [0, 4, 1, degrees], () =>
+    drawWithTransform(context, [0, 4, 1, degrees], () =>
       fillRaisedPath(
         context,
         'M0 0L-16-84Q0-106 16-84Z',
@@ -236,7 +236,7 @@ function drawBottleArt(context: CanvasContext): void {
   erasePath(context, GLASS_PATH);
   drawGlass(context);
   drawBottleNeck(context);
-  drawPlaced(context, [160, 1775, 1.9, -16], drawStarfish);
+  drawWithTransform(context, [160, 1775, 1.9, -16], drawStarfish);
   repeatAtPlacements(
     context,
     [

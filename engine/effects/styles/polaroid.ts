@@ -15,7 +15,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
   drawClipped,
-  drawPlaced,
+  drawWithTransform,
   drawWithShadow,
   erasePath,
   fillCircle,
@@ -108,11 +108,11 @@ function drawPolaroidArt(context: CanvasContext): void {
     },
   );
   drawStringLights(context, [-20, 60, 1100, 40, 110], 10, ['#FFC966']);
-  drawPlaced(context, CARD_PLACEMENT, () => {
+  drawWithTransform(context, CARD_PLACEMENT, () => {
     drawCard(context);
     erasePath(context, WINDOW_PATH);
     strokePath(context, WINDOW_PATH, '#00000033', 3);
-    drawPlaced(context, [390, -62, 1, 3], drawTape);
+    drawWithTransform(context, [390, -62, 1, 3], drawTape);
   });
   repeatAtPlacements(
     context,
@@ -133,9 +133,11 @@ function drawPolaroidArt(context: CanvasContext): void {
 }
 
 function drawPolaroidFooter(context: CanvasContext): void {
-  drawPlaced(context, CARD_PLACEMENT, () => {
+  drawWithTransform(context, CARD_PLACEMENT, () => {
     drawCaption(context, { id: 'polaroid', x: 345, y: 1132, width: 480, colors: [INK_COLOR] });
-    drawPlaced(context, [660, 1100, 0.7, 12], () => strokePath(context, HEART_PATH, '#E0435C', 8));
+    drawWithTransform(context, [660, 1100, 0.7, 12], () =>
+      strokePath(context, HEART_PATH, '#E0435C', 8),
+    );
   });
 }
 

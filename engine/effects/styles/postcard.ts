@@ -14,7 +14,7 @@ import {
   createRadialGradient,
   createVerticalGradient,
   drawClipped,
-  drawPlaced,
+  drawWithTransform,
   erasePath,
   fillCircle,
   fillPath,
@@ -77,7 +77,7 @@ function drawPostmark(context: CanvasContext): void {
   strokePath(context, formatEllipse(0, 0, 88), POSTMARK_COLOR, 4.5, [150, 7, 60, 6]);
   strokePath(context, formatEllipse(0, 0, 58), POSTMARK_COLOR, 2.5);
   repeatAroundOrigin(context, 14, () =>
-    drawPlaced(context, [0, -73, 0.16], () => fillPath(context, STAR_PATH, POSTMARK_COLOR)),
+    drawWithTransform(context, [0, -73, 0.16], () => fillPath(context, STAR_PATH, POSTMARK_COLOR)),
   );
   fillPath(
     context,
@@ -102,21 +102,21 @@ function drawPostcardArt(context: CanvasContext): void {
     ],
     () => fillRaisedPath(context, 'M-26-26H78L-26 78Z', '#B98A55'),
   );
-  drawPlaced(context, [250, 130, 1, -3], () => {
+  drawWithTransform(context, [250, 130, 1, -3], () => {
     fillPath(context, formatRect(-155, -42, 310, 84, 6), BLUE);
     strokePath(context, formatRect(-146, -33, 292, 66, 3), '#FFFFFF', 2);
     drawCaption(context, { id: 'airMail', x: 0, y: 18, width: 250, colors: ['#FFFFFF'] });
   });
-  drawPlaced(context, [895, 210, 1, 5], drawStamp);
-  drawPlaced(context, [712, 150, 1, -10], drawPostmark);
+  drawWithTransform(context, [895, 210, 1, 5], drawStamp);
+  drawWithTransform(context, [712, 150, 1, -10], drawPostmark);
 }
 
 function drawPostcardFooter(context: CanvasContext): void {
-  drawPlaced(context, [540, 1716, 1, -3], () => {
+  drawWithTransform(context, [540, 1716, 1, -3], () => {
     drawCaption(context, { id: 'postcard', x: 4, y: 5, width: 840, colors: ['#E8B98A'] });
     drawCaption(context, { id: 'postcard', x: 0, y: 0, width: 840, colors: [RED, '#B52630'] });
     strokePath(context, 'M-320 74H-50M50 74H320', BLUE, 4, [16, 13]);
-    drawPlaced(context, [0, 74, 0.42], () => fillPath(context, HEART_PATH, BLUE));
+    drawWithTransform(context, [0, 74, 0.42], () => fillPath(context, HEART_PATH, BLUE));
   });
 }
 

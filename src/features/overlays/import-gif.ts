@@ -52,7 +52,7 @@ export async function importGif(services: Services, store: RecordStore): Promise
     if (!file) return null;
     return await importMediaItem(services, store, 'gif', file, async (fileUri) => {
       const durationMs = await readLoopDurationMs(services.fileStorage, fileUri);
-      // Measuring decodes every frame, which finds damaged pixel data and fills the engine's cache.
+      // Measuring decodes the first frame, which finds an unreadable file, and fills the engine's cache.
       const { plans, files } = planOverlays([{ kind: 'gif', fileUri }]);
       await services.engineClient.sendRequest('measureOverlays', { overlays: plans }, { files });
       return durationMs;

@@ -69,7 +69,7 @@ it('lists an imported GIF in other projects, and keeps its file for a draft afte
 it.each([
   ['photo.gif', 'is not a GIF or WebP file', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9)],
   ['empty.gif', 'is not a GIF or WebP file', () => new Uint8Array()],
-  ['truncated.gif', 'is damaged', () => GIF_BYTES.subarray(0, -4)],
+  ['truncated.gif', 'is damaged', () => GIF_BYTES.subarray(0, 40)],
   ['truncated.webp', 'is damaged', () => Buffer.from('RIFF\x40\0\0\0WEBPVP8X')],
   ['large.gif', 'is larger than 10 MB', () => new Uint8Array(10_000_001)],
   ['wide.gif', 'is wider or taller than 2048 pixels', () => createGifBytes(2049, 1, [FRAME])],

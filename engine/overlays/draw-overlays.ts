@@ -1,0 +1,123 @@
+import type { OverlayPlan } from '@/pipeline/plan';
+import type { Scene } from '@/pipeline/scene';
+
+import { type Artwork, REFERENCE_SIZE } from './artwork';
+import { getArtworkKey } from './artwork-loader';
+import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
+import type { RasterType, ResourceCache } from '../compositor/resource-cache';
+import type { Rect, Size } from '../effects/geometry';
+
+/** One overlay, or several consecutive still ones. */
+interface Layer {
+  /** Equal for layers that draw the same pixels. */
+  key: string;
+  /** The whole pixels of the output that it touches. */
+  bounds: Rect;
+  /** A raster has the final scale and rotation. Null when the picture changes continuously. */
+  raster: { type: RasterType; frameCount: number; frameIndex: number } | null;
+  /** Draws in the coordinates of the output. */
+  drawContent(context: CanvasContext): Promise<void>;
+}
+
+function createBounds(left: number, top: number, right: number, bottom: number): Rect {
+  return { x: left, y: top, width: Math.max(0, right - left), height: Math.max(0, bottom - top) };
+}
+
+function countPixels({ bounds }: Layer): number {
+  return bounds.width * bounds.height;
+}
+
+function createLayer(overlay: OverlayPlan, artwork: Artwork, output: Size, timeMs: number): Layer {
+  const { rotation } = overlay;
+  const { width, height, frames } = artwork;
+  const [x, y] = [overlay.x * output.width, overlay.y * output.height];
+  const scale = (overlay.scale * output.width) / REFERENCE_SIZE.width;
+  const [cosine, sine] = [Math.abs(Math.cos(rotation)), Math.abs(Math.sin(rotation))];
+  const extentX = (scale * (width * cosine + height * sine)) / 2;
+  const extentY = (scale * (width * sine + height * cosine)) / 2;
+  const elapsedMs = timeMs - overlay.startMs;
+  return {
+    key: [getArtworkKey(overlay), x, y, scale, rotation, output.width].join(' '),
+    bounds: createBounds(
+      Math.max(0, Math.floor(x - extentX)),
+      Math.max(0, Math.floor(y - extentY)),
+      Math.min(output.width, Math.ceil(x + extentX)),
+      Math.min(output.height, Math.ceil(y + extentY)),
+    ),
+    raster: frames && {
+      type: frames.count === 1 ? 'stillRaster' : 'animationRaster',
+      frameCount: frames.count,
+      frameIndex: frames.getIndex(elapsedMs),
+    },
+    async drawContent(context) {
+      context.save();
+      context.translate(x, y);
+      context.rotate(rotation);
+      context.scale(scale, scale);
+      context.translate(-width / 2, -height / 2);
+      try {
+        await artwork.drawContent(context, elapsedMs, overlay.id);
+      } finally {
+        context.restore();
+      }
+    },
+  };
+}
+
+/** Copies the layer's raster if the cache has room for it, and otherwise draws its content. */
+async function drawLayer(
+  context: CanvasContext,
+  { key, bounds, raster, drawContent }: Layer,
+  cache: ResourceCache,
+): Promise<void> {
+  const frames = raster && cache.reserveRaster(key, raster.type, bounds, raster.frameCount);
+  if (!frames) return drawContent(context);
+  let frame = frames.get(raster.frameIndex);
+  if (!frame) {
+    frame = createCanvasContext(bounds.width, bounds.height);
+    frame.translate(-bounds.x, -bounds.y);
+    await drawContent(frame);
+    frames.set(raster.frameIndex, frame);
+  }
+  context.drawImage(frame.canvas, bounds.x, bounds.y);
+}
+
+/** Returns one layer in place of the still `layers`, if copying it costs less than copying them. */
+function mergeLayers(layers: Layer[], cache: ResourceCache): Layer[] {
+  if (layers.length < 2) return layers;
+  const rects = layers.map(({ bounds }) => bounds);
+  const merged: Layer = {
+    key: layers.map(({ key }) => key).join('\n'),
+    bounds: createBounds(
+      Math.min(...rects.map(({ x }) => x)),
+      Math.min(...rects.map(({ y }) => y)),
+      Math.max(...rects.map(({ x, width }) => x + width)),
+      Math.max(...rects.map(({ y, height }) => y + height)),
+    ),
+    raster: { type: 'mergedRaster', frameCount: 1, frameIndex: 0 },
+    async drawContent(context) {
+      for (const layer of layers) await drawLayer(context, layer, cache);
+    },
+  };
+  const separatePixelCount = layers.reduce((sum, layer) => sum + countPixels(layer), 0);
+  return countPixels(merged) < separatePixelCount ? [merged] : layers;
+}
+
+/** Draws the overlays of a scene in order. `artworks` has one entry for each. */
+export async function drawOverlays(
+  context: CanvasContext,
+  { overlays, timeMs }: Pick<Scene, 'overlays' | 'timeMs'>,
+  artworks: readonly Artwork[],
+  cache: ResourceCache,
+): Promise<void> {
+  const layers: Layer[] = [];
+  const stillLayers: Layer[] = [];
+  for (const [index, overlay] of overlays.entries()) {
+    const layer = createLayer(overlay, artworks[index], context.canvas, timeMs);
+    if (countPixels(layer) === 0) continue;
+    if (layer.raster?.type === 'stillRaster') stillLayers.push(layer);
+    else layers.push(...mergeLayers(stillLayers.splice(0), cache), layer);
+  }
+  layers.push(...mergeLayers(stillLayers, cache));
+  for (const layer of layers) await drawLayer(context, layer, cache);
+}
