@@ -1,10 +1,10 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import type { Segment } from '@/domain/edit';
+import { getThumbnailOffsetMs } from '@/domain/covers';
+import { hashEdit, type Segment } from '@/domain/edit';
 import type { Post, Profile, Project } from '@/domain/records';
-import { getDurationMs } from '@/domain/timeline';
 import { findUnusedVideoPath } from '@/services/file-operations';
-import { DIRECTORIES } from '@/services/file-paths';
+import { DIRECTORIES, getPostThumbnailPath } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { loadRows } from '@/store/persistence';
 import { mapRowsToRecords } from '@/store/record-mapper';
@@ -46,6 +46,11 @@ const SHOTS: SampleShot[] = [
   },
 ];
 
+const FINISHED_VIDEOS = [
+  { name: 'Balloon over the bay', shotIndex: 4, ageMinutes: 45, isSaved: false },
+  { name: 'Lighthouse at dusk', shotIndex: 2, ageMinutes: 1610, isSaved: true },
+];
+
 const DRAFTS = [
   { shotIndexes: [4, 1, 0], ageMinutes: 25 },
   { shotIndexes: [3, 2], ageMinutes: 1490 },
@@ -58,13 +63,21 @@ async function storeSource(services: Services, shot: SampleShot): Promise<Sample
   const fileUri = `${DIRECTORIES.imports}/${services.createId()}.mp4`;
   const cacheUri = addCachedBlob(await encodeSampleVideo(shot), '.mp4');
   await services.fileStorage.moveFromCache(cacheUri, fileUri);
-  const range = { startMs: 0, endMs: shot.durationSeconds * 1000 };
-  const thumbnailUri = await storeThumbnail(services, fileUri, range, THUMBNAIL_SIZE);
-  return { fileUri, thumbnailUri, sourceDurationMs: range.endMs };
+  const sourceDurationMs = shot.durationSeconds * 1000;
+  const thumbnailUri = await storeThumbnail(services, {
+    videoPath: fileUri,
+    timeMs: getThumbnailOffsetMs(sourceDurationMs),
+    maxSize: THUMBNAIL_SIZE,
+  });
+  return { fileUri, thumbnailUri, sourceDurationMs };
 }
 
-function createSampleProject(name: string, sources: SampleSource[], ageMinutes: number): Project {
-  const id = `${ID_PREFIX}${name}`;
+function createSampleProject(
+  idSuffix: string,
+  sources: SampleSource[],
+  ageMinutes: number,
+): Project {
+  const id = `${ID_PREFIX}${idSuffix}`;
   return buildProject({
     id,
     updatedAt: subMinutes(new Date(), ageMinutes).toISOString(),
@@ -72,52 +85,64 @@ function createSampleProject(name: string, sources: SampleSource[], ageMinutes: 
   });
 }
 
-async function copyImage(
-  services: Services,
-  sourcePath: string,
-  directory: string,
-): Promise<string> {
-  const path = `${directory}/${services.createId()}.jpg`;
-  await services.fileStorage.copyFile(sourcePath, path);
-  return path;
+/** The project is `source` alone, so a copy of that file is its finished video. */
+async function storeFinishedProject(
+  { fileStorage }: Services,
+  idSuffix: string,
+  source: SampleSource,
+  ageMinutes: number,
+): Promise<Project & { outputUri: string }> {
+  const project = createSampleProject(idSuffix, [source], ageMinutes);
+  const outputUri = await findUnusedVideoPath(
+    fileStorage,
+    DIRECTORIES.renders,
+    new Date(project.updatedAt),
+  );
+  await fileStorage.copyFile(source.fileUri, outputUri);
+  return {
+    ...project,
+    status: 'rendered',
+    outputUri,
+    outputDurationMs: source.sourceDurationMs,
+    renderHash: hashEdit(project.edit),
+  };
 }
 
-/** `project` is `source` alone, so a copy of that file is its finished video. */
 async function storePost(
-  services: Services,
-  project: Project,
+  { fileStorage, createId }: Services,
+  project: Project & { outputUri: string },
   source: SampleSource,
   liked: boolean,
 ): Promise<Post> {
-  const { fileStorage } = services;
-  const createdAt = project.updatedAt;
-  const videoUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.posts, new Date(createdAt));
-  await fileStorage.copyFile(source.fileUri, videoUri);
+  const thumbnailUri = getPostThumbnailPath(project.outputUri);
+  await fileStorage.copyFile(source.thumbnailUri, thumbnailUri);
   return {
-    id: services.createId(),
+    id: createId(),
     projectId: project.id,
-    videoUri,
-    thumbnailUri: await copyImage(services, source.thumbnailUri, DIRECTORIES.thumbnails),
-    durationMs: getDurationMs(project.edit),
+    videoUri: project.outputUri,
+    thumbnailUri,
+    durationMs: project.outputDurationMs,
     liked,
     likeCount: liked ? 1 : 0,
     savedToLibraryAt: null,
-    createdAt,
+    createdAt: project.updatedAt,
   };
 }
 
 async function storeProfile(services: Services, avatarSourcePath: string): Promise<Profile> {
+  const avatarUri = `${DIRECTORIES.avatars}/${services.createId()}.jpg`;
+  await services.fileStorage.copyFile(avatarSourcePath, avatarUri);
   return {
     id: services.createId(),
     displayName: 'Maya Lindqvist',
     bio: 'Small films from the coast, a minute at a time. Boats, balloons and the odd hello.',
-    avatarUri: await copyImage(services, avatarSourcePath, DIRECTORIES.avatars),
+    avatarUri,
     createdAt: new Date().toISOString(),
   };
 }
 
 /**
- * Adds sample posts and drafts to the stored records, and a profile if there is none. It does
+ * Stores sample posts, finished videos and drafts, and a profile if there is none. It does
  * nothing while a sample project remains. Call it before the app opens the records.
  */
 export async function addSampleData(services: Services): Promise<void> {
@@ -126,8 +151,21 @@ export async function addSampleData(services: Services): Promise<void> {
   if (records.projects.some(({ id }) => id.startsWith(ID_PREFIX))) return;
 
   const sources = await Promise.all(SHOTS.map((shot) => storeSource(services, shot)));
-  const postedProjects = sources.map((source, index) =>
-    createSampleProject(`post-${index}`, [source], 90 + index * POST_INTERVAL_MINUTES),
+  const postedProjects = await Promise.all(
+    sources.map((source, index) =>
+      storeFinishedProject(services, `post-${index}`, source, 90 + index * POST_INTERVAL_MINUTES),
+    ),
+  );
+  const finishedProjects = await Promise.all(
+    FINISHED_VIDEOS.map(async ({ name, shotIndex, ageMinutes, isSaved }, index) => {
+      const project = await storeFinishedProject(
+        services,
+        `finished-${index}`,
+        sources[shotIndex],
+        ageMinutes,
+      );
+      return { ...project, name, savedToLibraryAt: isSaved ? project.updatedAt : null };
+    }),
   );
   const draftProjects = DRAFTS.map(({ shotIndexes, ageMinutes }, index) => {
     const draftSources = shotIndexes.map((shotIndex) => sources[shotIndex]);
@@ -143,7 +181,7 @@ export async function addSampleData(services: Services): Promise<void> {
     (await storeProfile(services, sources[AVATAR_SHOT_INDEX].thumbnailUri));
 
   await createRecordStore(services, records, { unsaved }).updateRecords(() => ({
-    projects: [...records.projects, ...postedProjects, ...draftProjects],
+    projects: [...records.projects, ...postedProjects, ...finishedProjects, ...draftProjects],
     posts: [...records.posts, ...posts],
     profiles: [profile],
   }));

@@ -8,7 +8,8 @@ import type { FileStorage } from '@/services/storage';
 import { addCachedBlob, getCachedBlob } from './blob-cache';
 import { decodeSamples } from '../../engine/video/decode-samples';
 
-async function encodeJpeg(
+async function encodeImage(
+  format: 'jpeg' | 'png',
   { width, height }: { width: number; height: number },
   maxSize: number,
   drawImage: (context: OffscreenCanvasRenderingContext2D) => void,
@@ -19,7 +20,10 @@ async function encodeJpeg(
   if (!context) throw new Error('Cannot create a 2D context');
   context.imageSmoothingQuality = 'high';
   drawImage(context);
-  return addCachedBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }), '.jpg');
+  return addCachedBlob(
+    await canvas.convertToBlob({ type: `image/${format}`, quality: 0.8 }),
+    `.${format}`,
+  );
 }
 
 async function extractFrame(
@@ -29,7 +33,7 @@ async function extractFrame(
 ): Promise<string> {
   for await (const sample of await decodeSamples(track, seconds, Infinity)) {
     const size = { width: sample.displayWidth, height: sample.displayHeight };
-    return encodeJpeg(size, maxSize, (context) =>
+    return encodeImage('jpeg', size, maxSize, (context) =>
       sample.drawWithFit(context, { fit: 'fill' }),
     ).finally(() => sample.close());
   }
@@ -48,7 +52,7 @@ export function createBrowserThumbnailExtractor(fileStorage: FileStorage): Thumb
       }),
     async scaleImage(cacheUri, maxSize) {
       const bitmap = await createImageBitmap(getCachedBlob(cacheUri));
-      return encodeJpeg(bitmap, maxSize, (context) =>
+      return encodeImage('png', bitmap, maxSize, (context) =>
         context.drawImage(bitmap, 0, 0, context.canvas.width, context.canvas.height),
       ).finally(() => bitmap.close());
     },

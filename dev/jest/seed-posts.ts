@@ -15,8 +15,8 @@ export async function seedRenderedProject(services, projectFields = {}) {
   jest.useRealTimers();
   const projectId = await seedProject(services, projectFields);
   const store = await openStore(services);
-  await maintainThumbnails(services, store);
   await exportProject(services, store, projectId, () => undefined, new AbortController().signal);
+  await maintainThumbnails(services, store);
   return store.getState().projects.find(({ id }) => id === projectId);
 }
 
@@ -25,5 +25,6 @@ export async function seedPost(services, projectFields = {}) {
   const project = await seedRenderedProject(services, projectFields);
   const store = await openStore(services);
   await createPost(services, store, project.id);
+  await maintainThumbnails(services, store);
   return store.getState().posts.at(-1);
 }

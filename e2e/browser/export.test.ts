@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 import { formatVideoFileName } from '@/services/file-paths';
 import { listStoredFiles, readStoredRows } from '@dev/node/browser-storage';
 
-import { downloadVideo, getControl, seedProject } from '../support/app-actions';
+import { downloadVideo, getControl, seedProject, waitForTapGuard } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { expectAccessible } from '../support/expect-accessible';
 import { generateSegment } from '../support/generate-media';
@@ -128,6 +128,56 @@ test('shows the frames of a transcode, and leaves no file after Cancel', async (
     .not.toContainEqual(expect.stringMatching(/^(renders\/|temporary\/(?!audio))/));
 });
 
+test('ignores a tap on Cancel that lands just after the export ends', async ({ page }) => {
+  await openExport(page, { renderer: 'fake' });
+  const cancelBox = await getControl(page, 'cancel-export-button').boundingBox();
+  await page.waitForFunction(({ x, y, width, height }) => {
+    if (!document.querySelector('[data-testid="post-button"]')) return false;
+    document.elementFromPoint(x + width / 2, y + height / 2).click();
+    return true;
+  }, cancelBox);
+  await waitForTapGuard(page);
+
+  expect(await getControl(page, 'done-button').boundingBox()).toEqual(cancelBox);
+  expect((await readStoredRows(page)).posts).toEqual([]);
+});
+
+test('takes a double tap on Save, a row’s menu and Delete as one action each', async ({ page }) => {
+  async function tapTwice(locator) {
+    await locator.dblclick({ delay: 30 });
+    await waitForTapGuard(page);
+  }
+  await page.setViewportSize({ width: 360, height: 640 });
+  for (let index = 0; index < 4; index++) {
+    await seedProject(page, { segments: [{ sourcePath: generateSegment({ seconds: 1 }) }] });
+  }
+  await page.goto('/');
+  await tapTwice(getControl(page, 'draft-menu-button').last());
+  await getControl(page, 'delete-draft-button').click();
+  await tapTwice(getControl(page, 'confirm-button'));
+  await expect(getControl(page, 'draft-card')).toHaveCount(3);
+
+  await getControl(page, 'draft-menu-button').first().click();
+  await page.getByRole('button', { name: 'Export' }).click();
+  await getControl(page, 'video-menu-button').click();
+  await getControl(page, 'rename-button').click();
+  await getControl(page, 'project-name-input').fill('../海 <b>');
+  await expectAccessible(page);
+  await getControl(page, 'confirm-button').click();
+  const fileNames = [];
+  page.on('download', (download) => fileNames.push(download.suggestedFilename()));
+  await tapTwice(getControl(page, 'save-to-library-button'));
+  await expect.poll(() => fileNames).toEqual(['海 b.mp4']);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await getControl(page, 'done-button').click();
+  await expect(getControl(page, 'finished-card')).toContainText('../海 <b>');
+  await expectAccessible(page);
+  await page.goto('/storage');
+  await expect(getControl(page, 'storage-card')).toHaveCount(3);
+  await expectAccessible(page);
+});
+
 test('blocks the export under 200 MB of free space', async ({ page }) => {
   await openExport(page, { freeSpaceMb: '199' });
   await expect(page.getByText('needs at least 200 MB of free space')).toBeVisible();
@@ -157,10 +207,9 @@ test('explains unavailable sharing and a failing library', async ({ page }) => {
 
 test('exports and saves a video while records cannot be written', async ({ page }) => {
   await openExport(page, { storage: 'failing' });
-  const [videoPath] = await Promise.all([
-    downloadVideo(page),
-    expect(getControl(page, 'notice')).toContainText('Could not save'),
-  ]);
+  await expect(getControl(page, 'notice')).toHaveText('Could not save');
+  const videoPath = await downloadVideo(page);
+  await expect(getControl(page, 'notice')).toContainText('The video is in your library');
   expect(getDecodeErrors(videoPath)).toBe('');
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
   await expectStatus(page, 'draft');

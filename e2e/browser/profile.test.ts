@@ -59,13 +59,15 @@ test('acceptance check 10: post, like and delete', async ({ page }) => {
   expect((await readStoredRows(page)).posts).toEqual([]);
 });
 
-test('sample data is added once, and keeps an edited profile and a draft', async ({ page }) => {
+test('sample data is added once, and keeps a draft and a profile with a transparent avatar', async ({
+  page,
+}) => {
   const projectId = await seedProject(page, {
     segments: [{ sourcePath: generateSegment({ seconds: 1 }) }],
   });
   const photoPath = generateMedia(
-    ['-f', 'lavfi', '-i', 'testsrc2=s=2048x1536', '-frames:v', '1'],
-    '.jpg',
+    ['-f', 'lavfi', '-i', 'color=black@0:s=2048x1536,format=rgba', '-frames:v', '1'],
+    '.png',
   );
   await page.goto('/profile');
   const [fileChooser] = await Promise.all([
@@ -74,6 +76,12 @@ test('sample data is added once, and keeps an edited profile and a draft', async
   ]);
   await fileChooser.setFiles(photoPath);
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 512);
+  const avatarAlpha = await page.locator('img').evaluate((image) => {
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.drawImage(image, 0, 0);
+    return context.getImageData(0, 0, 1, 1).data[3];
+  });
+  expect(avatarAlpha).toBe(0);
   await page.getByLabel('Display name').fill('Ada 🎬');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();

@@ -74,10 +74,32 @@ export function Dialog({
   );
 }
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'children' | 'dismissLabel'> {
+interface DialogButtonsProps {
   confirmLabel: string;
   onConfirm(): void;
+  onCancel(): void;
 }
+
+export function DialogButtons({
+  confirmLabel,
+  onConfirm,
+  onCancel,
+}: DialogButtonsProps): ReactElement {
+  return (
+    <View style={styles.buttonRow}>
+      <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.fill} />
+      <Button
+        label={confirmLabel}
+        testID="confirm-button"
+        style={styles.fill}
+        onPress={onConfirm}
+      />
+    </View>
+  );
+}
+
+type ConfirmDialogProps = Omit<DialogProps, 'children' | 'dismissLabel'> &
+  Omit<DialogButtonsProps, 'onCancel'>;
 
 /** Asks one question. Both answers call `onDismiss`. */
 export function ConfirmDialog({
@@ -88,18 +110,14 @@ export function ConfirmDialog({
   const { onDismiss } = dialogProps;
   return (
     <Dialog {...dialogProps}>
-      <View style={styles.buttonRow}>
-        <Button label="Cancel" variant="secondary" onPress={onDismiss} style={styles.button} />
-        <Button
-          label={confirmLabel}
-          testID="confirm-button"
-          style={styles.button}
-          onPress={() => {
-            onDismiss();
-            onConfirm();
-          }}
-        />
-      </View>
+      <DialogButtons
+        confirmLabel={confirmLabel}
+        onCancel={onDismiss}
+        onConfirm={() => {
+          onDismiss();
+          onConfirm();
+        }}
+      />
     </Dialog>
   );
 }
@@ -128,5 +146,4 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.sm,
   },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
 });

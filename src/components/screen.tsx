@@ -18,9 +18,14 @@ import { TapGuard } from './tap-guard';
 
 const RestartTapGuardContext = createContext<(() => void) | undefined>(undefined);
 
+/** Returns a function that makes the screen ignore touches briefly; undefined outside a screen. */
+export function useTapGuardRestart(): (() => void) | undefined {
+  return use(RestartTapGuardContext);
+}
+
 /** Makes the screen ignore touches briefly after the caller, which covers it, unmounts. */
 export function useTapGuardOnClose(): void {
-  const restartTapGuard = use(RestartTapGuardContext);
+  const restartTapGuard = useTapGuardRestart();
   useLayoutEffect(() => restartTapGuard, [restartTapGuard]);
 }
 

@@ -1,9 +1,10 @@
 import { groupByKey } from '@/utils/collections';
 
-import { type Edit, hashEdit } from './edit';
+import { hashEdit } from './edit';
 import type { Post, Project, Records } from './records';
+import { getDurationMs } from './timeline';
 
-type ProjectRecords = Pick<Records, 'projects' | 'posts'>;
+export type ProjectRecords = Pick<Records, 'projects' | 'posts'>;
 
 export function findProject(
   { projects }: Pick<Records, 'projects'>,
@@ -12,33 +13,75 @@ export function findProject(
   return projects.find(({ id }) => id === projectId);
 }
 
+export function hasSegments({ edit }: Project): boolean {
+  return edit.segments.length > 0;
+}
+
+/** A finished project has no segments once its original clips are deleted. */
+export function isFinished({ status, outputUri }: Project): boolean {
+  return status === 'rendered' && outputUri !== null;
+}
+
 /** Returns `outputUri` if it was rendered from the project's current edit, and otherwise null. */
 export function getCurrentOutputUri({ outputUri, renderHash, edit }: Project): string | null {
   return outputUri !== null && renderHash === hashEdit(edit) ? outputUri : null;
 }
 
-/** Returns whether a project holds work, as opposed to settings that were chosen for no footage. */
-export function hasContent({ edit }: Project): boolean {
-  return edit.segments.length + edit.pendingSegments.length + edit.overlays.length > 0;
+function isOutputOnly(project: Project): boolean {
+  return isFinished(project) && !hasSegments(project);
 }
 
-/** Returns a function that finds the post whose frozen edit equals its argument. */
+/** Returns the project's video: its current output, or the one that outlasted its clips. */
+export function getVideoUri(project: Project): string | null {
+  return isOutputOnly(project) ? project.outputUri : getCurrentOutputUri(project);
+}
+
+export function getVideoDurationMs(project: Project): number {
+  return isOutputOnly(project) ? project.outputDurationMs : getDurationMs(project.edit);
+}
+
+/** Returns whether a project holds work, as opposed to settings that were chosen for no footage. */
+export function hasContent(project: Project): boolean {
+  const { segments, pendingSegments, overlays } = project.edit;
+  return isFinished(project) || segments.length + pendingSegments.length + overlays.length > 0;
+}
+
+/** Returns a function that finds the post that has a project's id, finished video or edit. */
 export function createPostFinder({
   projects,
   posts,
-}: ProjectRecords): (edit: Edit) => Post | undefined {
+}: ProjectRecords): (project: Project) => Post | undefined {
   const postsByProjectId = new Map(posts.map((post) => [post.projectId, post]));
+  const postsByVideoUri = new Map<string | null, Post>(posts.map((post) => [post.videoUri, post]));
   // Equal edits start with the same segment, so only those are hashed.
   const frozenProjects = groupByKey(
-    projects.filter((project) => postsByProjectId.has(project.id) && hasContent(project)),
+    projects.filter((project) => postsByProjectId.has(project.id) && hasSegments(project)),
     ({ edit }) => edit.segments.at(0)?.id,
   );
-  return (edit) => {
+
+  function findByEdit({ edit }: Project): Post | undefined {
     const frozenProject = frozenProjects
       .get(edit.segments.at(0)?.id)
       ?.find((project) => project.edit === edit || hashEdit(project.edit) === hashEdit(edit));
     return frozenProject && postsByProjectId.get(frozenProject.id);
-  };
+  }
+
+  return (project) =>
+    postsByProjectId.get(project.id) ??
+    (isFinished(project) ? postsByVideoUri.get(project.outputUri) : undefined) ??
+    findByEdit(project);
+}
+
+export function findProjectPost(records: ProjectRecords, project: Project): Post | undefined {
+  return createPostFinder(records)(project);
+}
+
+/** Returns the ids that users see as `project`: if it is posted, the frozen one and its copies. */
+export function listEquivalentProjectIds(records: ProjectRecords, project: Project): string[] {
+  const findPost = createPostFinder(records);
+  const post = findPost(project);
+  if (!post) return [project.id];
+  return records.projects.filter((other) => findPost(other) === post).map(({ id }) => id);
 }
 
 export function isProjectFrozen({ posts }: Pick<Records, 'posts'>, projectId: string): boolean {
@@ -54,15 +97,24 @@ function listEditableProjects({ projects, posts }: ProjectRecords): Project[] {
 export function listUnchangedCopies(records: ProjectRecords): { project: Project; post: Post }[] {
   const findPost = createPostFinder(records);
   return listEditableProjects(records).flatMap((project) => {
-    const post = findPost(project.edit);
+    const post = findPost(project);
     return post ? { project, post } : [];
   });
 }
 
-/** Returns, newest first, the projects with content that differ from every post. */
-export function selectDrafts(records: ProjectRecords): Project[] {
+/** Returns the projects with content that differ from every post, by latest export or edit. */
+export function selectUnpostedProjects(
+  records: ProjectRecords,
+): Record<'finished' | 'drafts', Project[]> {
   const findPost = createPostFinder(records);
-  return listEditableProjects(records)
-    .filter((project) => hasContent(project) && !findPost(project.edit))
-    .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
+  const projects = records.projects.filter((project) => hasContent(project) && !findPost(project));
+  return {
+    // The filename of `outputUri` holds the time of the export.
+    finished: projects
+      .filter(isFinished)
+      .sort((first, second) => (String(first.outputUri) < String(second.outputUri) ? 1 : -1)),
+    drafts: projects
+      .filter((project) => !isFinished(project))
+      .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
+  };
 }

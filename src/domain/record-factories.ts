@@ -26,15 +26,21 @@ export const EMPTY_EDIT: Edit = {
   },
 };
 
+export const NO_OUTPUT = {
+  outputUri: null,
+  outputDurationMs: 0,
+  renderHash: null,
+  savedToLibraryAt: null,
+  savedCopySize: null,
+} satisfies Partial<Project>;
+
 export function createProject(fields: Fields<Project, 'id'>): Project {
   return {
     name: null,
     status: 'draft',
     recordingSpeed: 'medium',
     coverUri: null,
-    outputUri: null,
-    renderHash: null,
-    savedToLibraryAt: null,
+    ...NO_OUTPUT,
     updatedAt: new Date().toISOString(),
     edit: EMPTY_EDIT,
     thumbnails: {},

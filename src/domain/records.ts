@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { CameraSettings } from './camera-settings';
+import { copySizeSchema } from './copy-sizes';
 import type { Edit } from './edit';
 import {
   countSchema,
@@ -30,20 +31,25 @@ export const projectMetadataSchema = z.object({
   /** A picture of the video with its effects. */
   coverUri: z.nullable(pathSchema),
   outputUri: z.nullable(pathSchema),
+  /** Duration of `outputUri`, which outlasts the edit when the original clips are deleted. */
+  outputDurationMs: countSchema,
   /** Hash of the edit that `outputUri` was rendered from. */
   renderHash: optionalTextSchema,
   /** When `outputUri` was last saved to the photo library. */
   savedToLibraryAt: z.nullable(dateTimeSchema),
+  /** The smaller copy of `outputUri` that was last saved to the photo library. */
+  savedCopySize: z.nullable(copySizeSchema),
   /** Time of the last edit. Status changes do not move it. */
   updatedAt: dateTimeSchema,
 });
 
 export const postSchema = z.object({
   id: idSchema,
-  /** The frozen project that holds the post's edit. No project has this id if the edit is gone. */
+  /** The frozen project that holds the post's name and edit. It has no segment if the edit is gone. */
   projectId: idSchema,
+  /** The same file as that project's `outputUri`. */
   videoUri: pathSchema,
-  /** Null for a recovered post, until it is extracted. */
+  /** Null until it is extracted. */
   thumbnailUri: z.nullable(pathSchema),
   durationMs: countSchema,
   liked: z.boolean(),

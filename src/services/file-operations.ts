@@ -8,6 +8,10 @@ export function tryDeleteFile(fileStorage: FileStorage, path: string): Promise<b
   return tryOperation(`Deleting ${path}`, () => fileStorage.deleteFile(path));
 }
 
+export async function hasFile(fileStorage: FileStorage, path: string): Promise<boolean> {
+  return (await fileStorage.getByteCount(path)) !== null;
+}
+
 export async function emptyDirectory(fileStorage: FileStorage, directory: string): Promise<void> {
   for (const path of await fileStorage.listFiles(directory)) await tryDeleteFile(fileStorage, path);
 }
@@ -39,6 +43,6 @@ export async function findUnusedVideoPath(
 ): Promise<string> {
   for (let timeMs = date.getTime(); ; timeMs += 1000) {
     const path = `${directory}/${formatVideoFileName(new Date(timeMs))}`;
-    if ((await fileStorage.getByteCount(path)) === null) return path;
+    if (!(await hasFile(fileStorage, path))) return path;
   }
 }

@@ -8,6 +8,7 @@ export const DIRECTORIES = {
   media: 'media',
   avatars: 'avatars',
   renders: 'renders',
+  /** Each post's thumbnail, named like its video. Posts of schemaVersion 1 have the video here. */
   posts: 'posts',
   /** Empty markers, named like the recordings that the camera is writing. */
   started: 'started',
@@ -15,6 +16,8 @@ export const DIRECTORIES = {
   removed: 'removed',
   /** Intermediates and incomplete files. Emptied at start-up. */
   temporary: 'temporary',
+  /** Copies of videos under the filename that they leave the app with. Emptied at start-up. */
+  outgoing: 'outgoing',
 } as const;
 
 export function getFileName(path: string): string {
@@ -29,6 +32,11 @@ export function getExtension(path: string): string {
 /** Returns the path that the file at `path` would have in `directory`. */
 export function replaceDirectory(path: string, directory: string): string {
   return `${directory}/${getFileName(path)}`;
+}
+
+/** Returns the path of a post's thumbnail, whose existence tells recovery that the video is posted. */
+export function getPostThumbnailPath(videoUri: string): string {
+  return `${replaceDirectory(videoUri, DIRECTORIES.posts)}.jpg`;
 }
 
 /** Returns a finished video's filename in local time, such as `Takelet-2027-01-07-181502.mp4`. */

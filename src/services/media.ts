@@ -13,10 +13,10 @@ export interface MediaPicker {
   pickDocument(mimeTypes: readonly string[]): Promise<PickedFile | null>;
 }
 
-/** Produces JPEG files in the cache, which the caller moves or deletes. Sizes are in pixels. */
+/** Produces image files in the cache, which the caller moves or deletes. Sizes are in pixels. */
 export interface ThumbnailExtractor {
-  /** Returns one cache URI per entry of `timesMs`, each at most `maxSize` on its longer side. */
+  /** Returns a JPEG's cache URI per entry of `timesMs`, each at most `maxSize` on its longer side. */
   extractFrames(videoPath: string, timesMs: readonly number[], maxSize: number): Promise<string[]>;
-  /** Returns the cache URI of a copy that is at most `maxSize` on its longer side. */
+  /** Returns the cache URI of a PNG copy with alpha, at most `maxSize` on its longer side. */
   scaleImage(cacheUri: string, maxSize: number): Promise<string>;
 }

@@ -1,9 +1,10 @@
+import { getCoverTimeMs, getThumbnailOffsetMs, hashCover } from '@/domain/covers';
 import type { Segment } from '@/domain/edit';
-import { findProject } from '@/domain/project-selectors';
+import { findProject, hasSegments, isFinished } from '@/domain/project-selectors';
 import type { Post, Project, Records } from '@/domain/records';
 import { getThumbnailKey } from '@/domain/thumbnails';
 import { tryDeleteFile } from '@/services/file-operations';
-import { DIRECTORIES } from '@/services/file-paths';
+import { DIRECTORIES, getPostThumbnailPath } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { patchById } from '@/utils/collections';
 import { tryOperation } from '@/utils/log-error';
@@ -11,25 +12,28 @@ import { memoizeByIdentity } from '@/utils/memoize';
 
 import type { RecordStore } from './record-store';
 
-const SEGMENT_THUMBNAIL_SIZE = 256;
+const THUMBNAIL_SIZE = 256;
 const POST_THUMBNAIL_SIZE = 640;
-/** Many videos fade in from black, so a thumbnail is taken at an offset from the start. */
-const MAX_THUMBNAIL_OFFSET_MS = 1000;
 
 type ThumbnailServices = Pick<Services, 'fileStorage' | 'thumbnailExtractor' | 'createId'>;
 
-/** Stores a JPEG of a frame near the start of `range`, and returns its path. */
+interface FrameRequest {
+  videoPath: string;
+  timeMs: number;
+  /** Longer side, in pixels. */
+  maxSize: number;
+}
+
+/** Stores a JPEG of a frame at `path`, and returns `path`. */
 export async function storeThumbnail(
   { fileStorage, thumbnailExtractor, createId }: ThumbnailServices,
-  videoPath: string,
-  range: { startMs: number; endMs: number },
-  maxSize: number,
+  { videoPath, timeMs, maxSize }: FrameRequest,
+  path = `${DIRECTORIES.thumbnails}/${createId()}.jpg`,
 ): Promise<string> {
-  const timeMs =
-    range.startMs + Math.min(MAX_THUMBNAIL_OFFSET_MS, (range.endMs - range.startMs) / 2);
   const [cacheUri] = await thumbnailExtractor.extractFrames(videoPath, [timeMs], maxSize);
-  const path = `${DIRECTORIES.thumbnails}/${createId()}.jpg`;
   try {
+    // An interrupted run can have left a file at `path`.
+    await fileStorage.deleteFile(path);
     await fileStorage.moveFromCache(cacheUri, path);
   } catch (error) {
     await fileStorage.deleteFromCache(cacheUri);
@@ -38,11 +42,10 @@ export async function storeThumbnail(
   return path;
 }
 
-export function storePostThumbnail(
-  services: ThumbnailServices,
-  { videoUri, durationMs }: Pick<Post, 'videoUri' | 'durationMs'>,
-): Promise<string> {
-  return storeThumbnail(services, videoUri, { startMs: 0, endMs: durationMs }, POST_THUMBNAIL_SIZE);
+/** Returns a new path that `getCurrentCoverUri` accepts for the project's current edit. */
+export function createCoverPath(project: Project, createId: () => string): string {
+  const prefix = hasSegments(project) ? `${hashCover(project.edit)}-` : '';
+  return `${DIRECTORIES.thumbnails}/${prefix}${createId()}.jpg`;
 }
 
 function listSegments({ edit }: Project): Segment[] {
@@ -66,11 +69,12 @@ function createSegmentTask(
   segment: Segment,
 ): ThumbnailTask {
   const key = getThumbnailKey(segment);
-  const range = { startMs: segment.trimStartMs, endMs: segment.trimEndMs };
+  const { fileUri: videoPath, trimStartMs, trimEndMs } = segment;
+  const timeMs = trimStartMs + getThumbnailOffsetMs(trimEndMs - trimStartMs);
   return {
     id: `${projectId} ${key}`,
     extractThumbnail: () =>
-      storeThumbnail(services, segment.fileUri, range, SEGMENT_THUMBNAIL_SIZE),
+      storeThumbnail(services, { videoPath, timeMs, maxSize: THUMBNAIL_SIZE }),
     attachThumbnail(records, thumbnailUri) {
       const project = findProject(records, projectId);
       const usedKeys = project ? listSegments(project).map(getThumbnailKey) : [];
@@ -82,22 +86,49 @@ function createSegmentTask(
   };
 }
 
-function createPostTask(services: ThumbnailServices, post: Post): ThumbnailTask {
+function createPostTask(
+  services: ThumbnailServices,
+  { id, videoUri, durationMs }: Post,
+): ThumbnailTask {
+  const timeMs = getThumbnailOffsetMs(durationMs);
+  const frame = { videoPath: videoUri, timeMs, maxSize: POST_THUMBNAIL_SIZE };
   return {
-    id: post.id,
-    extractThumbnail: () => storePostThumbnail(services, post),
+    id: `${id} ${videoUri}`,
+    extractThumbnail: () => storeThumbnail(services, frame, getPostThumbnailPath(videoUri)),
     attachThumbnail: ({ posts }, thumbnailUri) =>
-      posts.some(({ id }) => id === post.id)
-        ? { posts: patchById(posts, post.id, { thumbnailUri }) }
+      posts.some((post) => post.id === id && post.videoUri === videoUri)
+        ? { posts: patchById(posts, id, { thumbnailUri }) }
+        : null,
+  };
+}
+
+function createCoverTask(services: ThumbnailServices, project: Project): ThumbnailTask {
+  const { id, edit, outputUri, outputDurationMs } = project;
+  const timeMs = hasSegments(project)
+    ? getCoverTimeMs(edit)
+    : getThumbnailOffsetMs(outputDurationMs);
+  const frame = { videoPath: String(outputUri), timeMs, maxSize: THUMBNAIL_SIZE };
+  return {
+    id: `${id} ${outputUri}`,
+    extractThumbnail: () =>
+      storeThumbnail(services, frame, createCoverPath(project, services.createId)),
+    attachThumbnail: (records, coverUri) =>
+      findProject(records, id)?.outputUri === outputUri
+        ? { projects: patchById(records.projects, id, { coverUri }) }
         : null,
   };
 }
 
 function* listTasks(services: ThumbnailServices, records: Records): Generator<ThumbnailTask> {
+  const postedUris = new Set<string | null>();
   for (const post of records.posts) {
+    postedUris.add(post.videoUri);
     if (post.thumbnailUri === null) yield createPostTask(services, post);
   }
   for (const project of records.projects) {
+    if (project.coverUri === null && isFinished(project) && !postedUris.has(project.outputUri)) {
+      yield createCoverTask(services, project);
+    }
     for (const segment of listSegmentsWithoutThumbnail(project)) {
       yield createSegmentTask(services, project.id, segment);
     }
@@ -105,8 +136,9 @@ function* listTasks(services: ThumbnailServices, records: Records): Generator<Th
 }
 
 /**
- * Extracts, one at a time, each thumbnail that a segment or post lacks, now and after every change.
- * One that fails is not tried again until the next start. Resolves when the first pass ends.
+ * Extracts, one at a time, each thumbnail that a segment, finished video or post lacks, now and
+ * after every change. One that fails is not tried again until the next start. Resolves when
+ * the first pass ends.
  */
 export function maintainThumbnails(services: ThumbnailServices, store: RecordStore): Promise<void> {
   const failedTaskIds = new Set<string>();

@@ -23,9 +23,12 @@ export function formatSeconds(durationMs: number): string {
   return `${roundToSeconds(durationMs, 1).toFixed(1)}s`;
 }
 
+/** Formats as `0 MB`, `0.1 MB`, `39 MB` or `1.2 GB`. */
 export function formatByteCount(byteCount: number): string {
+  if (byteCount === 0) return '0 MB';
   const megabytes = Math.max(0.1, byteCount / BYTES_PER_MB);
-  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+  if (megabytes >= 999.5) return `${(megabytes / 1000).toFixed(1)} GB`;
+  return `${megabytes.toFixed(megabytes < 9.95 ? 1 : 0)} MB`;
 }
 
 /** Formats a count with a regular English noun, such as `1 clip` or `3 clips`. */

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { RADII, SPACING } from '@/constants/theme';
+import { StorageButton } from '@/features/storage/storage-button';
 import { usePalette } from '@/hooks/use-palette';
 
 import { version } from '../../../package.json';
@@ -26,6 +27,7 @@ export function AboutHeader(): ReactElement {
           Version {version}
         </AppText>
       </View>
+      <StorageButton variant="secondary" />
       <View style={[styles.card, { backgroundColor: palette.surface }]}>
         <ShieldCheck size={24} color={palette.accent} />
         <View style={styles.cardText}>

@@ -1,11 +1,34 @@
+import House from 'lucide-react-native/icons/house';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/icon-button';
 import { PortraitFrame } from '@/components/portrait-frame';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
 import { SPACING } from '@/constants/theme';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
 /** The height of the finished state's controls, so that the picture keeps its size. */
 const MIN_CONTROLS_HEIGHT = 168;
+
+interface ExportScaffoldProps {
+  sheet?: ReactNode;
+  onOpenHome(): void;
+  children: ReactNode;
+}
+
+export function ExportScaffold({ sheet, onOpenHome, children }: ExportScaffoldProps): ReactElement {
+  const { closeScreen } = useScreenNavigation();
+  return (
+    <Screen sheet={sheet}>
+      <ScreenHeader title="Export" onBack={closeScreen}>
+        <IconButton icon={House} label="Home" testID="home-button" onPress={onOpenHome} />
+      </ScreenHeader>
+      {children}
+    </Screen>
+  );
+}
 
 interface ExportLayoutProps {
   picture: ReactNode;
@@ -22,7 +45,20 @@ export function ExportLayout({ picture, children }: ExportLayoutProps): ReactEle
   );
 }
 
+/** A wide and a narrow control, in the same two columns in every state. */
+export function ControlRow({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.wideColumn}>{children[0]}</View>
+      <View style={styles.narrowColumn}>{children[1]}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.sm + SPACING.xs, padding: SPACING.md, paddingTop: 0 },
   controls: { minHeight: MIN_CONTROLS_HEIGHT, gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wideColumn: { flex: 7 },
+  narrowColumn: { flex: 5 },
 });

@@ -9,7 +9,7 @@ import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { useServices } from '@/services/services';
 
 import { describeRemainingTime } from './export-job';
-import { ExportLayout } from './export-layout';
+import { ControlRow, ExportLayout } from './export-layout';
 import { ProgressRing } from './progress-ring';
 
 interface ExportProgressProps {
@@ -59,11 +59,19 @@ export function ExportProgress({
         <AppText variant="detail" color="secondaryText" isCentered isNumeric>
           {describeRemainingTime(remainingMs)}
         </AppText>
-        <AppText variant="footnote" color="secondaryText" isCentered>
+      </View>
+      {/* Done replaces Cancel, so a tap that comes too late neither saves nor posts. */}
+      <ControlRow>
+        <AppText variant="footnote" color="secondaryText">
           Keep Takelet open until it finishes.
         </AppText>
-      </View>
-      <Button label="Cancel" variant="secondary" testID="cancel-export-button" onPress={onCancel} />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          testID="cancel-export-button"
+          onPress={onCancel}
+        />
+      </ControlRow>
     </ExportLayout>
   );
 }

@@ -1,17 +1,54 @@
+import { getCurrentCoverUri } from '@/domain/covers';
 import { hashEdit } from '@/domain/edit';
 import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
-import { findProject, getCurrentOutputUri } from '@/domain/project-selectors';
-import { convertToRenderError, throwIfAborted } from '@/pipeline/render-error';
-import { tryDeleteFile } from '@/services/file-operations';
+import {
+  findProject,
+  findProjectPost,
+  getVideoDurationMs,
+  getVideoUri,
+  hasSegments,
+  listEquivalentProjectIds,
+} from '@/domain/project-selectors';
+import { NO_OUTPUT } from '@/domain/record-factories';
+import type { Project } from '@/domain/records';
+import { convertToRenderError, RenderError, throwIfAborted } from '@/pipeline/render-error';
+import { hasFile, tryDeleteFile } from '@/services/file-operations';
 import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
 import { applyStatusEvent } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
+import { patchById } from '@/utils/collections';
+
+function attachOutput(project: Project, outputUri: string): Project {
+  return {
+    ...project,
+    ...(project.outputUri !== outputUri && NO_OUTPUT),
+    status: 'rendered',
+    outputUri,
+    outputDurationMs: getVideoDurationMs(project),
+    renderHash: hashEdit(project.edit),
+    coverUri: getCurrentCoverUri(project),
+  };
+}
+
+/** Makes `outputUri` the video of `project`, and of its post. It writes nothing if it already is. */
+function storeOutput(store: RecordStore, project: Project, outputUri: string): Promise<boolean> {
+  return store.updateRecords((records) => {
+    const projectIds = listEquivalentProjectIds(records, project);
+    const projects = records.projects.map((other) =>
+      projectIds.includes(other.id) ? attachOutput(other, outputUri) : other,
+    );
+    const post = findProjectPost(records, project);
+    if (!post || post.videoUri === outputUri) return { projects };
+    const files = { videoUri: outputUri, thumbnailUri: null };
+    return { projects, posts: patchById(records.posts, post.id, files) };
+  });
+}
 
 /**
- * Renders a project unless its video is current, moves its status, and returns the video's path.
- * `onProgress` is called only if it renders, first with 0. Aborting `signal` returns the project
- * to draft at once. Rejects with a `RenderError`.
+ * Renders a project unless it or its post has the video, moves its status, and returns the video's
+ * path. `onProgress` is called only if it renders, first with 0. Aborting `signal` returns the
+ * project to draft at once. Rejects with a `RenderError`.
  */
 export async function exportProject(
   { fileStorage, videoRenderer }: Pick<Services, 'fileStorage' | 'videoRenderer'>,
@@ -26,33 +63,31 @@ export async function exportProject(
 
   const cancelExport = (): void => void applyStatusEvent(store, projectId, 'cancel');
   signal.addEventListener('abort', cancelExport);
-  const currentOutputUri = getCurrentOutputUri(project);
+  const videoUri = getVideoUri(project);
+  const postedUri = findProjectPost(store.getState(), project)?.videoUri ?? null;
   // Reopening a finished video writes nothing, so that a kill cannot turn it into a draft.
-  const isRendered = project.status === 'rendered' && currentOutputUri !== null;
+  const isRendered = project.status === 'rendered' && videoUri !== null;
   if (!isRendered) void applyStatusEvent(store, projectId, 'export');
   try {
-    const isReusable =
-      currentOutputUri !== null && (await fileStorage.getByteCount(currentOutputUri)) !== null;
+    for (const storedUri of new Set([postedUri, videoUri])) {
+      if (storedUri === null || !(await hasFile(fileStorage, storedUri))) continue;
+      throwIfAborted(signal);
+      void storeOutput(store, project, storedUri);
+      return storedUri;
+    }
     throwIfAborted(signal);
-    if (isReusable) {
-      if (!isRendered) void applyStatusEvent(store, projectId, 'succeed');
-      return currentOutputUri;
+    if (!hasSegments(project)) {
+      throw new RenderError('fileMissing', `${videoUri} does not exist`, videoUri);
     }
 
-    if (currentOutputUri !== null) {
-      void applyStatusEvent(store, projectId, 'export', { outputUri: null, renderHash: null });
-    }
+    if (videoUri !== null) void applyStatusEvent(store, projectId, 'export', NO_OUTPUT);
     await requireFreeSpace(fileStorage, MIN_EXPORT_FREE_BYTES);
     throwIfAborted(signal);
     onProgress(0);
     const { outputUri } = await videoRenderer.render(project.edit, onProgress, signal);
     if (signal.aborted) await tryDeleteFile(fileStorage, outputUri);
     throwIfAborted(signal);
-    await applyStatusEvent(store, projectId, 'succeed', {
-      outputUri,
-      renderHash: hashEdit(project.edit),
-      savedToLibraryAt: null,
-    });
+    await storeOutput(store, project, outputUri);
     return outputUri;
   } catch (cause) {
     // After an abort, the status may already belong to a newer export.

@@ -104,7 +104,7 @@ it('moves to failed on an error, and renders once more for two taps on Retry', a
   expect(services.videoRenderer.render).toHaveBeenCalledTimes(2);
 });
 
-it('is blocked below 200 MB of free space, and runs at 200 MB', async () => {
+it('is blocked below 200 MB of free space, and runs on return from Storage with 200 MB', async () => {
   const services = createServices();
   services.fileStorage.freeByteCount = 199_999_999;
   await openExport(services);
@@ -112,8 +112,11 @@ it('is blocked below 200 MB of free space, and runs at 200 MB', async () => {
   expect(services.videoRenderer.render).not.toHaveBeenCalled();
   expect(await readStoredStatus(services)).toBe('draft');
 
+  await pressButton('Manage Storage', 100);
+  expect(screen.getByTestId('storage-card')).toBeOnTheScreen();
   services.fileStorage.freeByteCount++;
-  await pressButton('Retry', RENDER_DURATION_MS);
+  await pressButton('Back');
+  await advanceTime(RENDER_DURATION_MS);
   expect(await readStoredStatus(services)).toBe('rendered');
 });
 

@@ -1,39 +1,61 @@
 import { useLocalSearchParams } from 'expo-router';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Pause from 'lucide-react-native/icons/pause';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
 import { HomeRedirect } from '@/components/home-redirect';
 import { MessageState } from '@/components/message-state';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
+import { findProjectPost, getVideoUri, hasSegments, isFinished } from '@/domain/project-selectors';
 import type { Project } from '@/domain/records';
 import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { describeRenderError, isPermanentFileError } from '@/render/error-messages';
 import { useServices } from '@/services/services';
 import { obtainEditableProjectId } from '@/store/project-actions';
-import { useProject, useRecordStore } from '@/store/use-records';
+import { useProject, useRecords, useRecordStore } from '@/store/use-records';
 
+import { ExportFailure } from './export-failure';
+import { ExportScaffold } from './export-layout';
 import { ExportProgress } from './export-progress';
+import { exportProject } from './export-project';
 import { ExportResult } from './export-result';
 import { useExportJob } from './use-export-job';
 
 function ExportContent({ project }: { project: Project }): ReactElement {
-  const { job, retryExport } = useExportJob(project);
-  const { closeScreen, continueToScreen } = useScreenNavigation();
-  const { createId } = useServices();
+  const services = useServices();
   const store = useRecordStore();
-  const openEditor = (): void =>
-    continueToScreen('/editor', { projectId: obtainEditableProjectId(store, project, createId) });
+  const { closeScreen, continueToScreen } = useScreenNavigation();
+  const isPosted = useRecords((records) => findProjectPost(records, project) !== undefined);
+  const { job, retryExport } = useExportJob(
+    (onProgress, signal) => exportProject(services, store, project.id, onProgress, signal),
+    getVideoUri(project),
+  );
 
-  switch (job.status) {
-    case 'running':
-      return (
+  function openEditor(): void {
+    const projectId = obtainEditableProjectId(store, project, services.createId);
+    continueToScreen('/editor', { projectId });
+  }
+
+  function openHome(): void {
+    const unpostedTab = isFinished(project) ? 'finished' : 'drafts';
+    continueToScreen('/', { tab: isPosted ? 'videos' : unpostedTab });
+  }
+
+  // The result is a `Screen` of its own, and so starts with a tap guard.
+  if (job.status === 'finished') {
+    return (
+      <ExportResult
+        key={job.outputUri}
+        project={project}
+        videoUri={job.outputUri}
+        isPosted={isPosted}
+        onEdit={openEditor}
+        onDone={openHome}
+        onExportAgain={retryExport}
+      />
+    );
+  }
+  return (
+    <ExportScaffold key={job.status} onOpenHome={openHome}>
+      {job.status === 'running' && (
         // The key gives each attempt a new engine.
         <ExportProgress
           key={job.attemptId}
@@ -42,61 +64,29 @@ function ExportContent({ project }: { project: Project }): ReactElement {
           remainingMs={job.remainingMs}
           onCancel={closeScreen}
         />
-      );
-    case 'suspended':
-      return (
+      )}
+      {job.status === 'suspended' && (
         <MessageState
           icon={Pause}
           title="Export paused"
           message="It starts again when you come back to Takelet."
         />
-      );
-    case 'finished':
-      return (
-        <ExportResult
+      )}
+      {job.status === 'failed' && (
+        <ExportFailure
           project={project}
-          videoPath={job.outputUri}
+          error={job.error}
+          onRetry={retryExport}
           onEdit={openEditor}
-          onDone={() => continueToScreen('/')}
-          onExportAgain={retryExport}
         />
-      );
-    case 'failed': {
-      const isBlocked = job.error.code === 'insufficientSpace';
-      const needsEdit = isPermanentFileError(job.error);
-      return (
-        <MessageState
-          icon={isBlocked ? HardDrive : TriangleAlert}
-          title={isBlocked ? 'Not enough space' : 'Could not export'}
-          message={describeRenderError(job.error, project.edit)}>
-          <Button
-            label="Retry"
-            icon={RotateCw}
-            variant={needsEdit ? 'secondary' : 'primary'}
-            testID="retry-button"
-            onPress={retryExport}
-          />
-          <Button
-            label="Edit Video"
-            icon={Pencil}
-            variant={needsEdit ? 'primary' : 'secondary'}
-            onPress={openEditor}
-          />
-        </MessageState>
-      );
-    }
-  }
+      )}
+    </ExportScaffold>
+  );
 }
 
 export function ExportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useProject(projectId);
-  const { closeScreen } = useScreenNavigation();
-  if (!project || project.edit.segments.length === 0) return <HomeRedirect />;
-  return (
-    <Screen>
-      <ScreenHeader title="Export" onBack={closeScreen} />
-      <ExportContent key={projectId} project={project} />
-    </Screen>
-  );
+  if (!project || !(hasSegments(project) || isFinished(project))) return <HomeRedirect />;
+  return <ExportContent key={projectId} project={project} />;
 }

@@ -1,26 +1,27 @@
-import { create } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordStore } from '@/store/record-store';
+import { memoizeByIdentity } from '@/utils/memoize';
 
-import { identifyVideo } from './video-identity';
+import { getSourcePath, type OutgoingVideo } from './outgoing-video';
 
 interface RunningSaves {
-  saves: readonly { store: RecordStore; videoKey: string }[];
+  saves: readonly { path: string }[];
 }
 
 /** Outlives the screens, so that a reopened screen shows a running save and cannot repeat it. */
-export const useRunningSaves = create<RunningSaves>(() => ({ saves: [] }));
+export const getRunningSaveStore = memoizeByIdentity<RecordStore, StoreApi<RunningSaves>>(() =>
+  createStore<RunningSaves>(() => ({ saves: [] })),
+);
 
-/** Lists a save of `videoKey` as running until the returned function is called. */
-export function registerSave(store: RecordStore, videoKey: string): () => void {
-  const save = { store, videoKey };
-  useRunningSaves.setState(({ saves }) => ({ saves: [...saves, save] }));
-  return () =>
-    useRunningSaves.setState(({ saves }) => ({ saves: saves.filter((other) => other !== save) }));
+/** Lists a save of `video` as running until the returned function is first called. */
+export function registerSave(store: RecordStore, video: OutgoingVideo): () => void {
+  const { setState } = getRunningSaveStore(store);
+  const save = { path: getSourcePath(video) };
+  setState(({ saves }) => ({ saves: [...saves, save] }));
+  return () => setState(({ saves }) => ({ saves: saves.filter((other) => other !== save) }));
 }
 
-export function isSaveRunning({ saves }: RunningSaves, store: RecordStore, path: string): boolean {
-  return saves.some(
-    (save) => save.store === store && save.videoKey === identifyVideo(store.getState(), path),
-  );
+export function isSaveRunning({ saves }: RunningSaves, video: OutgoingVideo): boolean {
+  return saves.some(({ path }) => path === getSourcePath(video));
 }

@@ -4,58 +4,57 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
 import { OpenSettingsButton } from '@/components/open-settings-button';
-import { useScreenNavigation } from '@/hooks/use-screen-navigation';
-import { useRecords } from '@/store/use-records';
+import { StorageButton } from '@/features/storage/storage-button';
 
+import type { OutgoingVideo } from './outgoing-video';
 import { describeSaveFailure } from './save-messages';
 import type { SaveFailure } from './save-to-library';
 import { ShareButton } from './share-button';
-import { identifyVideo } from './video-identity';
 
 interface SaveFailureDialogProps {
-  videoPath: string;
+  video: OutgoingVideo;
   failure: SaveFailure;
   onRetry(): void;
   onOpenSettings(): void;
-  /** The default opens the Export screen of the video's project. */
+  /** Undefined if the video's edit is gone. */
   onExportAgain?(): void;
   onDismiss(): void;
 }
 
 /** Says why a video is not in the photo library, and offers the recovery actions. */
 export function SaveFailureDialog({
-  videoPath,
+  video,
   failure,
   onRetry,
   onOpenSettings,
   onExportAgain,
   onDismiss,
 }: SaveFailureDialogProps): ReactElement {
-  const { openScreen } = useScreenNavigation();
-  const project = useRecords((records) => {
-    const videoKey = identifyVideo(records, videoPath);
-    return records.projects.find(({ outputUri }) => videoKey !== null && outputUri === videoKey);
-  });
-
   function renderActions(): ReactElement | null {
     if (failure.status === 'fileMissing') {
-      if (!project || project.edit.segments.length === 0) return null;
+      if (!onExportAgain) return null;
       const exportAgain = (): void => {
         onDismiss();
-        if (onExportAgain) onExportAgain();
-        else openScreen('/export', { projectId: project.id });
+        onExportAgain();
       };
       return <Button label="Export Again" icon={RotateCw} onPress={exportAgain} />;
     }
+    const needsSpace = failure.status === 'insufficientSpace';
     return (
       <>
+        {needsSpace && <StorageButton onPress={onDismiss} />}
         {failure.status === 'permissionDenied' ? (
           <OpenSettingsButton onPress={onOpenSettings} />
         ) : (
-          <Button label="Retry" icon={RotateCw} onPress={onRetry} />
+          <Button
+            label="Retry"
+            icon={RotateCw}
+            variant={needsSpace ? 'secondary' : 'primary'}
+            onPress={onRetry}
+          />
         )}
         {/* iOS presents the sheet from this dialog, which must therefore outlast it. */}
-        <ShareButton videoPath={videoPath} variant="button" onSettled={onDismiss} />
+        <ShareButton video={video} variant="secondary" onSettled={onDismiss} />
       </>
     );
   }

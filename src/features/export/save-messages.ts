@@ -26,6 +26,12 @@ export function describeSaveFailure(failure: SaveFailure): { title: string; mess
       };
     case 'fileMissing':
       return { title: 'Video not found', message: MISSING_VIDEO_MESSAGE };
+    case 'libraryTimeout':
+      return {
+        title: 'Library not responding',
+        message:
+          'Your photo library has not answered. The video may still appear there, and is safe in Takelet.',
+      };
     case 'libraryFailed':
       return {
         title: 'Video not saved',

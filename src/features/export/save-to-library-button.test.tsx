@@ -208,6 +208,40 @@ describe('a failure', () => {
     expect(getSaveButton()).toHaveTextContent('Saved');
   });
 
+  it('says that the video is in the library when only its record cannot be written', async () => {
+    const services = createServices();
+    await openExport(services);
+    services.keyValueStore.setItem = () => Promise.reject(new Error('Disk full'));
+    await pressButton('Save to Library', SAVE_DURATION_MS + 1000);
+    expect(screen.getByTestId('notice')).toHaveTextContent(/^The video is in your library/);
+    expect(getSaveButton()).toHaveTextContent('Saved');
+  });
+
+  it('offers Retry and Share when the library is silent, and accepts its late answer', async () => {
+    const services = createServices();
+    let answerSave;
+    services.photoLibrary.saveVideo.mockImplementation(
+      () => new Promise((resolve) => (answerSave = resolve)),
+    );
+    await openExport(services);
+    await pressButton('Save to Library');
+    await changeAppState('background');
+    await advanceTime(60_000);
+    await changeAppState('active');
+    expect(getSaveButton()).toBeBusy();
+
+    await advanceTime(15_000);
+    expect(screen.getByText('Library not responding')).toBeOnTheScreen();
+    expect(getSaveButton()).toHaveTextContent('Save to Library');
+    await pressButton('Retry', 15_000);
+    expect(services.photoLibrary.saveVideo).toHaveBeenCalledTimes(2);
+
+    await act(async () => answerSave());
+    await advanceTime();
+    expect(screen.queryByText('Library not responding')).toBeNull();
+    expect(getSaveButton()).toHaveTextContent('Saved');
+  });
+
   it('offers to export a missing file again', async () => {
     const services = createServices();
     const { getProject } = await openExport(services);

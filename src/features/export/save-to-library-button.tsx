@@ -4,12 +4,12 @@ import Download from 'lucide-react-native/icons/download';
 import Loader from 'lucide-react-native/icons/loader';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
-import { IconButton } from '@/components/icon-button';
 
+import type { OutgoingVideo } from './outgoing-video';
 import { SaveFailureDialog } from './save-failure-dialog';
 import { type LibrarySaveStatus, useLibrarySave } from './use-library-save';
+import { VideoActionButton, type VideoActionLayout } from './video-action-button';
 
 const APPEARANCES: Record<LibrarySaveStatus, { label: string; caption: string; icon: LucideIcon }> =
   {
@@ -18,47 +18,30 @@ const APPEARANCES: Record<LibrarySaveStatus, { label: string; caption: string; i
     saved: { label: 'Saved', caption: 'Saved', icon: Check },
   };
 
-interface SaveToLibraryButtonProps {
-  /** A project's `outputUri` or a post's `videoUri`. */
-  videoPath: string;
-  /** `rail` is a round button with a caption, for use over video. */
-  variant: 'button' | 'rail';
-  /** Replaces a missing file. The default opens the Export screen of the video's project. */
+interface SaveToLibraryButtonProps extends VideoActionLayout {
+  video: OutgoingVideo;
+  /** Replaces a missing file. Undefined if the video's edit is gone. */
   onExportAgain?(): void;
 }
 
 export function SaveToLibraryButton({
-  videoPath,
-  variant,
+  video,
   onExportAgain,
+  ...layout
 }: SaveToLibraryButtonProps): ReactElement {
-  const { status, failure, saveVideo, hideFailure, cancelSave } = useLibrarySave(videoPath);
+  const { status, failure, saveVideo, hideFailure, cancelSave } = useLibrarySave(video);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const { label, caption, icon } = APPEARANCES[status];
-  const buttonProps = {
-    label,
-    icon,
-    accessibilityHint: status === 'saved' ? 'Saves another copy to your library' : undefined,
-    testID: 'save-to-library-button',
-    onPress: () => (status === 'saved' ? setIsConfirming(true) : void saveVideo()),
-  };
   return (
     <>
-      {variant === 'rail' ? (
-        <IconButton
-          {...buttonProps}
-          variant="video"
-          caption={caption}
-          aria-busy={status === 'saving'}
-        />
-      ) : (
-        <Button
-          {...buttonProps}
-          variant={status === 'saved' ? 'secondary' : 'primary'}
-          isBusy={status === 'saving'}
-        />
-      )}
+      <VideoActionButton
+        {...layout}
+        {...APPEARANCES[status]}
+        isBusy={status === 'saving'}
+        accessibilityHint={status === 'saved' ? 'Saves another copy to your library' : undefined}
+        testID="save-to-library-button"
+        onPress={() => (status === 'saved' ? setIsConfirming(true) : void saveVideo())}
+      />
       {isConfirming && (
         <ConfirmDialog
           title="Save another copy?"
@@ -70,7 +53,7 @@ export function SaveToLibraryButton({
       )}
       {failure && (
         <SaveFailureDialog
-          videoPath={videoPath}
+          video={video}
           failure={failure}
           onRetry={() => void saveVideo()}
           onOpenSettings={hideFailure}

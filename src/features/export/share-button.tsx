@@ -3,56 +3,49 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useRef } from 'react';
 import { Platform } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/button';
-import { IconButton } from '@/components/icon-button';
+import { hasFile } from '@/services/file-operations';
 import { type Services, useServices } from '@/services/services';
 import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
 import { useRecordStore } from '@/store/use-records';
 import { logError } from '@/utils/log-error';
 
+import { getSourcePath, type OutgoingVideo, sendVideoFile } from './outgoing-video';
 import { MISSING_VIDEO_MESSAGE } from './save-messages';
+import { VideoActionButton, type VideoActionLayout } from './video-action-button';
 
 const SHARE_ICON = Platform.OS === 'android' ? Share2 : Share;
 
-/** Resolves when the share sheet has closed, or the user has been told why it did not open. */
+/** Resolves with null when the share sheet has closed, or with why it did not open. */
 async function shareVideo(
   { fileStorage, shareSheet }: Services,
   store: RecordStore,
-  videoPath: string,
-): Promise<void> {
-  const releaseFile = store.retainFiles([videoPath]);
+  video: OutgoingVideo,
+): Promise<string | null> {
+  const releaseFile = store.retainFiles([video.videoUri]);
   try {
-    if (!(await shareSheet.isAvailable())) {
-      displayNotice('Sharing is not available on this device.', 'warning');
-    } else if ((await fileStorage.getByteCount(videoPath)) === null) {
-      displayNotice(MISSING_VIDEO_MESSAGE, 'warning');
-    } else {
-      await shareSheet.shareVideo(videoPath);
-    }
+    if (!(await shareSheet.isAvailable())) return 'Sharing is not available on this device.';
+    if (!(await hasFile(fileStorage, getSourcePath(video)))) return MISSING_VIDEO_MESSAGE;
+    // On Android the receiving app can read the file after the sheet has closed.
+    await sendVideoFile(fileStorage, video, (path) => shareSheet.shareVideo(path), {
+      keepsCopy: true,
+    });
+    return null;
   } catch (error) {
-    logError(`Sharing ${videoPath}`, error);
-    displayNotice('Could not share this video. Try again.', 'warning');
+    logError(`Sharing ${video.videoUri}`, error);
+    return 'Could not share this video. Check that this device has free space and try again.';
   } finally {
     releaseFile();
   }
 }
 
-interface ShareButtonProps extends Pick<ButtonProps, 'style'> {
-  /** A project's `outputUri` or a post's `videoUri`. */
-  videoPath: string;
-  /** `rail` is a round button with a caption, for use over video. */
-  variant: 'button' | 'rail';
+interface ShareButtonProps extends VideoActionLayout {
+  video: OutgoingVideo;
   /** Called when the sheet has closed, or has failed to open. */
-  onSettled?(): void;
+  onSettled?(hasOpened: boolean): void;
 }
 
-export function ShareButton({
-  videoPath,
-  variant,
-  style,
-  onSettled,
-}: ShareButtonProps): ReactElement {
+export function ShareButton({ video, onSettled, ...layout }: ShareButtonProps): ReactElement {
   const services = useServices();
   const store = useRecordStore();
   const isSharingRef = useRef(false);
@@ -60,21 +53,19 @@ export function ShareButton({
   async function handlePress(): Promise<void> {
     if (isSharingRef.current) return;
     isSharingRef.current = true;
-    await shareVideo(services, store, videoPath);
+    const failureMessage = await shareVideo(services, store, video);
     isSharingRef.current = false;
-    onSettled?.();
+    if (failureMessage !== null) displayNotice(failureMessage, 'warning');
+    onSettled?.(failureMessage === null);
   }
 
-  const buttonProps = {
-    label: 'Share',
-    icon: SHARE_ICON,
-    style,
-    testID: 'share-button',
-    onPress: () => void handlePress(),
-  };
-  return variant === 'rail' ? (
-    <IconButton {...buttonProps} variant="video" caption="Share" />
-  ) : (
-    <Button {...buttonProps} variant="secondary" />
+  return (
+    <VideoActionButton
+      {...layout}
+      label="Share"
+      icon={SHARE_ICON}
+      testID="share-button"
+      onPress={() => void handlePress()}
+    />
   );
 }

@@ -1,30 +1,29 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
-import { getCurrentOutputUri } from '@/domain/project-selectors';
-import type { Project } from '@/domain/records';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useWakeLock } from '@/hooks/use-wake-lock';
 import { convertToRenderError } from '@/pipeline/render-error';
 import { useServices } from '@/services/services';
-import { useRecordStore } from '@/store/use-records';
 import { logError } from '@/utils/log-error';
 
 import { createExportJob, type ExportJob, reduceExportJob } from './export-job';
-import { exportProject } from './export-project';
+
+/** Resolves with the path of a video. It calls `onProgress` only if it renders, first with 0. */
+type RunExport = (onProgress: (fraction: number) => void, signal: AbortSignal) => Promise<string>;
 
 /**
- * Exports the project while the screen is in focus. Leaving the screen cancels the export, and
- * leaving the app cancels it until the app returns.
+ * Calls `runExport` while the screen is in focus. Leaving the screen cancels the export, and
+ * leaving the app cancels it until the app returns. `initialUri` is shown until `runExport` reports.
  */
-export function useExportJob(project: Project): { job: ExportJob; retryExport(): void } {
+export function useExportJob(
+  runExport: RunExport,
+  initialUri: string | null,
+): { job: ExportJob; retryExport(): void } {
   const services = useServices();
-  const store = useRecordStore();
-  const [job, dispatchEvent] = useReducer(reduceExportJob, null, () =>
-    createExportJob(getCurrentOutputUri(project)),
-  );
-  const projectId = project.id;
+  const [job, dispatchEvent] = useReducer(reduceExportJob, initialUri, createExportJob);
+  const startExport = useEffectEvent(runExport);
   const { attemptId } = job;
   const isEnabled = useIsFocused() && job.status !== 'suspended';
 
@@ -68,12 +67,9 @@ export function useExportJob(project: Project): { job: ExportJob; retryExport():
       AccessibilityInfo.announceForAccessibility('Could not export.');
     }
 
-    exportProject(services, store, projectId, handleProgress, signal).then(
-      handleOutput,
-      handleError,
-    );
+    startExport(handleProgress, signal).then(handleOutput, handleError);
     return () => controller.abort();
-  }, [isEnabled, attemptId, projectId, services, store]);
+  }, [isEnabled, attemptId, services]);
 
   return { job, retryExport: () => dispatchEvent({ type: 'retry' }) };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useServices } from '@/services/services';
@@ -8,10 +9,11 @@ import { displayNotice } from '@/store/notice-store';
 import { useRecords, useRecordStore } from '@/store/use-records';
 import { tryOperation } from '@/utils/log-error';
 
-import { isSaveRunning, useRunningSaves } from './running-saves';
+import { getSourcePath, type OutgoingVideo } from './outgoing-video';
+import { getRunningSaveStore, isSaveRunning } from './running-saves';
 import { describeSaveFailure } from './save-messages';
-import { type SaveFailure, saveToLibrary } from './save-to-library';
-import { isVideoSaved } from './video-identity';
+import { type SaveFailure, type SaveResult, saveToLibrary } from './save-to-library';
+import { isVideoSaved } from './saved-state';
 
 export type LibrarySaveStatus = 'unsaved' | 'saving' | 'saved';
 
@@ -26,43 +28,61 @@ export interface LibrarySave {
   cancelSave(): void;
 }
 
-export function useLibrarySave(videoPath: string): LibrarySave {
+export function useLibrarySave(video: OutgoingVideo): LibrarySave {
   const services = useServices();
   const store = useRecordStore();
   const navigation = useNavigation();
-  const isSaving = useRunningSaves((state) => isSaveRunning(state, store, videoPath));
-  const isSaved = useRecords((records) => isVideoSaved(records, videoPath));
+  const runningSaveStore = getRunningSaveStore(store);
+  const isSaving = useStore(runningSaveStore, (state) => isSaveRunning(state, video));
+  const isSaved = useRecords((records) => isVideoSaved(records, video));
   const [failure, setFailure] = useState<SaveFailure | null>(null);
-  const refusedPathRef = useRef<string>(null);
+  const sourcePath = getSourcePath(video);
+  const deniedPathRef = useRef<string>(null);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function cancelSave(): void {
-    refusedPathRef.current = null;
+    deniedPathRef.current = null;
     setFailure(null);
   }
 
-  async function saveVideo(): Promise<void> {
-    if (isSaveRunning(useRunningSaves.getState(), store, videoPath)) return;
-    cancelSave();
-    services.haptics.playPattern('selection');
-    AccessibilityInfo.announceForAccessibility('Saving');
-    const result = await saveToLibrary(services, store, videoPath);
+  function reportResult(result: SaveResult): void {
     services.haptics.playPattern(result.status === 'saved' ? 'success' : 'error');
     if (result.status === 'saved') {
+      setFailure(null);
       if (result.isRecordSaved) displayNotice('Saved to your library.', 'success');
-      else displayNotice('Could not save Takelet’s data. The video is in your library.', 'warning');
-    } else if (navigation.isFocused()) {
-      if (result.status === 'permissionDenied') refusedPathRef.current = videoPath;
+      else
+        displayNotice(
+          'The video is in your library. Takelet’s own data was not updated.',
+          'warning',
+        );
+    } else if (isMountedRef.current && navigation.isFocused()) {
+      if (result.status === 'permissionDenied') deniedPathRef.current = sourcePath;
       setFailure(result);
     } else {
       displayNotice(describeSaveFailure(result).message, 'warning');
     }
   }
 
+  async function saveVideo(): Promise<void> {
+    if (isSaveRunning(runningSaveStore.getState(), video)) return;
+    cancelSave();
+    services.haptics.playPattern('selection');
+    AccessibilityInfo.announceForAccessibility('Saving');
+    const reportTimeout = (): void => reportResult({ status: 'libraryTimeout' });
+    reportResult(await saveToLibrary(services, store, video, reportTimeout));
+  }
+
   useAppStateListener((state) => {
-    if (state !== 'active' || refusedPathRef.current !== videoPath) return;
-    void tryOperation('Resuming a refused save', async () => {
+    if (state !== 'active' || deniedPathRef.current !== sourcePath) return;
+    void tryOperation('Resuming a denied save', async () => {
       const { isGranted } = await services.photoLibrary.getPermission();
-      if (isGranted && refusedPathRef.current === videoPath) await saveVideo();
+      if (isGranted && deniedPathRef.current === sourcePath) await saveVideo();
     });
   });
 

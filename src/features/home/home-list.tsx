@@ -1,72 +1,67 @@
+import { useRouter } from 'expo-router';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
-import { selectDrafts } from '@/domain/project-selectors';
-import type { Project } from '@/domain/records';
+import { selectUnpostedProjects } from '@/domain/project-selectors';
 import { useRecords } from '@/store/use-records';
 
-import { DraftRow } from './draft-row';
 import { HomeEmptyState } from './home-empty-state';
-import {
-  createDraftRows,
-  createPostRows,
-  type HomeRow,
-  type HomeTab,
-  selectPendingExports,
-} from './home-rows';
+import { createPostRows, createProjectRows, type HomeRow, type HomeTab } from './home-rows';
 import { HomeTabs } from './home-tabs';
-import { PendingExports } from './pending-exports';
 import { PostRow } from './post-row';
 import { ProfileSummary } from './profile-summary';
+import { ProjectRow } from './project-row';
+import { useSelectedTab } from './use-selected-tab';
 
-/** Enough rows of either tab to fill one screen of a tall phone. */
-const BATCH_ROW_COUNTS: Record<HomeTab, number> = { videos: 3, drafts: 8 };
+/** Enough rows to fill one screen of a tall phone. */
+const BATCH_ROW_COUNTS: Record<HomeTab, number> = { videos: 3, finished: 7, drafts: 7 };
 /** In screens. It bounds the number of decoded thumbnails. */
 const LIST_WINDOW_SIZE = 7;
 
 interface HomeListProps {
-  selectedTab: HomeTab;
   /** Space below the last row, for the floating button and the safe area. */
   bottomInset: number;
-  onSelectTab(tab: HomeTab): void;
-  onOpenDraftMenu(project: Project): void;
+  onOpenMenu(projectId: string): void;
 }
 
 /** All of Home that scrolls: the profile, the tabs and the selected tab's rows. */
-export function HomeList({
-  selectedTab,
-  bottomInset,
-  onSelectTab,
-  onOpenDraftMenu,
-}: HomeListProps): ReactElement {
+export function HomeList({ bottomInset, onOpenMenu }: HomeListProps): ReactElement {
+  const router = useRouter();
   const posts = useRecords((records) => records.posts);
   const projects = useRecords((records) => records.projects);
   const postRows = useMemo(() => createPostRows(posts), [posts]);
-  const { draftRows, pendingProjects } = useMemo(
-    () => ({
-      draftRows: createDraftRows(selectDrafts({ projects, posts })),
-      pendingProjects: selectPendingExports({ projects, posts }),
-    }),
-    [projects, posts],
-  );
+  const projectRows = useMemo(() => {
+    const { finished, drafts } = selectUnpostedProjects({ projects, posts });
+    return { finished: createProjectRows(finished), drafts: createProjectRows(drafts) };
+  }, [projects, posts]);
+  const counts = {
+    videos: posts.length,
+    finished: projectRows.finished.length,
+    drafts: projectRows.drafts.length,
+  };
+  const selectedTab = useSelectedTab(counts);
 
-  // A new post is appended to the records and shown at the top of the grid.
+  // A new item is shown at the top of its tab.
   const listRef = useRef<FlatList<HomeRow>>(null);
-  const latestPostId = posts.at(-1)?.id;
+  const itemCount = counts[selectedTab];
+  const previousRef = useRef({ selectedTab, itemCount });
   useEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { selectedTab, itemCount };
+    if (selectedTab === previous.selectedTab && itemCount <= previous.itemCount) return;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [latestPostId]);
+  }, [selectedTab, itemCount]);
 
   function renderRow({ item: row }: ListRenderItemInfo<HomeRow>): ReactElement {
     if (row.kind === 'posts') return <PostRow posts={row.posts} />;
-    return <DraftRow project={row.project} onOpenMenu={onOpenDraftMenu} />;
+    return <ProjectRow project={row.project} onOpenMenu={onOpenMenu} />;
   }
 
   return (
     <FlatList
       ref={listRef}
       testID="home-list"
-      data={selectedTab === 'videos' ? postRows : draftRows}
+      data={selectedTab === 'videos' ? postRows : projectRows[selectedTab]}
       renderItem={renderRow}
       initialNumToRender={BATCH_ROW_COUNTS[selectedTab]}
       maxToRenderPerBatch={BATCH_ROW_COUNTS[selectedTab]}
@@ -75,15 +70,14 @@ export function HomeList({
       ListHeaderComponent={
         <>
           <ProfileSummary />
-          <PendingExports projects={pendingProjects} />
           <HomeTabs
             selectedTab={selectedTab}
-            draftCount={draftRows.length}
-            onSelect={onSelectTab}
+            counts={counts}
+            onSelect={(tab) => router.setParams({ tab })}
           />
         </>
       }
-      ListEmptyComponent={<HomeEmptyState tab={selectedTab} hasDrafts={draftRows.length > 0} />}
+      ListEmptyComponent={<HomeEmptyState tab={selectedTab} counts={counts} />}
     />
   );
 }

@@ -1,13 +1,17 @@
-import { selectDrafts } from '@/domain/project-selectors';
-import type { Post, Project, Records } from '@/domain/records';
+import type { Post, Project } from '@/domain/records';
 
 export const GRID_COLUMN_COUNT = 3;
 
-export type HomeTab = 'videos' | 'drafts';
+/** In display order. `videos` is the Posts tab. */
+export const HOME_TABS = ['videos', 'finished', 'drafts'] as const;
 
-/** Both tabs share one list, so that its header stays mounted when the tab changes. */
+export type HomeTab = (typeof HOME_TABS)[number];
+export type HomeCounts = Record<HomeTab, number>;
+
+/** The tabs share one list, so that its header stays mounted when the tab changes. */
 export type HomeRow =
-  { kind: 'posts'; key: string; posts: Post[] } | { kind: 'draft'; key: string; project: Project };
+  | { kind: 'posts'; key: string; posts: Post[] }
+  | { kind: 'project'; key: string; project: Project };
 
 /** Returns the rows of the grid, newest post first. */
 export function createPostRows(posts: readonly Post[]): HomeRow[] {
@@ -21,20 +25,6 @@ export function createPostRows(posts: readonly Post[]): HomeRow[] {
   }));
 }
 
-export function createDraftRows(drafts: readonly Project[]): HomeRow[] {
-  return drafts.map((project) => ({ kind: 'draft', key: project.id, project }));
-}
-
-/** Returns the projects whose finished video is neither posted nor saved, latest export first. */
-export function selectPendingExports({
-  projects,
-  posts,
-}: Pick<Records, 'projects' | 'posts'>): Project[] {
-  const pendingProjects = selectDrafts({ projects, posts }).filter(
-    ({ status, savedToLibraryAt }) => status === 'rendered' && savedToLibraryAt === null,
-  );
-  // The filename of `outputUri` holds the time of the export.
-  return pendingProjects.sort((first, second) =>
-    (first.outputUri ?? '') < (second.outputUri ?? '') ? 1 : -1,
-  );
+export function createProjectRows(projects: readonly Project[]): HomeRow[] {
+  return projects.map((project) => ({ kind: 'project', key: project.id, project }));
 }

@@ -1,62 +1,59 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { RADII, SPACING } from '@/constants/theme';
-import type { Project } from '@/domain/records';
+import { findProject } from '@/domain/project-selectors';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { useRecords } from '@/store/use-records';
 
-import { DraftMenu } from './draft-menu';
 import { HomeHeader } from './home-header';
 import { HomeList } from './home-list';
+import { RowMenu } from './row-menu';
 
 const CAMERA_BUTTON_SIZE = 60;
 
-/** The `tab` parameter selects Videos, the default, or Drafts. */
 export function HomeScreen(): ReactElement {
-  const params = useLocalSearchParams<{ tab?: string }>();
-  const router = useRouter();
   const { openScreen } = useScreenNavigation();
   const palette = usePalette();
-  const [menuProject, setMenuProject] = useState<Project | null>(null);
-  const cameraButtonBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
+  const menuProject = useRecords((records) =>
+    menuProjectId === null ? undefined : findProject(records, menuProjectId),
+  );
+  const cameraButtonBottom = useSafeAreaInsets().bottom + SPACING.md;
 
   return (
-    <>
-      <View aria-hidden={menuProject !== null} collapsable={false} style={styles.fill}>
-        <Screen extendsToBottom>
-          <HomeHeader />
-          <HomeList
-            selectedTab={params.tab === 'drafts' ? 'drafts' : 'videos'}
-            bottomInset={cameraButtonBottom + CAMERA_BUTTON_SIZE + SPACING.sm}
-            onSelectTab={(tab) => router.setParams({ tab })}
-            onOpenDraftMenu={setMenuProject}
-          />
-          <IconButton
-            icon={Video}
-            label="Open camera"
-            variant="accent"
-            size={CAMERA_BUTTON_SIZE}
-            testID="open-camera-button"
-            style={[
-              styles.cameraButton,
-              { bottom: cameraButtonBottom, boxShadow: `0 2px 10px ${palette.videoControl}` },
-            ]}
-            onPress={() => openScreen('/camera')}
-          />
-        </Screen>
-      </View>
-      {menuProject && <DraftMenu project={menuProject} onClose={() => setMenuProject(null)} />}
-    </>
+    <Screen
+      extendsToBottom
+      sheet={
+        menuProject && <RowMenu project={menuProject} onClose={() => setMenuProjectId(null)} />
+      }>
+      <HomeHeader />
+      <HomeList
+        bottomInset={cameraButtonBottom + CAMERA_BUTTON_SIZE + SPACING.sm}
+        onOpenMenu={setMenuProjectId}
+      />
+      <IconButton
+        icon={Video}
+        label="Open camera"
+        variant="accent"
+        size={CAMERA_BUTTON_SIZE}
+        testID="open-camera-button"
+        style={[
+          styles.cameraButton,
+          { bottom: cameraButtonBottom, boxShadow: `0 2px 10px ${palette.videoControl}` },
+        ]}
+        onPress={() => openScreen('/camera')}
+      />
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  cameraButton: { position: 'absolute', right: SPACING.lg, borderRadius: RADII.pill },
+  // Centred, because the menus of the rows are at the trailing edge.
+  cameraButton: { position: 'absolute', alignSelf: 'center', borderRadius: RADII.pill },
 });

@@ -3,39 +3,56 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-import type { HomeTab } from './home-rows';
+import { HOME_TABS, type HomeCounts, type HomeTab } from './home-rows';
+
+const TAB_LABELS: Record<HomeTab, string> = {
+  videos: 'Posts',
+  finished: 'Finished',
+  drafts: 'Drafts',
+};
+/** Keeps three labels with their counts on one row. */
+const MAX_FONT_SCALE = 1.2;
 
 interface HomeTabsProps {
   selectedTab: HomeTab;
-  draftCount: number;
+  counts: HomeCounts;
   onSelect(tab: HomeTab): void;
 }
 
-export function HomeTabs({ selectedTab, draftCount, onSelect }: HomeTabsProps): ReactElement {
+export function HomeTabs({ selectedTab, counts, onSelect }: HomeTabsProps): ReactElement {
   const palette = usePalette();
 
-  function renderTab(tab: HomeTab, label: string, count = 0): ReactElement {
+  function renderTab(tab: HomeTab): ReactElement {
+    const label = TAB_LABELS[tab];
+    const count = counts[tab];
     const isSelected = tab === selectedTab;
     return (
       <Touchable
+        key={tab}
         role="tab"
         aria-label={count > 0 ? `${label}, ${count}` : label}
         aria-selected={isSelected}
         testID={`${tab}-tab`}
         style={[styles.tab, { borderColor: isSelected ? palette.text : 'transparent' }]}
         onPress={() => onSelect(tab)}>
-        <AppText variant="detail" color={isSelected ? 'text' : 'secondaryText'} isBold>
+        <AppText
+          variant="detail"
+          color={isSelected ? 'text' : 'secondaryText'}
+          isBold
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </AppText>
         {count > 0 && (
-          <View style={[styles.badge, { backgroundColor: palette.accentFill }]}>
-            <AppText variant="footnote" color="white" isBold isCentered isNumeric>
-              {count}
-            </AppText>
-          </View>
+          <AppText
+            variant="detail"
+            color="secondaryText"
+            isNumeric
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {count}
+          </AppText>
         )}
       </Touchable>
     );
@@ -43,8 +60,7 @@ export function HomeTabs({ selectedTab, draftCount, onSelect }: HomeTabsProps): 
 
   return (
     <View role="tablist" style={[styles.tabList, { borderColor: palette.hairline }]}>
-      {renderTab('videos', 'Videos')}
-      {renderTab('drafts', 'Drafts', draftCount)}
+      {HOME_TABS.map(renderTab)}
     </View>
   );
 }
@@ -57,8 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs + SPACING.xxs,
     borderBottomWidth: 2,
   },
-  badge: { minWidth: 20, paddingHorizontal: 6, paddingVertical: 1, borderRadius: RADII.pill },
 });

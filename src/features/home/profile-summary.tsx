@@ -2,20 +2,18 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
-import { SPACING } from '@/constants/theme';
+import { Touchable } from '@/components/touchable';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import { Avatar } from '@/features/profile/avatar';
 import { selectProfile } from '@/features/profile/profile-actions';
+import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useRecords } from '@/store/use-records';
 import { formatCount } from '@/utils/format';
 
-/** A bio of line breaks must not push the tabs off the screen. */
-const MAX_BIO_LINE_COUNT = 8;
-
-/** The toast covers the avatar's row, so that row holds no control. */
 export const ProfileSummary = memo(function ProfileSummary(): ReactElement {
   const { openScreen } = useScreenNavigation();
+  const palette = usePalette();
   const { displayName, avatarUri, bio } = useRecords(selectProfile);
   const posts = useRecords((records) => records.posts);
   const likeCount = posts.reduce((sum, post) => sum + post.likeCount, 0);
@@ -23,38 +21,48 @@ export const ProfileSummary = memo(function ProfileSummary(): ReactElement {
   return (
     <View style={styles.summary}>
       <View style={styles.identityRow}>
-        <Avatar path={avatarUri} size={72} />
+        <Avatar path={avatarUri} size={48} />
         <View style={styles.identity}>
-          <AppText variant="heading" testID="profile-name">
+          <AppText isBold testID="profile-name">
             {displayName}
           </AppText>
-          <AppText variant="detail" color="secondaryText" isNumeric testID="profile-counts">
+          <AppText variant="footnote" color="secondaryText" isNumeric testID="profile-counts">
             {`${formatCount(posts.length, 'post')} · ${formatCount(likeCount, 'like')}`}
           </AppText>
         </View>
+        <Touchable
+          aria-label="Edit Profile"
+          testID="edit-profile-button"
+          style={styles.editTarget}
+          onPress={() => openScreen('/profile')}>
+          <View style={[styles.editPill, { backgroundColor: palette.surface }]}>
+            <AppText variant="footnote" isBold>
+              Edit Profile
+            </AppText>
+          </View>
+        </Touchable>
       </View>
       {bio !== '' && (
-        <AppText variant="detail" numberOfLines={MAX_BIO_LINE_COUNT} testID="profile-bio">
+        <AppText variant="detail" testID="profile-bio">
           {bio}
         </AppText>
       )}
-      <Button
-        label="Edit Profile"
-        variant="secondary"
-        isCompact
-        testID="edit-profile-button"
-        onPress={() => openScreen('/profile')}
-      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   summary: {
-    gap: SPACING.sm + SPACING.xs,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  identityRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  identity: { flex: 1, gap: SPACING.xxs },
+  identityRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xs },
+  identity: { flex: 1 },
+  editTarget: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  editPill: {
+    paddingHorizontal: SPACING.sm + SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { probeVideo } from '@/render/probe';
 import { dispatchCommand } from '@/store/edit-actions';
-import { deleteProject, obtainEditableProjectId } from '@/store/project-actions';
+import { obtainEditableProjectId } from '@/store/project-actions';
 import { createRecordStore } from '@/store/record-store';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
@@ -21,26 +21,25 @@ async function readPosts() {
   return (await readStoredRecords(services)).posts;
 }
 
-it('posts a copy under the same filename, and shows it on the Videos tab', async () => {
+it('posts the finished file itself, also on a full disk, and shows it on the Posts tab', async () => {
   const project = await seedRenderedProject(services);
-  await renderApp(services, '/?tab=drafts');
-  await pressButton(/^Your video is ready/);
+  await renderApp(services);
+  await pressButton(/Not saved yet/);
   await pressButton('Save to Library', 1000);
+  services.fileStorage.freeByteCount = 1000;
   await pressButton('Post to Profile');
 
-  expect(screen.getByRole('tab', { name: 'Videos' })).toBeSelected();
+  expect(screen.getByRole('tab', { name: 'Posts, 1' })).toBeSelected();
+  expect(screen.getByTestId('finished-tab')).toHaveTextContent('Finished');
   expect(screen.getByTestId('drafts-tab')).toHaveTextContent('Drafts');
-  expect(screen.getByTestId('post-tile')).toBeOnTheScreen();
   const [post] = await readPosts();
   expect(post).toMatchObject({
-    videoUri: project.outputUri.replace('renders/', 'posts/'),
+    videoUri: project.outputUri,
     savedToLibraryAt: expect.any(String),
     durationMs: 2000,
     likeCount: 0,
   });
-  const { files } = services.fileStorage;
-  expect(files.get(post.videoUri)).toEqual(files.get(project.outputUri));
-  expect(files.has(post.thumbnailUri)).toBe(true);
+  expect(await services.fileStorage.listFiles('posts')).toEqual([post.thumbnailUri]);
 });
 
 it('posts once on a double tap', async () => {
@@ -50,32 +49,6 @@ it('posts once on a double tap', async () => {
 
   expect(results).toEqual([true, false]);
   expect(await readPosts()).toHaveLength(1);
-  expect(await services.fileStorage.listFiles('posts')).toHaveLength(1);
-});
-
-it('completes a post whose project is deleted during the copy', async () => {
-  const project = await seedRenderedProject(services);
-  const store = createRecordStore(services, await readStoredRecords(services));
-  const { copyFile } = services.fileStorage;
-  services.fileStorage.copyFile = async (sourcePath, destinationPath) => {
-    await deleteProject(store, project.id);
-    await copyFile(sourcePath, destinationPath);
-  };
-  await createPost(services, store, project.id);
-
-  const [post] = await readPosts();
-  expect(await probeVideo(services.fileStorage, post.videoUri)).toMatchObject({ durationMs: 2000 });
-});
-
-it('chooses another filename when a post already has that of the output', async () => {
-  const project = await seedRenderedProject(services);
-  const store = createRecordStore(services, await readStoredRecords(services));
-  const usedPath = project.outputUri.replace('renders/', 'posts/');
-  services.fileStorage.files.set(usedPath, Uint8Array.of(7));
-  await createPost(services, store, project.id);
-
-  expect((await readPosts())[0].videoUri).not.toBe(usedPath);
-  expect(services.fileStorage.files.get(usedPath)).toEqual(Uint8Array.of(7));
 });
 
 it('leads to the existing post of an unchanged video', async () => {
@@ -104,41 +77,13 @@ it('leaves a post unchanged when its project is edited, exported and posted agai
   expect(await probeVideo(services.fileStorage, post.videoUri)).toMatchObject({ durationMs: 4000 });
 });
 
-it.each([
-  [
-    'too little free space',
-    /isn’t enough space/,
-    () => jest.spyOn(services.fileStorage, 'getFreeByteCount').mockResolvedValue(1000),
-  ],
-  [
-    'a partial copy',
-    /Could not post/,
-    () =>
-      jest.spyOn(services.fileStorage, 'copyFile').mockImplementation(async (_, path) => {
-        services.fileStorage.files.set(path, new Uint8Array(10));
-        throw new Error('No space left on device');
-      }),
-  ],
-  [
-    'a failed thumbnail write',
-    /Could not post/,
-    () =>
-      jest.spyOn(services.fileStorage, 'moveFromCache').mockRejectedValue(new Error('Disk full')),
-  ],
-])('leaves no file or record after %s, and can retry', async (_, expectedMessage, injectFault) => {
+it('posts nothing when the file is missing', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  const { files, cachedFiles } = services.fileStorage;
   const project = await seedRenderedProject(services);
   await renderApp(services, `/export?projectId=${project.id}`);
-  const expectedPaths = [...files.keys()];
-  const fault = injectFault();
+  services.fileStorage.files.delete(project.outputUri);
   await pressButton('Post to Profile');
 
-  expect(screen.getByTestId('notice')).toHaveTextContent(expectedMessage);
-  expect([...files.keys(), ...cachedFiles.keys()]).toEqual(expectedPaths);
+  expect(screen.getByTestId('notice')).toHaveTextContent(/no longer on this device/);
   expect(await readPosts()).toEqual([]);
-
-  fault.mockRestore();
-  await pressButton('Post to Profile');
-  expect(await readPosts()).toHaveLength(1);
 });

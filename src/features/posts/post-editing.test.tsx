@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { selectDrafts } from '@/domain/project-selectors';
+import { selectUnpostedProjects } from '@/domain/project-selectors';
 import { dispatchCommand } from '@/store/edit-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
@@ -18,7 +18,7 @@ async function editNewPost() {
   return {
     services,
     post,
-    listDrafts: () => selectDrafts(store.getState()),
+    listDrafts: () => selectUnpostedProjects(store.getState()).drafts,
     runCommand: (command) =>
       act(() => dispatchCommand(store, view.getSearchParams().projectId, command).isSaved),
   };
@@ -54,4 +54,5 @@ it('returns all clips of a deleted post, also one that its copy removed', async 
 
   expect(listDrafts().map(({ edit }) => edit.segments.length)).toEqual([1, 2]);
   expect(await services.fileStorage.listFiles('recordings')).toHaveLength(2);
+  expect(await services.fileStorage.listFiles('renders')).toEqual([]);
 });

@@ -2,16 +2,12 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
 import { LoopingVideo } from '@/components/looping-video';
 import { HEADER_HEIGHT } from '@/components/screen-header';
-import { DARK_PALETTE, RADII, SPACING, VIDEO_ASPECT_RATIO } from '@/constants/theme';
-import type { Post } from '@/domain/records';
-import { formatMinutesSeconds } from '@/utils/format';
-import { formatDay } from '@/utils/format-date';
+import { DARK_PALETTE, RADII, VIDEO_ASPECT_RATIO } from '@/constants/theme';
 
 interface PostPlayerProps {
-  post: Post;
+  path: string;
   /** Pauses playback without changing the user's choice. */
   isSuspended: boolean;
   /** Controls, placed within the picture. */
@@ -19,13 +15,13 @@ interface PostPlayerProps {
 }
 
 /** Loops the whole picture, uncropped. A tap pauses or resumes it. */
-export function PostPlayer({ post, isSuspended, children }: PostPlayerProps): ReactElement {
+export function PostPlayer({ path, isSuspended, children }: PostPlayerProps): ReactElement {
   const [isPaused, setIsPaused] = useState(false);
   return (
     <View style={styles.player}>
       <View style={styles.headerSpace} />
       <View style={styles.picture}>
-        <LoopingVideo path={post.videoUri} isPaused={isPaused || isSuspended} />
+        <LoopingVideo path={path} isPaused={isPaused || isSuspended} />
         <Pressable
           role="button"
           aria-label={isPaused ? 'Play' : 'Pause'}
@@ -39,11 +35,6 @@ export function PostPlayer({ post, isSuspended, children }: PostPlayerProps): Re
         </Pressable>
         {children}
       </View>
-      <View style={styles.summary}>
-        <AppText variant="footnote" isBold isNumeric>
-          {`${formatDay(post.createdAt)} · ${formatMinutesSeconds(post.durationMs)}`}
-        </AppText>
-      </View>
     </View>
   );
 }
@@ -55,14 +46,4 @@ const styles = StyleSheet.create({
   picture: { width: '100%', maxHeight: '100%', aspectRatio: VIDEO_ASPECT_RATIO },
   tapArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   playSymbol: { padding: 20, borderRadius: RADII.pill, backgroundColor: DARK_PALETTE.videoControl },
-  summary: {
-    position: 'absolute',
-    top: SPACING.md - SPACING.xxs,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.sm + SPACING.xs,
-    paddingVertical: 5,
-    borderRadius: RADII.pill,
-    backgroundColor: DARK_PALETTE.backdrop,
-    pointerEvents: 'none',
-  },
 });

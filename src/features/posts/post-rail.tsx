@@ -1,14 +1,15 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { SPACING } from '@/constants/theme';
+import { hasSegments } from '@/domain/project-selectors';
 import type { Post, Project } from '@/domain/records';
 import { SaveToLibraryButton } from '@/features/export/save-to-library-button';
 import { ShareButton } from '@/features/export/share-button';
+import { type SizeChoice } from '@/features/export/use-size-choice';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
 import { obtainEditableProjectId } from '@/store/project-actions';
@@ -18,18 +19,38 @@ import { toggleLike } from './post-actions';
 
 interface PostRailProps {
   post: Post;
-  /** Undefined when the post's edit no longer exists. */
-  project: Project | undefined;
-  onDelete(): void;
+  project: Project;
+  sizeChoice: SizeChoice;
+  /** Undefined if the post's edit is gone. */
+  onExportAgain?(): void;
 }
 
-export function PostRail({ post, project, onDelete }: PostRailProps): ReactElement {
+/** The actions on a post, with the most frequent one lowest. */
+export function PostRail({
+  post,
+  project,
+  sizeChoice: { video },
+  onExportAgain,
+}: PostRailProps): ReactElement {
   const { haptics, createId } = useServices();
   const store = useRecordStore();
   const { openScreen } = useScreenNavigation();
 
   return (
     <View style={styles.rail}>
+      {hasSegments(project) && (
+        <IconButton
+          icon={Pencil}
+          label="Edit"
+          caption="Edit"
+          variant="video"
+          onPress={() =>
+            openScreen('/editor', { projectId: obtainEditableProjectId(store, project, createId) })
+          }
+        />
+      )}
+      <SaveToLibraryButton video={video} variant="rail" onExportAgain={onExportAgain} />
+      <ShareButton video={video} variant="rail" />
       <IconButton
         icon={Heart}
         label="Like"
@@ -44,27 +65,6 @@ export function PostRail({ post, project, onDelete }: PostRailProps): ReactEleme
           haptics.playPattern('selection');
           void toggleLike(store, post.id);
         }}
-      />
-      <ShareButton videoPath={post.videoUri} variant="rail" />
-      <SaveToLibraryButton videoPath={post.videoUri} variant="rail" />
-      {project && (
-        <IconButton
-          icon={Pencil}
-          label="Edit"
-          caption="Edit"
-          variant="video"
-          onPress={() =>
-            openScreen('/editor', { projectId: obtainEditableProjectId(store, project, createId) })
-          }
-        />
-      )}
-      <IconButton
-        icon={Trash}
-        label="Delete"
-        caption="Delete"
-        variant="video"
-        testID="delete-button"
-        onPress={onDelete}
       />
     </View>
   );

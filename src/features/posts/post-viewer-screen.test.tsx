@@ -2,12 +2,11 @@ import { videoPlayers } from '@dev/jest/native-video';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { deleteProject } from '@/store/project-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { seedPost } from '@dev/jest/seed-posts';
-import { readStoredRows } from '@dev/jest/seed-records';
+import { readStoredRows, writeStoredRecords } from '@dev/jest/seed-records';
 
 let services;
 let post;
@@ -94,19 +93,32 @@ it('asks first, deletes only the post’s files, and returns its project to Draf
 
   expect(screen.getByText('No videos yet')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Drafts, 1' })).toBeOnTheScreen();
-  expect(screen.queryByTestId('pending-export-card')).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Finished' })).toBeOnTheScreen();
   expect((await readStoredRows(services)).posts).toEqual([]);
   expect(initialPaths.filter((path) => !files.has(path))).toEqual([
-    post.videoUri.replace('posts/', 'renders/'),
     post.videoUri,
     post.thumbnailUri,
   ]);
   expect(videoPlayers.some(({ playing }) => playing)).toBe(false);
 });
 
-it('offers neither Edit nor a return to Drafts for a post without a project', async () => {
-  const { store } = await openViewer();
-  await act(() => deleteProject(store, post.projectId));
+it('leaves no copy of a deleted post that was shared under its name', async () => {
+  const shareVideo = jest.spyOn(services.shareSheet, 'shareVideo');
+  await openViewer();
+  await pressButton(/^Rename/);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Beach');
+  for (const name of ['Save', 'Share']) await pressButton(name);
+  expect(shareVideo.mock.calls).toEqual([['outgoing/Beach.mp4']]);
+  expect(services.fileStorage.files.has('outgoing/Beach.mp4')).toBe(true);
+
+  for (const name of ['Delete', 'Delete']) await pressButton(name);
+  const videoPaths = [...services.fileStorage.files.keys()].filter((path) => path.endsWith('.mp4'));
+  expect(videoPaths).toEqual([expect.stringMatching(/^recordings/)]);
+});
+
+it('offers neither Edit nor a return to Drafts for a post without an edit', async () => {
+  await writeStoredRecords(services, { projects: [] });
+  await openViewer();
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   await pressButton('Delete');
   expect(screen.getByText('It is removed from your profile for good.')).toBeOnTheScreen();
@@ -120,8 +132,9 @@ it('shows Home for an unknown postId', async () => {
 describe('a post whose file is missing', () => {
   beforeEach(async () => {
     services.fileStorage.files.delete(post.videoUri);
+    await writeStoredRecords(services, { posts: [{ ...post, liked: true, likeCount: 1 }] });
     await renderApp(services);
-    await pressButton(/^Video missing/);
+    await pressButton(/^Video missing/, 1000);
   });
 
   it('says so, and can be deleted', async () => {
@@ -132,12 +145,19 @@ describe('a post whose file is missing', () => {
     expect(services.fileStorage.files.has(post.thumbnailUri)).toBe(false);
   });
 
-  it('is replaced when its project is posted again', async () => {
-    await pressButton('Export Again', 100);
-    await pressButton('Post to Profile');
+  it('plays again, with its like, after Export Again', async () => {
+    await pressButton('Export Again', 1000);
+    await pressButton('Back', 100);
+
     const { posts } = await readStoredRows(services);
-    expect(posts).toHaveLength(1);
-    expect(services.fileStorage.files.has(posts[0].videoUri)).toBe(true);
-    expect(screen.getByTestId('post-tile')).toHaveTextContent('0:02');
+    expect(posts).toMatchObject([{ id: post.id, liked: true, createdAt: post.createdAt }]);
+    expect(videoPlayers.at(-1)).toMatchObject({
+      source: { uri: `file:///documents/${posts[0].videoUri}` },
+      playing: true,
+    });
+    expect(screen.getByTestId('like-count')).toHaveTextContent('1');
+    expect(await services.fileStorage.listFiles('posts')).toEqual([posts[0].thumbnailUri]);
+    await pressButton('Back', 100);
+    expect(screen.getByTestId('post-tile')).toHaveAccessibleName(/^Video, 0:02/);
   });
 });

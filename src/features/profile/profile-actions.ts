@@ -42,7 +42,7 @@ export async function importAvatar({
   try {
     const scaledUri = await thumbnailExtractor.scaleImage(pickedFile.cacheUri, MAX_AVATAR_SIZE);
     cacheUris.push(scaledUri);
-    const path = `${DIRECTORIES.avatars}/${createId()}.jpg`;
+    const path = `${DIRECTORIES.avatars}/${createId()}.png`;
     await fileStorage.moveFromCache(scaledUri, path);
     return path;
   } finally {

@@ -43,8 +43,19 @@ it('saves trimmed text once on a double tap, and returns to Home', async () => {
   expect(await readProfiles()).toMatchObject([{ displayName: 'Ada', bio: 'Films\nand boats' }]);
 });
 
-it('refuses a blank name', async () => {
-  await enterText('Display name', '   ');
+it('shows every line of a bio, and refuses more than 12', async () => {
+  await enterText('Bio', `First${'\n'.repeat(12)}Last`);
+  expect(screen.getByRole('alert')).toHaveTextContent('Use 12 lines or fewer.');
+
+  const bio = `First${'\n'.repeat(11)}Last`;
+  await enterText('Bio', bio);
+  await pressButton('Save');
+  expect(screen.getByTestId('profile-bio').props.children).toBe(bio);
+  expect(screen.getByTestId('profile-bio')).not.toHaveProp('numberOfLines');
+});
+
+it('refuses a name without a visible character', async () => {
+  await enterText('Display name', ' \u200B\u3164\u2800 ');
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
   expect(await readProfiles()).toEqual([]);

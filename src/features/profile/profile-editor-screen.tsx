@@ -10,6 +10,7 @@ import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { TextField } from '@/components/text-field';
 import { SPACING } from '@/constants/theme';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
@@ -23,7 +24,6 @@ import {
   type ProfileFields,
   profileFormSchema,
 } from './profile-schema';
-import { TextField } from './text-field';
 import { useFocusedFieldScroll } from './use-focused-field-scroll';
 
 export function ProfileEditorScreen(): ReactElement {

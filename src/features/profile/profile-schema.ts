@@ -1,22 +1,23 @@
 import * as z from 'zod/mini';
 
 import { profileSchema } from '@/domain/records';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema, hasVisibleCharacter } from '@/utils/text-schema';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 export const MAX_BIO_LENGTH = 150;
-
-/** `maxLength` is in user-perceived characters, counted after trimming. */
-function createTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(
-    z.trim(),
-    z.refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`),
-  );
-}
+/** More line breaks would push Home's tabs off a small screen. */
+const MAX_BIO_LINE_COUNT = 12;
 
 export const profileFormSchema = z.object({
-  displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).check(z.minLength(1, 'Enter a name.')),
-  bio: createTextSchema(MAX_BIO_LENGTH),
+  displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).check(
+    z.refine(hasVisibleCharacter, 'Enter a name.'),
+  ),
+  bio: createTextSchema(MAX_BIO_LENGTH).check(
+    z.refine(
+      (text) => text.split('\n').length <= MAX_BIO_LINE_COUNT,
+      `Use ${MAX_BIO_LINE_COUNT} lines or fewer.`,
+    ),
+  ),
   avatarUri: profileSchema.shape.avatarUri,
 });
 

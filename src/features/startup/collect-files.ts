@@ -35,6 +35,7 @@ function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): 
 
 export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
   await emptyDirectory(fileStorage, DIRECTORIES.temporary);
+  await emptyDirectory(fileStorage, DIRECTORIES.outgoing);
   await fileStorage.clearCache();
 }
 

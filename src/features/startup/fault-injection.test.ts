@@ -1,7 +1,9 @@
+import { isFinished } from '@/domain/project-selectors';
 import { createCaptureController } from '@/features/camera/capture-controller';
 import { exportProject } from '@/features/export/export-project';
 import { importVideos } from '@/features/import/import-videos';
 import { createPost, deletePost } from '@/features/posts/post-actions';
+import { deleteOriginalClips } from '@/features/storage/storage-actions';
 import { probeVideo } from '@/render/probe';
 import { dispatchCommand } from '@/store/edit-actions';
 import { collectReferencedPaths } from '@/store/file-references';
@@ -46,7 +48,7 @@ async function createUsedDevice() {
   const store = await startApp(services);
   for (const id of projectIds)
     await settleWithTimers(exportProject(services, store, id, jest.fn(), signal));
-  await createPost(services, store, 'posted');
+  await settleWithTimers(createPost(services, store, 'posted'));
   const segmentId = listSegments(getRows(store), 'edited')[0].id;
   await dispatchCommand(store, 'edited', { type: 'moveSegment', segmentId, index: 1 }).isSaved;
   return { services, records: getRows(store) };
@@ -109,6 +111,13 @@ const SCENARIOS = {
     runAction: (_, store) => deletePost(store, getRows(store).posts[0]),
     isApplied: ({ posts }) => posts.length === 0,
     isTarget: (record) => 'videoUri' in record,
+  },
+  'delete original clips': {
+    runAction: ({ fileStorage }, store) => deleteOriginalClips(fileStorage, store, 'rendered'),
+    isApplied: (records) =>
+      listSegments(records, 'rendered').length === 0 &&
+      records.projects.some((project) => project.id === 'rendered' && isFinished(project)),
+    isTarget: (record) => record.projectId === 'rendered',
   },
   'delete a draft': {
     runAction: (_, store) => deleteProject(store, 'edited'),

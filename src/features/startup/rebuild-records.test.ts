@@ -1,8 +1,9 @@
+import { selectUnpostedProjects } from '@/domain/project-selectors';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
-import { seedPost } from '@dev/jest/seed-posts';
-import { readStoredRows } from '@dev/jest/seed-records';
+import { seedPost, seedRenderedProject } from '@dev/jest/seed-posts';
+import { readStoredRecords, readStoredRows } from '@dev/jest/seed-records';
 import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
 
 import { openRecordStore } from './open-record-store';
@@ -10,6 +11,10 @@ import { openRecordStore } from './open-record-store';
 async function createDeviceWithoutRecords() {
   const services = createFakeServices();
   const post = await seedPost(services, { segments: [{}, { sourceDurationMs: 700 }] });
+  const { outputUri, edit } = await seedRenderedProject(services, {
+    segments: [{ sourceDurationMs: 800 }],
+  });
+  services.fileStorage.files.delete(edit.segments[0].fileUri);
   services.fileStorage.files
     .set('imports/a.mp4', await createVideoBytes(900))
     .set('media/song.m4a', await createVideoBytes(3000))
@@ -18,7 +23,7 @@ async function createDeviceWithoutRecords() {
     .set('avatars/a.jpg', new Uint8Array(1));
   const device = cloneDevice(services);
   device.keyValueStore.values.clear();
-  return { device, post };
+  return { device, post, outputUri };
 }
 
 async function startApp(services) {
@@ -26,9 +31,9 @@ async function startApp(services) {
   await new Promise((resolve) => setTimeout(resolve));
 }
 
-it('recovers posts, clips, music and the avatar from files, with a kill at any storage call', async () => {
+it('recovers posts, finished videos, clips, music and the avatar from files, with a kill at any storage call', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
-  const { device, post } = await createDeviceWithoutRecords();
+  const { device, post, outputUri } = await createDeviceWithoutRecords();
   const killedDevices = [];
   interceptStorageCalls(device, () => killedDevices.push(cloneDevice(device)));
   await startApp(device);
@@ -48,5 +53,31 @@ it('recovers posts, clips, music and the avatar from files, with a kill at any s
       profiles: [{ avatarUri: 'avatars/a.jpg' }],
     });
     expect(await restarted.fileStorage.listFiles('media')).toHaveLength(3);
+    expect(selectUnpostedProjects(await readStoredRecords(restarted)).finished).toMatchObject([
+      { outputUri, outputDurationMs: 800 },
+    ]);
   }
+});
+
+it('recovers a post of schemaVersion 1, which has two files, as one video', async () => {
+  const services = createFakeServices();
+  const paths = ['posts', 'renders'].map((name) => `${name}/Takelet-2027-01-07-181502.mp4`);
+  for (const path of paths) services.fileStorage.files.set(path, await createVideoBytes(900));
+  await startApp(services);
+
+  const records = await readStoredRecords(services);
+  expect(records.posts).toMatchObject([{ videoUri: paths[0] }]);
+  expect(selectUnpostedProjects(records)).toEqual({ finished: [], drafts: [] });
+  expect(await services.fileStorage.listFiles('renders')).toEqual([]);
+});
+
+it('reattaches a post to its edit when only the posts are lost', async () => {
+  const services = createFakeServices();
+  const { videoUri } = await seedPost(services);
+  services.keyValueStore.values.delete('takelet.posts');
+  await startApp(services);
+
+  const { posts, segments } = await readStoredRows(services);
+  expect(segments).toHaveLength(1);
+  expect(posts).toMatchObject([{ videoUri, projectId: segments[0].projectId }]);
 });

@@ -1,10 +1,18 @@
 import { applyCommand } from '@/domain/commands';
+import { isFinished } from '@/domain/project-selectors';
 import { createProject, createSegment, EMPTY_EDIT } from '@/domain/record-factories';
-import type { MediaItem, Post, Records } from '@/domain/records';
+import type { MediaItem, Post, Project, Records } from '@/domain/records';
 import { readLoopDurationMs } from '@/features/overlays/import-gif';
 import { selectProfile } from '@/features/profile/profile-actions';
 import { probeAudioDurationMs, probeVideo } from '@/render/probe';
-import { DIRECTORIES, getExtension, parseVideoDate } from '@/services/file-paths';
+import { hasFile } from '@/services/file-operations';
+import {
+  DIRECTORIES,
+  getExtension,
+  getFileName,
+  getPostThumbnailPath,
+  parseVideoDate,
+} from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { writeBackup } from '@/store/backups';
 import { collectReferencedPaths } from '@/store/file-references';
@@ -17,12 +25,15 @@ const STICKER_EXTENSIONS = ['.gif', '.webp'];
 
 type RebuildServices = Pick<Services, 'fileStorage' | 'keyValueStore' | 'createId'>;
 
-/** Returns the changes that give the file at `path` a record. Rejects if it cannot be used. */
+/**
+ * Returns the changes that give the file at `path` a record; null if it needs none. Rejects if the
+ * file cannot be used.
+ */
 type RebuildRecord = (
   services: RebuildServices,
   records: Records,
   path: string,
-) => Promise<Partial<Records>>;
+) => Promise<Partial<Records> | null>;
 
 const rebuildDraft: RebuildRecord = async ({ fileStorage, createId }, { projects }, fileUri) => {
   const { durationMs: sourceDurationMs } = await probeVideo(fileStorage, fileUri);
@@ -33,21 +44,69 @@ const rebuildDraft: RebuildRecord = async ({ fileStorage, createId }, { projects
   return { projects: [...projects, createProject({ id: createId(), edit: result.edit })] };
 };
 
-const rebuildPost: RebuildRecord = async ({ fileStorage, createId }, { posts }, videoUri) => {
-  const { durationMs } = await probeVideo(fileStorage, videoUri);
+function getVideoDate(videoUri: string): string {
+  return (parseVideoDate(videoUri) ?? new Date()).toISOString();
+}
+
+/** Compares filenames, because schemaVersion 1 has a posted video in two directories. */
+function isVideoPosted({ posts }: Records, videoUri: string): boolean {
+  return posts.some((post) => getFileName(post.videoUri) === getFileName(videoUri));
+}
+
+const rebuildPost: RebuildRecord = async ({ fileStorage, createId }, records, videoUri) => {
+  if (getExtension(videoUri) !== '.mp4' || isVideoPosted(records, videoUri)) return null;
+  const thumbnailPath = getPostThumbnailPath(videoUri);
+  const hasThumbnail = await hasFile(fileStorage, thumbnailPath);
+  if (!hasThumbnail && !videoUri.startsWith(`${DIRECTORIES.posts}/`)) return null;
+  const project = records.projects.find(
+    (other) => isFinished(other) && other.outputUri === videoUri,
+  );
   const post: Post = {
     id: createId(),
-    projectId: createId(),
+    projectId: project?.id ?? createId(),
     videoUri,
-    thumbnailUri: null,
-    durationMs,
+    thumbnailUri: hasThumbnail ? thumbnailPath : null,
+    durationMs: (await probeVideo(fileStorage, videoUri)).durationMs,
     liked: false,
     likeCount: 0,
     savedToLibraryAt: null,
-    createdAt: (parseVideoDate(videoUri) ?? new Date()).toISOString(),
+    createdAt: getVideoDate(videoUri),
   };
-  return { posts: [...posts, post] };
+  return { posts: [...records.posts, post] };
 };
+
+const rebuildFinishedVideo: RebuildRecord = async (
+  { fileStorage, createId },
+  records,
+  outputUri,
+) => {
+  if (isVideoPosted(records, outputUri)) return null;
+  const project = createProject({
+    id: createId(),
+    status: 'rendered',
+    outputUri,
+    outputDurationMs: (await probeVideo(fileStorage, outputUri)).durationMs,
+    updatedAt: getVideoDate(outputUri),
+  });
+  return { projects: [...records.projects, project] };
+};
+
+/** Gives each post whose edit is gone a project without segments. */
+function addPostProjects(records: Records): Records {
+  const projectIds = new Set(records.projects.map(({ id }) => id));
+  const postProjects = records.posts
+    .filter(({ projectId }) => !projectIds.has(projectId))
+    .map((post): Project =>
+      createProject({
+        id: post.projectId,
+        status: 'rendered',
+        outputUri: post.videoUri,
+        outputDurationMs: post.durationMs,
+        updatedAt: post.createdAt,
+      }),
+    );
+  return { ...records, projects: [...records.projects, ...postProjects] };
+}
 
 const rebuildMediaItem: RebuildRecord = async (services, { mediaItems }, fileUri) => {
   const kind = STICKER_EXTENSIONS.includes(getExtension(fileUri)) ? 'gif' : 'music';
@@ -73,6 +132,8 @@ const rebuildProfile: RebuildRecord = async ({ createId }, records, avatarUri) =
 const SOURCES: { directory: string; type: RowType; rebuildRecord: RebuildRecord }[] = [
   { directory: DIRECTORIES.imports, type: 'segments', rebuildRecord: rebuildDraft },
   { directory: DIRECTORIES.posts, type: 'posts', rebuildRecord: rebuildPost },
+  { directory: DIRECTORIES.renders, type: 'posts', rebuildRecord: rebuildPost },
+  { directory: DIRECTORIES.renders, type: 'projects', rebuildRecord: rebuildFinishedVideo },
   { directory: DIRECTORIES.media, type: 'mediaItems', rebuildRecord: rebuildMediaItem },
   { directory: DIRECTORIES.avatars, type: 'profiles', rebuildRecord: rebuildProfile },
 ];
@@ -95,16 +156,17 @@ export async function rebuildRecords(
     for (const path of (await services.fileStorage.listFiles(directory)).sort()) {
       const isRecordLost = isKeyMissing || invalidContentPaths?.includes(path);
       if (!isRecordLost || referencedPaths.has(path)) continue;
-      const isRebuilt = await tryOperation(`Rebuilding the record of ${path}`, async () => {
-        records = { ...records, ...(await rebuildRecord(services, records, path)) };
+      const isUsable = await tryOperation(`Rebuilding the record of ${path}`, async () => {
+        const changes = await rebuildRecord(services, records, path);
+        records = { ...records, ...changes };
+        if (changes) rebuiltCount++;
       });
-      if (isRebuilt) rebuiltCount++;
-      else unusablePaths.push(path);
+      if (!isUsable) unusablePaths.push(path);
     }
   }
   const unprotectedPaths = unusablePaths.filter((path) => !invalidContentPaths?.includes(path));
   if (unprotectedPaths.length > 0) {
     await writeBackup(services.keyValueStore, 'files', JSON.stringify(unprotectedPaths));
   }
-  return { records, rebuiltCount };
+  return { records: addPostProjects(records), rebuiltCount };
 }

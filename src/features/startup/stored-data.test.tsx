@@ -71,7 +71,7 @@ it('keeps valid records beside an invalid one, goes on saving, and protects only
 
   expect(await readStoredRows(services)).toMatchObject({
     posts: [validPost],
-    projects: [{ voiceVolume: 30 }],
+    projects: [{ voiceVolume: 30 }, { id: validPost.projectId }],
   });
   expect(listBackups(services)).toHaveLength(1);
   expect(await services.fileStorage.listFiles('posts')).toEqual(['posts/other.mp4']);

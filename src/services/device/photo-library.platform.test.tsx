@@ -47,6 +47,15 @@ it('hands the native module a file URI, which the package root never does', asyn
   ]);
 });
 
+it('encodes a filename so that Android finds its extension', async () => {
+  resetNativeLibrary({ status: 'granted' });
+  const fileName = "Mia's 30th, 100% fun! (海) #1 & more~.mp4";
+  await devicePhotoLibrary.saveVideo(`outgoing/${fileName}`);
+  const encodedName = nativeLibrary.savedUris[0].split('/').at(-1);
+  expect(encodedName).toMatch(/^[a-zA-Z_0-9.\-()%]+$/);
+  expect(decodeURIComponent(encodedName)).toBe(fileName);
+});
+
 it.each(PERMISSION_CASES)('ends with one copy: %s', async (_, state, answers, expectedResults) => {
   resetNativeLibrary({ ...state, answers });
   const systemSettings = { openSettings: jest.fn() };

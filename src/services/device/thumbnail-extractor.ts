@@ -14,7 +14,11 @@ const SOURCE_TIMEOUT_MS = 10_000;
 /** Each player holds one of the device's few hardware decoders. */
 const enqueueTask = createSerialQueue();
 
-async function saveJpeg(source: string | VideoThumbnail, maxSize: number): Promise<string> {
+async function saveImage(
+  source: string | VideoThumbnail,
+  maxSize: number,
+  format: SaveFormat,
+): Promise<string> {
   const context = ImageManipulator.manipulate(source);
   const nativeObjects: { release(): void }[] = [context];
   try {
@@ -25,7 +29,7 @@ async function saveJpeg(source: string | VideoThumbnail, maxSize: number): Promi
       image = await context.resize(size).renderAsync();
       nativeObjects.push(image);
     }
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await image.saveAsync({ format, compress: JPEG_QUALITY })).uri;
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
   }
@@ -83,11 +87,11 @@ export const deviceThumbnailExtractor: ThumbnailExtractor = {
         );
       }
       return await createCachedFiles(deviceFileStorage, thumbnails, (thumbnail) =>
-        saveJpeg(thumbnail, maxSize),
+        saveImage(thumbnail, maxSize, SaveFormat.JPEG),
       );
     } finally {
       thumbnails.forEach((thumbnail) => thumbnail.release());
     }
   },
-  scaleImage: saveJpeg,
+  scaleImage: (cacheUri, maxSize) => saveImage(cacheUri, maxSize, SaveFormat.PNG),
 };

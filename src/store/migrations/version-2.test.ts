@@ -2,7 +2,7 @@ import {
   findProject,
   getCurrentOutputUri,
   isProjectFrozen,
-  selectDrafts,
+  selectUnpostedProjects,
 } from '@/domain/project-selectors';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { createFakeServices } from '@dev/fakes/fake-services';
@@ -50,14 +50,18 @@ it.each([
   const rows = mapRecordsToRows((await openRecordStore(services)).getState());
 
   for (const [key, { records }] of Object.entries(sample)) {
-    const expectedRows = records.map(({ renderHash, unclampedTrimEndMs, ...fields }) => fields);
+    const expectedRows = records.map(
+      ({ outputUri, renderHash, unclampedTrimEndMs, ...fields }) => fields,
+    );
     expect(rows[key.replace('takelet.', '')]).toMatchObject(expectedRows);
   }
   expect(readStoredValues(services)).toEqual(versionTwoSample);
-  expect(new Set(services.fileStorage.files.keys())).toEqual(collectReferencedPaths(sample));
+  expect(new Set(services.fileStorage.files.keys())).toEqual(
+    collectReferencedPaths(versionTwoSample),
+  );
 });
 
-it('keeps a current output, and freezes a project that equals its post after a reverted edit', async () => {
+it('keeps a posted video once, and freezes a project that equals its post after a reverted edit', async () => {
   const renderHash = VERSION_1_HASH;
   const services = createDevice(versionOneSample, {
     projects: { renderHash, updatedAt: '2027-01-07T19:00:00.000Z' },
@@ -65,8 +69,19 @@ it('keeps a current output, and freezes a project that equals its post after a r
   });
   const records = (await openRecordStore(services)).getState();
 
-  expect(getCurrentOutputUri(records.projects[0])).toBe('renders/Takelet-2027-01-07-181502.mp4');
+  expect(getCurrentOutputUri(records.projects[0])).toBe(records.posts[0].videoUri);
+  expect(await services.fileStorage.listFiles('renders')).toEqual([]);
   expect(isProjectFrozen(records, records.projects[0].id)).toBe(true);
+});
+
+it('lists a current output that is not posted as finished', async () => {
+  const services = createDevice(versionOneSample, {
+    projects: { renderHash: VERSION_1_HASH, updatedAt: '2027-01-07T19:00:00.000Z' },
+  });
+  const { finished } = selectUnpostedProjects((await openRecordStore(services)).getState());
+
+  expect(finished.map(getCurrentOutputUri)).toEqual(['renders/Takelet-2027-01-07-181502.mp4']);
+  expect(services.fileStorage.files.has(finished[0].outputUri)).toBe(true);
 });
 
 it('detaches a post from a project that was edited since', async () => {
@@ -77,9 +92,10 @@ it('detaches a post from a project that was edited since', async () => {
   });
   const records = (await openRecordStore(services)).getState();
 
-  expect(findProject(records, records.posts[0].projectId)).toBeUndefined();
+  expect(findProject(records, records.posts[0].projectId).edit.segments).toEqual([]);
+  expect(await services.fileStorage.listFiles('renders')).toEqual([]);
   expect(services.fileStorage.files.has(records.posts[0].videoUri)).toBe(true);
-  expect(selectDrafts(records).map(getCurrentOutputUri)).toEqual([null]);
+  expect(selectUnpostedProjects(records).drafts).toMatchObject([{ outputUri: null }]);
 });
 
 it('survives a kill at every storage call, and another at every call of the restart', async () => {
@@ -89,7 +105,7 @@ it('survives a kill at every storage call, and another at every call of the rest
     await openRecordStore(services);
     expect(readStoredValues(services)).toEqual(versionTwoSample);
     expect(new Set(services.fileStorage.files.keys())).toEqual(
-      collectReferencedPaths(versionOneSample),
+      collectReferencedPaths(versionTwoSample),
     );
     const distinctDevices = new Map(
       devices.map((device) => [[...device.keyValueStore.values].join(), device]),

@@ -27,7 +27,12 @@ const ADDED_SEGMENT_FIELDS = {
   // Version 1 also set it on import, where restoring it adds footage that the user never saw.
   unclampedTrimEndMs: null,
 };
-const ADDED_PROJECT_FIELDS = { name: null, coverUri: null, musicFadeOut: false };
+const ADDED_PROJECT_FIELDS = {
+  name: null,
+  coverUri: null,
+  musicFadeOut: false,
+  savedCopySize: null,
+};
 
 interface ProjectRows {
   project: Row;
@@ -70,9 +75,17 @@ function hashAsVersion2({ project, segments, overlays }: ProjectRows): string {
   });
 }
 
+/** Returns whether `post` shows the edit that its project has now. */
+function hasCurrentEdit(post: Row, project: Row, version1Hash: string): boolean {
+  const isUnedited =
+    post.renderHash === project.renderHash && String(post.createdAt) >= String(project.updatedAt);
+  return isUnedited || post.renderHash === version1Hash;
+}
+
 /**
  * Adds the fields of version 2. A project freezes if it still equals its post; a post of an
- * earlier state is detached from it. An output stays current if it was.
+ * earlier state is detached from it. An output stays current if it was. A posted video is kept
+ * once, in the post's file.
  */
 export function migrateToVersion2(rows: UnvalidatedRows): UnvalidatedRows {
   const fileNames = new Map(rows.mediaItems.map(({ fileUri, name }) => [fileUri, name]));
@@ -83,25 +96,30 @@ export function migrateToVersion2(rows: UnvalidatedRows): UnvalidatedRows {
   }));
   const segmentsByProject = groupByKey(segments, ({ projectId }) => projectId);
   const overlaysByProject = groupByKey(overlays, ({ projectId }) => projectId);
+  const postsByProject = groupByKey(rows.posts, ({ projectId }) => projectId);
 
-  const version1Hashes = new Map<unknown, string>();
+  const attachedPostIds = new Set<unknown>();
   const projects = rows.projects.map((row): Row => {
+    const project = { ...row, ...ADDED_PROJECT_FIELDS, outputDurationMs: row.totalDurationMs };
     const content = {
-      project: { ...row, ...ADDED_PROJECT_FIELDS },
+      project,
       segments: segmentsByProject.get(row.id) ?? [],
       overlays: overlaysByProject.get(row.id) ?? [],
     };
-    version1Hashes.set(row.id, hashAsVersion1(content));
-    const isOutputCurrent = row.renderHash === version1Hashes.get(row.id);
-    return { ...content.project, renderHash: isOutputCurrent ? hashAsVersion2(content) : null };
+    const version1Hash = hashAsVersion1(content);
+    const projectPosts = postsByProject.get(row.id) ?? [];
+    const post = projectPosts.find((candidate) => hasCurrentEdit(candidate, row, version1Hash));
+    if (post) {
+      attachedPostIds.add(post.id);
+      const renderHash = hashAsVersion2(content);
+      return { ...project, status: 'rendered', outputUri: post.videoUri, renderHash };
+    }
+    if (row.renderHash === version1Hash) return { ...project, renderHash: hashAsVersion2(content) };
+    const isOutputPosted = projectPosts.some(({ renderHash }) => renderHash === row.renderHash);
+    return { ...project, outputUri: isOutputPosted ? null : row.outputUri, renderHash: null };
   });
-  const storedProjects = new Map(rows.projects.map((row) => [row.id, row]));
-  const posts = rows.posts.map(({ renderHash, ...post }): Row => {
-    const project = storedProjects.get(post.projectId);
-    const isUnedited =
-      renderHash === project?.renderHash && String(post.createdAt) >= String(project?.updatedAt);
-    const hasEdit = isUnedited || renderHash === version1Hashes.get(post.projectId);
-    return hasEdit ? post : { ...post, projectId: post.id };
-  });
+  const posts = rows.posts.map(({ renderHash, ...post }): Row =>
+    attachedPostIds.has(post.id) ? post : { ...post, projectId: post.id },
+  );
   return { ...rows, segments, overlays, projects, posts };
 }

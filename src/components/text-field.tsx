@@ -1,31 +1,35 @@
 import { type ReactElement, useEffect } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
 import { RADII, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { countCharacters } from '@/utils/text';
 
-import type { ProfileFields } from './profile-schema';
+import { AppText } from './app-text';
 
-interface TextFieldProps extends TextInputProps {
-  control: Control<ProfileFields>;
-  name: 'displayName' | 'bio';
+interface TextFieldProps<Fields extends FieldValues> extends TextInputProps {
+  control: Control<Fields>;
+  name: FieldPathByValue<Fields, string>;
   label: string;
   /** Shown by the counter. `maxLength` is not used, because it can cut an emoji in half. */
   maxCharacterCount: number;
 }
 
 /** A labelled input with its counter and error. `onLayout` reports the bounds of all three. */
-export function TextField({
+export function TextField<Fields extends FieldValues>({
   control,
   name,
   label,
   maxCharacterCount,
   onLayout,
   ...inputProps
-}: TextFieldProps): ReactElement {
+}: TextFieldProps<Fields>): ReactElement {
   const palette = usePalette();
   const {
     field: { ref, value, onChange, onBlur },
