@@ -9,14 +9,16 @@ const CHECKED_AUDIO_MS = 1000;
 /** Decodes real data, because `isConfigSupported` accepts streams that a decoder then rejects. */
 export async function checkDecoders({
   fileId,
-  hasVideo,
-  hasAudio,
+  trackType,
+  startMs,
 }: MethodParams<EngineMethods, 'checkDecoders'>): Promise<void> {
-  if (hasAudio) await decodeAudioRange(fileId, 0, CHECKED_AUDIO_MS);
-  if (!hasVideo) return;
-  const reader = new FrameReader(fileId, 0, Infinity);
+  if (trackType === 'audio') {
+    await decodeAudioRange(fileId, startMs, startMs + CHECKED_AUDIO_MS);
+    return;
+  }
+  const reader = new FrameReader(fileId, startMs, Infinity);
   try {
-    await reader.getFrame(0);
+    await reader.getFrame(startMs);
   } finally {
     reader.close();
   }

@@ -1,6 +1,8 @@
 import type { InputVideoTrack } from 'mediabunny';
 
 import { readInput, requireVideoTrack } from '@/render/media-input';
+import { probeVideo } from '@/render/probe';
+import { getOriginMs, locateFrame } from '@/render/source-timeline';
 import { createCachedFiles } from '@/services/cached-files';
 import type { ThumbnailExtractor } from '@/services/media';
 import type { FileStorage } from '@/services/storage';
@@ -42,12 +44,13 @@ async function extractFrame(
 
 export function createBrowserThumbnailExtractor(fileStorage: FileStorage): ThumbnailExtractor {
   return {
-    extractFrames: (videoPath, timesMs, maxSize) =>
+    extractFrames: (videoPath, timesMs, maxSize, timeOrigin) =>
       readInput(fileStorage, videoPath, async (input) => {
         const track = await requireVideoTrack(input, videoPath);
-        const originSeconds = Math.max(0, await track.getFirstTimestamp());
+        const source = await probeVideo(fileStorage, videoPath);
+        const originMs = getOriginMs(source, timeOrigin);
         return createCachedFiles(fileStorage, timesMs, (timeMs) =>
-          extractFrame(track, originSeconds + timeMs / 1000, maxSize),
+          extractFrame(track, locateFrame(source, originMs + timeMs).trackTimeMs / 1000, maxSize),
         );
       }),
     async scaleImage(cacheUri, maxSize) {

@@ -18,7 +18,7 @@ import { clampOverlays } from '@/domain/overlay-mapping';
 import { createOverlay, createSegment, EMPTY_EDIT } from '@/domain/record-factories';
 import { resolveSpeed } from '@/domain/speeds';
 import { fitSegment, getEffectiveMs, sumEffectiveMs } from '@/domain/timeline';
-import { inspectImportedVideo } from '@/render/inspect-import';
+import { inspectImportedMusic, inspectImportedVideo } from '@/render/inspect-import';
 import type { Services } from '@/services/services';
 import { ROW_SCHEMAS } from '@/store/row-schemas';
 
@@ -69,7 +69,13 @@ export async function loadEdit(
   const segments: Segment[] = [];
   for (const [index, fields] of input.segments.entries()) {
     const fileUri = path.resolve(baseDirectory, fields.fileUri);
-    const { durationMs } = await inspectImportedVideo(fileStorage, engineClient, fileUri);
+    const { durationMs, truncationError, audioError } = await inspectImportedVideo(
+      fileStorage,
+      engineClient,
+      fileUri,
+    );
+    if (truncationError) throw truncationError;
+    if (audioError && !fields.isAudioOmitted && fields.volume !== 0) throw audioError;
     const trimEndMs = Math.min(fields.trimEndMs ?? durationMs, durationMs);
     if (fields.trimStartMs !== undefined && fields.trimStartMs >= trimEndMs) {
       throw new RangeError(
@@ -100,6 +106,10 @@ export async function loadEdit(
     if (segment) segments.push(segment);
   }
 
+  const musicUri = audio.musicUri && path.resolve(baseDirectory, audio.musicUri);
+  if (musicUri && audio.musicVolume > 0)
+    await inspectImportedMusic(fileStorage, engineClient, musicUri);
+
   const totalDurationMs = sumEffectiveMs(segments);
   const overlays = (input.overlays ?? []).map((fields, index) =>
     createOverlay({
@@ -126,6 +136,6 @@ export async function loadEdit(
       totalDurationMs,
     ),
     effects,
-    audio: { ...audio, musicUri: audio.musicUri && path.resolve(baseDirectory, audio.musicUri) },
+    audio: { ...audio, musicUri },
   };
 }

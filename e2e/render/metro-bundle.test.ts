@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
+import { deserializeAudioPackets } from '@/pipeline/audio-packets';
 import { generateMedia } from '@dev/node/ffmpeg';
 
 import { generateSegment, generateTone } from '../support/generate-media';
@@ -47,7 +48,8 @@ test('the Metro bundle probes and remuxes in a Hermes-like context', () => {
   expect(decodeFrames(outputPath).map(readFrameIndex)).toEqual(
     Array.from({ length: 120 }, (_, index) => index % 60),
   );
-  writeFileSync(extractPath, result.musicExtractBase64, 'base64');
+  const packets = deserializeAudioPackets(Buffer.from(result.musicExtractBase64, 'base64'));
+  writeFileSync(extractPath, Buffer.concat(packets.map(({ data }) => data)));
   expect(measureToneAmplitude(sliceSamples(decodeAudio(extractPath), 200, 500), 1000)).toBeCloseTo(
     0.25,
     1,

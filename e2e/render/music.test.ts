@@ -54,6 +54,64 @@ test('the voice plays at voiceVolume without music', async ({ renderer }) => {
   expect(measureToneAmplitude(sliceSamples(samples, 500, 1500), VOICE_HZ)).toBeCloseTo(0.1, 2);
 });
 
+test('musicFadeOut fades the music over the last 2 s, and leaves the voice', async ({
+  renderer,
+}) => {
+  const project = { musicUri: generateTone({ seconds: 6 }), musicVolume: 100, musicFadeOut: true };
+  const samples = await renderMix(renderer, project, { seconds: 5 });
+  for (const [centerMs, musicAmplitude] of [
+    [2900, 0.25],
+    [4000, 0.125],
+    [4940, 0],
+  ]) {
+    const window = sliceSamples(samples, centerMs - 50, centerMs + 50);
+    expect(measureToneAmplitude(window, MUSIC_HZ)).toBeCloseTo(musicAmplitude, 2);
+    expect(measureToneAmplitude(window, VOICE_HZ)).toBeCloseTo(0.25, 2);
+  }
+});
+
+test('each segment plays at its own volume times voiceVolume', async ({ renderer }) => {
+  const fileUri = generateSegment({ seconds: 0.5, size: '72x128', toneHz: VOICE_HZ });
+  for (const [voiceVolume, volumes] of [
+    [50, [100, 40]],
+    [100, [100, 0, 100]],
+  ]) {
+    const { outputPath } = await renderer.renderProject({
+      project: { voiceVolume },
+      segments: volumes.map((volume) => ({ fileUri, volume })),
+    });
+    const samples = decodeAudio(outputPath);
+    volumes.forEach((volume, index) => {
+      const window = sliceSamples(samples, 500 * index + 50, 500 * index + 450);
+      expect(measureToneAmplitude(window, VOICE_HZ)).toBeCloseTo(
+        (0.25 * volume * voiceVolume) / 100 ** 2,
+        2,
+      );
+    });
+  }
+});
+
+for (const voiceVolume of [100, 90]) {
+  test(`removed middles do not click at voiceVolume ${voiceVolume}`, async ({ renderer }) => {
+    const fileUri = generateSegment({ seconds: 4, size: '72x128', toneHz: 220.25 });
+    const trimRanges = [
+      [0, 517],
+      [700, 1233],
+      [1233, 1801],
+      [1834, 2401],
+      [3100, 3666],
+    ];
+    const { outputPath } = await renderer.renderProject({
+      project: { voiceVolume },
+      segments: trimRanges.map(([trimStartMs, trimEndMs]) => ({ fileUri, trimStartMs, trimEndMs })),
+    });
+    const samples = decodeAudio(outputPath);
+    expect(measureLargestStep(sliceSamples(samples, 100, 2700))).toBeLessThan(0.01);
+    // The cut at 1050 ms removes nothing, so it has no fade either.
+    expect(measureRms(sliceSamples(samples, 1045.5, 1054.5))).toBeCloseTo(0.00177 * voiceVolume, 2);
+  });
+}
+
 for (const extension of ['.mp3', '.m4a', '.aac', '.wav', '.flac', '.ogg', '.opus']) {
   test(`plays ${extension} music from an offset @webkit`, async ({ renderer }) => {
     const musicUri = generateMedia(

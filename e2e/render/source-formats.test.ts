@@ -240,6 +240,15 @@ test.describe('names the file and the cause of a refusal', () => {
     'truncated WebM': ['fileDamaged', () => generateTruncated(VP8_ARGS, '.webm')],
     'audio only': ['noVideoTrack', () => generateTone({ extension: '.mp4' })],
     'MPEG-4 Part 2 video': ['unsupportedCodec', () => generateSource(['-c:v', 'mpeg4'])],
+    'more pixels than 4K': [
+      'resolutionTooHigh',
+      () =>
+        generateSegment({
+          seconds: 1,
+          video: 'color=s=4112x3072:r=1',
+          outputArgs: ['-preset', 'ultrafast'],
+        }),
+    ],
     'ALAC audio': ['unsupportedCodec', () => generateSource(['-c:a', 'alac'], '.mov')],
   };
   for (const [name, [code, generateFile]] of Object.entries(refusals)) {

@@ -44,7 +44,7 @@ export function measurePitchRatio(source, output, speedFactor) {
   const ratios = [];
   for (let center = 4800; center < source.length - 4800; center += 1200) {
     const sourceHz = estimateFramePitchHz(source, center - 600);
-    const outputHz = estimateFramePitchHz(output, center / speedFactor - 600);
+    const outputHz = estimateFramePitchHz(output, Math.round(center / speedFactor) - 600);
     if (sourceHz && outputHz) ratios.push(outputHz / sourceHz);
   }
   if (ratios.length < 20)

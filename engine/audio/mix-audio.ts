@@ -5,10 +5,12 @@ import type { AudioPlan, AudioSegment } from '@/pipeline/plan';
 import { decodeAudioRange } from './decode-audio';
 import { limitPeaks } from './limiter';
 import {
+  addPcm,
   copyPcm,
   countSamples,
   createSilence,
   fadeEdges,
+  fadeEnd,
   getPcmRange,
   scalePcm,
   type StereoPcm,
@@ -19,6 +21,10 @@ const CONCURRENT_DECODE_COUNT = 4;
 const VOICE_CEILING = 0.99;
 /** Leaves headroom for the overshoot that AAC encoding adds to a dense mix. */
 const MIX_CEILING = 0.8;
+/** How far the time stretcher reads outside a segment at the highest speed. */
+const STRETCH_MARGIN_MS = 60;
+/** In a video shorter than twice this, the fade takes the second half. */
+const MUSIC_FADE_OUT_MS = 2000;
 
 /** Caches the latest successful result of `computeValue`, keyed by its JSON arguments. */
 function memoizeLatest<Arguments extends unknown[], T>(
@@ -38,19 +44,21 @@ function memoizeLatest<Arguments extends unknown[], T>(
 }
 
 export async function writeSegmentAudio(segment: AudioSegment, track: StereoPcm): Promise<void> {
+  const marginMs = segment.speedFactor === 1 ? 0 : STRETCH_MARGIN_MS;
   const decoded = await decodeAudioRange(
     segment.fileId,
-    segment.sourceStartMs,
-    segment.sourceEndMs,
+    segment.sourceStartMs - marginMs,
+    segment.sourceEndMs + marginMs,
   );
   if (!decoded) return;
+  const startIndex = decoded.startIndex + countSamples(marginMs);
   const target = getPcmRange(
     track,
     countSamples(segment.outputStartMs),
     countSamples(segment.outputEndMs),
   );
-  if (segment.speedFactor === 1) copyPcm(decoded.pcm, target, -decoded.startIndex);
-  else stretchAudio(decoded.pcm, decoded.startIndex, segment.speedFactor, target);
+  if (segment.speedFactor === 1) copyPcm(decoded.pcm, target, -startIndex);
+  else stretchAudio(decoded.pcm, startIndex, segment.speedFactor, target);
   fadeEdges(target);
   if (segment.gain !== 1) scalePcm(target, segment.gain);
 }
@@ -71,8 +79,10 @@ async function decodeMusic(
 ): Promise<StereoPcm> {
   const decoded = await decodeAudioRange(fileId, startMs, startMs + durationMs);
   if (!decoded) return createSilence(0);
-  const startIndex = Math.max(0, decoded.startIndex);
-  return getPcmRange(decoded.pcm, startIndex, startIndex + countSamples(durationMs));
+  if (decoded.startIndex === 0) return decoded.pcm;
+  const pcm = createSilence(decoded.pcm[0].length - decoded.startIndex);
+  copyPcm(decoded.pcm, pcm, -decoded.startIndex);
+  return pcm;
 }
 
 /** Plays from `offsetMs` to the end of the file, and then loops the whole file. */
@@ -93,13 +103,6 @@ const buildMusicTrack = memoizeLatest(
   },
 );
 
-function addTrack(source: StereoPcm, gain: number, mix: StereoPcm): void {
-  source.forEach((input, channelIndex) => {
-    const output = mix[channelIndex];
-    for (let index = 0; index < output.length; index++) output[index] += gain * input[index];
-  });
-}
-
 /** Returns the finished sound of `plan`. The preview plays it and the export encodes it. */
 export const mixAudio = memoizeLatest(
   async ({ segments, durationMs, voiceGain, music }: AudioPlan): Promise<StereoPcm> => {
@@ -108,8 +111,9 @@ export const mixAudio = memoizeLatest(
       music && buildMusicTrack(music.fileId, music.offsetMs, durationMs),
     ]);
     const mix = createSilence(countSamples(durationMs));
-    if (voiceTrack) addTrack(voiceTrack, voiceGain, mix);
-    if (music && musicTrack) addTrack(musicTrack, music.gain, mix);
+    if (music && musicTrack) addPcm(musicTrack, mix, 0, music.gain);
+    if (music?.fadesOut) fadeEnd(mix, countSamples(Math.min(MUSIC_FADE_OUT_MS, durationMs / 2)));
+    if (voiceTrack) addPcm(voiceTrack, mix, 0, voiceGain);
     limitPeaks(mix, music ? MIX_CEILING : VOICE_CEILING);
     return mix;
   },

@@ -1,4 +1,4 @@
-import { copyPcm, createSilence, type StereoPcm } from './pcm';
+import { copyPcm, createSilence, getFadeGain, type StereoPcm } from './pcm';
 
 /** 12 ms. Consecutive grains overlap by one hop. */
 const HOP_LENGTH = 576;
@@ -7,9 +7,8 @@ const SEARCH_RADIUS = 360;
 const DECIMATION_FACTOR = 6;
 const PADDING_LENGTH = 4 * HOP_LENGTH;
 
-const FADE_IN_GAINS = Float32Array.from(
-  { length: HOP_LENGTH },
-  (_, index) => 0.5 - 0.5 * Math.cos((Math.PI * index) / HOP_LENGTH),
+const FADE_IN_GAINS = Float32Array.from({ length: HOP_LENGTH }, (_, index) =>
+  getFadeGain(index / HOP_LENGTH),
 );
 
 /** Returns the start, within `radius` of `center`, of the window most like the reference window. */

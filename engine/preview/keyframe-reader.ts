@@ -2,6 +2,7 @@ import { EncodedPacketSink, type Input, type VideoSample, VideoSampleSink } from
 
 import { type SegmentTiming, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 import { classifyErrors } from '@/pipeline/render-error';
+import { findVideoTrack } from '@/pipeline/tracks';
 
 import { openVideoInput } from '../bridge-files';
 
@@ -19,7 +20,7 @@ export class KeyframeReader {
     if (this.file?.fileId !== fileId) this.close();
     const { input } = (this.file ??= { fileId, input: openVideoInput(fileId) });
     return classifyErrors('fileDamaged', fileId, async () => {
-      const track = await input.getPrimaryVideoTrack();
+      const track = await findVideoTrack(input);
       if (!track) return null;
       const seconds = (sourceTimeMs + TIMESTAMP_TOLERANCE_MS) / 1000;
       const packet = await new EncodedPacketSink(track).getKeyPacket(seconds, {

@@ -6,6 +6,7 @@ import {
   createCancellationError,
   RenderError,
 } from '@/pipeline/render-error';
+import { findVideoTrack } from '@/pipeline/tracks';
 
 import { openVideoInput } from '../bridge-files';
 import { decodeSamples } from './decode-samples';
@@ -88,7 +89,7 @@ export class FrameReader {
   }
 
   private async getTrack(): Promise<InputVideoTrack> {
-    const track = await this.input.getPrimaryVideoTrack();
+    const track = await findVideoTrack(this.input);
     if (!track) throw new RenderError('noVideoTrack', 'The file has no video track', this.fileId);
     return track;
   }

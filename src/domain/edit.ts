@@ -30,6 +30,8 @@ export const segmentSchema = z.object({
   /** Whether frames that the source lacks at this speed are computed. */
   interpolation: z.boolean(),
   volume: volumeSchema,
+  /** The file was imported without its sound, which does not decode. `volume` has no effect. */
+  isAudioOmitted: z.boolean(),
   blur: z.boolean(),
   vignette: z.boolean(),
   /** The whole picture on black, a part that fills the frame, or the whole picture on its blur. */
@@ -55,6 +57,7 @@ export const appearanceSchema = z.omit(segmentSchema, {
   speed: true,
   interpolation: true,
   volume: true,
+  isAudioOmitted: true,
 });
 
 export const overlaySchema = z.object({

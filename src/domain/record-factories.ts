@@ -63,6 +63,7 @@ export function createSegment(
     speed: 1,
     interpolation: true,
     volume: MAX_VOLUME,
+    isAudioOmitted: false,
     ...DEFAULT_APPEARANCE,
     ...fields,
   };

@@ -15,7 +15,10 @@ export const HD_SIZE = { width: 720, height: 1280 } as const;
 /** Absorbs the rounding of trim points and container timestamps to whole milliseconds. */
 export const TIMESTAMP_TOLERANCE_MS = 1;
 
-/** Source times are on the file's own clock; output times are after trim and speed. */
+/**
+ * Source times are packet timestamps for video, and playback times, after the file's edit list, for
+ * audio. Output times are after trim and speed.
+ */
 const segmentTimingSchema = z.object({
   fileId: z.string(),
   sourceStartMs: z.number(),
@@ -52,7 +55,7 @@ export const videoPlanSchema = z.object({
 
 export const audioPlanSchema = z.object({
   durationMs: z.number(),
-  /** Only the segments that have an audio track. */
+  /** Only the segments that are audible. */
   segments: z.array(audioSegmentSchema),
   voiceGain: z.number(),
   music: z.nullable(

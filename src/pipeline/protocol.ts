@@ -1,3 +1,4 @@
+import type { AudioCodec } from 'mediabunny';
 import * as z from 'zod/mini';
 
 import { effectSelectionSchema } from '@/domain/edit';
@@ -12,8 +13,28 @@ const fileSchema = z.object({ fileId: z.string() });
 const bytesSchema = z.object({ base64: z.string() });
 /** An overlay's unrotated box at scale 1. Both fields are fractions of the output width. */
 const overlaySizeSchema = z.object({ width: z.number(), height: z.number() });
-/** A gapless range of audio, on the source's clock. */
+/** An edit list entry: between two playback times, a track plays from `trackStartMs` at `rate`. */
+const trackRangeSchema = z.object({
+  startMs: z.number(),
+  endMs: z.number(),
+  trackStartMs: z.number(),
+  rate: z.number(),
+});
+/** A gapless range of audio, in track time. */
 const audioRunSchema = z.object({ startMs: z.number(), durationMs: z.number() });
+/** The packets of one track around one `range`, which decode to its `runs` end to end. */
+const audioPartSchema = z.object({
+  format: z.object({
+    codec: z.custom<AudioCodec>(),
+    codecString: z.string(),
+    channelCount: z.int(),
+    sampleRate: z.number(),
+    descriptionBase64: z.nullable(z.string()),
+  }),
+  range: trackRangeSchema,
+  runs: z.array(audioRunSchema),
+  packetCount: z.int(),
+});
 
 export const errorSchema = z.object({
   code: z.enum(RENDER_ERROR_CODES),
@@ -23,9 +44,9 @@ export const errorSchema = z.object({
 
 /** Methods that the app calls on the engine. */
 export const ENGINE_METHODS = {
-  /** Decodes the start of each listed track, and fails with the cause if it cannot. */
+  /** Decodes the video or the sound at `startMs`, and fails with the cause if it cannot. */
   checkDecoders: {
-    params: z.extend(fileSchema, { hasVideo: z.boolean(), hasAudio: z.boolean() }),
+    params: z.extend(fileSchema, { trackType: z.enum(['video', 'audio']), startMs: z.number() }),
     result: emptySchema,
   },
   /** Writes a video-only MP4 through `writeOutput`. */
@@ -90,10 +111,10 @@ export const APP_METHODS = {
     params: z.object({ type: z.enum(['sticker', 'emoji']), id: z.string() }),
     result: z.object({ svg: z.string() }),
   },
-  /** Returns an audio-only file that covers the range; null when the range has no audio. */
+  /** Returns the `parts` that play between two playback times, and their serialized packets. */
   extractAudio: {
     params: z.extend(fileSchema, { startMs: z.number(), endMs: z.number() }),
-    result: z.nullable(z.extend(bytesSchema, { runs: z.array(audioRunSchema) })),
+    result: z.extend(bytesSchema, { parts: z.array(audioPartSchema) }),
   },
   writeOutput: {
     params: z.extend(bytesSchema, { outputId: z.int(), position: z.int() }),
@@ -101,6 +122,8 @@ export const APP_METHODS = {
   },
 };
 
+export type TrackRange = z.infer<typeof trackRangeSchema>;
+export type AudioPart = z.infer<typeof audioPartSchema>;
 export type AudioRun = z.infer<typeof audioRunSchema>;
 export type OverlaySize = z.infer<typeof overlaySizeSchema>;
 export type EngineMethods = typeof ENGINE_METHODS;

@@ -8,6 +8,7 @@ export const RENDER_ERROR_CODES = [
   'noVideoTrack',
   'noAudioTrack',
   'unsupportedCodec',
+  'resolutionTooHigh',
   // The engine
   'engineUnsupported',
   'engineFailed',

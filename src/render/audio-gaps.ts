@@ -1,5 +1,6 @@
 import type { AudioCodec, EncodedPacket } from 'mediabunny';
 
+import type { AudioPacket } from '@/pipeline/audio-packets';
 import { AAC_FRAME_SAMPLE_COUNT } from '@/pipeline/plan';
 import type { AudioRun } from '@/pipeline/protocol';
 
@@ -11,12 +12,6 @@ const OPUS_FRAME_DURATIONS_MS = [
   ...new Array<number[]>(2).fill([10, 20]),
   ...new Array<number[]>(4).fill([2.5, 5, 10, 20]),
 ].flat();
-
-/** Packets that follow one another without a gap. */
-interface PacketRun extends AudioRun {
-  /** Timestamps start at 0 in the first run, and exclude the gaps. */
-  packets: EncodedPacket[];
-}
 
 function getOpusDurationMs({ data }: EncodedPacket): number {
   const frameCount = [1, 2, 2, data[1] & 0x3f][data[0] & 0b11];
@@ -41,12 +36,12 @@ function listDecodedDurationsMs(
   return intervalsMs.fill(medianMs > 1.5 * frameMs ? 2 * frameMs : frameMs);
 }
 
-/** Splits `packets`, which must not be empty, wherever the recorder dropped sound. */
+/** Splits the time of `packets`, which must not be empty, wherever the recorder dropped sound. */
 export function splitAtGaps(
   packets: readonly EncodedPacket[],
   codec: AudioCodec,
   sampleRate: number,
-): PacketRun[] {
+): { packets: AudioPacket[]; runs: AudioRun[] } {
   const durationsMs = listDecodedDurationsMs(packets, codec, sampleRate);
   const gaplessTimesMs = [packets[0].timestamp * 1000];
   durationsMs.forEach((durationMs, index) =>
@@ -57,21 +52,20 @@ export function splitAtGaps(
   for (let index = packets.length - 2; index >= 0; index--)
     delaysMs[index] = Math.min(delaysMs[index], delaysMs[index + 1]);
 
-  let run: PacketRun = { packets: [], startMs: packets[0].timestamp * 1000, durationMs: 0 };
+  let run: AudioRun = { startMs: packets[0].timestamp * 1000, durationMs: 0 };
   let runDelayMs = 0;
   const runs = [run];
-  packets.forEach((packet, index) => {
+  const timedPackets = packets.map((packet, index) => {
     if (delaysMs[index] - runDelayMs >= MIN_GAP_MS) {
       runDelayMs = delaysMs[index];
-      run = { packets: [], startMs: gaplessTimesMs[index] + runDelayMs, durationMs: 0 };
+      run = { startMs: gaplessTimesMs[index] + runDelayMs, durationMs: 0 };
       runs.push(run);
     }
     // The last packet of a track is shortened to exclude the encoder's padding.
     const maxDurationMs = index === packets.length - 1 ? packet.duration * 1000 : Infinity;
     const durationMs = Math.min(durationsMs[index], maxDurationMs);
-    const timestamp = (gaplessTimesMs[index] - gaplessTimesMs[0]) / 1000;
-    run.packets.push(packet.clone({ timestamp, duration: durationMs / 1000 }));
     run.durationMs += durationMs;
+    return { data: packet.data, durationMs };
   });
-  return runs;
+  return { packets: timedPackets, runs };
 }

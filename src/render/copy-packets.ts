@@ -5,6 +5,7 @@ import {
   type SegmentTiming,
   TIMESTAMP_TOLERANCE_MS,
 } from '@/pipeline/plan';
+import { findVideoTrack } from '@/pipeline/tracks';
 
 import { findAudioTrack } from './media-input';
 
@@ -21,7 +22,7 @@ export function isAfterSegmentEnd(packet: EncodedPacket, segment: SegmentTiming)
 
 /** Yields the video packets of `segment` in decode order, with output timestamps. */
 export async function* copyVideoPackets(input: Input, segment: SegmentTiming): PacketStream {
-  const track = await input.getPrimaryVideoTrack();
+  const track = await findVideoTrack(input);
   const sink = track && new EncodedPacketSink(track);
   let packet = await sink?.getPacket(getSegmentStartSeconds(segment));
   if (!sink || !packet)

@@ -16,6 +16,7 @@ import type { FileStorage } from '@/services/storage';
 
 import { CONCURRENT_READ_COUNT } from './media-input';
 import { probeVideo, type VideoSourceInfo } from './probe';
+import { getOriginMs, mapToVideoTrack } from './source-timeline';
 import { createYieldPoint } from './yield-point';
 
 const fileIds = new Map<string, string>();
@@ -94,17 +95,22 @@ export function createRenderPlan(edit: Edit, sources: SourceTable): RenderPlan {
   const audioSegments: AudioSegment[] = [];
   segments.forEach((segment, index) => {
     const source = getSource(sources, segment.fileUri);
+    const originMs = getOriginMs(source, segment.timeOrigin);
     const timing: SegmentTiming = {
       fileId: registerFile(segment.fileUri),
-      sourceStartMs: source.originMs + segment.trimStartMs,
-      sourceEndMs: source.originMs + segment.trimEndMs,
+      sourceStartMs: originMs + segment.trimStartMs,
+      sourceEndMs: originMs + segment.trimEndMs,
       outputStartMs: startTimesMs[index],
       outputEndMs: startTimesMs[index] + getEffectiveMs(segment),
       speedFactor: segment.speed,
     };
-    const { interpolation } = segment;
-    videoSegments.push({ ...timing, interpolation, appearance: appearanceSchema.parse(segment) });
-    if (source.audio) audioSegments.push({ ...timing, gain: segment.volume / MAX_VOLUME });
+    const appearance = appearanceSchema.parse(segment);
+    for (const { isHeld, ...piece } of mapToVideoTrack(source, timing)) {
+      videoSegments.push({ ...piece, interpolation: segment.interpolation && !isHeld, appearance });
+    }
+    if (source.audio && !segment.isAudioOmitted && segment.volume > 0) {
+      audioSegments.push({ ...timing, gain: segment.volume / MAX_VOLUME });
+    }
   });
   const exceedsHd = [...sources.values()].some(
     ({ width, height }) => width > HD_SIZE.width || height > HD_SIZE.height,

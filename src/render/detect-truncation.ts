@@ -1,51 +1,106 @@
-import type { FileReader, FileStorage } from '@/services/storage';
+import { type Input, IsobmffInputFormat, MatroskaInputFormat } from 'mediabunny';
 
-const EBML_ID = 0x1a45dfa3;
-const EBML_ID_BYTE_COUNT = 4;
-const MDAT_BOX_TYPE = 0x6d646174;
-const BOX_HEADER_BYTE_COUNT = 8;
-const LARGE_BOX_HEADER_BYTE_COUNT = 16;
+import type { ByteReader } from './media-input';
+import { readFileBoxes } from './mp4-boxes';
+import { readTrackHeaders } from './track-headers';
+import type { YieldPoint } from './yield-point';
 
-function readHeader(reader: FileReader, offset: number): Promise<Uint8Array> {
-  return reader.readBytes(offset, Math.min(reader.byteCount, offset + LARGE_BOX_HEADER_BYTE_COUNT));
-}
+const SEGMENT_ID = 0x18538067;
+const CLUSTER_ID = 0x1f43b675;
+const MAX_ID_BYTE_COUNT = 4;
+const MAX_SIZE_BYTE_COUNT = 8;
+/** Holds the headers of several blocks. */
+const READ_BYTE_COUNT = 16 * 1024;
+/** The header's duration includes the last frame, whose own duration is often not stored. */
+const DURATION_TOLERANCE_SECONDS = 0.1;
 
 function parseUnsigned(bytes: Uint8Array, initialValue = 0): number {
   return bytes.reduce((value, byte) => value * 256 + byte, initialValue);
 }
 
-/** Returns the end offset of the EBML element at `offset`; 0 when its size is unknown. */
-async function findElementEnd(reader: FileReader, offset: number): Promise<number> {
-  const bytes = (await readHeader(reader, offset)).subarray(EBML_ID_BYTE_COUNT);
-  const sizeByteCount = Math.clz32(bytes[0]) - 23;
-  const size = parseUnsigned(bytes.subarray(1, sizeByteCount), bytes[0] & (0xff >> sizeByteCount));
-  const isUnknown = size >= 2 ** (7 * sizeByteCount) - 1;
-  return isUnknown ? 0 : offset + EBML_ID_BYTE_COUNT + sizeByteCount + size;
+/** Parses the header of the EBML element that starts `bytes`. Returns null if it is invalid. */
+function parseElement(
+  bytes: Uint8Array,
+): { id: number; headerByteCount: number; contentByteCount: number | null } | null {
+  const idByteCount = Math.clz32(bytes[0]) - 23;
+  const sizeByteCount = Math.clz32(bytes[idByteCount]) - 23;
+  if (idByteCount > MAX_ID_BYTE_COUNT || sizeByteCount > MAX_SIZE_BYTE_COUNT) return null;
+  const headerByteCount = idByteCount + sizeByteCount;
+  const size = parseUnsigned(
+    bytes.subarray(idByteCount + 1, headerByteCount),
+    bytes[idByteCount] & (0xff >> sizeByteCount),
+  );
+  return {
+    id: parseUnsigned(bytes.subarray(0, idByteCount)),
+    headerByteCount,
+    // All ones means that the size is unknown, as in a live recording.
+    contentByteCount: size >= 2 ** (7 * sizeByteCount) - 1 ? null : size,
+  };
 }
 
-/** Returns the end offset of the WebM segment or of the first `mdat` box; 0 when it is unknown. */
-async function findMediaDataEnd(reader: FileReader): Promise<number> {
-  for (let offset = 0; offset < reader.byteCount;) {
-    const header = await readHeader(reader, offset);
-    const firstWord = parseUnsigned(header.subarray(0, 4));
-    if (firstWord === EBML_ID) return findElementEnd(reader, await findElementEnd(reader, offset));
-    const boxByteCount = firstWord === 1 ? parseUnsigned(header.subarray(8)) : firstWord;
-    if (boxByteCount < BOX_HEADER_BYTE_COUNT) break;
-    offset += boxByteCount;
-    if (parseUnsigned(header.subarray(4, 8)) === MDAT_BOX_TYPE) return offset;
+/** Follows the elements of a WebM or Matroska file, down to its blocks. */
+async function scanElements(
+  reader: ByteReader,
+  yieldIfDue: YieldPoint,
+): Promise<'complete' | 'truncated' | 'invalid'> {
+  const { byteCount } = reader;
+  let segmentEndOffset = byteCount;
+  let bytes: Uint8Array = new Uint8Array();
+  let offset = 0;
+  while (offset < Math.min(segmentEndOffset, byteCount)) {
+    if (bytes.length < MAX_ID_BYTE_COUNT + MAX_SIZE_BYTE_COUNT) {
+      await yieldIfDue();
+      bytes = await reader.readBytes(offset, Math.min(offset + READ_BYTE_COUNT, byteCount));
+    }
+    const element = parseElement(bytes);
+    if (!element) return bytes.length > MAX_ID_BYTE_COUNT ? 'invalid' : 'truncated';
+    const { id, headerByteCount, contentByteCount } = element;
+    if (id === SEGMENT_ID && contentByteCount !== null) {
+      segmentEndOffset = offset + headerByteCount + contentByteCount;
+    }
+    const isEntered = id === SEGMENT_ID || id === CLUSTER_ID;
+    const skippedByteCount = headerByteCount + (isEntered ? 0 : (contentByteCount ?? 0));
+    offset += skippedByteCount;
+    bytes = bytes.subarray(skippedByteCount);
   }
-  return 0;
+  return Math.max(offset, segmentEndOffset) > byteCount ? 'truncated' : 'complete';
+}
+
+/** Tells whether the fragments of an MP4 file, if it has any, stop short of a whole `mdat` box. */
+async function hasBrokenFragment(reader: ByteReader, yieldIfDue: YieldPoint): Promise<boolean> {
+  let isFragmented = false;
+  let isBroken = false;
+  for await (const { type, endOffset } of readFileBoxes(reader)) {
+    await yieldIfDue();
+    // The fragment index follows the last fragment.
+    if (type === 'mfra') return false;
+    isFragmented ||= type === 'moof';
+    isBroken = type === 'moof' || endOffset !== reader.byteCount;
+  }
+  return isFragmented && isBroken;
 }
 
 /**
- * Tells whether an MP4, MOV or WebM file ends before the media data that it declares. The demuxer
- * presents such a file as a shorter one, and header durations are too unreliable to compare.
+ * Tells whether an MP4, MOV or WebM file lacks samples that it declares. The demuxer presents such
+ * a file as a shorter one.
  */
-export async function isFileTruncated(fileStorage: FileStorage, path: string): Promise<boolean> {
-  const reader = await fileStorage.openReader(path);
-  try {
-    return (await findMediaDataEnd(reader)) > reader.byteCount;
-  } finally {
-    reader.close();
+export async function hasMissingSamples(
+  input: Input,
+  reader: ByteReader,
+  yieldIfDue: YieldPoint,
+): Promise<boolean> {
+  const format = await input.getFormat();
+  if (format instanceof IsobmffInputFormat) {
+    const headers = (await input.getTracks()).map(await readTrackHeaders(input, reader));
+    return (
+      headers.some(({ mediaEndOffset }) => mediaEndOffset > reader.byteCount) ||
+      hasBrokenFragment(reader, yieldIfDue)
+    );
   }
+  if (!(format instanceof MatroskaInputFormat)) return false;
+  const structure = await scanElements(reader, yieldIfDue);
+  if (structure !== 'truncated') return structure === 'invalid';
+  // Only the index that follows the samples may be missing.
+  const headerSeconds = (await input.getDurationFromMetadata()) ?? Infinity;
+  return (await input.computeDuration()) < headerSeconds - DURATION_TOLERANCE_SECONDS;
 }

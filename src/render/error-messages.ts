@@ -1,5 +1,5 @@
 import type { Edit } from '@/domain/edit';
-import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
+import { MAX_SOURCE_SIZE, MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import {
   convertToRenderError,
   type RenderError,
@@ -17,6 +17,7 @@ const FILE_ERROR_PHRASES: Partial<Record<RenderErrorCode, string>> = {
   noVideoTrack: 'has no video',
   noAudioTrack: 'has no sound',
   unsupportedCodec: 'uses a format that this device can’t play',
+  resolutionTooHigh: `is larger than 4K (${MAX_SOURCE_SIZE.width} × ${MAX_SOURCE_SIZE.height}), the most that Takelet can edit`,
 };
 
 /** Returns whether `error` recurs until its file is removed from the project. */

@@ -1,38 +1,97 @@
+import { MAX_SOURCE_SIZE } from '@/domain/limits';
+import type { EngineMethods } from '@/pipeline/protocol';
 import { RenderError } from '@/pipeline/render-error';
+import type { MethodParams } from '@/pipeline/rpc-peer';
 import type { FileStorage } from '@/services/storage';
 
 import type { EngineClient } from './bridge/engine-client';
 import { getFileId } from './create-plan';
-import { isFileTruncated } from './detect-truncation';
-import { probeVideo, type VideoSourceInfo } from './probe';
+import { hasMissingSamples } from './detect-truncation';
+import { readAudioInput, readInput } from './media-input';
+import { probeAudioDurationMs, probeVideo } from './probe';
+import { createYieldPoint } from './yield-point';
 
-/** Rejects with a `RenderError` if the mounted engine cannot decode the file's `tracks`. */
-export async function checkFileDecodes(
+/** With either error, only a part of the file is usable, which the user must agree to. */
+export interface VideoInspection {
+  /** The length of what can be read, as a segment's `sourceDurationMs`. */
+  durationMs: number;
+  /** Set if the file lacks some of its samples. */
+  truncationError: RenderError | null;
+  /** Set if the sound does not decode. A segment of the file then needs `isAudioOmitted`. */
+  audioError: RenderError | null;
+}
+
+async function checkDecoder(
   engineClient: EngineClient,
   path: string,
-  tracks: { hasVideo: boolean; hasAudio: boolean },
+  track: Omit<MethodParams<EngineMethods, 'checkDecoders'>, 'fileId'>,
   signal?: AbortSignal,
 ): Promise<void> {
   const fileId = getFileId(path);
   await engineClient.sendRequest(
     'checkDecoders',
-    { fileId, ...tracks },
+    { fileId, ...track },
     { files: { [fileId]: path }, signal },
   );
 }
 
-/** Probes a video and checks that it is complete and decodable. Rejects with a `RenderError`. */
+function createTruncationError(path: string): RenderError {
+  return new RenderError('fileDamaged', `${path} is truncated: only a part is readable`, path);
+}
+
+/** Checks a video with the mounted engine. Rejects with a `RenderError` if none of it is usable. */
 export async function inspectImportedVideo(
   fileStorage: FileStorage,
   engineClient: EngineClient,
   path: string,
   signal?: AbortSignal,
-): Promise<VideoSourceInfo> {
-  const source = await probeVideo(fileStorage, path);
-  if (await isFileTruncated(fileStorage, path)) {
-    throw new RenderError('fileDamaged', `${path} is truncated`, path);
+): Promise<VideoInspection> {
+  const { durationMs, decoderConfig, videoRanges, audioStartMs } = await probeVideo(
+    fileStorage,
+    path,
+  );
+  const { codedWidth = 0, codedHeight = 0 } = decoderConfig;
+  if (codedWidth * codedHeight > MAX_SOURCE_SIZE.width * MAX_SOURCE_SIZE.height) {
+    throw new RenderError(
+      'resolutionTooHigh',
+      `${path} (${codedWidth}x${codedHeight}) has more pixels than the limit of ${MAX_SOURCE_SIZE.width}x${MAX_SOURCE_SIZE.height}`,
+      path,
+    );
   }
-  const tracks = { hasVideo: true, hasAudio: source.audio !== null };
-  await checkFileDecodes(engineClient, path, tracks, signal);
-  return source;
+  const isTruncated = await readInput(fileStorage, path, (input, reader) =>
+    hasMissingSamples(input, reader, createYieldPoint(signal)),
+  );
+  const inspection = {
+    durationMs,
+    truncationError: isTruncated ? createTruncationError(path) : null,
+    audioError: null,
+  };
+
+  const startMs = videoRanges[0].trackStartMs;
+  await checkDecoder(engineClient, path, { trackType: 'video', startMs }, signal);
+  if (audioStartMs === null) return inspection;
+  try {
+    await checkDecoder(engineClient, path, { trackType: 'audio', startMs: audioStartMs }, signal);
+    return inspection;
+  } catch (error) {
+    const isUndecodable =
+      error instanceof RenderError && ['unsupportedCodec', 'fileDamaged'].includes(error.code);
+    if (!isUndecodable) throw error;
+    return { ...inspection, audioError: error };
+  }
+}
+
+/** Checks music with the mounted engine, and returns its duration. Rejects with a `RenderError`. */
+export async function inspectImportedMusic(
+  fileStorage: FileStorage,
+  engineClient: EngineClient,
+  path: string,
+): Promise<number> {
+  const isTruncated = await readAudioInput(fileStorage, path, (input, reader) =>
+    hasMissingSamples(input, reader, createYieldPoint()),
+  );
+  if (isTruncated) throw createTruncationError(path);
+  const durationMs = await probeAudioDurationMs(fileStorage, path);
+  await checkDecoder(engineClient, path, { trackType: 'audio', startMs: 0 });
+  return durationMs;
 }

@@ -5,24 +5,38 @@ import {
   Input,
   type InputAudioTrack,
   type InputVideoTrack,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP3,
   MP4,
   OGG,
-  prefer,
   QTFF,
+  UnsupportedInputFormatError,
   WAVE,
   WEBM,
 } from 'mediabunny';
 
 import { classifyErrors, RenderError } from '@/pipeline/render-error';
-import type { FileStorage } from '@/services/storage';
+import { findVideoTrack, selectAudioTracks } from '@/pipeline/tracks';
+import type { FileReader, FileStorage } from '@/services/storage';
+
+import { createYieldPoint } from './yield-point';
 
 const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const CACHE_BYTE_COUNT = 4 * 2 ** 20;
+/** Just under the 4 KiB that mediabunny searches for an MP3 frame. */
+const MP3_SEARCH_BYTE_COUNT = 4000;
+/** Leaves room for a tag with a cover picture before the padding. */
+const MAX_MP3_START_OFFSET = 2 * 2 ** 20;
 
 /** How many files are inspected at once, to overlap the latency of their reads. */
 export const CONCURRENT_READ_COUNT = 8;
+
+// mediabunny warns of edit lists, which `readTrackHeaders` applies, and of unused tracks' codecs.
+Logging.level = LogLevel.Errors;
+
+export type ByteReader = Omit<FileReader, 'readBase64'>;
 
 /** Returns the size of the file at `path`. Rejects as `fileMissing` or `readFailed`. */
 export async function requireByteCount(fileStorage: FileStorage, path: string): Promise<number> {
@@ -31,51 +45,82 @@ export async function requireByteCount(fileStorage: FileStorage, path: string): 
   return byteCount;
 }
 
-/** Opens a demuxer on a file in app storage. The caller disposes it. */
-export async function openInput(fileStorage: FileStorage, path: string): Promise<Input> {
+/** Opens the file at `path`. A failure to open or read it rejects as `fileMissing` or `readFailed`. */
+async function openReader(fileStorage: FileStorage, path: string): Promise<ByteReader> {
   await requireByteCount(fileStorage, path);
   const reader = await classifyErrors('readFailed', path, () => fileStorage.openReader(path));
+  return {
+    byteCount: reader.byteCount,
+    readBytes: (start, end) =>
+      classifyErrors('readFailed', path, () => reader.readBytes(start, end)),
+    close: () => reader.close(),
+  };
+}
+
+/** Returns a demuxer that closes `reader` when it is disposed. */
+function createInput(reader: ByteReader): Input {
   return new Input({
     formats: INPUT_FORMATS,
     source: new CustomSource({
       getSize: () => reader.byteCount,
-      read: (start, end) => classifyErrors('readFailed', path, () => reader.readBytes(start, end)),
-      dispose: () => reader.close(),
+      read: reader.readBytes,
+      dispose: reader.close,
       prefetchProfile: 'fileSystem',
       maxCacheSize: CACHE_BYTE_COUNT,
     }),
   });
 }
 
+/** Opens a demuxer on a file in app storage. The caller disposes it. */
+export async function openInput(fileStorage: FileStorage, path: string): Promise<Input> {
+  return createInput(await openReader(fileStorage, path));
+}
+
 /** Runs `readMedia` on the file at `path`. A demuxer failure rejects as `fileDamaged`. */
 export async function readInput<T>(
   fileStorage: FileStorage,
   path: string,
-  readMedia: (input: Input) => Promise<T>,
+  readMedia: (input: Input, reader: ByteReader) => Promise<T>,
 ): Promise<T> {
-  const input = await openInput(fileStorage, path);
+  const reader = await openReader(fileStorage, path);
+  const input = createInput(reader);
   try {
-    return await classifyErrors('fileDamaged', path, () => readMedia(input));
+    return await classifyErrors('fileDamaged', path, () => readMedia(input, reader));
   } finally {
     input.dispose();
   }
 }
 
-/** Prefers a known codec, because spatial audio comes with a stereo track for other players. */
-export function findAudioTrack(input: Input): Promise<InputAudioTrack | null> {
-  return input.getPrimaryAudioTrack({
-    sortBy: async (track) => prefer((await track.getCodec()) !== null),
+/** Like `readInput`, but continues the demuxer's search for the first frame of a padded MP3 file. */
+export function readAudioInput<T>(
+  fileStorage: FileStorage,
+  path: string,
+  readMedia: (input: Input, reader: ByteReader) => Promise<T>,
+): Promise<T> {
+  return readInput(fileStorage, path, async (input, reader) => {
+    if (await input.canRead()) return readMedia(input, reader);
+    const yieldIfDue = createYieldPoint();
+    const endOffset = Math.min(reader.byteCount, MAX_MP3_START_OFFSET);
+    for (let offset = MP3_SEARCH_BYTE_COUNT; offset < endOffset; offset += MP3_SEARCH_BYTE_COUNT) {
+      const slicedInput = new Input({ formats: [MP3], source: input.source.slice(offset) });
+      try {
+        if (await slicedInput.canRead()) return await readMedia(slicedInput, reader);
+      } finally {
+        slicedInput.dispose();
+      }
+      await yieldIfDue();
+    }
+    throw new UnsupportedInputFormatError();
   });
 }
 
-export async function requireAudioTrack(input: Input, path: string): Promise<InputAudioTrack> {
-  const track = await findAudioTrack(input);
-  if (!track) throw new RenderError('noAudioTrack', `${path} has no audio track`, path);
-  return track;
+/** Returns the first of the audio tracks that are played. */
+export async function findAudioTrack(input: Input): Promise<InputAudioTrack | null> {
+  return (await selectAudioTracks(input)).at(0) ?? null;
 }
 
 export async function requireVideoTrack(input: Input, path: string): Promise<InputVideoTrack> {
-  const track = await input.getPrimaryVideoTrack();
+  const track = await findVideoTrack(input);
   if (track) return track;
   throw (await input.getTracks()).length > 0
     ? new RenderError('noVideoTrack', `${path} has no video track`, path)

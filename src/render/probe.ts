@@ -1,22 +1,37 @@
-import { EncodedPacketSink, type Input, type InputAudioTrack, type Rotation } from 'mediabunny';
+import {
+  EncodedPacketSink,
+  type Input,
+  type InputAudioTrack,
+  type InputTrack,
+  MP3,
+  type Rotation,
+} from 'mediabunny';
 
 import { RenderError } from '@/pipeline/render-error';
+import { selectAudioTracks } from '@/pipeline/tracks';
 import type { FileStorage } from '@/services/storage';
 
-import { findAudioTrack, readInput, requireAudioTrack, requireVideoTrack } from './media-input';
+import {
+  type ByteReader,
+  findAudioTrack,
+  readAudioInput,
+  readInput,
+  requireVideoTrack,
+} from './media-input';
+import {
+  createSourceTimeline,
+  listPlayableRanges,
+  type SourceTimeline,
+  type TrackExtent,
+} from './source-timeline';
+import { readTrackHeaders } from './track-headers';
+import { createYieldPoint } from './yield-point';
 
 const MAX_PLAUSIBLE_AUDIO_SECONDS = 6 * 60 * 60;
+/** How much of an MP3 file is scanned between yield points. */
+const SCAN_STEP_SECONDS = 10;
 
-export interface AudioTrackInfo {
-  /** Null when the codec is unknown. */
-  decoderConfig: AudioDecoderConfig | null;
-}
-
-export interface VideoSourceInfo {
-  /** Time of the first visible frame on the file's clock. Trim points are measured from it. */
-  originMs: number;
-  /** From `originMs` to the end of the last frame, by packet timestamps, in whole ms. */
-  durationMs: number;
+export interface VideoFormatInfo {
   /** Displayed size, after rotation and pixel aspect ratio. */
   width: number;
   height: number;
@@ -25,17 +40,16 @@ export interface VideoSourceInfo {
   hasSquarePixels: boolean;
   isHighDynamicRange: boolean;
   decoderConfig: VideoDecoderConfig;
-  audio: AudioTrackInfo | null;
+  /** The first track that is played. Its `decoderConfig` is null when the codec is unknown. */
+  audio: { decoderConfig: AudioDecoderConfig | null } | null;
 }
+
+export type VideoSourceInfo = VideoFormatInfo & SourceTimeline;
 
 /** Files in app storage never change, so a result stays valid while its path exists. */
 const probeCaches = new WeakMap<FileStorage, Map<string, VideoSourceInfo>>();
 
-async function inspectAudioTrack(track: InputAudioTrack | null): Promise<AudioTrackInfo | null> {
-  return track && { decoderConfig: await track.getDecoderConfig() };
-}
-
-export async function inspectVideo(input: Input, path: string): Promise<VideoSourceInfo> {
+export async function inspectVideo(input: Input, path: string): Promise<VideoFormatInfo> {
   const track = await requireVideoTrack(input, path);
   const decoderConfig = await track.getDecoderConfig();
   if (!decoderConfig) {
@@ -45,11 +59,9 @@ export async function inspectVideo(input: Input, path: string): Promise<VideoSou
   if (!(await new EncodedPacketSink(track).getPacket(Infinity))) {
     throw new RenderError('fileDamaged', `${path} has no video packets`, path);
   }
-  const originMs = Math.max(0, await track.getFirstTimestamp()) * 1000;
   const pixelAspectRatio = await track.getPixelAspectRatio();
+  const audioTrack = await findAudioTrack(input);
   return {
-    originMs,
-    durationMs: Math.max(0, Math.round((await track.computeDuration()) * 1000 - originMs)),
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
     rotation: await track.getRotation(),
@@ -57,8 +69,26 @@ export async function inspectVideo(input: Input, path: string): Promise<VideoSou
     hasSquarePixels: pixelAspectRatio.num === pixelAspectRatio.den,
     isHighDynamicRange: await track.hasHighDynamicRange(),
     decoderConfig,
-    audio: await inspectAudioTrack(await findAudioTrack(input)),
+    audio: audioTrack && { decoderConfig: await audioTrack.getDecoderConfig() },
   };
+}
+
+async function readTimeline(
+  input: Input,
+  reader: ByteReader,
+  path: string,
+): Promise<SourceTimeline> {
+  const getHeader = await readTrackHeaders(input, reader);
+  const readExtent = async (track: InputTrack): Promise<TrackExtent> => ({
+    ranges: getHeader(track).ranges,
+    startMs: 1000 * (await track.getFirstTimestamp()),
+    endMs: 1000 * (await track.computeDuration()),
+  });
+  const audioTracks = await selectAudioTracks(input, (track) => getHeader(track).alternateGroup);
+  return createSourceTimeline(
+    await readExtent(await requireVideoTrack(input, path)),
+    await Promise.all(audioTracks.map(readExtent)),
+  );
 }
 
 /** Reads a video file's properties. Rejects with a `RenderError` that names the cause. */
@@ -66,20 +96,43 @@ export async function probeVideo(fileStorage: FileStorage, path: string): Promis
   const cache = probeCaches.get(fileStorage) ?? new Map<string, VideoSourceInfo>();
   probeCaches.set(fileStorage, cache);
   const info =
-    cache.get(path) ?? (await readInput(fileStorage, path, (input) => inspectVideo(input, path)));
+    cache.get(path) ??
+    (await readInput(fileStorage, path, async (input, reader) => ({
+      ...(await inspectVideo(input, path)),
+      ...(await readTimeline(input, reader, path)),
+    })));
   cache.set(path, info);
   return info;
 }
 
-/** Returns the duration of a file's audio track. Rejects with a `RenderError` that names the cause. */
-export function probeAudioDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
-  return readInput(fileStorage, path, async (input) => {
-    const track = await requireAudioTrack(input, path);
-    // Computing the duration of an MP3 file scans all of it, so a plausible header is trusted.
+async function readAudioEndSeconds(track: InputAudioTrack): Promise<number> {
+  if ((await track.input.getFormat()) !== MP3) {
+    // Computing the duration of a FLAC file searches all of its bytes.
     const headerSeconds = (await track.getDurationFromMetadata()) ?? 0;
     const isPlausible = headerSeconds > 0 && headerSeconds < MAX_PLAUSIBLE_AUDIO_SECONDS;
-    const seconds = isPlausible ? headerSeconds : await track.computeDuration();
-    if (seconds <= 0) throw new RenderError('noAudioTrack', `${path} has no audio packets`, path);
-    return Math.round(seconds * 1000);
+    return isPlausible ? headerSeconds : track.computeDuration();
+  }
+  // For MP3, the metadata can be an estimate from the bitrate of the first frame.
+  const sink = new EncodedPacketSink(track);
+  const yieldIfDue = createYieldPoint();
+  for (let seconds = SCAN_STEP_SECONDS; ; seconds += SCAN_STEP_SECONDS) {
+    const packet = await sink.getPacket(seconds, { metadataOnly: true });
+    if (!packet || packet.timestamp < seconds - SCAN_STEP_SECONDS) return track.computeDuration();
+    await yieldIfDue();
+  }
+}
+
+/** Returns how long a file's sound plays. Rejects with a `RenderError` that names the cause. */
+export function probeAudioDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
+  return readAudioInput(fileStorage, path, async (input, reader) => {
+    const getHeader = await readTrackHeaders(input, reader);
+    let durationMs = 0;
+    for (const track of await selectAudioTracks(input, (each) => getHeader(each).alternateGroup)) {
+      const endMs = 1000 * (await readAudioEndSeconds(track));
+      const ranges = listPlayableRanges({ ...getHeader(track), startMs: -Infinity, endMs });
+      durationMs = Math.max(durationMs, Math.round(ranges.at(-1)?.endMs ?? 0));
+    }
+    if (durationMs === 0) throw new RenderError('noAudioTrack', `${path} has no audio`, path);
+    return durationMs;
   });
 }

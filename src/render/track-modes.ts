@@ -16,6 +16,7 @@ import { isAfterSegmentEnd, getSegmentStartSeconds } from './copy-packets';
 import { getSource, type SourceTable } from './create-plan';
 import { CONCURRENT_READ_COUNT, findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import type { VideoSourceInfo } from './probe';
+import { isStoredAudioRange } from './source-timeline';
 import type { YieldPoint } from './yield-point';
 
 /** 60 fps with a margin for timestamp jitter. */
@@ -129,7 +130,9 @@ export async function selectTrackModes(
   let canCopyAudio =
     audio.music === null &&
     audio.voiceGain === 1 &&
+    audio.segments.length === video.segments.length &&
     audio.segments.every(({ speedFactor, gain }) => speedFactor === 1 && gain === 1) &&
+    audio.segments.every((segment, index) => isStoredAudioRange(sources[index], segment)) &&
     isSingleFormat(sources.map(getAudioFormatKey));
 
   async function inspectSegment(segment: SegmentTiming, index: number): Promise<void> {

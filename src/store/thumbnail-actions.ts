@@ -20,6 +20,7 @@ type ThumbnailServices = Pick<Services, 'fileStorage' | 'thumbnailExtractor' | '
 interface FrameRequest {
   videoPath: string;
   timeMs: number;
+  timeOrigin?: Segment['timeOrigin'];
   /** Longer side, in pixels. */
   maxSize: number;
 }
@@ -27,10 +28,15 @@ interface FrameRequest {
 /** Stores a JPEG of a frame at `path`, and returns `path`. */
 export async function storeThumbnail(
   { fileStorage, thumbnailExtractor, createId }: ThumbnailServices,
-  { videoPath, timeMs, maxSize }: FrameRequest,
+  { videoPath, timeMs, timeOrigin, maxSize }: FrameRequest,
   path = `${DIRECTORIES.thumbnails}/${createId()}.jpg`,
 ): Promise<string> {
-  const [cacheUri] = await thumbnailExtractor.extractFrames(videoPath, [timeMs], maxSize);
+  const [cacheUri] = await thumbnailExtractor.extractFrames(
+    videoPath,
+    [timeMs],
+    maxSize,
+    timeOrigin,
+  );
   try {
     // An interrupted run can have left a file at `path`.
     await fileStorage.deleteFile(path);
@@ -69,7 +75,7 @@ function createSegmentTask(
   segment: Segment,
 ): ThumbnailTask {
   const key = getThumbnailKey(segment);
-  const { fileUri: videoPath, trimStartMs, trimEndMs } = segment;
+  const { fileUri: videoPath, trimStartMs, trimEndMs, timeOrigin } = segment;
   const timeMs = trimStartMs + getThumbnailOffsetMs(trimEndMs - trimStartMs);
   return {
     id: `${projectId} ${key}`,

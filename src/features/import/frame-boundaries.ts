@@ -1,7 +1,14 @@
 import { EncodedPacketSink } from 'mediabunny';
 
+import type { Segment } from '@/domain/edit';
 import { readInput, requireVideoTrack } from '@/render/media-input';
 import { probeVideo } from '@/render/probe';
+import {
+  clipRanges,
+  convertToPlaybackTime,
+  convertToTrackTime,
+  getOriginMs,
+} from '@/render/source-timeline';
 import type { FileStorage } from '@/services/storage';
 
 import { MAX_FRAME_STEP_MS } from './trim-range';
@@ -18,20 +25,35 @@ export async function listFrameBoundariesMs(
   fileStorage: FileStorage,
   path: string,
   timeMs: number,
+  timeOrigin?: Segment['timeOrigin'],
 ): Promise<number[]> {
-  const { originMs, durationMs } = await probeVideo(fileStorage, path);
+  const source = await probeVideo(fileStorage, path);
+  const originMs = getOriginMs(source, timeOrigin);
+  const bounds = {
+    startMs: originMs + timeMs - MAX_FRAME_STEP_MS - 1,
+    endMs: originMs + timeMs + MAX_FRAME_STEP_MS + 1,
+  };
   return readInput(fileStorage, path, async (input) => {
     const sink = new EncodedPacketSink(await requireVideoTrack(input, path));
-    const boundariesMs = [durationMs];
-    // Packets are stored in decode order, so each preceding frame is looked up by time.
-    let lookupMs = timeMs + MAX_FRAME_STEP_MS;
-    while (lookupMs >= Math.max(0, timeMs - MAX_FRAME_STEP_MS)) {
-      const seconds = (originMs + lookupMs + FRAME_LOOKUP_OFFSET_MS) / 1000;
-      const packet = await sink.getPacket(seconds, { metadataOnly: true });
-      const frameTimeMs = packet ? packet.timestamp * 1000 - originMs : 0;
-      boundariesMs.unshift(Math.max(0, Math.floor(frameTimeMs + FLOAT_TOLERANCE_MS)));
-      lookupMs = Math.min(lookupMs, boundariesMs[0]) - 1;
+    const boundariesMs = new Set<number>();
+    for (const range of clipRanges(source.videoRanges, bounds).filter(({ rate }) => rate > 0)) {
+      let boundaryMs = Math.round(range.endMs - originMs);
+      boundariesMs.add(boundaryMs);
+      // Packets are stored in decode order, so each preceding frame is looked up by time.
+      while (originMs + boundaryMs > range.startMs) {
+        const lookupMs = convertToTrackTime(
+          range,
+          originMs + boundaryMs - 1 + FRAME_LOOKUP_OFFSET_MS,
+        );
+        const packet = await sink.getPacket(lookupMs / 1000, { metadataOnly: true });
+        const packetTimeMs = packet ? convertToPlaybackTime(range, packet.timestamp * 1000) : 0;
+        const frameTimeMs = Math.max(range.startMs, packetTimeMs) - originMs;
+        boundaryMs = Math.min(boundaryMs - 1, Math.floor(frameTimeMs + FLOAT_TOLERANCE_MS));
+        boundariesMs.add(boundaryMs);
+      }
     }
-    return boundariesMs.filter((boundaryMs) => Math.abs(boundaryMs - timeMs) <= MAX_FRAME_STEP_MS);
+    return [...boundariesMs]
+      .filter((boundaryMs) => Math.abs(boundaryMs - timeMs) <= MAX_FRAME_STEP_MS)
+      .sort((first, second) => first - second);
   });
 }

@@ -138,7 +138,10 @@ it('returns to Home, with no project, when the first picker is cancelled', async
 });
 
 it('deletes the files that are still unchecked when the user leaves', async () => {
-  const checkDecoders = jest.fn(() => new Promise(() => undefined)).mockResolvedValueOnce();
+  const checkDecoders = jest
+    .fn(() => new Promise(() => undefined))
+    .mockResolvedValueOnce()
+    .mockResolvedValueOnce();
   services.EngineView = createFakeEngineView({ checkDecoders });
   await importFiles({ 'a.mp4': 1000, 'b.mp4': 1000, 'c.mp4': 1000 });
   await pressButton('Back', 100);

@@ -45,7 +45,14 @@ async function appendVideo(
     // refused only when that space is also too small for an export.
     await requireFreeSpace(fileStorage, Math.min(file.byteCount ?? 0, MIN_EXPORT_FREE_BYTES));
     await classifyErrors('writeFailed', path, () => fileStorage.moveFromCache(file.cacheUri, path));
-    const { durationMs } = await inspectImportedVideo(fileStorage, engineClient, path, signal);
+    const { durationMs, truncationError, audioError } = await inspectImportedVideo(
+      fileStorage,
+      engineClient,
+      path,
+      signal,
+    );
+    const cause = truncationError ?? audioError;
+    if (cause) return { cause };
     const source = { fileUri: path, fileName: file.name, sourceDurationMs: durationMs };
     const segment = createSegment({ id: createId(), ...source });
     const result = executeCommand(store, projectId, { type: 'addSegment', segment });

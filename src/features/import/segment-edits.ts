@@ -30,6 +30,7 @@ export async function trimSegment(
     services.fileStorage,
     source.fileUri,
     source[getLeadingEdge(change.target)],
+    source.timeOrigin,
   ).catch((error: unknown) => {
     logError(`Reading frame times of ${source.fileUri}`, error);
     return [];

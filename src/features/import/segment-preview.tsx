@@ -11,6 +11,7 @@ import type { Segment } from '@/domain/edit';
 import { convertToRenderError, RenderError } from '@/pipeline/render-error';
 import { describeFileError } from '@/render/error-messages';
 import { probeVideo, type VideoSourceInfo } from '@/render/probe';
+import { getOriginMs } from '@/render/source-timeline';
 import { useServices } from '@/services/services';
 
 import { FRAME_LOOKUP_OFFSET_MS } from './frame-boundaries';
@@ -24,7 +25,7 @@ interface SegmentPreviewProps {
 
 /** Loops the trimmed range of one segment, or shows its first or last frame. Key it by id. */
 export function SegmentPreview({
-  segment: { fileUri, trimStartMs, trimEndMs, speed },
+  segment: { fileUri, trimStartMs, trimEndMs, speed, timeOrigin },
   mode,
   onModeChange,
 }: SegmentPreviewProps): ReactElement | null {
@@ -45,8 +46,8 @@ export function SegmentPreview({
     );
   }
 
-  const startMs = source.originMs + trimStartMs;
-  const endMs = source.originMs + trimEndMs;
+  const startMs = getOriginMs(source, timeOrigin) + trimStartMs;
+  const endMs = getOriginMs(source, timeOrigin) + trimEndMs;
   const stillTimesMs: Partial<Record<PreviewMode, number>> = {
     trimStartMs: startMs + FRAME_LOOKUP_OFFSET_MS,
     trimEndMs: endMs - 1,

@@ -1,7 +1,6 @@
 import type { MediaItem } from '@/domain/records';
 import { describeImportError } from '@/render/error-messages';
-import { checkFileDecodes } from '@/render/inspect-import';
-import { probeAudioDurationMs } from '@/render/probe';
+import { inspectImportedMusic } from '@/render/inspect-import';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import { importMediaItem } from '@/store/media-item-actions';
@@ -22,11 +21,9 @@ export async function importMusic(
     // Android reports some Ogg files as application/ogg.
     file = await services.mediaPicker.pickDocument(['audio/*', 'application/ogg']);
     if (!file) return null;
-    return await importMediaItem(services, store, 'music', file, async (path) => {
-      const durationMs = await probeAudioDurationMs(services.fileStorage, path);
-      await checkFileDecodes(services.engineClient, path, { hasVideo: false, hasAudio: true });
-      return durationMs;
-    });
+    return await importMediaItem(services, store, 'music', file, (path) =>
+      inspectImportedMusic(services.fileStorage, services.engineClient, path),
+    );
   } catch (error) {
     logError('Importing music', error);
     displayNotice(describeImportError(file?.name, error), 'warning');

@@ -7,7 +7,7 @@ import { createFakeServices } from '@dev/fakes/fake-services';
 const SEEK_REQUEST = ['seekPreview', { timeMs: 0 }];
 const CHECK_DECODERS_REQUEST = [
   'checkDecoders',
-  { fileId: 'segment', hasVideo: true, hasAudio: false },
+  { fileId: 'segment', trackType: 'video', startMs: 0 },
 ];
 const FILES = { segment: 'imports/segment.mp4' };
 

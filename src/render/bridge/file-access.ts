@@ -1,4 +1,4 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import type { FileTable } from '@/pipeline/plan';
 import type { AppMethods } from '@/pipeline/protocol';
@@ -7,7 +7,7 @@ import type { MethodHandlers } from '@/pipeline/rpc-peer';
 import type { FileStorage, FileWriter } from '@/services/storage';
 
 import { extractAudio } from '../extract-audio';
-import { readInput, requireByteCount } from '../media-input';
+import { requireByteCount } from '../media-input';
 import { createYieldPoint } from '../yield-point';
 
 type FileHandlers = Pick<
@@ -57,13 +57,8 @@ export function createFileAccess(fileStorage: FileStorage): FileAccess {
         }
       });
     },
-    async extractAudio({ fileId, ...range }, { signal }) {
-      const path = requirePath(fileId);
-      const extract = await readInput(fileStorage, path, (input) =>
-        extractAudio(input, path, range, createYieldPoint(signal)),
-      );
-      return extract && { base64: toBase64(extract.bytes), runs: extract.runs };
-    },
+    extractAudio: ({ fileId, ...range }, { signal }) =>
+      extractAudio(fileStorage, requirePath(fileId), range, createYieldPoint(signal)),
     writeOutput({ outputId, position, base64 }) {
       const writer = writers.get(outputId);
       if (!writer) throw createCancellationError();

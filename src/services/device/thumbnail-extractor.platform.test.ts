@@ -8,13 +8,15 @@ import { videoPlayers } from '@dev/jest/native-video';
 
 import { File, Paths } from 'expo-file-system';
 
+import { createVideoBytes } from '@dev/fakes/video-bytes';
+
 import { deviceThumbnailExtractor as extractor } from './thumbnail-extractor';
 
 const VIDEO_PATH = 'imports/a.mp4';
 const readImageSize = (uri) => JSON.parse(new File(uri).textSync());
 
-beforeEach(() => {
-  writeNativeFile(Paths.document, VIDEO_PATH);
+beforeEach(async () => {
+  writeNativeFile(Paths.document, VIDEO_PATH, await createVideoBytes(2000));
   emptyNativeDirectory(Paths.cache);
 });
 
@@ -34,6 +36,11 @@ it('waits for the item, and saves one reduced frame per time without playing', a
     playing: false,
     thumbnails: [{ requestedTime: 0.25 }, { requestedTime: 1.5 }],
   });
+});
+
+it('requests the last frame for a time after the picture ends', async () => {
+  await extractor.extractFrames(VIDEO_PATH, [2500], 160);
+  expect(videoPlayers.at(-1).thumbnails).toMatchObject([{ requestedTime: 1.998 }]);
 });
 
 it.each(['muted', 'audioMixingMode', 'staysActiveInBackground', 'showNowPlayingNotification'])(

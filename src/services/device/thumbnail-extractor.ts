@@ -2,6 +2,8 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { Platform } from 'react-native';
 
+import { probeVideo } from '@/render/probe';
+import { getOriginMs, locateFrame } from '@/render/source-timeline';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { createCachedFiles } from '../cached-files';
@@ -78,8 +80,14 @@ async function generateThumbnails(
 }
 
 export const deviceThumbnailExtractor: ThumbnailExtractor = {
-  async extractFrames(videoPath, timesMs, maxSize) {
-    const thumbnails = await enqueueTask(() => generateThumbnails(videoPath, timesMs, maxSize));
+  async extractFrames(videoPath, timesMs, maxSize, timeOrigin) {
+    const source = await probeVideo(deviceFileStorage, videoPath);
+    const playbackTimesMs = timesMs.map(
+      (timeMs) => locateFrame(source, getOriginMs(source, timeOrigin) + timeMs).playbackTimeMs,
+    );
+    const thumbnails = await enqueueTask(() =>
+      generateThumbnails(videoPath, playbackTimesMs, maxSize),
+    );
     try {
       if (thumbnails.length !== timesMs.length) {
         throw new Error(

@@ -20,6 +20,7 @@ const ADDED_SEGMENT_FIELDS = {
   timeOrigin: 'firstFrame',
   interpolation: false,
   volume: 100,
+  isAudioOmitted: false,
   fit: 'contain',
   cropPosition: 0.5,
   rotation: 0,

@@ -1,0 +1,138 @@
+import { expect } from '@playwright/test';
+
+import { inspectImportedMusic, inspectImportedVideo } from '@/render/inspect-import';
+import { generateMedia } from '@dev/node/ffmpeg';
+
+import { generateSegment, generateTone } from '../support/generate-media';
+import { deriveFile, zeroAudioPackets } from '../support/generate-sources';
+import { decodeAudio, measureRms, sliceSamples } from '../support/inspect-audio';
+import { test } from '../support/render-fixture';
+
+const FAST_START = { outputArgs: ['-movflags', 'faststart'] };
+const FRAGMENTED = { outputArgs: ['-bf', '0', '-movflags', 'frag_keyframe+delay_moov'] };
+const MATROSKA = { outputArgs: ['-c:a', 'libopus'], extension: '.mkv' };
+const LIVE_MATROSKA = { outputArgs: ['-c:a', 'libopus', '-live', '1'], extension: '.mkv' };
+
+const DEFECTS = {
+  'no defect': (bytes) => bytes,
+  'a missing tail': (bytes) => bytes.subarray(0, 0.6 * bytes.length),
+  'a missing last byte': (bytes) => bytes.subarray(0, -1),
+  'a zeroed tail': (bytes) => bytes.fill(0, bytes.length >> 1),
+  'appended bytes': (bytes) => Buffer.concat([bytes, Buffer.from('A trailer of another app.')]),
+  'an overstated mdat size': (bytes) => {
+    const offset = bytes.indexOf('mdat') - 4;
+    bytes.writeUInt32BE(bytes.readUInt32BE(offset) + 8, offset);
+    return bytes;
+  },
+};
+
+function addDefect(filePath, defect) {
+  return deriveFile(filePath, String(DEFECTS[defect]), DEFECTS[defect]);
+}
+
+function generateClip(options) {
+  return generateSegment({ seconds: 3, size: '72x128', ...options });
+}
+
+/** Returns the start of each 10 ms of an export's first 2.9 s that has no tone. */
+async function listSilentTimesMs(renderer, input) {
+  const samples = decodeAudio((await renderer.renderProject(input)).outputPath);
+  return Array.from({ length: 290 }, (_, index) => 10 * index).filter(
+    (startMs) => measureRms(sliceSamples(samples, startMs, startMs + 10)) < 0.05,
+  );
+}
+
+function createMusicInput(musicUri) {
+  return {
+    project: { musicUri, musicVolume: 100, voiceVolume: 0 },
+    segments: [{ fileUri: generateClip() }],
+  };
+}
+
+for (const [container, options, defect, isTruncated] of [
+  ['MP4', FAST_START, 'a missing last byte', true],
+  ['MP4', FAST_START, 'an overstated mdat size', false],
+  ['MP4', FAST_START, 'appended bytes', false],
+  ['fragmented MP4', FRAGMENTED, 'a missing tail', true],
+  ['fragmented MP4', FRAGMENTED, 'a zeroed tail', true],
+  ['fragmented MP4', FRAGMENTED, 'a missing last byte', false],
+  ['Matroska', MATROSKA, 'a missing tail', true],
+  ['Matroska', MATROSKA, 'a zeroed tail', true],
+  ['Matroska', MATROSKA, 'a missing last byte', false],
+  ['Matroska', MATROSKA, 'appended bytes', false],
+  ['live Matroska', LIVE_MATROSKA, 'a missing tail', true],
+  ['live Matroska', LIVE_MATROSKA, 'no defect', false],
+]) {
+  test(`${container} with ${defect} ${isTruncated ? 'lacks' : 'has all'} samples`, async ({
+    renderer: { fileStorage, engineClient },
+  }) => {
+    const fileUri = addDefect(generateClip(options), defect);
+    const { durationMs, truncationError } = await inspectImportedVideo(
+      fileStorage,
+      engineClient,
+      fileUri,
+    );
+    expect(truncationError?.file).toBe(isTruncated ? fileUri : undefined);
+    expect(durationMs < 2900).toBe(defect.endsWith('tail'));
+  });
+}
+
+test('an invalid audio packet leaves a short gap in a voice and in music @webkit', async ({
+  renderer,
+}) => {
+  // Packet 48 starts at 1003 ms.
+  const fileUri = zeroAudioPackets(generateClip(), 48);
+  for (const input of [
+    { project: { voiceVolume: 90 }, segments: [{ fileUri }] },
+    createMusicInput(fileUri),
+  ]) {
+    const silentTimesMs = await listSilentTimesMs(renderer, input);
+    expect([1000, 1010, 1020, 1030]).toEqual(expect.arrayContaining(silentTimesMs));
+  }
+});
+
+test('a second of invalid audio packets fails the export, and names the file', async ({
+  renderer,
+}) => {
+  const fileUri = zeroAudioPackets(generateClip(), 70, 117);
+  await expect(
+    renderer.renderProject({ project: { voiceVolume: 90 }, segments: [{ fileUri }] }),
+  ).rejects.toMatchObject({ code: 'fileDamaged', file: fileUri });
+});
+
+test('refuses music that lacks samples', async ({ renderer: { fileStorage, engineClient } }) => {
+  const song = generateMedia(['-i', generateTone(), ...FAST_START.outputArgs], '.m4a');
+  const musicUri = addDefect(song, 'a missing tail');
+  await expect(inspectImportedMusic(fileStorage, engineClient, musicUri)).rejects.toThrow(
+    'truncated',
+  );
+});
+
+test('plays an MP3 file with padding between its tag and its first frame', async ({ renderer }) => {
+  const musicUri = deriveFile(
+    generateTone({ seconds: 3, extension: '.mp3' }),
+    'padded',
+    (bytes) => {
+      const offset = bytes.indexOf(0xff);
+      return Buffer.concat([
+        bytes.subarray(0, offset),
+        Buffer.alloc(70_000),
+        bytes.subarray(offset),
+      ]);
+    },
+  );
+  const { fileStorage, engineClient } = renderer;
+  expect(await inspectImportedMusic(fileStorage, engineClient, musicUri)).toBeCloseTo(3000, -2);
+  expect(await listSilentTimesMs(renderer, createMusicInput(musicUri))).toEqual([]);
+});
+
+test('measures a VBR MP3 file that has no header', async ({
+  renderer: { fileStorage, engineClient },
+}) => {
+  const source = "aevalsrc='0.25*random(0)*gt(t,1)':d=25";
+  const musicUri = generateMedia(
+    ['-f', 'lavfi', '-i', source, '-q:a', '2', '-write_xing', '0'],
+    '.mp3',
+  );
+  expect(await inspectImportedMusic(fileStorage, engineClient, musicUri)).toBeCloseTo(25_050, -2);
+});
