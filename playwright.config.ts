@@ -13,6 +13,12 @@ export default defineConfig({
     { name: 'render', testDir: 'e2e/render' },
     { name: 'webkit', testDir: 'e2e/render', grep: /@webkit/, workers: 1 },
     {
+      name: 'android',
+      testDir: 'e2e/render',
+      testMatch: /(preview|joins|output-file|source-formats)\.test/,
+      grep: /@webkit/,
+    },
+    {
       name: 'browser',
       testDir: 'e2e/browser',
       use: {

@@ -24,7 +24,7 @@ connectToApp({
   renderVideo: ({ plan, outputId }, request) =>
     renderVideo(displayContext, plan, outputId, request),
   renderAudio: ({ plan, outputId }, request) => renderAudio(plan, outputId, request),
-  loadPreview: ({ video, audio }) => previewPlayer.loadPlan(video, audio),
+  loadPreview: ({ video, audio, timeMs }) => previewPlayer.loadPlan(video, audio, timeMs),
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),
   setPreviewPlaying: ({ isPlaying }) => previewPlayer.setPlaying(isPlaying),
   resetPreview: () => previewPlayer.resetMedia(),

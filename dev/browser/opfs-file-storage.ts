@@ -6,8 +6,6 @@ import type { FileStorage } from '@/services/storage';
 
 import { deleteCachedBlob, getCachedBlob } from './blob-cache';
 
-const MAX_READ_AHEAD_BYTE_COUNT = 4 * 2 ** 20;
-
 interface MovableFileHandle extends FileSystemFileHandle {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
 }
@@ -81,7 +79,7 @@ export function createOpfsFileStorage(): FileStorage {
         new Uint8Array(await file.slice(start, end).arrayBuffer());
       return {
         byteCount: file.size,
-        readBytes: addReadAhead(readBytes, MAX_READ_AHEAD_BYTE_COUNT),
+        readBytes: addReadAhead(readBytes, file.size),
         readBase64: async (start, end) => toBase64(await readBytes(start, end)),
         close: () => undefined,
       };

@@ -24,11 +24,15 @@ export interface ChromiumSession {
 }
 
 /** Opens `url` in headless Chromium. `initScript` runs first in every frame. */
-export async function openInChromium(url: string, initScript?: string): Promise<ChromiumSession> {
+export async function openInChromium(
+  url: string,
+  initScript?: string,
+  extraArgs: readonly string[] = [],
+): Promise<ChromiumSession> {
   const { executablePath, args = [] } = getChromiumLaunchOptions();
   const browser = await chromium.launch({
     executablePath,
-    args: [...args, '--autoplay-policy=no-user-gesture-required'],
+    args: [...args, '--autoplay-policy=no-user-gesture-required', ...extraArgs],
   });
   const page = await browser.newPage({ viewport: { width: 360, height: 640 } });
   if (initScript) await page.addInitScript(initScript);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
@@ -7,25 +8,34 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 
 import { RenderError } from '@/pipeline/render-error';
+import { allowDirectReads } from '@/render/bridge/direct-access';
 import type { EngineClient } from '@/render/bridge/engine-client';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { HOSTED_ENGINE_HTML } from '../hosted-engine-html';
 
 /** Relays strings between a WebSocket and the engine's iframe, as react-native-webview does. */
-const HOST_HTML = `<!doctype html>
+function createHostHtml(socketUrl: string): string {
+  return `<!doctype html>
 <body style="margin: 0">
 <iframe style="display: block; border: 0; width: 360px; height: 640px" allow="autoplay"></iframe>
 <script>
   const frame = document.querySelector('iframe');
-  const socket = new WebSocket(location.href.replace('http', 'ws'));
-  socket.onopen = () => (frame.src = location.href + '/engine');
+  const socket = new WebSocket('${socketUrl}');
+  socket.onopen = () => (frame.src = 'engine.html');
   socket.onmessage = ({ data }) => {
     const target = /Android/.test(navigator.userAgent) ? frame.contentDocument : frame.contentWindow;
     target.dispatchEvent(new MessageEvent('message', { data }));
   };
   addEventListener('message', ({ data }) => socket.send(data));
 </script>`;
+}
+
+/** Writes the pages to the document directory, which gives them a `file:` origin. */
+function writeFilePages(rootUri: string, hostHtml: string): void {
+  writeFileSync(new URL('host.html', rootUri), hostHtml);
+  writeFileSync(new URL('engine.html', rootUri), allowDirectReads(HOSTED_ENGINE_HTML, rootUri));
+}
 
 export interface BrowserSession {
   close(): Promise<void>;
@@ -66,13 +76,11 @@ function createTransmitter(
 export async function startEngineHost<Session extends BrowserSession>(
   engineClient: EngineClient,
   openUrl: (url: string) => Promise<Session>,
+  directRootUri?: string,
 ): Promise<EngineHost<Session>> {
   // The random path keeps other local pages from connecting.
-  const basePath = `/${randomUUID()}`;
-  const pages = new Map([
-    [basePath, HOST_HTML],
-    [`${basePath}/engine`, HOSTED_ENGINE_HTML],
-  ]);
+  const basePath = `/${randomUUID()}/`;
+  const pages = new Map([[`${basePath}engine.html`, HOSTED_ENGINE_HTML]]);
   const server = createServer((request, response) => {
     const html = pages.get(request.url ?? '');
     response.writeHead(html ? 200 : 404, { 'content-type': 'text/html; charset=utf-8' }).end(html);
@@ -103,7 +111,11 @@ export async function startEngineHost<Session extends BrowserSession>(
   await once(server.listen(0, '127.0.0.1'), 'listening');
   try {
     const { port } = server.address() as AddressInfo;
-    const session = await openUrl(`http://127.0.0.1:${port}${basePath}`);
+    const address = `127.0.0.1:${port}${basePath}`;
+    const hostHtml = createHostHtml(`ws://${address}`);
+    if (directRootUri) writeFilePages(directRootUri, hostHtml);
+    else pages.set(`${basePath}host.html`, hostHtml);
+    const session = await openUrl(`${directRootUri ?? `http://${address}`}host.html`);
     await connected;
     return { session, link, close: () => session.close().finally(closeServer) };
   } catch (error) {

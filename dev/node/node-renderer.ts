@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import { EngineClient } from '@/render/bridge/engine-client';
 import { createVideoRenderer } from '@/render/video-renderer';
@@ -14,23 +15,30 @@ export interface NodeRenderer<Session extends BrowserSession = BrowserSession>
   extends EngineHost<Session>, Pick<Services, 'fileStorage' | 'engineClient' | 'videoRenderer'> {
   /** The temporary document directory, which `close` deletes. */
   rootDirectory: string;
+  /** Whether the engine reads app storage without the bridge, as on Android. */
+  readsDirectly: boolean;
 }
 
 /** Starts the production renderer in Node, with its engine in the browser that `openUrl` opens. */
 export async function startNodeRenderer<Session extends BrowserSession>(
   openUrl: (url: string) => Promise<Session>,
+  { readsDirectly = false }: Partial<Pick<NodeRenderer, 'readsDirectly'>> = {},
 ): Promise<NodeRenderer<Session>> {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'takelet-'));
   const deleteRootDirectory = (): void => rmSync(rootDirectory, { recursive: true, force: true });
   const fileStorage = createNodeFileStorage(rootDirectory);
-  const engineClient = new EngineClient(fileStorage, nodeBundledAssets);
-  const host = await startEngineHost(engineClient, openUrl).catch((error: unknown) => {
-    deleteRootDirectory();
-    throw error;
-  });
+  const directRootUri = readsDirectly ? `${pathToFileURL(rootDirectory)}/` : undefined;
+  const engineClient = new EngineClient(fileStorage, nodeBundledAssets, directRootUri);
+  const host = await startEngineHost(engineClient, openUrl, directRootUri).catch(
+    (error: unknown) => {
+      deleteRootDirectory();
+      throw error;
+    },
+  );
   return {
     ...host,
     rootDirectory,
+    readsDirectly,
     fileStorage,
     engineClient,
     videoRenderer: createVideoRenderer(fileStorage, engineClient),

@@ -11,7 +11,7 @@ async function openWithSyntaxError(url) {
     '</script></body>',
     '@$&',
   );
-  await session.page.route('**/engine', (route) =>
+  await session.page.route('**/engine.html', (route) =>
     route.fulfill({ contentType: 'text/html', body }),
   );
   await session.page.goto(url);

@@ -8,6 +8,7 @@ import { openInChromium } from '@dev/node/chromium';
 import { startNodeRenderer } from '@dev/node/node-renderer';
 import { loadEdit } from '@dev/node/render-input';
 
+import { startAndroidRenderer, storeSources } from './android';
 import { decodeFrames } from './inspect-video';
 import { openInWebKit } from './webkit';
 
@@ -23,9 +24,19 @@ const IOS_API_SUBSET_SCRIPT = `
   delete Uint8Array.prototype.setFromBase64;
 `;
 
+/** By Playwright project. */
+const RENDERER_FACTORIES = {
+  render: () => startNodeRenderer((url) => openInChromium(url, IOS_API_SUBSET_SCRIPT)),
+  webkit: () => startNodeRenderer(openInWebKit),
+  android: startAndroidRenderer,
+};
+
 export function createRenderHelpers(renderer) {
   const { fileStorage, engineClient, videoRenderer, rootDirectory, session } = renderer;
-  const loadProject = (input) => loadEdit(renderer, input, process.cwd());
+  async function loadProject(input) {
+    const edit = await loadEdit(renderer, input, process.cwd());
+    return renderer.readsDirectly ? storeSources(fileStorage, edit) : edit;
+  }
   return {
     ...renderer,
     loadProject,
@@ -64,11 +75,7 @@ export function createRenderHelpers(renderer) {
 export const test = baseTest.extend({
   renderer: [
     async ({}, provideFixture, { project }) => {
-      const renderer = await startNodeRenderer(
-        project.name === 'webkit'
-          ? openInWebKit
-          : (url) => openInChromium(url, IOS_API_SUBSET_SCRIPT),
-      );
+      const renderer = await RENDERER_FACTORIES[project.name]();
       await provideFixture(createRenderHelpers(renderer));
       await renderer.close();
     },

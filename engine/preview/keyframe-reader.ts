@@ -13,7 +13,7 @@ export class KeyframeReader {
 
   /**
    * Returns the last keyframe of `segment` up to `sourceTimeMs`, which stays open until
-   * the next call or `close`. Returns null if the trim removes that keyframe.
+   * the next call or `close`. Returns null if the trim removes that keyframe or its decoder fails.
    */
   getKeyframe(segment: SegmentTiming, sourceTimeMs: number): Promise<VideoSample | null> {
     const { fileId, sourceStartMs } = segment;
@@ -30,9 +30,11 @@ export class KeyframeReader {
 
       const { timestamp } = packet;
       if (this.keyframe?.timestamp !== timestamp) {
-        const sample = await new VideoSampleSink(track).getSample(timestamp);
+        const [result] = await Promise.allSettled([
+          new VideoSampleSink(track).getSample(timestamp),
+        ]);
         this.keyframe?.sample?.close();
-        this.keyframe = { timestamp, sample };
+        this.keyframe = { timestamp, sample: result.status === 'fulfilled' ? result.value : null };
       }
       return this.keyframe.sample;
     });

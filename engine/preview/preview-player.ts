@@ -1,29 +1,24 @@
 import type { VideoSample } from 'mediabunny';
 
 import type { EffectSelection } from '@/domain/edit';
-import { DEFAULT_APPEARANCE } from '@/domain/record-factories';
 import { type AudioPlan, HD_SIZE, type VideoPlan } from '@/pipeline/plan';
 import { isCancellationError } from '@/pipeline/render-error';
 import { serializeError } from '@/pipeline/rpc-peer';
-import { evaluateScene, getFrameIndex, type Scene } from '@/pipeline/scene';
+import type { Scene } from '@/pipeline/scene';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import { callApp } from '../app-bridge';
 import { AudioClock } from './audio-clock';
 import { AudioMixLoader } from './audio-mix-loader';
+import { findBrightFrame, type SourceFrame } from './bright-frame';
+import { EffectThumbnails } from './effect-thumbnails';
+import { findScene, getContainingFrameIndex } from './find-scene';
 import { KeyframeReader } from './keyframe-reader';
-import {
-  type CanvasContext,
-  createCanvasContext,
-  createElementContext,
-  resizeCanvas,
-} from '../compositor/canvas';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import type { Compositor } from '../compositor/compositor';
 import { TimelineReader } from '../video/timeline-reader';
 
 const SMALL_PREVIEW_SIZE = { width: 540, height: 960 } as const;
-const THUMBNAIL_SIZE = { width: 162, height: 288 } as const;
-/** A time at which every motion effect has visibly moved. */
-const THUMBNAIL_TIME_MS = 1000;
 const REPORT_INTERVAL_MS = 100;
 /** Seeks that queue up and move further than this are a scrub that exact frames cannot follow. */
 const FAST_SCRUB_FRAME_COUNT = 15;
@@ -38,11 +33,14 @@ export class PreviewPlayer {
   private readonly audioMixLoader = new AudioMixLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
   private readonly keyframeReader = new KeyframeReader();
+  /** A reader's frame is valid until its next read, so each use of the readers runs alone. */
+  private readonly enqueueRead = createSerialQueue();
+  private readonly effectThumbnails: EffectThumbnails;
   /** A scene is drawn in several steps, which the display must not show. */
   private readonly backBuffer = createCanvasContext(9, 16, { alpha: false });
   private loadedPlan: VideoPlan | null = null;
   private requestedPlan: VideoPlan | null = null;
-  private lastSample: VideoSample | null = null;
+  private planLoad: Promise<void> | undefined;
   private lastFrameIndex = -1;
   /** Resolvers of the requests that the next drawn frame satisfies. */
   private drawRequests: (() => void)[] = [];
@@ -53,26 +51,31 @@ export class PreviewPlayer {
   constructor(
     private readonly context: CanvasContext,
     private readonly compositor: Compositor,
-  ) {}
+  ) {
+    this.effectThumbnails = new EffectThumbnails(compositor, () => this.findThumbnailFrame());
+  }
 
   /** Resolves once the picture is drawn; the sound loads in the background. */
-  async loadPlan(video: VideoPlan, audio: AudioPlan): Promise<void> {
+  async loadPlan(video: VideoPlan, audio: AudioPlan, timeMs?: number): Promise<void> {
     this.requestedPlan = video;
     this.audioMixLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
+    if (timeMs !== undefined) this.clock.seekToTime(timeMs);
     if (this.clock.timeMs > video.durationMs) this.clock.seekToTime(video.durationMs);
-    await this.compositor.loadPlan(video);
+    await (this.planLoad = this.compositor.loadPlan(video));
     if (this.requestedPlan !== video) return;
     this.loadedPlan = video;
     await this.requestDraw();
   }
 
-  seekToTime(timeMs: number): Promise<void> {
+  async seekToTime(timeMs: number): Promise<void> {
     this.clock.seekToTime(timeMs);
-    return this.requestDraw();
+    // `timeMs` refers to the requested plan.
+    await Promise.allSettled([this.planLoad]);
+    await this.requestDraw();
   }
 
   resetMedia(): Promise<void> {
-    this.timelineReader.closeReaders();
+    void this.enqueueRead(async () => this.timelineReader.closeReaders());
     this.clock.replaceOutput();
     return this.requestDraw();
   }
@@ -91,19 +94,20 @@ export class PreviewPlayer {
     if (isPlaying) void this.requestDraw();
   }
 
-  async renderEffectThumbnail(effects: EffectSelection): Promise<{ base64: string }> {
-    if (!this.lastSample) await this.requestDraw();
-    if (!this.lastSample) throw new Error('renderEffectThumbnail requires a drawn preview');
-    const context = createElementContext(THUMBNAIL_SIZE.width, THUMBNAIL_SIZE.height);
-    const scene = {
-      effects,
-      appearance: DEFAULT_APPEARANCE,
-      overlays: [],
-      timeMs: THUMBNAIL_TIME_MS,
-    };
-    const sample = this.lastSample.clone();
-    await this.compositor.drawScene(context, scene, sample).finally(() => sample.close());
-    return { base64: context.canvas.toDataURL('image/jpeg', 0.85).split(',')[1] };
+  renderEffectThumbnail(effects: EffectSelection): Promise<{ base64: string }> {
+    return this.effectThumbnails.renderThumbnail(effects);
+  }
+
+  private findThumbnailFrame(): Promise<SourceFrame> {
+    const plan = this.requestedPlan;
+    if (!plan) throw new Error('loadPreview must precede renderEffectThumbnail');
+    return findBrightFrame(this.clock.timeMs, plan.durationMs, (timeMs) =>
+      this.enqueueRead(async () => {
+        const scene = findScene(plan, timeMs);
+        const sample = await this.readSample(plan, scene, 'exact');
+        return { sample: sample.clone(), appearance: scene.appearance };
+      }),
+    );
   }
 
   private reportError(error: unknown): void {
@@ -123,7 +127,9 @@ export class PreviewPlayer {
   private async runDrawLoop(): Promise<void> {
     this.isDrawing = true;
     while (this.drawRequests.length > 0 || this.clock.isPlaying) {
-      const skippedCount = Math.abs(getFrameIndex(this.clock.timeMs) - this.lastFrameIndex);
+      const skippedCount = Math.abs(
+        getContainingFrameIndex(this.clock.timeMs) - this.lastFrameIndex,
+      );
       if (this.drawRequests.length > 1 && skippedCount > FAST_SCRUB_FRAME_COUNT) {
         await this.followFastScrub();
       }
@@ -142,7 +148,7 @@ export class PreviewPlayer {
       !this.clock.isPlaying &&
       performance.now() - this.lastRequestAtMs < FAST_SCRUB_TIMEOUT_MS
     ) {
-      if (getFrameIndex(this.clock.timeMs) !== this.lastFrameIndex)
+      if (getContainingFrameIndex(this.clock.timeMs) !== this.lastFrameIndex)
         await this.drawAtClock('keyframe');
       else await new Promise(requestAnimationFrame);
     }
@@ -169,22 +175,18 @@ export class PreviewPlayer {
 
   /** Reports a failure to the app instead of rejecting. */
   private async drawAtClock(accuracy: Accuracy): Promise<void> {
-    this.lastFrameIndex = getFrameIndex(this.clock.timeMs);
+    this.lastFrameIndex = getContainingFrameIndex(this.clock.timeMs);
     const plan = this.loadedPlan;
     if (!plan) return;
-    const scene = evaluateScene(plan, this.lastFrameIndex);
-    try {
+    const scene = findScene(plan, this.clock.timeMs);
+    const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
+    const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
+    await this.enqueueRead(async () => {
       const sample = await this.readSample(plan, scene, accuracy);
-      const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
-      const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
       resizeCanvas(this.backBuffer, width, height);
       await this.compositor.drawScene(this.backBuffer, scene, sample);
       resizeCanvas(this.context, width, height);
       this.context.drawImage(this.backBuffer.canvas, 0, 0);
-      this.lastSample?.close();
-      this.lastSample = sample.clone();
-    } catch (error) {
-      this.reportError(error);
-    }
+    }).catch((error: unknown) => this.reportError(error));
   }
 }

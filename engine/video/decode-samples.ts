@@ -16,6 +16,8 @@ import {
 
 import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 
+import './guarded-decoder';
+
 const LENGTH_BYTE_COUNT = 4;
 const PREFIX_NAL_UNIT_TYPE = 14;
 

@@ -1,18 +1,18 @@
 import { EncodedPacketSink, type Input, type InputVideoTrack, type VideoSample } from 'mediabunny';
 
-import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
-import {
-  convertToRenderError,
-  createCancellationError,
-  RenderError,
-} from '@/pipeline/render-error';
+import { FULL_HD_SIZE, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
+import { createCancellationError, RenderError } from '@/pipeline/render-error';
 import { findVideoTrack } from '@/pipeline/tracks';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import { openVideoInput } from '../bridge-files';
 import { decodeSamples } from './decode-samples';
+import { classifyDecoderError, hasDecoderBackpressure } from './guarded-decoder';
 
 /** A longer jump forward restarts at a keyframe when there is one in between. */
 const MAX_SEQUENTIAL_SKIP_SECONDS = 0.5;
+/** iOS invalidates decoders in the background, so only the failure of a new one is reported. */
+const MAX_ATTEMPT_COUNT = 2;
 
 /** Decodes one range of one file with a single decoder. Times are on the file's clock. */
 export class FrameReader {
@@ -21,31 +21,39 @@ export class FrameReader {
   private currentSample: VideoSample | null = null;
   private nextSample: VideoSample | null = null;
   private positionSeconds = 0;
-  private lastRead: Promise<unknown> = Promise.resolve();
+  private readonly enqueueRead = createSerialQueue();
+  private hasStarted = false;
 
-  /** Starts decoding at `startMs` at once, so that the first frame is ready when needed. */
   constructor(
     private readonly fileId: string,
-    startMs: number,
+    private readonly startMs: number,
     private readonly endMs: number,
   ) {
     this.input = openVideoInput(fileId);
-    // A failure here recurs in the next `getFrame` call, which reports it.
-    void Promise.allSettled([this.getFrame(startMs)]);
   }
 
   /** Returns the frame shown at `timeMs`. It stays open until the next call or `close`. */
   getFrame(timeMs: number): Promise<VideoSample> {
     const lookupMs = Math.min(timeMs + TIMESTAMP_TOLERANCE_MS, this.endMs - TIMESTAMP_TOLERANCE_MS);
-    const frame = this.lastRead
-      .then(() => this.advanceToTime(lookupMs / 1000))
-      .catch((error: unknown) => {
-        this.releaseDecoder();
-        if (this.input.disposed) throw createCancellationError();
-        throw convertToRenderError(error, 'fileDamaged', this.fileId);
-      });
-    this.lastRead = Promise.allSettled([frame]);
-    return frame;
+    this.hasStarted = true;
+    return this.enqueueRead(async () => {
+      for (let attemptCount = 1; ; attemptCount++) {
+        try {
+          return await this.advanceToTime(lookupMs / 1000);
+        } catch (error) {
+          this.releaseDecoder();
+          if (this.input.disposed) throw createCancellationError();
+          if (attemptCount === MAX_ATTEMPT_COUNT) throw classifyDecoderError(error, this.fileId);
+        }
+      }
+    });
+  }
+
+  /** Reads the file's index, and also its first frame if a decoder fits beside that of `other`. */
+  async preload(other: FrameReader): Promise<void> {
+    const isOversized = (await this.exceedsFullHd()) || (await other.exceedsFullHd());
+    if (isOversized || !hasDecoderBackpressure() || this.hasStarted) return;
+    await this.getFrame(this.startMs);
   }
 
   close(): void {
@@ -86,6 +94,12 @@ export class FrameReader {
     const packetSink = new EncodedPacketSink(await this.getTrack());
     const keyPacket = await packetSink.getKeyPacket(seconds, { metadataOnly: true });
     return keyPacket !== null && keyPacket.timestamp > this.positionSeconds;
+  }
+
+  private async exceedsFullHd(): Promise<boolean> {
+    const track = await this.getTrack();
+    const pixelCount = (await track.getDisplayWidth()) * (await track.getDisplayHeight());
+    return pixelCount > FULL_HD_SIZE.width * FULL_HD_SIZE.height;
   }
 
   private async getTrack(): Promise<InputVideoTrack> {

@@ -30,9 +30,12 @@ export class TimelineReader {
       (preloadedSegment ? [segment, preloadedSegment] : [segment]).map(getRangeKey),
     );
 
-    const frame = this.openReader(segment, sourceTimeMs).getFrame(sourceTimeMs);
-    if (preloadedSegment) this.openReader(preloadedSegment, preloadedSegment.sourceStartMs);
-    return frame;
+    const reader = this.openReader(segment);
+    if (preloadedSegment && !this.readers.has(getRangeKey(preloadedSegment))) {
+      // A failure here recurs in that reader's `getFrame` call, which reports it.
+      void Promise.allSettled([this.openReader(preloadedSegment).preload(reader)]);
+    }
+    return reader.getFrame(sourceTimeMs);
   }
 
   closeReaders(keptKeys: readonly string[] = []): void {
@@ -43,10 +46,11 @@ export class TimelineReader {
     }
   }
 
-  private openReader(segment: SegmentTiming, startMs: number): FrameReader {
+  private openReader(segment: SegmentTiming): FrameReader {
     const key = getRangeKey(segment);
     const reader =
-      this.readers.get(key) ?? new FrameReader(segment.fileId, startMs, segment.sourceEndMs);
+      this.readers.get(key) ??
+      new FrameReader(segment.fileId, segment.sourceStartMs, segment.sourceEndMs);
     this.readers.set(key, reader);
     return reader;
   }

@@ -59,9 +59,13 @@ export const ENGINE_METHODS = {
     params: z.object({ plan: audioPlanSchema, outputId: z.int() }),
     result: emptySchema,
   },
-  /** Replaces the previewed plan, and keeps the position and the playing state. */
+  /** Replaces the previewed plan, and keeps the playing state. `timeMs` moves the position. */
   loadPreview: {
-    params: z.object({ video: videoPlanSchema, audio: audioPlanSchema }),
+    params: z.object({
+      video: videoPlanSchema,
+      audio: audioPlanSchema,
+      timeMs: z.optional(z.number()),
+    }),
     result: emptySchema,
   },
   /** Resolves once the frame at `timeMs`, or that of a later seek, is drawn. */
@@ -101,7 +105,11 @@ export const APP_METHODS = {
     result: emptySchema,
   },
   reportPreviewError: { params: errorSchema, result: emptySchema },
-  getFileSize: { params: fileSchema, result: z.object({ byteCount: z.int() }) },
+  /** With `directUrl`, the engine may read the file without the bridge. */
+  getFileSize: {
+    params: fileSchema,
+    result: z.object({ byteCount: z.int(), directUrl: z.optional(z.string()) }),
+  },
   readFile: { params: z.extend(fileSchema, { start: z.int(), end: z.int() }), result: bytesSchema },
   readAssetFile: {
     params: z.object({ type: z.enum(['font', 'gif']), id: z.string() }),

@@ -1,35 +1,82 @@
-/** Sequential reads after which the read-ahead reaches its maximum. */
-const RAMP_READ_COUNT = 12;
+const BLOCK_BYTE_COUNT = 192 * 1024;
+const MAX_AHEAD_BLOCK_COUNT = 6;
+/** Of the bytes read in sequence so far. It bounds what is wasted when the sequence ends. */
+const READ_AHEAD_FRACTION = 0.25;
+/** Blocks in flight delay the preview's requests on the same bridge by about this long at most. */
+const MAX_QUEUE_DELAY_MS = 100;
 
-type RangeReader = (start: number, end: number) => Promise<Uint8Array>;
+export type RangeReader = (start: number, end: number) => Promise<Uint8Array>;
+
+interface Block {
+  start: number;
+  end: number;
+  bytes: Promise<Uint8Array>;
+}
 
 /**
- * Wraps a reader whose calls have a high latency, so that a run of sequential reads fetches up to
- * `maxByteCount` at a time. `readRange` must accept an `end` past the end of the file.
+ * Wraps a reader of a file of `byteCount` bytes whose calls have a high latency. During sequential
+ * reads it keeps the following blocks in flight, as many as the measured speed allows.
  */
-export function addReadAhead(readRange: RangeReader, maxByteCount: number): RangeReader {
-  let block: { start: number; bytes: Uint8Array } = { start: 0, bytes: new Uint8Array() };
-  let previousEnd = -1;
-  let sequentialReadCount = 0;
+export function addReadAhead(readRange: RangeReader, byteCount: number): RangeReader {
+  /** Contiguous, in file order. */
+  let blocks: Block[] = [];
+  let sequence = { start: 0, end: 0 };
+  let pendingCount = 0;
+  let arrivedAtMs = 0;
+  /** A moving average of the time that one block occupies the link. */
+  let blockDurationMs = MAX_QUEUE_DELAY_MS;
 
-  return async (start, end) => {
-    sequentialReadCount = start === previousEnd ? sequentialReadCount + 1 : 0;
-    previousEnd = end;
-    const buffered =
-      start < block.start
-        ? new Uint8Array()
-        : block.bytes.subarray(start - block.start, end - block.start);
-    const fetchStart = start + buffered.length;
-    if (fetchStart === end) return buffered;
+  function requestBlock(start: number, end: number): void {
+    const sentAtMs = performance.now();
+    const bytes = readRange(start, end);
+    blocks.push({ start, end, bytes });
+    pendingCount++;
+    void Promise.allSettled([bytes]).then(([{ status }]) => {
+      pendingCount--;
+      // The next read requests the range again, and reports the failure if it recurs.
+      if (status === 'rejected') blocks = [];
+      const startedAtMs = Math.max(sentAtMs, arrivedAtMs);
+      arrivedAtMs = performance.now();
+      if (end - start !== BLOCK_BYTE_COUNT) return;
+      blockDurationMs = (blockDurationMs + arrivedAtMs - startedAtMs) / 2;
+    });
+  }
 
-    const readAheadCount = Math.round(
-      maxByteCount * Math.min(1, sequentialReadCount / RAMP_READ_COUNT),
+  function requestBlocksAhead(): void {
+    const aheadByteCount = Math.min(
+      READ_AHEAD_FRACTION * (sequence.end - sequence.start),
+      MAX_AHEAD_BLOCK_COUNT * BLOCK_BYTE_COUNT,
     );
-    const fetched = await readRange(fetchStart, Math.max(end, fetchStart + readAheadCount));
-    block = { start: fetchStart, bytes: fetched };
-    const bytes = new Uint8Array(Math.min(end - start, buffered.length + fetched.length));
-    bytes.set(buffered);
-    bytes.set(fetched.subarray(0, end - fetchStart), buffered.length);
+    const lastStart = Math.min(sequence.end + aheadByteCount - BLOCK_BYTE_COUNT / 2, byteCount - 1);
+    const maxPendingCount = Math.max(1, Math.floor(MAX_QUEUE_DELAY_MS / blockDurationMs));
+    let start = blocks.at(-1)?.end ?? sequence.end;
+    for (; start <= lastStart && pendingCount < maxPendingCount; start += BLOCK_BYTE_COUNT) {
+      requestBlock(start, Math.min(start + BLOCK_BYTE_COUNT, byteCount));
+    }
+  }
+
+  return async (start, requestedEnd) => {
+    const end = Math.max(start, Math.min(requestedEnd, byteCount));
+    const isSequential = start === sequence.end;
+    sequence = { start: isSequential ? sequence.start : start, end };
+    blocks = blocks[0]?.start <= start ? blocks.filter((block) => block.end > start) : [];
+    const missingStart = blocks.at(-1)?.end ?? start;
+    if (missingStart < end) {
+      const minByteCount = Math.min(BLOCK_BYTE_COUNT, READ_AHEAD_FRACTION * (end - sequence.start));
+      const minEnd = Math.min(missingStart + Math.floor(minByteCount), byteCount);
+      requestBlock(missingStart, Math.max(end, minEnd));
+    }
+    const neededBlocks = blocks.filter((block) => block.start < end);
+    requestBlocksAhead();
+
+    const bytes = new Uint8Array(end - start);
+    for (const block of neededBlocks) {
+      const offset = Math.max(0, start - block.start);
+      bytes.set(
+        (await block.bytes).subarray(offset, end - block.start),
+        block.start + offset - start,
+      );
+    }
     return bytes;
   };
 }

@@ -9,7 +9,7 @@ import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
 import { dependsOnTime, type EditorPreviewState } from './use-editor-preview';
 import type { OverlayEditing } from './use-overlay-editing';
-import type { PreviewPlayback } from './use-preview-playback';
+import { type PreviewPlayback, usePausedTimeMs } from './use-preview-playback';
 
 interface OverlayBitmapViewProps {
   overlay: Overlay;
@@ -24,9 +24,11 @@ export function OverlayBitmapView({
   overlay,
   frame,
   editing: { liveOverlays },
-  playback: { playheadMs, pausedTimeMs, durationMs },
+  playback,
   preview: { drawnEdit, reportBitmapDisplayed },
 }: OverlayBitmapViewProps): ReactElement {
+  const { playheadMs, durationMs } = playback;
+  const pausedTimeMs = usePausedTimeMs(playback);
   const bitmap = useOverlayBitmap(overlay, dependsOnTime(overlay) ? pausedTimeMs : 0);
   const drawnOverlay = drawnEdit?.overlays.find(({ id }) => id === overlay.id);
 

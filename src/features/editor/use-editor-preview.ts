@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { Edit, Overlay } from '@/domain/edit';
 import { type OverlaySizes, useOverlaySizes } from '@/features/overlays/use-overlay-requests';
@@ -26,10 +27,14 @@ export function dependsOnTime({ kind }: Overlay): boolean {
 export function useEditorPreview(
   edit: Edit,
   selectedOverlay: Overlay | undefined,
-  { pausedTimeMs, controller }: PreviewPlayback,
+  { controller }: PreviewPlayback,
 ): EditorPreviewState {
   const [displayedIds, setDisplayedIds] = useState<readonly string[]>([]);
-  const isMoving = selectedOverlay && dependsOnTime(selectedOverlay) && pausedTimeMs === null;
+  const isAnimated = selectedOverlay !== undefined && dependsOnTime(selectedOverlay);
+  const isMoving = useStore(
+    controller.stateStore,
+    ({ playback }) => isAnimated && playback.phase !== 'paused',
+  );
   const bitmapId = isMoving ? undefined : selectedOverlay?.id;
   const omittedId = displayedIds.find((id) => id === bitmapId);
 

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -11,13 +11,12 @@ import { useStore } from 'zustand';
 
 import {
   createPreviewController,
-  type Playhead,
   type PreviewController,
 } from '@/features/preview/preview-controller';
 import { EXTRAPOLATION_MS } from '@/features/preview/preview-machine';
 import { isPreviewPlaying } from '@/features/preview/preview-state';
 import { useAppStateListener } from '@/hooks/use-app-state';
-import { useServices } from '@/services/services';
+import { type Services, useServices } from '@/services/services';
 
 const EXTRAPOLATION_TIMING = {
   duration: EXTRAPOLATION_MS,
@@ -25,16 +24,11 @@ const EXTRAPOLATION_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 
-export interface PreviewPlayback {
+/** These keep their identity for as long as the Editor is open. */
+interface PlaybackControls {
   controller: PreviewController;
   /** Output time of the previewed frame. */
   playheadMs: SharedValue<number>;
-  durationMs: number;
-  isPlaying: boolean;
-  /** True while playback waits for its sound. */
-  isBuffering: boolean;
-  /** The playhead's time; null during playback and scrubbing. */
-  pausedTimeMs: number | null;
   setPlaying(isPlaying: boolean): void;
   /** Moves the playhead and keeps the playing state. */
   seekToTime(timeMs: number): void;
@@ -42,11 +36,32 @@ export interface PreviewPlayback {
   scrubToTime(timeMs: number): void;
 }
 
-function createPlayhead(playheadMs: SharedValue<number>): Playhead {
-  return {
+export interface PreviewPlayback extends PlaybackControls {
+  durationMs: number;
+  isPlaying: boolean;
+  /** True while playback waits for its sound. */
+  isBuffering: boolean;
+}
+
+function createControls(services: Services, playheadMs: SharedValue<number>): PlaybackControls {
+  const controller = createPreviewController(services, {
     getTimeMs: () => playheadMs.get(),
     setTimeMs: (timeMs) => playheadMs.set(timeMs),
     animateToTime: (timeMs) => playheadMs.set(withTiming(timeMs, EXTRAPOLATION_TIMING)),
+  });
+  const { dispatchEvent } = controller;
+  const requestScrub = (timeMs: number): void => dispatchEvent({ type: 'scrubRequested', timeMs });
+  return {
+    controller,
+    playheadMs,
+    setPlaying: (isPlaying) =>
+      dispatchEvent({ type: isPlaying ? 'playRequested' : 'pauseRequested' }),
+    seekToTime: (timeMs) => dispatchEvent({ type: 'seekRequested', timeMs }),
+    scrubToTime: (timeMs) => {
+      'worklet';
+      playheadMs.set(timeMs);
+      scheduleOnRN(requestScrub, timeMs);
+    },
   };
 }
 
@@ -54,43 +69,24 @@ function createPlayhead(playheadMs: SharedValue<number>): Playhead {
 export function usePreviewPlayback(durationMs: number): PreviewPlayback {
   const services = useServices();
   const playheadMs = useSharedValue(0);
-  const [controller] = useState(() =>
-    createPreviewController(services, createPlayhead(playheadMs)),
-  );
-  const { stateStore, dispatchEvent } = controller;
+  const [controls] = useState(() => createControls(services, playheadMs));
+  const { stateStore, dispatchEvent } = controls.controller;
 
   useAppStateListener((state) =>
     dispatchEvent({ type: state === 'active' ? 'appActivated' : 'appInterrupted' }),
   );
-  const requestScrub = useCallback(
-    (timeMs: number) => dispatchEvent({ type: 'scrubRequested', timeMs }),
-    [dispatchEvent],
-  );
+  const isPlaying = useStore(stateStore, isPreviewPlaying);
+  const isBuffering = useStore(stateStore, ({ playback }) => playback.phase === 'buffering');
 
-  return {
-    controller,
-    playheadMs,
-    durationMs,
-    isPlaying: useStore(stateStore, isPreviewPlaying),
-    isBuffering: useStore(stateStore, ({ playback }) => playback.phase === 'buffering'),
-    pausedTimeMs: useStore(stateStore, ({ playback }) =>
-      playback.phase === 'paused' ? playback.timeMs : null,
-    ),
-    setPlaying: useCallback(
-      (isPlaying) => dispatchEvent({ type: isPlaying ? 'playRequested' : 'pauseRequested' }),
-      [dispatchEvent],
-    ),
-    seekToTime: useCallback(
-      (timeMs) => dispatchEvent({ type: 'seekRequested', timeMs }),
-      [dispatchEvent],
-    ),
-    scrubToTime: useCallback(
-      (timeMs) => {
-        'worklet';
-        playheadMs.set(timeMs);
-        scheduleOnRN(requestScrub, timeMs);
-      },
-      [playheadMs, requestScrub],
-    ),
-  };
+  return useMemo(
+    () => ({ ...controls, durationMs, isPlaying, isBuffering }),
+    [controls, durationMs, isBuffering, isPlaying],
+  );
+}
+
+/** Returns the playhead's time; null during playback and scrubbing. */
+export function usePausedTimeMs({ controller }: PreviewPlayback): number | null {
+  return useStore(controller.stateStore, ({ playback }) =>
+    playback.phase === 'paused' ? playback.timeMs : null,
+  );
 }

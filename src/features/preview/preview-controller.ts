@@ -11,13 +11,14 @@ import { reducePreview } from './preview-machine';
 import {
   INITIAL_PREVIEW_STATE,
   isEngineRunning,
+  isPreviewPlaying,
   type PreviewCommand,
   type PreviewEvent,
   type PreviewState,
 } from './preview-state';
 
 /** The output time that the interface shows. It changes on every display frame. */
-export interface Playhead {
+interface Playhead {
   getTimeMs(): number;
   setTimeMs(timeMs: number): void;
   /** Moves at a constant speed, and arrives after `EXTRAPOLATION_MS`. */
@@ -38,6 +39,7 @@ export function createPreviewController(
 ): PreviewController {
   const stateStore = createStore<PreviewState>(() => INITIAL_PREVIEW_STATE);
   let loadController: AbortController | undefined;
+  let lastProbe: Promise<unknown> | undefined;
   let revokeFiles: (() => void) | undefined;
   let pendingSeekCount = 0;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -65,20 +67,17 @@ export function createPreviewController(
   }
 
   /** Replaces a load that is still running. */
-  async function loadEdit(edit: Edit, needsSeek: boolean): Promise<void> {
+  async function loadEdit(edit: Edit): Promise<void> {
     loadController?.abort();
     const { signal } = (loadController = new AbortController());
     try {
-      const sources = await probeSources(fileStorage, edit, signal);
+      const sources = await (lastProbe = probeSources(fileStorage, edit, signal));
       throwIfAborted(signal);
       const { files, ...plan } = createRenderPlan(edit, sources);
       revokeFiles?.();
       revokeFiles = engineClient.grantFiles(files);
-      await Promise.all([
-        needsSeek &&
-          engineClient.sendRequest('seekPreview', { timeMs: getPlayheadMs() }, { signal }),
-        engineClient.sendRequest('loadPreview', plan, { signal }),
-      ]);
+      const timeMs = isPreviewPlaying(stateStore.getState()) ? undefined : getPlayheadMs();
+      await engineClient.sendRequest('loadPreview', { ...plan, timeMs }, { signal });
       throwIfAborted(signal);
       dispatchEvent({ type: 'editDrawn', edit });
     } catch (error) {
@@ -87,19 +86,30 @@ export function createPreviewController(
     }
   }
 
+  /** Follows any edit from the same event, so that the engine never shows the old one at `timeMs`. */
+  async function seekEngine(timeMs: number): Promise<void> {
+    pendingSeekCount++;
+    try {
+      // React reports that edit in a microtask that is already queued.
+      await Promise.resolve();
+      await Promise.allSettled([lastProbe]);
+      if (!isEngineRunning(stateStore.getState())) return;
+      await engineClient.sendRequest('seekPreview', { timeMs });
+    } finally {
+      pendingSeekCount--;
+    }
+  }
+
   async function runCommand(command: PreviewCommand): Promise<unknown> {
     switch (command.type) {
       case 'loadEdit':
-        return loadEdit(command.edit, command.needsSeek);
+        return loadEdit(command.edit);
       case 'resetEngine':
         return engineClient.sendRequest('resetPreview', {});
       case 'setEnginePlaying':
         return engineClient.sendRequest('setPreviewPlaying', { isPlaying: command.isPlaying });
       case 'seekEngine':
-        pendingSeekCount++;
-        return engineClient
-          .sendRequest('seekPreview', { timeMs: command.timeMs })
-          .finally(() => pendingSeekCount--);
+        return seekEngine(command.timeMs);
       case 'setPlayhead':
         return playhead.setTimeMs(command.timeMs);
       case 'animatePlayhead':

@@ -34,8 +34,7 @@ function replaceEngine(
 ): PreviewTransition {
   const { edit } = state;
   const commands: PreviewCommand[] = [{ type: 'setPlayhead', timeMs }];
-  if (edit && engine.status === 'loading')
-    commands.push({ type: 'loadEdit', edit, needsSeek: true });
+  if (edit && engine.status === 'loading') commands.push({ type: 'loadEdit', edit });
   return { state: { ...state, engine, playback: { phase: 'paused', timeMs } }, commands };
 }
 
@@ -115,9 +114,7 @@ function changeEdit(
   if (next.engine.status === 'failed') return restartEngine(next, { ...context, playheadMs });
   const { state, commands } =
     playheadMs < context.playheadMs ? seekToTime(next, playheadMs) : createTransition(next);
-  if (isEngineRunning(state)) {
-    commands.push({ type: 'loadEdit', edit, needsSeek: state.engine.status === 'loading' });
-  }
+  if (isEngineRunning(state)) commands.push({ type: 'loadEdit', edit });
   return { state, commands };
 }
 

@@ -48,8 +48,7 @@ export type PreviewEvent =
   | { type: 'previewFailed' | 'engineDisconnected'; error: RenderError };
 
 export type PreviewCommand =
-  /** With `needsSeek`, the engine does not know the playhead yet. */
-  | { type: 'loadEdit'; edit: Edit; needsSeek: boolean }
+  | { type: 'loadEdit'; edit: Edit }
   | { type: 'resetEngine' }
   | { type: 'setEnginePlaying'; isPlaying: boolean }
   | { type: 'seekEngine' | 'setPlayhead' | 'animatePlayhead'; timeMs: number };

@@ -60,11 +60,13 @@ export class EngineClient {
   private pendingRequestCount = 0;
   private timeoutId: ReturnType<typeof setTimeout> | undefined;
 
+  /** `directRootUri` is set if the host applies `allowDirectReads` to the engine's page. */
   constructor(
     fileStorage: FileStorage,
     private readonly bundledAssets: BundledAssets,
+    directRootUri?: string,
   ) {
-    this.fileAccess = createFileAccess(fileStorage);
+    this.fileAccess = createFileAccess(fileStorage, directRootUri);
   }
 
   /** Connects a newly mounted engine page, and closes the previous connection. */

@@ -9,13 +9,14 @@ import type { FileStorage, FileWriter } from '@/services/storage';
 import { extractAudio } from '../extract-audio';
 import { requireByteCount } from '../media-input';
 import { createYieldPoint } from '../yield-point';
+import { getDirectUrl } from './direct-access';
 
 type FileHandlers = Pick<
   MethodHandlers<AppMethods>,
   'getFileSize' | 'readFile' | 'extractAudio' | 'writeOutput'
 >;
 
-/** The engine's only access to files: those of its current jobs, by opaque id. */
+/** The engine's access to files over the bridge: those of its current jobs, by opaque id. */
 export interface FileAccess {
   handlers: FileHandlers;
   /** Lets the engine read `files` until the returned function is called. */
@@ -26,7 +27,7 @@ export interface FileAccess {
   resolveErrorFile(error: RenderError): RenderError;
 }
 
-export function createFileAccess(fileStorage: FileStorage): FileAccess {
+export function createFileAccess(fileStorage: FileStorage, directRootUri?: string): FileAccess {
   const grants = new Set<Map<string, string>>();
   const writers = new Map<number, FileWriter>();
   let nextOutputId = 0;
@@ -44,7 +45,9 @@ export function createFileAccess(fileStorage: FileStorage): FileAccess {
 
   const handlers: FileHandlers = {
     async getFileSize({ fileId }) {
-      return { byteCount: await requireByteCount(fileStorage, requirePath(fileId)) };
+      const path = requirePath(fileId);
+      const directUrl = directRootUri && getDirectUrl(directRootUri, path);
+      return { byteCount: await requireByteCount(fileStorage, path), directUrl };
     },
     readFile({ fileId, start, end }) {
       const path = requirePath(fileId);

@@ -7,7 +7,7 @@ import { createVideoRenderer } from '@/render/video-renderer';
 import type { Services } from '../services';
 import { deviceBundledAssets } from './bundled-assets';
 import { deviceCamera } from './camera';
-import { EngineWebView } from './engine-web-view';
+import { DIRECT_ROOT_URI, EngineWebView } from './engine-web-view';
 import { deviceHaptics, deviceWakeLock } from './feedback';
 import { deviceFileStorage } from './file-storage';
 import { createDeviceKeyValueStore } from './key-value-store';
@@ -17,7 +17,7 @@ import { deviceShareSheet } from './share-sheet';
 import { deviceThumbnailExtractor } from './thumbnail-extractor';
 
 export function createDeviceServices(): Services {
-  const engineClient = new EngineClient(deviceFileStorage, deviceBundledAssets);
+  const engineClient = new EngineClient(deviceFileStorage, deviceBundledAssets, DIRECT_ROOT_URI);
   return {
     keyValueStore: createDeviceKeyValueStore(randomUUID),
     fileStorage: deviceFileStorage,

@@ -1,6 +1,7 @@
 import { emitWebViewEvent, getWebViewProps, nativeWebView } from '@dev/jest/native-web-view';
 
 import { render, screen } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { createRef } from 'react';
 import { Linking, Platform } from 'react-native';
 
@@ -8,6 +9,8 @@ import { ENGINE_HTML } from '@/generated/engine-html';
 
 import { EngineWebView } from './engine-web-view';
 
+const IS_ANDROID = Platform.OS === 'android';
+const BASE_URL = IS_ANDROID ? Paths.document.uri : 'https://localhost/';
 const CRASH_EVENT = Platform.select({
   ios: 'onContentProcessDidTerminate',
   android: 'onRenderProcessGone',
@@ -22,8 +25,8 @@ function renderEngineView() {
 it('loads the engine in a secure context, with messaging and sound', () => {
   renderEngineView();
   const { newSource, ...nativeProps } = getWebViewProps();
-  expect(newSource.baseUrl).toBe('https://localhost/');
-  expect(newSource.html === ENGINE_HTML).toBe(true);
+  expect(newSource.baseUrl).toBe(BASE_URL);
+  expect(newSource.html.replace(/; connect-src [^;]+/, '') === ENGINE_HTML).toBe(true);
   expect(nativeProps).toMatchObject({
     javaScriptEnabled: true,
     messagingEnabled: true,
@@ -31,6 +34,19 @@ it('loads the engine in a secure context, with messaging and sound', () => {
     allowsInlineMediaPlayback: true,
   });
   expect(nativeProps.userAgent).toBeUndefined();
+});
+
+it('lets the page read the media directories on Android, and no file on iOS', () => {
+  renderEngineView();
+  const { newSource, allowFileAccessFromFileURLs, allowUniversalAccessFromFileURLs } =
+    getWebViewProps();
+  const sources = /connect-src ([^;]+)/.exec(newSource.html)?.[1].split(' ') ?? [];
+  const directories = IS_ANDROID ? ['recordings', 'imports', 'media', 'renders', 'posts'] : [];
+  expect(sources).toEqual(
+    directories.map((name) => `file://*${new URL(BASE_URL).pathname}${name}/`),
+  );
+  expect(allowFileAccessFromFileURLs).toBe(IS_ANDROID);
+  expect(allowUniversalAccessFromFileURLs).toBeFalsy();
 });
 
 it('passes strings unchanged in both directions', () => {
@@ -53,9 +69,9 @@ it('drops a message that is posted after unmounting', () => {
 });
 
 it.each([
-  ['https://localhost/', true],
+  [BASE_URL, true],
   ['about:blank', true],
-  ['https://localhost/other', false],
+  [`${BASE_URL}other`, false],
   ['https://example.invalid/', false],
   ['takelet://about', false],
 ])('answers a navigation to %s with %s, and opens no browser', (url, isAllowed) => {

@@ -1,20 +1,25 @@
+import { Paths } from 'expo-file-system';
 import { memo, type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { DARK_PALETTE } from '@/constants/theme';
 import { ENGINE_HTML } from '@/generated/engine-html';
+import { allowDirectReads } from '@/render/bridge/direct-access';
 
 import type { EngineViewProps } from '../renderer';
 
-/** WebCodecs needs a secure context. Nothing is ever requested from this address. */
-const BASE_URL = 'https://localhost/';
-const SOURCE = { html: ENGINE_HTML, baseUrl: BASE_URL };
+/** WebKit ignores `Range` on a `file:` URL and loads the whole file, so iOS uses the bridge. */
+export const DIRECT_ROOT_URI = Platform.OS === 'android' ? Paths.document.uri : undefined;
+/** Both origins are secure contexts, which WebCodecs needs. `baseUrl` is never requested. */
+const SOURCE = DIRECT_ROOT_URI
+  ? { html: allowDirectReads(ENGINE_HTML, DIRECT_ROOT_URI), baseUrl: DIRECT_ROOT_URI }
+  : { html: ENGINE_HTML, baseUrl: 'https://localhost/' };
 /** A URL outside the whitelist would open in the browser, so all are refused in a handler. */
 const ORIGIN_WHITELIST = ['*'];
 
 function isEngineRequest({ url }: { url: string }): boolean {
-  return url === BASE_URL || url === 'about:blank';
+  return url === SOURCE.baseUrl || url === 'about:blank';
 }
 
 export const EngineWebView = memo(function EngineWebView({
@@ -34,6 +39,8 @@ export const EngineWebView = memo(function EngineWebView({
         ref={webViewRef}
         source={SOURCE}
         originWhitelist={ORIGIN_WHITELIST}
+        allowFileAccess={DIRECT_ROOT_URI !== undefined}
+        allowFileAccessFromFileURLs={DIRECT_ROOT_URI !== undefined}
         allowsInlineMediaPlayback
         mediaPlaybackRequiresUserAction={false}
         fraudulentWebsiteWarningEnabled={false}

@@ -1,0 +1,145 @@
+import { expect, test } from '@playwright/test';
+
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
+
+import { generateSegment } from '../support/generate-media';
+import { readFrameIndex } from '../support/inspect-video';
+import { createRenderHelpers } from '../support/render-fixture';
+
+/** Runs before the engine. Gives Chromium the faults of iOS that `top.faults` turns on. */
+function installFaults() {
+  const faults = (top.faults ??= { decoders: new Set(), frames: new Set(), contexts: [] });
+  const { close: closeFrame } = VideoFrame.prototype;
+  VideoFrame.prototype.close = function () {
+    faults.frames.delete(this);
+    closeFrame.call(this);
+  };
+  window.VideoDecoder = class extends VideoDecoder {
+    constructor({ output, error }) {
+      super({
+        error,
+        output: (frame) => {
+          if (this.fault) return frame.close();
+          faults.maxFrameCount = Math.max(faults.maxFrameCount, faults.frames.add(frame).size);
+          output(frame);
+        },
+      });
+      Object.assign(this, { fault: faults.newDecoderFault, reportError: error });
+      faults.maxDecoderCount = Math.max(faults.maxDecoderCount, faults.decoders.add(this).size);
+    }
+    get decodeQueueSize() {
+      return faults.lacksBackpressure ? 0 : super.decodeQueueSize;
+    }
+    decode(chunk) {
+      if (this.fault !== 'error') return super.decode(chunk);
+      this.close();
+      this.reportError(new DOMException('Decoder failure', 'EncodingError'));
+    }
+    flush() {
+      return this.fault ? new Promise(() => undefined) : super.flush();
+    }
+    close() {
+      faults.decoders.delete(this);
+      super.close();
+    }
+  };
+  window.AudioContext = class extends AudioContext {
+    constructor(options) {
+      super(options);
+      this.stoppedTime = faults.stopsNewContexts ? 0 : undefined;
+      faults.contexts.push(this);
+    }
+    get currentTime() {
+      return this.stoppedTime ?? super.currentTime;
+    }
+  };
+}
+
+let renderer;
+let events;
+const runInPage = (script) => renderer.session.page.evaluate(script);
+const setPlaying = (isPlaying) =>
+  renderer.engineClient.sendRequest('setPreviewPlaying', { isPlaying });
+const listErrors = () => events.flatMap(({ error }) => error ?? []);
+
+function waitForClock(timeMs) {
+  const getClockMs = () => Math.max(...events.map((event) => event.timeMs ?? 0));
+  return expect.poll(getClockMs, { intervals: [50] }).toBeGreaterThan(timeMs);
+}
+
+test.beforeEach(async () => {
+  renderer = createRenderHelpers(
+    await startNodeRenderer((url) => openInChromium(url, `(${installFaults})()`)),
+  );
+  events = [];
+  renderer.engineClient.addListener((event) => events.push(event));
+});
+test.afterEach(() => renderer.close());
+
+test('a killed or silenced decoder is replaced, and a file is damaged only if that fails too', async () => {
+  await renderer.loadPreview({ segments: [{ fileUri: generateSegment({ seconds: 6 }) }] });
+  for (const [fault, timeMs] of [
+    ['error', 900],
+    ['silence', 1900],
+  ]) {
+    await renderer.engineClient.sendRequest('seekPreview', { timeMs: timeMs - 900 });
+    await runInPage(`faults.decoders.forEach((decoder) => (decoder.fault = '${fault}'))`);
+    expect(readFrameIndex(await renderer.capturePreview(timeMs))).toBe(0.03 * timeMs);
+    expect(await runInPage('[...faults.decoders].map(({ fault }) => fault)')).toEqual([undefined]);
+  }
+
+  await runInPage("faults.decoders.forEach((decoder) => (decoder.fault = 'silence'))");
+  await renderer.engineClient.sendRequest('resetPreview', {});
+  expect(await runInPage('[...faults.decoders].map(({ fault }) => fault)')).toEqual([undefined]);
+  expect(readFrameIndex(await renderer.capturePreview())).toBe(57);
+  expect(listErrors()).toEqual([]);
+
+  await runInPage("faults.newDecoderFault = 'error'");
+  await renderer.engineClient.sendRequest('seekPreview', { timeMs: 0 });
+  expect(listErrors()).toMatchObject([{ code: 'fileDamaged' }]);
+});
+
+test('playback continues on a new AudioContext, or in silence if none runs', async () => {
+  await renderer.loadPreview({ segments: [{ fileUri: generateSegment({ seconds: 6 }) }] });
+  const stopContext = 'faults.contexts.at(-1).stoppedTime = faults.contexts.at(-1).currentTime';
+  const listStates = () => runInPage('faults.contexts.map(({ state }) => state)');
+  await setPlaying(true);
+  await waitForClock(100);
+
+  await runInPage(stopContext);
+  await waitForClock(events.at(-1).timeMs + 700);
+  expect(await listStates()).toEqual(['closed', 'running']);
+
+  await runInPage(`faults.stopsNewContexts = true; ${stopContext}`);
+  await waitForClock(events.at(-1).timeMs + 700);
+  expect(await listStates()).toEqual(['closed', 'closed', 'closed']);
+  expect(listErrors()).toEqual([]);
+});
+
+/** Starts two clips, and resolves once playback has passed their join at 1 s. */
+async function playPastJoin(size) {
+  const fileUri = generateSegment({ size });
+  await renderer.loadPreview({ segments: [{ fileUri, trimEndMs: 1000 }, { fileUri }] });
+  await runInPage('faults.maxDecoderCount = 0; faults.maxFrameCount = faults.frames.size');
+  await setPlaying(true);
+  await waitForClock(1300);
+}
+
+test('at most 24 frames are open without decoder backpressure', async () => {
+  await runInPage('faults.lacksBackpressure = true');
+  await playPastJoin('360x640');
+  await setPlaying(false);
+  expect(readFrameIndex(await renderer.capturePreview(1500))).toBe(15);
+  expect(await runInPage('faults.maxFrameCount')).toBeLessThanOrEqual(24);
+});
+
+test('the next clip is decoded ahead only up to 1080p', async () => {
+  await playPastJoin('1152x2048');
+  await setPlaying(false);
+  expect(readFrameIndex(await renderer.capturePreview(1100))).toBe(3);
+  expect(await runInPage('faults.maxDecoderCount')).toBe(1);
+
+  await playPastJoin('360x640');
+  await expect.poll(() => runInPage('faults.maxDecoderCount')).toBe(2);
+});

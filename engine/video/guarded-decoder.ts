@@ -1,0 +1,93 @@
+/**
+ * Replaces the global `VideoDecoder` of this page or worker with one that corrects two faults of
+ * iOS: before 18.4 it reports no queue, and after the background it may never answer.
+ */
+import { convertToRenderError, type RenderError } from '@/pipeline/render-error';
+
+/** H.264 and HEVC decoders can take this many packets before they return a frame. */
+const MAX_REORDER_COUNT = 16;
+const STALL_TIMEOUT_MS = 4000;
+/** The timeout elapses in steps, so that a suspension of the page counts as one step. */
+const TIMEOUT_STEP_MS = 500;
+
+let hasReportedQueue = false;
+
+/** Whether decoders are known to limit their input. If not, each can hold about 20 frames. */
+export function hasDecoderBackpressure(): boolean {
+  return hasReportedQueue;
+}
+
+function createGuardedDecoderClass(): typeof VideoDecoder {
+  return class GuardedDecoder extends VideoDecoder {
+    /** Of the packets that have no frame yet, in decoding order. */
+    private pendingTimestamps: number[] = [];
+    private pendingFlushCount = 0;
+    private hasOutput = false;
+    private idleMs = 0;
+    private readonly intervalId: ReturnType<typeof setInterval>;
+
+    constructor({ output, error }: VideoDecoderInit) {
+      super({
+        output: (frame) => {
+          this.recordOutput(frame.timestamp);
+          output(frame);
+        },
+        error,
+      });
+      this.intervalId = setInterval(() => this.checkProgress(error), TIMEOUT_STEP_MS);
+    }
+
+    override get decodeQueueSize(): number {
+      return Math.max(this.getNativeQueueSize(), this.pendingTimestamps.length - MAX_REORDER_COUNT);
+    }
+
+    override decode(chunk: EncodedVideoChunk): void {
+      super.decode(chunk);
+      this.pendingTimestamps.push(chunk.timestamp);
+    }
+
+    override flush(): Promise<void> {
+      this.pendingFlushCount++;
+      return super.flush().finally(() => {
+        this.pendingFlushCount--;
+        this.pendingTimestamps = [];
+      });
+    }
+
+    private getNativeQueueSize(): number {
+      return super.decodeQueueSize;
+    }
+
+    private recordOutput(timestamp: number): void {
+      // Packets that wait for `configure` are reported as a queue even without backpressure.
+      hasReportedQueue ||= this.hasOutput && this.getNativeQueueSize() > 0;
+      this.hasOutput = true;
+      this.idleMs = 0;
+      // A packet that precedes this frame in both orders will never have one of its own.
+      const packetIndex = Math.max(0, this.pendingTimestamps.indexOf(timestamp));
+      this.pendingTimestamps = this.pendingTimestamps.filter(
+        (pending, index) => index > packetIndex || (index < packetIndex && pending > timestamp),
+      );
+    }
+
+    private checkProgress(reportError: VideoDecoderInit['error']): void {
+      if (this.state === 'closed') return clearInterval(this.intervalId);
+      const expectsOutput = this.decodeQueueSize > 0 || this.pendingFlushCount > 0;
+      this.idleMs = expectsOutput ? this.idleMs + TIMEOUT_STEP_MS : 0;
+      if (this.idleMs < STALL_TIMEOUT_MS) return;
+      const message = `The video decoder returned no frame for ${STALL_TIMEOUT_MS} ms`;
+      reportError(new DOMException(message, 'TimeoutError'));
+      this.close();
+    }
+  };
+}
+
+/** Returns the error of a file whose decoding failed with `cause`. A stall is not the file's fault. */
+export function classifyDecoderError(cause: unknown, fileId: string): RenderError {
+  return cause instanceof DOMException && cause.name === 'TimeoutError'
+    ? convertToRenderError(cause, 'engineTimeout')
+    : convertToRenderError(cause, 'fileDamaged', fileId);
+}
+
+// Lockdown Mode removes WebCodecs, which the handshake then reports.
+if ('VideoDecoder' in globalThis) globalThis.VideoDecoder = createGuardedDecoderClass();
