@@ -8,6 +8,8 @@ import { CELL_SIZE, type PlaneSet, type Warp, warpSquare } from './warp-square';
 
 /** A tile is a square with one set of motions. It is a block, up to this side in luma samples. */
 const MAX_TILE_SIZE = 16;
+/** A tile that its strongest motion matches this well is drawn with that motion alone. */
+const UNIFORM_TILE_MISMATCH = 2 * MISMATCH_PER_LEVEL;
 /** The side of the window that is compared for a cell, in samples of the field's level. */
 const CELL_WINDOW_SIZE = 4;
 /** Added to a mismatch before it is inverted, so that noise does not decide between motions. */
@@ -63,7 +65,12 @@ export class PictureSynthesis {
       const blockX = x / (scale * BLOCK_SIZE);
       const blockY = y / (scale * BLOCK_SIZE);
       motions.collectMotions(field, blockX, blockY);
-      if (motions.count === 1) this.warpTile(left, top, motions.dx[0], motions.dy[0], fraction, 1);
+      const index = motions.findStrongestIndex();
+      const dx = motions.dx[index];
+      const dy = motions.dy[index];
+      const isUniform =
+        motions.count === 1 || this.measureMotion(index, x, y, BLOCK_SIZE) <= UNIFORM_TILE_MISMATCH;
+      if (isUniform) this.warpTile(left, top, dx, dy, fraction, 1);
       else this.drawBoundaryTile(left, top, computeDivergence(field, blockX | 0, blockY | 0));
     }
     if (opacity > 0) this.warpTile(left, top, 0, 0, getNearerIndex(fraction), opacity);
@@ -97,21 +104,12 @@ export class PictureSynthesis {
   ): void {
     const { cellWeights, warp, fraction } = this;
     const { count, dx, dy, weights } = this.motions;
-    const { first, second, scale } = this.motion.level;
-    const x = ((left + CELL_SIZE / 2) * subsampling) / scale;
-    const y = ((top + CELL_SIZE / 2) * subsampling) / scale;
+    const x = (left + (CELL_SIZE >> 1)) * subsampling;
+    const y = (top + (CELL_SIZE >> 1)) * subsampling;
     let totalWeight = 0;
     let minMismatch = MAX_MISMATCH;
     for (let index = 0; index < count; index++) {
-      const mismatch = measureMismatch(
-        first,
-        second,
-        roundToInteger(x + (0.5 - fraction) * dx[index]),
-        roundToInteger(y + (0.5 - fraction) * dy[index]),
-        roundToInteger(dx[index]),
-        roundToInteger(dy[index]),
-        CELL_WINDOW_SIZE,
-      );
+      const mismatch = this.measureMotion(index, x, y, CELL_WINDOW_SIZE);
       const cost = mismatch + MISMATCH_BIAS;
       cellWeights[index] = (weights[index] + WEIGHT_BIAS) / (cost * cost);
       totalWeight += cellWeights[index];
@@ -127,6 +125,16 @@ export class PictureSynthesis {
       warp.opacity = cellWeights[index] / drawnWeight;
       this.warpPlanes(left, top, CELL_SIZE, subsampling, dx[index], dy[index]);
     }
+  }
+
+  /** Returns the mismatch of the motion at `index` around the target's luma position (`x`, `y`). */
+  private measureMotion(index: number, x: number, y: number, windowSize: number): number {
+    const { first, second, scale } = this.motion.level;
+    const dx = roundToInteger(this.motions.dx[index]);
+    const dy = roundToInteger(this.motions.dy[index]);
+    const midpointX = roundToInteger(x / scale + (0.5 - this.fraction) * dx);
+    const midpointY = roundToInteger(y / scale + (0.5 - this.fraction) * dy);
+    return measureMismatch(first, second, midpointX, midpointY, dx, dy, windowSize);
   }
 
   private warpTile(

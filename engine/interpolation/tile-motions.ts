@@ -39,6 +39,14 @@ export class TileMotions {
     }
   }
 
+  findStrongestIndex(): number {
+    const { weights, count } = this;
+    let strongestIndex = 0;
+    for (let index = 1; index < count; index++)
+      if (weights[index] > weights[strongestIndex]) strongestIndex = index;
+    return strongestIndex;
+  }
+
   private addVector(x: number, y: number, weight: number): void {
     const { dx, dy, weights, count } = this;
     for (let index = 0; index < count; index++) {
