@@ -2,7 +2,7 @@ import { FrameInterpolator } from './frame-interpolator';
 
 const SIZE = { width: 128, height: 96 };
 const FRACTIONS = [0.1, 0.25, 0.5, 0.75];
-const { floor, imul } = Math;
+const { floor, imul, sin } = Math;
 
 /** The sample of a plane (0 to 2) at a luma position. */
 type Scene = (x: number, y: number, planeIndex: number) => number;
@@ -116,6 +116,13 @@ describe('FrameInterpolator', () => {
     const getScene = createPan(41.5, -6.2, createTexture(1, 24));
     const picture = loadPair(getScene, size)(0.25);
     expect(measureError(picture, renderScene(getScene(0.25), size))).toBeLessThan(1);
+  });
+
+  it('does not shift a repeating pattern by a period', () => {
+    const size = { width: 270, height: 270 };
+    const getScene = createPan(1.3, -1.2, (x, y) => 128 + 40 * sin(x / 2.25) + 40 * sin(y / 2.6));
+    const picture = loadPair(getScene, size)(0.5);
+    expect(measureError(picture, renderScene(getScene(0.5), size))).toBeLessThan(2);
   });
 
   it('takes content at the edges from the picture that shows it', () => {

@@ -25,6 +25,8 @@ const REFINEMENT_MISMATCH = 2 * MISMATCH_PER_LEVEL;
 const REFINEMENT_RATIO = 1.25;
 /** Pulls the sub-sample offset toward 0 where the picture is too flat to determine it. */
 const FIT_DAMPING = 0.5 * MISMATCH_PER_LEVEL;
+/** A vector that is half a sample off has about 0.6 of the mean mismatch of the 4 next to it. */
+const SHARP_MINIMUM_RATIO = 0.75;
 const MAX_DESCENT_STEP_COUNT = 3;
 const CACHE_CAPACITY = 32;
 
@@ -97,7 +99,7 @@ export class MotionSearch {
   }
 
   /** Updates the vector of the block at `index`, and returns its mismatch. */
-  private searchBlock(index: number, isGridSearched: boolean): number {
+  private searchBlock(index: number, canSearchGrid: boolean): number {
     const { field } = this.level;
     const { dx, dy, columnCount } = field;
     const row = (index / columnCount) | 0;
@@ -124,17 +126,29 @@ export class MotionSearch {
         for (let x = column - 2; x <= column + 2; x += 2)
           this.tryBlockVector(getBlockIndex(field, x, y));
     }
-    if (isGridSearched) {
+    this.descendToMinimum();
+    if (canSearchGrid && !this.hasSharpMinimum()) {
       for (let y = -GRID_RADIUS; y <= GRID_RADIUS; y += 2)
         for (let x = -GRID_RADIUS; x <= GRID_RADIUS; x += 2) this.tryVector(x, y);
+      this.descendToMinimum();
     }
-    this.descendToMinimum();
 
     const { bestDx: x, bestDy: y } = this;
     const mismatch = this.getMismatch(x, y);
     dx[index] = x + fitMinimum(this.getMismatch(x - 1, y), mismatch, this.getMismatch(x + 1, y));
     dy[index] = y + fitMinimum(this.getMismatch(x, y - 1), mismatch, this.getMismatch(x, y + 1));
     return mismatch;
+  }
+
+  /**
+   * Returns whether a sub-sample offset explains the best vector's mismatch. A longer vector can
+   * then match better only by being a whole period off in a repeating pattern.
+   */
+  private hasSharpMinimum(): boolean {
+    const { bestDx: x, bestDy: y } = this;
+    const horizontalSum = this.getMismatch(x - 1, y) + this.getMismatch(x + 1, y);
+    const verticalSum = this.getMismatch(x, y - 1) + this.getMismatch(x, y + 1);
+    return this.getMismatch(x, y) <= (SHARP_MINIMUM_RATIO * (horizontalSum + verticalSum)) / 4;
   }
 
   private descendToMinimum(): void {
