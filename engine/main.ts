@@ -9,7 +9,8 @@ import { Compositor } from './compositor/compositor';
 import { rasterizeSvg } from './compositor/svg-rasterizer';
 import { measureOverlays, renderOverlayBitmap } from './overlays/overlay-requests';
 import { PreviewPlayer } from './preview/preview-player';
-import { renderVideo } from './video/render-video';
+import { checkEncoder, measureImage } from './video/check-encoder';
+import { renderSpan } from './video/render-span';
 
 const REQUIRED_GLOBALS = ['VideoDecoder', 'VideoEncoder', 'OfflineAudioContext', 'WebAssembly'];
 
@@ -21,8 +22,9 @@ const previewPlayer = new PreviewPlayer(displayContext, compositor);
 
 connectToApp({
   checkDecoders,
-  renderVideo: ({ plan, outputId }, request) =>
-    renderVideo(displayContext, plan, outputId, request),
+  checkEncoder,
+  measureImage: ({ fileId }) => measureImage(fileId),
+  renderSpan: (params, request) => renderSpan(displayContext, params, request),
   renderAudio: ({ plan, outputId }, request) => renderAudio(plan, outputId, request),
   loadPreview: ({ video, audio, timeMs }) => previewPlayer.loadPlan(video, audio, timeMs),
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),

@@ -26,7 +26,7 @@ function bundleScript(
 const scripts = [
   bundleScript('engine/startup-guard.ts', { target: 'es2015' }),
   bundleScript('engine/main.ts', {
-    define: { PIXEL_WORKER_SCRIPT: JSON.stringify(bundleScript('engine/video/pixel-worker.ts')) },
+    define: { SPAN_WORKER_SCRIPT: JSON.stringify(bundleScript('engine/video/span-worker.ts')) },
   }),
 ];
 const scriptSources = scripts.map(

@@ -38,7 +38,7 @@ function createFileStorage({ freeSpaceMb }: DevOptions): FileStorage {
 export function createBrowserServices(options: DevOptions): Services {
   const fileStorage = createFileStorage(options);
   const engineClient = new EngineClient(fileStorage, browserBundledAssets);
-  return {
+  const services: Omit<Services, 'videoRenderer'> = {
     keyValueStore: createLocalKeyValueStore(options),
     fileStorage,
     bundledAssets: browserBundledAssets,
@@ -54,9 +54,12 @@ export function createBrowserServices(options: DevOptions): Services {
     wakeLock: { acquireLock: () => () => undefined },
     EngineView: EngineFrame,
     engineClient,
+    createId: randomUUID,
+  };
+  return {
+    ...services,
     videoRenderer: options.renderer
       ? createFakeRenderer(fileStorage, { failureCount: options.renderer === 'failing' ? 1 : 0 })
-      : createVideoRenderer(fileStorage, engineClient),
-    createId: randomUUID,
+      : createVideoRenderer(services),
   };
 }

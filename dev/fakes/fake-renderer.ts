@@ -30,9 +30,10 @@ export function createFakeRenderer(
       }
       const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, new Date());
       await fileStorage.copyFile(edit.segments[0].fileUri, outputUri);
-      return { outputUri, videoMode: 'copy', audioMode: 'copy' };
+      return { outputUri, videoMode: 'copy', audioMode: 'copy', encodedFrameCount: 0 };
     },
     prepareAudio: async () => undefined,
+    prepareVideo: async () => undefined,
     clearCache: () => emptyDirectory(fileStorage, DIRECTORIES.temporary),
   };
 }

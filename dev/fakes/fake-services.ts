@@ -26,7 +26,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
   const { fileStorage = createMemoryFileStorage(), bundledAssets = fakeBundledAssets } = overrides;
   const { engineClient = new EngineClient(fileStorage, bundledAssets) } = overrides;
   const createJpeg = (): string => fileStorage.addCachedFile(`${createId()}.jpg`, JPEG_MARKERS);
-  return {
+  const services: Omit<FakeServices, 'videoRenderer'> = {
     keyValueStore: createMemoryKeyValueStore(),
     fileStorage,
     bundledAssets,
@@ -51,8 +51,8 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     wakeLock: { acquireLock: () => () => undefined },
     EngineView: createFakeEngineView(),
     engineClient,
-    videoRenderer: createVideoRenderer(fileStorage, engineClient),
     createId,
     ...overrides,
   };
+  return { videoRenderer: createVideoRenderer(services), ...services };
 }

@@ -13,11 +13,12 @@ const FRAME_RATE = 30;
 const AUDIO_PACKET_SECONDS = 1024 / 48_000;
 /** One grey 36x64 H.264 IDR picture and its decoder configuration. */
 const VIDEO_PACKET = fromBase64('AAAAEmWIhAnyYoABOTk6666666668A==');
+export const VIDEO_DESCRIPTION = 'AULACv/hABhnQsAK2QyefwEQAAADABAAAAMDwPEiZIABAAVoy4PLIA==';
 const VIDEO_CONFIG = {
   codec: 'avc1.42c00a',
   codedWidth: 36,
   codedHeight: 64,
-  description: fromBase64('AULACv/hABhnQsAK2QyefwEQAAADABAAAAMDwPEiZIABAAVoy4PLIA=='),
+  description: fromBase64(VIDEO_DESCRIPTION),
 };
 /** One silent stereo AAC-LC frame and its decoder configuration. */
 const AUDIO_PACKET = Uint8Array.of(0x21, 0x10, 0x04, 0x60, 0x8c, 0x1c);

@@ -43,15 +43,16 @@ async function renderFile(inputPath: string, outputPath: string): Promise<void> 
   try {
     const edit = await loadEdit(renderer, input, path.dirname(inputPath), console.warn);
     const startMs = performance.now();
-    const { outputUri, videoMode, audioMode } = await renderer.videoRenderer.render(
-      edit,
-      (fraction) =>
-        process.stderr.isTTY && process.stderr.write(`${Math.round(fraction * 100)}%\r`),
-      new AbortController().signal,
-    );
+    const { outputUri, videoMode, audioMode, encodedFrameCount } =
+      await renderer.videoRenderer.render(
+        edit,
+        (fraction) =>
+          process.stderr.isTTY && process.stderr.write(`${Math.round(fraction * 100)}%\r`),
+        new AbortController().signal,
+      );
     const elapsedMs = Math.round(performance.now() - startMs);
     publishOutput(path.join(renderer.rootDirectory, outputUri), outputPath);
-    console.log(JSON.stringify({ videoMode, audioMode, elapsedMs }));
+    console.log(JSON.stringify({ videoMode, audioMode, encodedFrameCount, elapsedMs }));
   } finally {
     await renderer.close();
   }

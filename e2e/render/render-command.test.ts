@@ -22,12 +22,13 @@ function runRenderCommand(input) {
 
 test('renders paths relative to the input, and prints the modes last', () => {
   const { status, stdout, outputPath } = runRenderCommand({
-    segments: [{ fileUri: 'my clip.MP4', speed: 'slow', trimStartMs: 1500 }],
+    segments: [{ fileUri: 'my clip.MP4', speed: 'slow', interpolation: false, trimStartMs: 1500 }],
   });
   expect(status).toBe(0);
   expect(JSON.parse(stdout.trim().split('\n').at(-1))).toEqual({
     videoMode: 'transcode',
     audioMode: 'transcode',
+    encodedFrameCount: 30,
     elapsedMs: expect.any(Number),
   });
   expect(decodeFrames(outputPath).map(readFrameIndex)).toEqual(

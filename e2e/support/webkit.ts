@@ -38,7 +38,7 @@ export async function openInWebKit(url) {
       page: {
         evaluate: (pageFunction) =>
           sendCommand('POST', `/session/${sessionId}/execute/sync`, {
-            script: `return (${pageFunction})()`,
+            script: `return (${pageFunction})${typeof pageFunction === 'string' ? '' : '()'}`,
             args: [],
           }),
       },

@@ -83,11 +83,3 @@ export function isDefaultAppearance(appearance: Appearance): boolean {
   const fields = Object.keys(DEFAULT_APPEARANCE) as (keyof Appearance)[];
   return fields.every((field) => appearance[field] === DEFAULT_APPEARANCE[field]);
 }
-
-export function hasVisualEffect({ segments, effects, overlays }: VideoPlan): boolean {
-  return (
-    overlays.length > 0 ||
-    segments.some(({ appearance }) => !isDefaultAppearance(appearance)) ||
-    Object.values(effects).some((id) => id !== null && id !== 'none')
-  );
-}

@@ -6,6 +6,7 @@ import { effectSelectionSchema } from '@/domain/edit';
 import { soundRangeSchema } from './audio-analysis';
 import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
 import { RENDER_ERROR_CODES } from './render-error';
+import { encoderCandidateSchema, encoderSettingsSchema, spanRequestSchema } from './spans';
 
 const emptySchema = z.object({});
 const fileSchema = z.object({ fileId: z.string() });
@@ -49,11 +50,15 @@ export const ENGINE_METHODS = {
     params: z.extend(fileSchema, { trackType: z.enum(['video', 'audio']), startMs: z.number() }),
     result: emptySchema,
   },
-  /** Writes a video-only MP4 through `writeOutput`. */
-  renderVideo: {
-    params: z.object({ plan: videoPlanSchema, outputId: z.int() }),
-    result: emptySchema,
+  /** Encodes and decodes a short pattern, and returns its MP4. Fails with `encoderFailed`. */
+  checkEncoder: {
+    params: z.object({ encoder: encoderCandidateSchema, bitrate: z.number() }),
+    result: z.extend(bytesSchema, { settings: encoderSettingsSchema }),
   },
+  /** Returns the mean grey level of each grid cell of an image file. */
+  measureImage: { params: fileSchema, result: z.object({ levels: z.array(z.number()) }) },
+  /** Writes one span of the video track as an MP4, through `writeOutput`. */
+  renderSpan: { params: spanRequestSchema, result: emptySchema },
   /** Writes an audio-only MP4 through `writeOutput`. */
   renderAudio: {
     params: z.object({ plan: audioPlanSchema, outputId: z.int() }),

@@ -13,6 +13,8 @@ export const RENDER_ERROR_CODES = [
   'engineUnsupported',
   'engineFailed',
   'engineTimeout',
+  'encoderFailed',
+  'spliceFailed',
   // Writing the output
   'writeFailed',
   'verificationFailed',
@@ -24,12 +26,20 @@ export class RenderError extends Error {
   readonly code: RenderErrorCode;
   /** The source file at fault: its path in the app, its opaque id inside the engine. */
   readonly file: string | null;
+  /** Where in `file` the fault is, on its own clock; null if unknown. */
+  readonly timeMs: number | null;
 
-  constructor(code: RenderErrorCode, message: string, file: string | null = null) {
+  constructor(
+    code: RenderErrorCode,
+    message: string,
+    file: string | null = null,
+    timeMs: number | null = null,
+  ) {
     super(message);
     this.name = 'RenderError';
     this.code = code;
     this.file = file;
+    this.timeMs = timeMs;
   }
 }
 
@@ -60,8 +70,12 @@ export function createCancellationError(): RenderError {
   return new RenderError('cancelled', 'The operation was cancelled');
 }
 
+export function hasErrorCode(error: unknown, ...codes: RenderErrorCode[]): error is RenderError {
+  return error instanceof RenderError && codes.includes(error.code);
+}
+
 export function isCancellationError(error: unknown): boolean {
-  return error instanceof RenderError && error.code === 'cancelled';
+  return hasErrorCode(error, 'cancelled');
 }
 
 export function throwIfAborted(signal: AbortSignal | undefined): void {

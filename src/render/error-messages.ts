@@ -5,7 +5,7 @@ import {
   type RenderError,
   type RenderErrorCode,
 } from '@/pipeline/render-error';
-import { formatByteCount } from '@/utils/format';
+import { formatByteCount, formatTimecode } from '@/utils/format';
 
 export const ENGINE_UNSUPPORTED_MESSAGE =
   'Video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.';
@@ -50,6 +50,9 @@ function describeFile(path: string | null, { segments, audio }: Edit): string {
 
 /** Tells the user why `edit` could not be previewed or exported, and what to do. */
 export function describeRenderError(error: RenderError, edit: Edit): string {
+  if (error.timeMs !== null) {
+    return `${describeFile(error.file, edit)} is damaged at ${formatTimecode(error.timeMs)}. Trim that part away or remove the clip, and try again.`;
+  }
   const fileErrorMessage = describeFileError(describeFile(error.file, edit), error);
   if (fileErrorMessage !== null) {
     return isPermanentFileError(error)

@@ -11,24 +11,24 @@ import { AAC_FRAME_SAMPLE_COUNT, type SegmentTiming } from '@/pipeline/plan';
 import { RenderError } from '@/pipeline/render-error';
 import type { FileStorage, FileWriter } from '@/services/storage';
 
-import { copyAudioPackets, copyVideoPackets, type PacketStream } from './copy-packets';
+import { copyAudioPackets, type PacketStream } from './copy-packets';
 import { InputPool } from './input-pool';
 import { findAudioTrack, readInput, requireVideoTrack } from './media-input';
 import { inspectVideo } from './probe';
-import { MAX_COPIED_FRAME_RATE } from './track-modes';
+import { countFrames, readTrackPackets, type VideoTrack } from './spans/span-packets';
 import type { YieldPoint } from './yield-point';
 
 /** Covers the priming packet and rounding. */
 const PACKET_COUNT_MARGIN = 4;
 const DURATION_TOLERANCE_MS = 100;
 
-/** A range of a file whose packets go into one output track. */
+/** A range of a file whose packets go into the audio track. */
 export interface TrackSegment extends SegmentTiming {
   path: string;
 }
 
 export interface MuxJob {
-  videoSegments: readonly TrackSegment[];
+  videoTrack: VideoTrack;
   audioSegments: readonly TrackSegment[];
   durationMs: number;
   creationTime: Date;
@@ -36,14 +36,12 @@ export interface MuxJob {
   yieldIfDue: YieldPoint;
 }
 
-async function* streamTrack(
-  pool: InputPool,
-  segments: readonly TrackSegment[],
-  copyPackets: typeof copyAudioPackets,
-): PacketStream {
+async function* streamAudio(pool: InputPool, segments: readonly TrackSegment[]): PacketStream {
   for (const [index, segment] of segments.entries()) {
     const isLastSegment = index === segments.length - 1;
-    yield* pool.streamInput(segment.path, (input) => copyPackets(input, segment, isLastSegment));
+    yield* pool.streamInput(segment.path, (input) =>
+      copyAudioPackets(input, segment, isLastSegment),
+    );
   }
 }
 
@@ -59,11 +57,9 @@ function readAudioConfig(fileStorage: FileStorage, path: string): Promise<AudioD
 export async function muxOutput(
   fileStorage: FileStorage,
   writer: FileWriter,
-  { videoSegments, audioSegments, durationMs, creationTime, onProgress, yieldIfDue }: MuxJob,
+  { videoTrack, audioSegments, durationMs, creationTime, onProgress, yieldIfDue }: MuxJob,
 ): Promise<void> {
-  const videoPath = videoSegments[0].path;
-  const video = await readInput(fileStorage, videoPath, (input) => inspectVideo(input, videoPath));
-  const videoMetadata = { decoderConfig: video.decoderConfig };
+  const videoMetadata = { decoderConfig: videoTrack.decoderConfig };
   const audioMetadata = {
     decoderConfig: await readAudioConfig(fileStorage, audioSegments[0].path),
   };
@@ -81,8 +77,8 @@ export async function muxOutput(
   const videoSource = new EncodedVideoPacketSource('avc');
   const audioSource = new EncodedAudioPacketSource('aac');
   output.addVideoTrack(videoSource, {
-    rotation: video.rotation,
-    maximumPacketCount: Math.ceil(durationSeconds * MAX_COPIED_FRAME_RATE) + PACKET_COUNT_MARGIN,
+    rotation: videoTrack.rotation,
+    maximumPacketCount: countFrames(videoTrack.spans),
   });
   output.addAudioTrack(audioSource, {
     maximumPacketCount: Math.ceil(durationSeconds * audioPacketRate) + PACKET_COUNT_MARGIN,
@@ -90,8 +86,8 @@ export async function muxOutput(
   output.setMetadataTags({ creationTime });
 
   const pool = new InputPool(fileStorage);
-  const videoPackets = streamTrack(pool, videoSegments, copyVideoPackets);
-  const audioPackets = streamTrack(pool, audioSegments, copyAudioPackets);
+  const videoPackets = readTrackPackets(pool, videoTrack, durationMs);
+  const audioPackets = streamAudio(pool, audioSegments);
   try {
     await output.start();
     let nextAudio = await audioPackets.next();

@@ -1,7 +1,11 @@
 import type { Edit } from '@/domain/edit';
-import type { AudioPlan, RenderPlan, VideoPlan } from '@/pipeline/plan';
-import { convertToRenderError, RenderError, throwIfAborted } from '@/pipeline/render-error';
-import type { RequestOptions } from '@/pipeline/rpc-peer';
+import {
+  convertToRenderError,
+  hasErrorCode,
+  RenderError,
+  throwIfAborted,
+} from '@/pipeline/render-error';
+import type { RequestContext } from '@/pipeline/rpc-peer';
 import { runTasks } from '@/pipeline/run-tasks';
 import {
   emptyDirectory,
@@ -10,154 +14,183 @@ import {
   writeFile,
 } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
-import type { RenderResult, VideoRenderer } from '@/services/renderer';
-import type { FileStorage } from '@/services/storage';
+import type { RenderResult, TrackMode, VideoRenderer } from '@/services/renderer';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import type { EngineClient } from './bridge/engine-client';
 import { createRenderPlan, probeSources } from './create-plan';
 import { muxOutput, type TrackSegment, verifyOutput } from './mux';
+import { RESERVED_BYTE_COUNT } from './spans/span-cache';
+import { countFrames, type VideoTrack } from './spans/span-packets';
+import type { SpliceServices } from './spans/splice-support';
+import { TrackBuilder, type TrackRequest } from './spans/track-builder';
 import { createTemporaryPath, TrackCache } from './track-cache';
-import { selectTrackModes, type TrackModes } from './track-modes';
+import { canCopyAudio } from './track-modes';
 import { createYieldPoint } from './yield-point';
 
 type Stage = 'video' | 'audio' | 'mux';
 type ProgressListener = (fraction: number) => void;
+type PlannedEdit = Pick<TrackRequest, 'plan' | 'sources'>;
 
 /** Relative duration of each stage. */
-const STAGE_WEIGHTS: Record<Stage, number> = { video: 40, audio: 3, mux: 1 };
+const STAGE_WEIGHTS: Record<Stage, number> = { video: 40, audio: 3, mux: 2 };
 
-/** Combines the progress of the stages that run into one non-decreasing whole percentage. */
-function combineProgress(
-  { videoMode, audioMode }: TrackModes,
-  onProgress: ProgressListener,
-): (stage: Stage) => ProgressListener {
-  const completedWeights: Record<Stage, number> = { video: 0, audio: 0, mux: 0 };
-  const totalWeight =
-    STAGE_WEIGHTS.mux +
-    (videoMode === 'transcode' ? STAGE_WEIGHTS.video : 0) +
-    (audioMode === 'transcode' ? STAGE_WEIGHTS.audio : 0);
+/**
+ * Combines the progress of the stages into one non-decreasing whole percentage. A stage counts once
+ * it reports, and shares what is left then, because a copied or cached track never does.
+ */
+function combineProgress(onProgress: ProgressListener): (stage: Stage) => ProgressListener {
+  const remainingWeights: Record<Stage, number> = { video: 0, audio: 0, mux: STAGE_WEIGHTS.mux };
+  let remainingFraction = 1;
   let reportedPercent = 0;
   return (stage) => (fraction) => {
-    completedWeights[stage] = STAGE_WEIGHTS[stage] * fraction;
-    const { video, audio, mux } = completedWeights;
-    const percent = Math.floor((100 * (video + audio + mux)) / totalWeight);
+    const weight = STAGE_WEIGHTS[stage] * (1 - fraction);
+    const finishedWeight = remainingWeights[stage] - weight;
+    if (finishedWeight <= 0 && fraction > 0) return;
+    const { video, audio, mux } = remainingWeights;
+    if (finishedWeight > 0) remainingFraction *= 1 - finishedWeight / (video + audio + mux);
+    remainingWeights[stage] = weight;
+    const percent = Math.floor(100 * (1 - remainingFraction));
     if (percent <= reportedPercent) return;
     reportedPercent = percent;
     onProgress(percent / 100);
   };
 }
 
-/** Returns the ranges to mux: the whole transcoded track at `trackPath`, or else the sources. */
-function listTrackSegments({ video, files }: RenderPlan, trackPath: string | null): TrackSegment[] {
-  if (trackPath === null)
-    return video.segments.map((segment) => ({ ...segment, path: files[segment.fileId] }));
-  const { durationMs } = video;
-  const range = { sourceStartMs: 0, sourceEndMs: durationMs, speedFactor: 1 };
-  return [{ ...range, path: trackPath, fileId: '', outputStartMs: 0, outputEndMs: durationMs }];
+function describeTrack({
+  spans,
+}: VideoTrack): Pick<RenderResult, 'videoMode' | 'encodedFrameCount'> {
+  const encodedSpans = spans.filter(({ reason }) => reason !== null);
+  const encodedFrameCount = countFrames(encodedSpans);
+  if (encodedFrameCount === 0) return { videoMode: 'copy', encodedFrameCount };
+  return {
+    videoMode: encodedSpans.length < spans.length ? 'mixed' : 'transcode',
+    encodedFrameCount,
+  };
 }
 
-export function createVideoRenderer(
-  fileStorage: FileStorage,
-  engineClient: EngineClient,
-): VideoRenderer {
-  const videoCache = new TrackCache(fileStorage, 'video');
+/** Runs `runJob`, and again without copying if that cannot give a correct file. */
+function runWithFallback<T>(runJob: (allowsCopy: boolean) => Promise<T>): Promise<T> {
+  return runJob(true).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'spliceFailed')) throw error;
+    return runJob(false);
+  });
+}
+
+export function createVideoRenderer(services: SpliceServices): VideoRenderer {
+  const { fileStorage, engineClient } = services;
+  const trackBuilder = new TrackBuilder(services);
   const audioCache = new TrackCache(fileStorage, 'audio');
-  // Jobs run one at a time, because one may replace a cached track that another is reading.
+  // Jobs run one at a time, because one may delete a cached file that another is reading.
   const enqueueJob = createSerialQueue();
 
-  async function planRender(
-    edit: Edit,
-    signal: AbortSignal,
-  ): Promise<{ plan: RenderPlan; modes: TrackModes }> {
+  async function planEdit(edit: Edit, signal: AbortSignal): Promise<PlannedEdit> {
     const sources = await probeSources(fileStorage, edit, signal);
-    const plan = createRenderPlan(edit, sources);
-    const yieldIfDue = createYieldPoint(signal);
-    return { plan, modes: await selectTrackModes(fileStorage, sources, plan, yieldIfDue) };
+    return { sources, plan: createRenderPlan(edit, sources) };
   }
 
-  function transcodeVideo(
-    plan: VideoPlan,
-    options: RequestOptions & Pick<RenderPlan, 'files'>,
-  ): Promise<string> {
-    return videoCache.getTrackPath(plan, (writer) =>
-      engineClient.renderTrack('renderVideo', plan, writer, options),
-    );
+  /** Returns the ranges to mux: those of the sources, or one transcoded track. */
+  async function buildAudioTrack(
+    { plan, sources }: PlannedEdit,
+    { signal, onProgress }: RequestContext,
+  ): Promise<{ mode: TrackMode; segments: TrackSegment[] }> {
+    const { audio, files } = plan;
+    if (await canCopyAudio(fileStorage, sources, plan, createYieldPoint(signal))) {
+      const segments = audio.segments.map((segment) => ({
+        ...segment,
+        path: files[segment.fileId],
+      }));
+      return { mode: 'copy', segments };
+    }
+    const path = await audioCache.getTrackPath(audio, (writer) => {
+      onProgress(0);
+      const options = { files, signal, onProgress };
+      return engineClient.requestOutput('renderAudio', { plan: audio }, writer, options);
+    });
+    const range = { sourceStartMs: 0, sourceEndMs: audio.durationMs, speedFactor: 1 };
+    const segment = { ...range, path, fileId: '', outputStartMs: 0, outputEndMs: audio.durationMs };
+    return { mode: 'transcode', segments: [segment] };
   }
 
-  function transcodeAudio(
-    plan: AudioPlan,
-    options: RequestOptions & Pick<RenderPlan, 'files'>,
-  ): Promise<string> {
-    return audioCache.getTrackPath(plan, (writer) =>
-      engineClient.renderTrack('renderAudio', plan, writer, options),
-    );
-  }
-
-  async function renderEdit(
-    edit: Edit,
+  async function renderFile(
+    request: Omit<TrackRequest, 'onProgress' | 'isBackground'>,
     temporaryPath: string,
-    onProgress: ProgressListener,
-    renderSignal: AbortSignal,
+    getListener: (stage: Stage) => ProgressListener,
   ): Promise<RenderResult> {
-    const { plan, modes } = await planRender(edit, renderSignal);
-    const { video, audio, files } = plan;
-    const getListener = combineProgress(modes, onProgress);
-    const [videoPath, audioPath] = await runTasks(renderSignal, [
-      async (signal) =>
-        modes.videoMode === 'copy'
-          ? null
-          : transcodeVideo(video, { files, signal, onProgress: getListener('video') }),
-      async (signal) =>
-        modes.audioMode === 'copy'
-          ? null
-          : transcodeAudio(audio, { files, signal, onProgress: getListener('audio') }),
+    const { durationMs } = request.plan.video;
+    const [videoTrack, audioTrack] = await runTasks(request.signal, [
+      (signal) => {
+        const onProgress = getListener('video');
+        return trackBuilder.buildTrack({ ...request, signal, onProgress, isBackground: false });
+      },
+      (signal) => buildAudioTrack(request, { signal, onProgress: getListener('audio') }),
     ]);
 
     const creationTime = new Date();
     await writeFile(fileStorage, temporaryPath, (writer) =>
       muxOutput(fileStorage, writer, {
-        videoSegments: listTrackSegments(plan, videoPath),
-        audioSegments: listTrackSegments(plan, audioPath),
-        durationMs: video.durationMs,
+        videoTrack,
+        audioSegments: audioTrack.segments,
+        durationMs,
         creationTime,
         onProgress: getListener('mux'),
-        yieldIfDue: createYieldPoint(renderSignal),
+        yieldIfDue: createYieldPoint(request.signal),
       }),
     );
-    await verifyOutput(fileStorage, temporaryPath, video.durationMs);
+    await verifyOutput(fileStorage, temporaryPath, durationMs);
     const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, creationTime);
-    throwIfAborted(renderSignal);
+    throwIfAborted(request.signal);
     await fileStorage.moveFile(temporaryPath, outputUri);
-    onProgress(1);
-    return { outputUri, ...modes };
+    return { outputUri, ...describeTrack(videoTrack), audioMode: audioTrack.mode };
   }
 
+  /** Deletes `path` if it is a cached file, and returns whether it was. */
+  async function evictCachedFile(path: string | null): Promise<boolean> {
+    if (!path?.startsWith(`${DIRECTORIES.spans}/`)) return audioCache.evictPath(path);
+    await tryDeleteFile(fileStorage, path);
+    return true;
+  }
+
+  const ignoreProgress = (): void => undefined;
   return {
-    render: (edit, onProgress, signal) =>
+    render: (edit, onProgress, signal, target) =>
       enqueueJob(async () => {
         const temporaryPath = createTemporaryPath('output');
+        const getListener = combineProgress(onProgress);
         try {
-          return await renderEdit(edit, temporaryPath, onProgress, signal);
+          const request = { ...(await planEdit(edit, signal)), signal, target };
+          const result = await runWithFallback((allowsCopy) =>
+            renderFile(
+              { ...request, allowsCopy: allowsCopy && !target },
+              temporaryPath,
+              getListener,
+            ),
+          );
+          onProgress(1);
+          return result;
         } catch (cause) {
           await tryDeleteFile(fileStorage, temporaryPath);
           const error = convertToRenderError(cause, 'writeFailed');
-          // An unreadable intermediate is not the user's file, and must not fail a retry too.
-          if (
-            (await videoCache.evictPath(error.file)) ||
-            (await audioCache.evictPath(error.file))
-          ) {
-            throw new RenderError('verificationFailed', error.message);
-          }
-          throw error;
+          // An unreadable cached file is not the user's, and must not fail a retry too.
+          if (!(await evictCachedFile(error.file))) throw error;
+          throw new RenderError('verificationFailed', error.message);
         }
       }),
     prepareAudio: (edit, signal) =>
       enqueueJob(async () => {
-        const { plan, modes } = await planRender(edit, signal);
-        if (modes.audioMode === 'copy') return;
-        await transcodeAudio(plan.audio, { files: plan.files, signal });
+        await buildAudioTrack(await planEdit(edit, signal), { signal, onProgress: ignoreProgress });
       }),
-    clearCache: () => enqueueJob(() => emptyDirectory(fileStorage, DIRECTORIES.temporary)),
+    prepareVideo: (edit, signal) =>
+      enqueueJob(async () => {
+        if ((await fileStorage.getFreeByteCount()) < RESERVED_BYTE_COUNT) return;
+        const request = { ...(await planEdit(edit, signal)), signal, onProgress: ignoreProgress };
+        await runWithFallback((allowsCopy) =>
+          trackBuilder.buildTrack({ ...request, allowsCopy, isBackground: true }),
+        );
+      }),
+    clearCache: () =>
+      enqueueJob(async () => {
+        await emptyDirectory(fileStorage, DIRECTORIES.temporary);
+        await emptyDirectory(fileStorage, DIRECTORIES.spans);
+      }),
   };
 }

@@ -14,6 +14,8 @@ export const DIRECTORIES = {
   started: 'started',
   /** Empty markers, named like the recordings that the user removed. */
   removed: 'removed',
+  /** The cache of encoded spans. Any of its files can be deleted between renders. */
+  spans: 'spans',
   /** Intermediates and incomplete files. Emptied at start-up. */
   temporary: 'temporary',
   /** Copies of videos under the filename that they leave the app with. Emptied at start-up. */

@@ -1,3 +1,4 @@
+import { deleteExpiredSpans } from '@/render/spans/span-cache';
 import { emptyDirectory, tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
@@ -36,6 +37,7 @@ function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): 
 export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
   await emptyDirectory(fileStorage, DIRECTORIES.temporary);
   await emptyDirectory(fileStorage, DIRECTORIES.outgoing);
+  await deleteExpiredSpans(fileStorage);
   await fileStorage.clearCache();
 }
 

@@ -148,15 +148,15 @@ export class EngineClient {
     }
   }
 
-  /** Has the engine transcode one track into `writer`. */
-  async renderTrack<M extends 'renderVideo' | 'renderAudio'>(
+  /** Calls a method whose output the engine writes to `writer`. */
+  async requestOutput<M extends 'renderSpan' | 'renderAudio'>(
     method: M,
-    plan: MethodParams<EngineMethods, M>['plan'],
+    params: Omit<MethodParams<EngineMethods, M>, 'outputId'>,
     writer: FileWriter,
     options: EngineRequestOptions,
   ): Promise<void> {
     await this.fileAccess.grantOutput(writer, (outputId) =>
-      this.sendRequest(method, { plan, outputId } as MethodParams<EngineMethods, M>, options),
+      this.sendRequest(method, { ...params, outputId } as MethodParams<EngineMethods, M>, options),
     );
   }
 

@@ -18,7 +18,7 @@ import { deviceThumbnailExtractor } from './thumbnail-extractor';
 
 export function createDeviceServices(): Services {
   const engineClient = new EngineClient(deviceFileStorage, deviceBundledAssets, DIRECT_ROOT_URI);
-  return {
+  const services: Omit<Services, 'videoRenderer'> = {
     keyValueStore: createDeviceKeyValueStore(randomUUID),
     fileStorage: deviceFileStorage,
     bundledAssets: deviceBundledAssets,
@@ -32,7 +32,7 @@ export function createDeviceServices(): Services {
     wakeLock: deviceWakeLock,
     EngineView: EngineWebView,
     engineClient,
-    videoRenderer: createVideoRenderer(deviceFileStorage, engineClient),
     createId: randomUUID,
   };
+  return { ...services, videoRenderer: createVideoRenderer(services) };
 }

@@ -1,0 +1,170 @@
+import type { Rotation } from 'mediabunny';
+
+import { describeColorSpace, GRID_SIZE, type YuvSpace } from '@/pipeline/spans';
+
+import type { Size } from '../effects/geometry';
+
+const EVEN_BYTES_MASK = 0x00ff00ff;
+/** A quarter turn writes by columns, so it works on strips of rows that fit the CPU cache. */
+const STRIP_ROW_COUNT = 64;
+/** Scaling mixes a cell's edges with its neighbours, so this fraction of each side is not measured. */
+const CELL_MARGIN = 0.2;
+
+/** `width` and `height` are even and at least 8. */
+export interface I420Format extends Size {
+  /** The clockwise turn that makes the picture upright. */
+  rotation: Rotation;
+  colorSpace: YuvSpace;
+}
+
+/** 8-bit Y, U and V planes, without padding. */
+export interface I420Picture extends I420Format {
+  bytes: Uint8Array;
+}
+
+interface Plane extends Size {
+  bytes: Uint8Array;
+}
+
+/** Allocating megabytes for each frame costs more than converting it, so memory is reused. */
+export class ReusableBuffer {
+  private buffer = new ArrayBuffer(0);
+
+  /** The result is valid until the next call. */
+  getBytes(byteCount: number): Uint8Array<ArrayBuffer> {
+    if (this.buffer.byteLength < byteCount) this.buffer = new ArrayBuffer(byteCount);
+    return new Uint8Array(this.buffer, 0, byteCount);
+  }
+
+  getPicture({ width, height, rotation, colorSpace }: I420Format): I420Picture {
+    return { width, height, rotation, colorSpace, bytes: this.getBytes(1.5 * width * height) };
+  }
+}
+
+function listPlanes({ bytes, width, height }: I420Picture): Plane[] {
+  const lumaEnd = width * height;
+  const chromaSize = { width: width >> 1, height: height >> 1 };
+  return [
+    { width, height, bytes: bytes.subarray(0, lumaEnd) },
+    { ...chromaSize, bytes: bytes.subarray(lumaEnd, 1.25 * lumaEnd) },
+    { ...chromaSize, bytes: bytes.subarray(1.25 * lumaEnd) },
+  ];
+}
+
+function createView({ bytes }: Plane): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+/** Transposes squares of 4x4 samples, as 4 words each. Those at the far edges overlap the others. */
+function turnPlane(source: Plane, target: Plane, isClockwise: boolean): void {
+  const { width, height } = source;
+  const input = createView(source);
+  const output = createView(target);
+  const inputStart = isClockwise ? (height - 1) * width : 0;
+  const inputStride = isClockwise ? -width : width;
+  const outputStart = isClockwise ? 0 : (width - 1) * height;
+  const outputStride = isClockwise ? height : -height;
+  for (let top = 0; top < height; top += STRIP_ROW_COUNT) {
+    const bottom = Math.min(height, top + STRIP_ROW_COUNT);
+    for (let column = 0; column < width; column += 4) {
+      const x = Math.min(column, width - 4);
+      for (let row = top; row < bottom; row += 4) {
+        const y = Math.min(row, height - 4);
+        const from = inputStart + Math.imul(y, inputStride) + x;
+        const first = input.getInt32(from, true);
+        const second = input.getInt32(from + inputStride, true);
+        const third = input.getInt32(from + 2 * inputStride, true);
+        const fourth = input.getInt32(from + 3 * inputStride, true);
+        const upperEven = (first & EVEN_BYTES_MASK) | ((second & EVEN_BYTES_MASK) << 8);
+        const upperOdd = ((first >> 8) & EVEN_BYTES_MASK) | (second & ~EVEN_BYTES_MASK);
+        const lowerEven = (third & EVEN_BYTES_MASK) | ((fourth & EVEN_BYTES_MASK) << 8);
+        const lowerOdd = ((third >> 8) & EVEN_BYTES_MASK) | (fourth & ~EVEN_BYTES_MASK);
+        const to = outputStart + Math.imul(x, outputStride) + y;
+        output.setInt32(to, (upperEven & 0xffff) | (lowerEven << 16), true);
+        output.setInt32(to + outputStride, (upperOdd & 0xffff) | (lowerOdd << 16), true);
+        output.setInt32(to + 2 * outputStride, (upperEven >>> 16) | (lowerEven & ~0xffff), true);
+        output.setInt32(to + 3 * outputStride, (upperOdd >>> 16) | (lowerOdd & ~0xffff), true);
+      }
+    }
+  }
+}
+
+/** Returns `picture` as it is stored under `rotation`: itself, or a copy in `buffer`. */
+export function reorientPicture(
+  picture: I420Picture,
+  rotation: Rotation,
+  buffer: ReusableBuffer,
+): I420Picture {
+  const degrees = (picture.rotation - rotation + 360) % 360;
+  if (degrees === 0) return picture;
+  const size = degrees === 180 ? {} : { width: picture.height, height: picture.width };
+  const result = buffer.getPicture({ ...picture, ...size, rotation });
+  const sources = listPlanes(picture);
+  listPlanes(result).forEach((target, index) => {
+    if (degrees !== 180) return turnPlane(sources[index], target, degrees === 90);
+    target.bytes.set(sources[index].bytes);
+    target.bytes.reverse();
+  });
+  return result;
+}
+
+/** Returns `picture` with its last column and row repeated up to `size`. */
+export function padPicture(picture: I420Picture, size: Size, buffer: ReusableBuffer): I420Picture {
+  if (picture.width === size.width && picture.height === size.height) return picture;
+  const result = buffer.getPicture({ ...picture, width: size.width, height: size.height });
+  const sources = listPlanes(picture);
+  listPlanes(result).forEach(({ bytes, width, height }, index) => {
+    const source = sources[index];
+    for (let y = 0; y < height; y++) {
+      const end = Math.min(y + 1, source.height) * source.width;
+      bytes.set(source.bytes.subarray(end - source.width, end), y * width);
+      bytes.fill(source.bytes[end - 1], y * width + source.width, (y + 1) * width);
+    }
+  });
+  return result;
+}
+
+/** Returns the mean sample in the middle of each grid cell: of the Y plane, then U, then V. */
+export function measureCellMeans(picture: I420Picture): number[] {
+  return listPlanes(picture).flatMap(({ bytes, width, height }) =>
+    Array.from({ length: GRID_SIZE ** 2 }, (_, cellIndex) => {
+      const { left, right, top, bottom } = getCellBounds({ width, height }, cellIndex, CELL_MARGIN);
+      let sum = 0;
+      for (let y = top; y < bottom; y++) {
+        for (let x = left; x < right; x++) sum += bytes[y * width + x];
+      }
+      return sum / Math.max(1, (right - left) * (bottom - top));
+    }),
+  );
+}
+
+/** `right` and `bottom` are exclusive. `margin` is a fraction of the cell's size. */
+export function getCellBounds(
+  { width, height }: Size,
+  cellIndex: number,
+  margin = 0,
+): Record<'left' | 'right' | 'top' | 'bottom', number> {
+  const [column, row] = [cellIndex % GRID_SIZE, Math.floor(cellIndex / GRID_SIZE)];
+  const getEdge = (index: number, length: number): number =>
+    Math.round((index * length) / GRID_SIZE);
+  return {
+    left: getEdge(column + margin, width),
+    right: getEdge(column + 1 - margin, width),
+    top: getEdge(row + margin, height),
+    bottom: getEdge(row + 1 - margin, height),
+  };
+}
+
+/** The caller closes the result, which is a copy. */
+export function createVideoFrame(
+  { bytes, width, height, colorSpace }: I420Picture,
+  timing: Pick<VideoFrameBufferInit, 'timestamp' | 'duration'> = { timestamp: 0 },
+): VideoFrame {
+  return new VideoFrame(bytes, {
+    format: 'I420',
+    codedWidth: width,
+    codedHeight: height,
+    colorSpace: describeColorSpace(colorSpace),
+    ...timing,
+  });
+}

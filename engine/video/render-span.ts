@@ -1,0 +1,78 @@
+import { createCancellationError, RenderError } from '@/pipeline/render-error';
+import type { RequestContext } from '@/pipeline/rpc-peer';
+import type { SpanRequest } from '@/pipeline/spans';
+
+import { type AppRelay, callApp, createAppRelay } from '../app-bridge';
+import type { WorkerMessage, WorkerReply } from './span-worker';
+import { type CanvasContext, resizeCanvas } from '../compositor/canvas';
+import { openSvgPort } from '../compositor/svg-rasterizer';
+
+/** The bundle of span-worker.ts, which the engine's build defines. */
+declare const SPAN_WORKER_SCRIPT: string;
+
+interface WorkerEntry {
+  worker: Worker;
+  scriptUrl: string;
+  relay: AppRelay;
+  requestCount: number;
+}
+
+/** By worker index. A worker lives only while it has requests, so an idle engine holds no codec. */
+const workers = new Map<number, WorkerEntry>();
+
+function startWorker(): WorkerEntry {
+  const script = new Blob([SPAN_WORKER_SCRIPT], { type: 'text/javascript' });
+  const scriptUrl = URL.createObjectURL(script);
+  const worker = new Worker(scriptUrl);
+  const relay = createAppRelay();
+  const ports = { appPort: relay.port, svgPort: openSvgPort() } satisfies WorkerMessage;
+  worker.postMessage(ports, Object.values(ports));
+  return { worker, scriptUrl, relay, requestCount: 0 };
+}
+
+function stopWorker({ worker, scriptUrl, relay }: WorkerEntry): void {
+  worker.terminate();
+  relay.close();
+  URL.revokeObjectURL(scriptUrl);
+}
+
+function displayPicture(context: CanvasContext, bitmap: ImageBitmap): void {
+  resizeCanvas(context, bitmap.width, bitmap.height);
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  // Tells the Export screen that the canvas has a picture to show.
+  void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
+}
+
+/** Has a worker write a span to the app, and shows some of its frames on `displayContext`. */
+export async function renderSpan(
+  displayContext: CanvasContext,
+  request: SpanRequest,
+  { signal, onProgress }: RequestContext,
+): Promise<void> {
+  const entry = workers.get(request.workerIndex) ?? startWorker();
+  workers.set(request.workerIndex, entry);
+  entry.requestCount++;
+  const { port1: pagePort, port2: replyPort } = new MessageChannel();
+  try {
+    await new Promise<void>((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(createCancellationError()));
+      entry.worker.addEventListener('error', ({ message }) =>
+        reject(new Error(`The span worker failed: ${message}`)),
+      );
+      pagePort.onmessage = ({ data: reply }: MessageEvent<WorkerReply>) => {
+        if (reply.type === 'progress') onProgress(reply.fraction);
+        else if (reply.type === 'picture') displayPicture(displayContext, reply.bitmap);
+        else if (reply.type === 'finished') resolve();
+        else reject(new RenderError(reply.error.code, reply.error.message, reply.error.file));
+      };
+      entry.worker.postMessage(request satisfies WorkerMessage, [replyPort]);
+    });
+  } finally {
+    pagePort.close();
+    if (--entry.requestCount === 0) {
+      workers.delete(request.workerIndex);
+      stopWorker(entry);
+    }
+  }
+}

@@ -1,0 +1,119 @@
+import { isOverlayVisible } from '@/domain/overlay-rules';
+import { FULL_HD_SIZE, OUTPUT_FRAME_RATE, type OverlayPlan, type VideoPlan } from '@/pipeline/plan';
+import { getDrawingTimeMs } from '@/pipeline/scene';
+import {
+  type EncoderCandidate,
+  type EncoderSettings,
+  getYuvSpace,
+  type SpanJob,
+} from '@/pipeline/spans';
+import { hashText, hashTree } from '@/utils/hash';
+import { memoizeByIdentity } from '@/utils/memoize';
+
+import type { VideoSourceInfo } from '../probe';
+import type { EncodedSpan } from './segment-spans';
+import { measureBitrate } from './source-frames';
+
+/** Increment it when a job's pictures change, because cached spans outlive an app update. */
+const RENDERER_VERSION = 1;
+const FULL_HD_BITRATE = 8_000_000;
+/** The limits of H.264 level 4.0, and of level 4.1, which phone cameras use. */
+const MAX_BITRATE = 20_000_000;
+const MAX_SPLICED_BITRATE = 50_000_000;
+/** Encoders fall short of their target over one span. */
+const SOURCE_BITRATE_FACTOR = 1.1;
+
+export function getDefaultBitrate({ width, height }: EncoderCandidate): number {
+  return (FULL_HD_BITRATE * Math.max(width, height)) / FULL_HD_SIZE.height;
+}
+
+/** Returns at least the bitrate of the span's source, in proportion if that has more pixels. */
+function selectBitrate(
+  { segment, frames }: EncodedSpan,
+  source: VideoSourceInfo,
+  encoder: EncoderSettings,
+  frameRate: number,
+): number {
+  const pixelFactor = Math.min(
+    1,
+    (encoder.width * encoder.height) / (source.width * source.height),
+  );
+  const speedFactor = Math.max(1, Math.min(segment.speedFactor, frameRate / OUTPUT_FRAME_RATE));
+  const sourceBitrate = measureBitrate(frames.map((frame) => frame.source));
+  const bitrate = SOURCE_BITRATE_FACTOR * pixelFactor * speedFactor * sourceBitrate;
+  const maxBitrate = encoder.baseDescription === null ? MAX_BITRATE : MAX_SPLICED_BITRATE;
+  return Math.max(getDefaultBitrate(encoder), Math.min(maxBitrate, bitrate));
+}
+
+export function createSpanJob(
+  { effects, overlays }: VideoPlan,
+  span: EncodedSpan,
+  source: VideoSourceInfo,
+  encoder: EncoderSettings,
+  bitrate: number | undefined,
+): SpanJob {
+  const { segment, idrPictureId } = span;
+  const frames = span.frames.map((frame) => ({
+    timeMs: getDrawingTimeMs(segment, frame.timeMs),
+    sourceTimeMs: frame.source.timeMs,
+  }));
+  // The first frame's duration depends on the trim and on the previous segment.
+  const timesMs = frames.slice(1).map(({ timeMs }) => timeMs);
+  const elapsedMs = timesMs[timesMs.length - 1] - timesMs[0];
+  const frameRate =
+    elapsedMs > 0
+      ? Math.max(1, Math.round((1000 * (timesMs.length - 1)) / elapsedMs))
+      : OUTPUT_FRAME_RATE;
+  return {
+    encoder,
+    bitrate: bitrate ?? selectBitrate(span, source, encoder, frameRate),
+    frameRate,
+    idrPictureId,
+    fileId: segment.fileId,
+    sourceMatrix: source.isHighDynamicRange
+      ? null
+      : (getYuvSpace(source.decoderConfig)?.matrix ?? null),
+    appearance: segment.appearance,
+    effects,
+    overlays: overlays.filter((overlay) =>
+      frames.some(({ timeMs }) => isOverlayVisible(overlay, timeMs)),
+    ),
+    frames,
+  };
+}
+
+const hashOverlayContent = memoizeByIdentity(({ startMs, endMs, ...content }: OverlayPlan) =>
+  hashTree(content),
+);
+
+function roundToMicroseconds(timeMs: number): number {
+  return Math.round(timeMs * 1000);
+}
+
+/**
+ * Hashes every field of `job`, with `path` for its file id. Output times count only where they
+ * change the picture, so that a span stays valid when an edit moves it.
+ */
+export function hashSpanJob(job: SpanJob, path: string): string {
+  const { encoder, effects, overlays, frames } = job;
+  const listElapsedTimes = (originMs: number): number[] =>
+    frames.map(({ timeMs }) => roundToMicroseconds(timeMs - originMs));
+  const movingOverlays = overlays.filter(({ kind }) => kind === 'gif' || kind === 'animated');
+  return hashText(
+    JSON.stringify({
+      ...job,
+      version: RENDERER_VERSION,
+      encoder: hashTree(encoder),
+      fileId: path,
+      frames: frames.map(({ timeMs, ...source }) => Object.values(source).map(roundToMicroseconds)),
+      overlays: overlays.map((overlay) => [
+        hashOverlayContent(overlay),
+        frames.findIndex(({ timeMs }) => isOverlayVisible(overlay, timeMs)),
+        frames.findLastIndex(({ timeMs }) => isOverlayVisible(overlay, timeMs)),
+      ]),
+      motionTimes: effects.motionId && listElapsedTimes(0),
+      overlayTimes: movingOverlays.length > 0 && listElapsedTimes(movingOverlays[0].startMs),
+      overlayStartsMs: movingOverlays.map(({ startMs }) => startMs - movingOverlays[0].startMs),
+    }),
+  );
+}
