@@ -9,6 +9,7 @@ import { Compositor } from './compositor/compositor';
 import { rasterizeSvg } from './compositor/svg-rasterizer';
 import { measureOverlays, renderOverlayBitmap } from './overlays/overlay-requests';
 import { PreviewPlayer } from './preview/preview-player';
+import { renderCover } from './render-cover';
 import { checkEncoder, measureImage } from './video/check-encoder';
 import { renderSpan } from './video/render-span';
 
@@ -33,6 +34,7 @@ connectToApp({
   renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),
   measureAudioLevels: ({ plan }) => measureAudioLevels(plan),
   findSoundRanges: ({ plan }) => findSoundRanges(plan),
+  renderCover: (params) => renderCover(compositor, params),
   measureOverlays: ({ overlays }) => measureOverlays(compositor, overlays),
   renderOverlayBitmap: ({ overlay, timeMs }) => renderOverlayBitmap(compositor, overlay, timeMs),
 });

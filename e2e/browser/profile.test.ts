@@ -9,6 +9,14 @@ import { test } from '../support/browser-fixture';
 import { expectAccessible } from '../support/expect-accessible';
 import { generateSegment } from '../support/generate-media';
 
+/** Runs in the page, and returns RGBA. */
+async function readCenterPixel(image) {
+  await image.decode();
+  const context = new OffscreenCanvas(1, 1).getContext('2d');
+  context.drawImage(image, -image.naturalWidth / 2, -image.naturalHeight / 2);
+  return [...context.getImageData(0, 0, 1, 1).data];
+}
+
 test('acceptance check 1: first launch', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await page.goto('/');
@@ -59,6 +67,29 @@ test('acceptance check 10: post, like and delete', async ({ page }) => {
   expect((await readStoredRows(page)).posts).toEqual([]);
 });
 
+test('shows a draft’s effects on its cover, also after a restart', async ({ page }) => {
+  const sourcePath = generateSegment({ seconds: 1, color: 'red' });
+  await seedProject(page, { colorFilterId: 'mono', segments: [{ sourcePath }] });
+  const readRedness = () =>
+    getControl(page, 'draft-card')
+      .locator('img')
+      .evaluate(readCenterPixel)
+      .then(([red, green]) => red - green);
+  await page.goto('/');
+  await expect.poll(readRedness).toBeGreaterThan(150);
+
+  // The Editor draws the cover shortly after its preview is ready.
+  await expect(async () => {
+    await getControl(page, 'draft-card').click();
+    await expect(getControl(page, 'play-button')).toBeEnabled();
+    await page.waitForTimeout(500);
+    await getControl(page, 'back-button').click();
+    await expect.poll(readRedness, { timeout: 2000 }).toBeLessThan(10);
+  }).toPass();
+  await page.reload();
+  expect(await readRedness()).toBeLessThan(10);
+});
+
 test('sample data is added once, and keeps a draft and a profile with a transparent avatar', async ({
   page,
 }) => {
@@ -76,12 +107,7 @@ test('sample data is added once, and keeps a draft and a profile with a transpar
   ]);
   await fileChooser.setFiles(photoPath);
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 512);
-  const avatarAlpha = await page.locator('img').evaluate((image) => {
-    const context = new OffscreenCanvas(1, 1).getContext('2d');
-    context.drawImage(image, 0, 0);
-    return context.getImageData(0, 0, 1, 1).data[3];
-  });
-  expect(avatarAlpha).toBe(0);
+  expect(await page.locator('img').evaluate(readCenterPixel)).toEqual([0, 0, 0, 0]);
   await page.getByLabel('Display name').fill('Ada 🎬');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save' }).click();
@@ -90,6 +116,9 @@ test('sample data is added once, and keeps a draft and a profile with a transpar
 
   await page.goto('/?sampleData=1');
   await expect(getControl(page, 'post-tile')).toHaveCount(6, { timeout: 60_000 });
+  await expect
+    .poll(async () => (await readStoredRows(page)).projects.filter(({ coverUri }) => coverUri))
+    .toHaveLength(2);
   const records = await readStoredRows(page);
   expect(records.profiles).toEqual(profiles);
   expect(records.projects.map(({ id }) => id)).toContain(projectId);

@@ -29,7 +29,7 @@ export function ScreenHeader({
       <View style={!toolbar && styles.leading}>
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} testID="back-button" />
       </View>
-      <AppText role="heading" isBold numberOfLines={1}>
+      <AppText role="heading" isBold numberOfLines={1} style={styles.title}>
         {title}
       </AppText>
       <View style={styles.trailing}>
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
   },
+  title: { maxWidth: '70%' },
   leading: { flex: 1, alignItems: 'flex-start' },
   trailing: {
     flex: 1,

@@ -1,7 +1,7 @@
 import type { AudioCodec } from 'mediabunny';
 import * as z from 'zod/mini';
 
-import { effectSelectionSchema } from '@/domain/edit';
+import { appearanceSchema, effectSelectionSchema } from '@/domain/edit';
 
 import { soundRangeSchema } from './audio-analysis';
 import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
@@ -88,6 +88,16 @@ export const ENGINE_METHODS = {
   findSoundRanges: {
     params: z.object({ plan: audioPlanSchema }),
     result: z.object({ ranges: z.array(soundRangeSchema) }),
+  },
+  /** Returns a small JPEG of a scene whose source picture is the image file `fileId`. */
+  renderCover: {
+    params: z.extend(fileSchema, {
+      timeMs: z.number(),
+      appearance: appearanceSchema,
+      effects: effectSelectionSchema,
+      overlays: z.array(overlayPlanSchema),
+    }),
+    result: bytesSchema,
   },
   /** Returns one size per entry of `overlays`. */
   measureOverlays: {

@@ -80,7 +80,7 @@ function createSegmentTask(
   return {
     id: `${projectId} ${key}`,
     extractThumbnail: () =>
-      storeThumbnail(services, { videoPath, timeMs, maxSize: THUMBNAIL_SIZE }),
+      storeThumbnail(services, { videoPath, timeMs, timeOrigin, maxSize: THUMBNAIL_SIZE }),
     attachThumbnail(records, thumbnailUri) {
       const project = findProject(records, projectId);
       const usedKeys = project ? listSegments(project).map(getThumbnailKey) : [];

@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { TapGuard } from '@/components/tap-guard';
 import type { Project } from '@/domain/records';
 import { getDurationMs } from '@/domain/timeline';
+import { useCoverRendering } from '@/features/projects/use-cover-rendering';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { usePreviewEdit, useProject } from '@/store/use-records';
@@ -42,6 +43,7 @@ function ProjectEditor({ project }: { project: Project }): ReactElement {
   useHardwareBack(selectedToolId || selectedOverlay ? clearSelection : closeScreen);
   // Another screen can remove the selected clip or overlay.
   useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
+  useCoverRendering(project, preview.isReady);
 
   return (
     <>

@@ -13,16 +13,23 @@ import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 const MIN_CONTROLS_HEIGHT = 168;
 
 interface ExportScaffoldProps {
+  /** The project's name. */
+  name: string | null;
   sheet?: ReactNode;
   onOpenHome(): void;
   children: ReactNode;
 }
 
-export function ExportScaffold({ sheet, onOpenHome, children }: ExportScaffoldProps): ReactElement {
+export function ExportScaffold({
+  name,
+  sheet,
+  onOpenHome,
+  children,
+}: ExportScaffoldProps): ReactElement {
   const { closeScreen } = useScreenNavigation();
   return (
     <Screen sheet={sheet}>
-      <ScreenHeader title="Export" onBack={closeScreen}>
+      <ScreenHeader title={name ?? 'Export'} onBack={closeScreen}>
         <IconButton icon={House} label="Home" testID="home-button" onPress={onOpenHome} />
       </ScreenHeader>
       {children}

@@ -54,7 +54,7 @@ export function ExportResult({
   };
 
   return (
-    <ExportScaffold sheet={openSheet && sheets[openSheet]} onOpenHome={onDone}>
+    <ExportScaffold name={project.name} sheet={openSheet && sheets[openSheet]} onOpenHome={onDone}>
       <ExportLayout
         picture={
           <>

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { HomeRedirect } from '@/components/home-redirect';
 import { MessageState } from '@/components/message-state';
+import { findCoverUri } from '@/domain/covers';
 import { findProjectPost, getVideoUri, hasSegments, isFinished } from '@/domain/project-selectors';
 import type { Project } from '@/domain/records';
-import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
 import { obtainEditableProjectId } from '@/store/project-actions';
@@ -54,12 +54,12 @@ function ExportContent({ project }: { project: Project }): ReactElement {
     );
   }
   return (
-    <ExportScaffold key={job.status} onOpenHome={openHome}>
+    <ExportScaffold key={job.status} name={project.name} onOpenHome={openHome}>
       {job.status === 'running' && (
         // The key gives each attempt a new engine.
         <ExportProgress
           key={job.attemptId}
-          coverPath={findFirstThumbnailUri(project)}
+          coverPath={findCoverUri(project)}
           fraction={job.fraction}
           remainingMs={job.remainingMs}
           onCancel={closeScreen}

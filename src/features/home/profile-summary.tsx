@@ -21,7 +21,7 @@ export const ProfileSummary = memo(function ProfileSummary(): ReactElement {
   return (
     <View style={styles.summary}>
       <View style={styles.identityRow}>
-        <Avatar path={avatarUri} size={48} />
+        <Avatar path={avatarUri} size={MIN_TARGET_SIZE} />
         <View style={styles.identity}>
           <AppText isBold testID="profile-name">
             {displayName}
@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
   summary: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.md - SPACING.xxs,
+    paddingBottom: SPACING.sm,
   },
   identityRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xs },
   identity: { flex: 1 },

@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,9 +45,10 @@ export function PostHeader({
         style={styles.titleTarget}
         onPress={onRename}>
         <View style={styles.title}>
-          <AppText variant="footnote" isBold isNumeric numberOfLines={1}>
+          <AppText variant="footnote" isBold isNumeric numberOfLines={1} style={styles.titleText}>
             {title}
           </AppText>
+          <TextCursorInput size={14} color={DARK_PALETTE.white} />
         </View>
       </Touchable>
       <IconButton
@@ -74,7 +76,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   titleTarget: { minHeight: MIN_TARGET_SIZE, flexShrink: 1, justifyContent: 'center' },
+  titleText: { flexShrink: 1 },
   title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.sm + SPACING.xs,
     paddingVertical: SPACING.xs + SPACING.xxs,
     borderRadius: RADII.pill,

@@ -7,10 +7,9 @@ import { AppText } from '@/components/app-text';
 import { StoredImage } from '@/components/stored-image';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { type Palette, RADII, SPACING, VIDEO_ASPECT_RATIO } from '@/constants/theme';
-import { getCurrentCoverUri } from '@/domain/covers';
+import { findCoverUri } from '@/domain/covers';
 import { hasSegments, isFinished } from '@/domain/project-selectors';
 import type { Post, Project } from '@/domain/records';
-import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { usePalette } from '@/hooks/use-palette';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 
@@ -72,9 +71,7 @@ export function ProjectCard({
           style={styles.summary}
           onPress={openProject}>
           <StoredImage
-            path={
-              post?.thumbnailUri ?? getCurrentCoverUri(project) ?? findFirstThumbnailUri(project)
-            }
+            path={post?.thumbnailUri ?? findCoverUri(project)}
             fallback={<Film size={20} color={palette.secondaryText} />}
             style={styles.cover}
           />
