@@ -14,7 +14,7 @@ const MATROSKA = { outputArgs: ['-c:a', 'libopus'], extension: '.mkv' };
 const LIVE_MATROSKA = { outputArgs: ['-c:a', 'libopus', '-live', '1'], extension: '.mkv' };
 
 const DEFECTS = {
-  'no defect': (bytes) => bytes,
+  'a trailing block id': (bytes) => Buffer.concat([bytes, Buffer.of(0xa3)]),
   'a missing tail': (bytes) => bytes.subarray(0, 0.6 * bytes.length),
   'a missing last byte': (bytes) => bytes.subarray(0, -1),
   'a zeroed tail': (bytes) => bytes.fill(0, bytes.length >> 1),
@@ -61,7 +61,7 @@ for (const [container, options, defect, isTruncated] of [
   ['Matroska', MATROSKA, 'a missing last byte', false],
   ['Matroska', MATROSKA, 'appended bytes', false],
   ['live Matroska', LIVE_MATROSKA, 'a missing tail', true],
-  ['live Matroska', LIVE_MATROSKA, 'no defect', false],
+  ['live Matroska', LIVE_MATROSKA, 'a trailing block id', false],
 ]) {
   test(`${container} with ${defect} ${isTruncated ? 'lacks' : 'has all'} samples`, async ({
     renderer: { fileStorage, engineClient },

@@ -72,7 +72,7 @@ async function measureDecoderTrimMs(
   const validCount = countPacketsWithin(packets, Math.min(CALIBRATION_MS, getLengthMs(pcm)));
   const validPackets = packets.slice(0, validCount);
   const validPcm = await decodeValidPrefix(validPackets, decodePackets);
-  return validPcm ? Math.max(0, sumDurationsMs(validPackets) - getLengthMs(validPcm)) : 0;
+  return Math.max(0, sumDurationsMs(validPackets) - (validPcm ? getLengthMs(validPcm) : 0));
 }
 
 /** Decodes `packets` of the file `fileId` end to end, with silence in place of each invalid one. */

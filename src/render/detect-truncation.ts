@@ -53,7 +53,9 @@ async function scanElements(
       bytes = await reader.readBytes(offset, Math.min(offset + READ_BYTE_COUNT, byteCount));
     }
     const element = parseElement(bytes);
-    if (!element) return bytes.length > MAX_ID_BYTE_COUNT ? 'invalid' : 'truncated';
+    // MediaRecorder can end a file with the id of a block that it never writes.
+    if (!element && bytes.length <= MAX_ID_BYTE_COUNT) break;
+    if (!element) return 'invalid';
     const { id, headerByteCount, contentByteCount } = element;
     if (id === SEGMENT_ID && contentByteCount !== null) {
       segmentEndOffset = offset + headerByteCount + contentByteCount;
