@@ -1,6 +1,7 @@
 import { videoPlayers } from '@dev/jest/native-video';
 
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { ServicesContext } from '@/services/services';
 import { createFakeServices } from '@dev/fakes/fake-services';
@@ -46,6 +47,23 @@ it('stays on a still frame outside the range, also when the speed changes', asyn
   setProps({ stillTimeMs: 2500, speedFactor: 2 });
   player.emit('timeUpdate', { currentTime: 2.5 });
   expect(player).toMatchObject({ currentTime: 2.5, playing: false });
+});
+
+it('says that a file cannot be played, and retries when the app returns', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const listeners = new Set();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const { player } = await renderVideo();
+  act(() => player.emit('statusChange', { status: 'error', error: { message: 'Invalid data' } }));
+  expect(screen.getByText('This video can’t be played')).toBeOnTheScreen();
+  expect(player.isReleased).toBe(true);
+
+  act(() => listeners.forEach((listener) => listener('active')));
+  expect(screen.queryByTestId('player-error')).toBeNull();
+  expect(videoPlayers.at(-1)).toMatchObject({ playing: true, isReleased: false });
 });
 
 it('pauses before the player is released', async () => {

@@ -1,10 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { type PlayerError, useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useFileUri } from '@/hooks/use-file-uri';
+import { logError } from '@/utils/log-error';
+
+import { AppText } from './app-text';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.05;
 
@@ -67,7 +72,8 @@ function PlayerView({
   resumeTimeMs = startMs,
   onTimeChange,
   onLoop,
-}: PlaybackProps & { uri: string }): ReactElement {
+  onError,
+}: PlaybackProps & { uri: string; onError(): void }): ReactElement {
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.preservesPitch = true;
   });
@@ -88,6 +94,18 @@ function PlayerView({
     if (isPlaying) startPlayback(player, speedFactor);
     else player.pause();
   }, [player, isPlaying, speedFactor]);
+  const handleError = useEffectEvent((error?: PlayerError) => {
+    logError(`Playing ${uri}`, error?.message);
+    onError();
+  });
+  useEffect(() => {
+    // Loading starts when the player is created, so it can fail before there is a listener.
+    if (player.status === 'error') handleError();
+    const subscription = player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'error') handleError(error);
+    });
+    return () => subscription.remove();
+  }, [player]);
   // A layout cleanup runs before the passive cleanup that releases the player.
   useLayoutEffect(() => () => stopPlayback(player), [player]);
   useAppStateListener((state) => {
@@ -107,6 +125,26 @@ function PlayerView({
   );
 }
 
+/** Replaces a failed player with a message. Returning to the app retries, with a new decoder. */
+function RetryingPlayer(props: PlaybackProps & { uri: string }): ReactElement {
+  const [hasFailed, setHasFailed] = useState(false);
+  useAppStateListener((state) => {
+    if (state === 'active') setHasFailed(false);
+  });
+  if (!hasFailed) return <PlayerView {...props} onError={() => setHasFailed(true)} />;
+  return (
+    <View role="alert" testID="player-error" style={[styles.video, styles.error]}>
+      <VideoOff size={32} color={DARK_PALETTE.secondaryText} strokeWidth={1.5} />
+      <AppText variant="detail" color="white" isBold isCentered>
+        This video can’t be played
+      </AppText>
+      <AppText variant="footnote" isCentered style={styles.errorDetail}>
+        Open it again. If it still stops, its file may be damaged.
+      </AppText>
+    </View>
+  );
+}
+
 /** Loops a file from app storage, filling its parent. The player exists only while in focus. */
 export function LoopingVideo({
   path,
@@ -114,9 +152,19 @@ export function LoopingVideo({
 }: PlaybackProps & { path: string }): ReactElement | null {
   const { uri } = useFileUri(path);
   const isFocused = useIsFocused();
-  return uri !== null && isFocused ? <PlayerView key={uri} uri={uri} {...playbackProps} /> : null;
+  return uri !== null && isFocused ? (
+    <RetryingPlayer key={uri} uri={uri} {...playbackProps} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
+  error: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: '15%',
+    backgroundColor: DARK_PALETTE.black,
+  },
+  errorDetail: { color: DARK_PALETTE.secondaryText },
 });
