@@ -3,14 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { TRACK_INSET } from '@/features/editor/timeline-layout';
-
 import { advanceTime, renderApp } from './render-app';
 import { readStoredRows, seedProject, selectProjectRows } from './seed-records';
 import { createFakeEngineView } from '../fakes/fake-engine';
 import { createFakeServices } from '../fakes/fake-services';
 
-export const TRACK_WIDTH = 240;
+export const TIMELINE_WIDTH = 360;
 const PREVIEW_SIZE = { width: 270, height: 480 };
 /** Long enough for worklets and the store write that follow an event. */
 const SETTLE_DELAY_MS = 50;
@@ -69,7 +67,7 @@ export async function renderEditor({ overlays = [], ...project } = {}, engineHan
   const app = await renderApp(services, `/editor?projectId=${projectId}`);
   await advanceTime(SETTLE_DELAY_MS);
 
-  const layouts = { timeline: { width: TRACK_WIDTH + 2 * TRACK_INSET }, preview: PREVIEW_SIZE };
+  const layouts = { timeline: { width: TIMELINE_WIDTH }, preview: PREVIEW_SIZE };
   for (const [testId, layout] of Object.entries(layouts)) {
     const element = screen.queryByTestId(testId);
     if (element) await fireAndSettle(element, 'layout', { nativeEvent: { layout } });

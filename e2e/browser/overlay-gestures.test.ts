@@ -10,7 +10,7 @@ import {
   waitForTapGuard,
 } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
-import { captureEditorPreview } from '../support/editor-actions';
+import { captureEditorPreview, dragHandle, scrubToTime } from '../support/editor-actions';
 import { generateSegment } from '../support/generate-media';
 import { decodeFrames } from '../support/inspect-video';
 import { dragFinger, getCenter, moveFingers } from '../support/touch';
@@ -158,10 +158,10 @@ test('acceptance check 7: text overlay', async ({ page }) => {
   await getControl(page, 'text-done-button').tap();
   await waitForTapGuard(page);
 
-  const { width } = await getControl(page, 'timeline').boundingBox();
   await expect(getControl(page, 'range-display')).toHaveText('Shown 0.0s – 20.0s');
-  await dragFinger(page, await getCenter(getControl(page, 'range-start-handle')), width / 4);
-  await dragFinger(page, await getCenter(getControl(page, 'range-end-handle')), -width / 2);
+  await dragHandle(page, 'range-start-handle', 5000);
+  await scrubToTime(page, 15_000);
+  await dragHandle(page, 'range-end-handle', -10_000);
   await expect(getControl(page, 'range-display')).toHaveText('Shown 5.0s – 10.0s');
 
   const frames = decodeFrames(await exportVideo(page), ANALYSIS_SIZE);

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { getControl } from './app-actions';
+import { getControl, waitForTapGuard } from './app-actions';
 import { decodeFrames } from './inspect-video';
+import { dragFinger, getCenter } from './touch';
 
 /** Returns a screenshot of the Editor's preview, in the format of `decodeFrames`. */
 export async function captureEditorPreview(page, size) {
@@ -14,4 +15,47 @@ export async function captureEditorPreview(page, size) {
 export async function openPanel(page, testId) {
   await getControl(page, testId).click();
   await expect(getControl(page, 'tool-panel')).toBeInViewport({ ratio: 1 });
+  await waitForTapGuard(page);
+}
+
+/** Returns the point on the timeline's filmstrip at `timeMs`, and the zoom, once it is still. */
+export async function locateTime(page, timeMs) {
+  const { pointsPerMs, offset } = await page
+    .getByTestId('timeline-layer')
+    .first()
+    .evaluate(async (layer) => {
+      let transform;
+      while (transform !== layer.style.transform) {
+        transform = layer.style.transform;
+        for (let count = 0; count < 3; count++) await new Promise(requestAnimationFrame);
+      }
+      const matrix = new DOMMatrix(transform);
+      return { pointsPerMs: matrix.a, offset: matrix.e };
+    });
+  const { x, y } = await getCenter(getControl(page, 'timeline'));
+  return { x: x + offset + timeMs * pointsPerMs, y, pointsPerMs };
+}
+
+/** Drags the timeline by its ruler until `timeMs` is under the playhead. */
+export async function scrubToTime(page, timeMs) {
+  await waitForTapGuard(page);
+  const { x, y, width } = await getControl(page, 'timeline').boundingBox();
+  const centerX = x + width / 2;
+  const distance = centerX - (await locateTime(page, timeMs)).x;
+  const deltaX = Math.abs(distance) < 0.9 * width ? distance : (Math.sign(distance) * width) / 2;
+  await dragFinger(page, { x: centerX - deltaX / 2, y: y + 8 }, deltaX);
+  if (deltaX !== distance) await scrubToTime(page, timeMs);
+}
+
+/** Drags a handle on the timeline by the width of `deltaMs`. */
+export async function dragHandle(page, testId, deltaMs) {
+  await waitForTapGuard(page);
+  const { pointsPerMs } = await locateTime(page, 0);
+  await dragFinger(page, await getCenter(getControl(page, testId)), deltaMs * pointsPerMs);
+}
+
+export async function tapSegment(page, timeMs) {
+  await waitForTapGuard(page);
+  const { x, y } = await locateTime(page, timeMs);
+  await page.touchscreen.tap(x, y);
 }

@@ -9,15 +9,16 @@ export async function getCenter(locator) {
 
 /**
  * Starts touches on the page and moves them. `getPoints` maps the progress, 0 to 1, to one point
- * per finger. Returns a function that ends the touches.
+ * per finger. `waitUntilHeld` is awaited before they move. Returns a function that ends them.
  */
-export async function moveFingers(page, getPoints) {
+export async function moveFingers(page, getPoints, waitUntilHeld) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: getPoints(step / MOVE_STEP_COUNT).map((point, id) => ({ ...point, id })),
     });
+    if (step === 0) await waitUntilHeld?.();
   }
   return async () => {
     await page.waitForTimeout(LIFT_DELAY_MS);

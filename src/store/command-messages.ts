@@ -25,7 +25,7 @@ const REJECTION_MESSAGES: Record<Rejection, string | null> = {
   overlayLimitReached: `A video can have up to ${MAX_OVERLAY_COUNT} stickers, texts and animations. Delete one to add another.`,
 };
 
-function formatNotice(notice: CommandNotice): string {
+export function formatNotice(notice: CommandNotice): string {
   switch (notice.type) {
     case 'segmentClamped': {
       const { fileName } = notice.segment;

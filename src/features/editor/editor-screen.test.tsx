@@ -4,19 +4,11 @@ import { getDurationMs } from '@/domain/timeline';
 import { listAssets } from '@/pipeline/catalogue';
 import { RenderError } from '@/pipeline/render-error';
 import { advanceTime, changeAppState } from '@dev/jest/render-app';
-import {
-  fireAndSettle,
-  performAction,
-  performTap,
-  pressControl,
-  renderEditor,
-  TRACK_WIDTH,
-} from '@dev/jest/render-editor';
+import { fireAndSettle, performAction, pressControl, renderEditor } from '@dev/jest/render-editor';
 
-import { TRACK_INSET } from './timeline-layout';
-
-function tapTimeline(fraction) {
-  return performTap('timeline-tap', { x: TRACK_INSET + fraction * TRACK_WIDTH });
+async function openSegmentTool(toolId) {
+  await performAction('timeline', 'selectClip');
+  await pressControl(`clip-${toolId}-button`);
 }
 
 describe('playback', () => {
@@ -59,7 +51,7 @@ describe('playback', () => {
     const { services } = await renderEditor();
     const prepareAudio = jest.spyOn(services.videoRenderer, 'prepareAudio').mockResolvedValue();
     await advanceTime(2000);
-    await pressControl('edit-clip-button');
+    await openSegmentTool('speed');
     expect(prepareAudio).toHaveBeenCalledTimes(1);
 
     await pressControl('clip-speed-slow');
@@ -105,27 +97,13 @@ describe('effects', () => {
 });
 
 describe('clips', () => {
-  it('selects one of 120 clips by tap and step, and changes only that one', async () => {
-    const segments = Array.from({ length: 120 }, () => ({ sourceDurationMs: 500 }));
-    const { getLastRequest, readProject } = await renderEditor({ segments });
-    await tapTimeline(0.502);
-    expect(screen.getByTestId('selected-clip')).toHaveTextContent('Clip 61 of 120 · 0.5s');
-    await fireAndSettle(screen.getByLabelText('Next clip'), 'press');
-    await pressControl('clip-blur-switch');
-    await pressControl('clip-vignette-switch');
-
-    expect(getLastRequest('seekPreview')).toEqual({ timeMs: 30_500 });
-    expect(
-      (await readProject()).segments.filter(({ blur, vignette }) => blur || vignette),
-    ).toMatchObject([{ order: 61, blur: true, vignette: true }]);
-  });
-
   it('clamps a slowed clip at 60 s with a notice, and restores its trim at 1x', async () => {
     const { readProject } = await renderEditor({
       segments: [{ sourceDurationMs: 30_000 }, { sourceDurationMs: 20_000, sourceType: 'import' }],
     });
     const { segments } = await readProject();
-    await tapTimeline(0.9);
+    await openSegmentTool('speed');
+    await fireAndSettle(screen.getByLabelText('Next clip'), 'press');
     await pressControl('clip-speed-slow');
     expect(screen.getByTestId('notice')).toHaveTextContent(/trimmed to 30\.0s/);
     expect(await readProject()).toMatchObject({
@@ -139,21 +117,104 @@ describe('clips', () => {
 
   it('refuses a speed that leaves the clip under 500 ms, and says why', async () => {
     const { readProject } = await renderEditor({ segments: [{ sourceDurationMs: 900 }] });
-    await pressControl('edit-clip-button');
+    await openSegmentTool('speed');
     await pressControl('clip-speed-fast');
     expect(screen.getByTestId('notice')).toHaveTextContent(/too short.*at least 0\.5s/);
     expect(screen.getByTestId('clip-speed-medium')).toBeChecked();
     expect((await readProject()).totalDurationMs).toBe(900);
   });
 
+  it('offers nine speeds, and Smooth for the slow ones', async () => {
+    const { readProject } = await renderEditor();
+    await openSegmentTool('speed');
+    expect(screen.getAllByRole('radio')).toHaveLength(9);
+    expect(screen.getByTestId('clip-smooth-switch')).toBeDisabled();
+
+    await pressControl('clip-speed-0.25');
+    await fireAndSettle(screen.getByTestId('clip-smooth-switch'), 'valueChange', false);
+    expect((await readProject()).segments).toMatchObject([
+      { speed: 0.25, effectiveMs: 8000, interpolation: false },
+    ]);
+  });
+
+  it('mutes a clip, says that the video is silent, and restores the volume', async () => {
+    const { readProject } = await renderEditor({ segments: [{ volume: 40 }] });
+    await openSegmentTool('volume');
+    await pressControl('clip-mute-switch');
+    expect((await readProject()).segments).toMatchObject([{ volume: 0 }]);
+    await pressControl('clip-mute-switch');
+    expect((await readProject()).segments).toMatchObject([{ volume: 40 }]);
+
+    for (const testId of ['edit-undo-button', 'close-panel-button', 'deselect-button']) {
+      await pressControl(testId);
+    }
+    expect(screen.getByText('No sound')).toBeOnTheScreen();
+  });
+
+  it('selects a duplicate, and stays open for Undo after the last clip is deleted', async () => {
+    const { readProject } = await renderEditor();
+    for (const testId of ['tool-clips', 'edit-clip-button', 'duplicate-clip-button']) {
+      await pressControl(testId);
+    }
+    expect(screen.getByTestId('selected-clip')).toHaveTextContent('Clip 2 of 2 · 2.0s');
+    await pressControl('delete-clip-button');
+    await performAction('timeline', 'selectClip');
+    await pressControl('delete-clip-button');
+    expect(screen.getByText('No clips')).toBeOnTheScreen();
+    expect(screen.getByTestId('export-button')).toBeDisabled();
+
+    await pressControl('edit-undo-button');
+    expect((await readProject()).segments).toHaveLength(1);
+    expect(screen.getByTestId('play-button')).toBeEnabled();
+  });
+
   it.each([
-    ['trim-clips-button', '/import'],
-    ['add-clip-button', '/camera'],
-  ])('%s opens %s with the project', async (testId, pathname) => {
-    const { view, readProject } = await renderEditor();
-    await pressControl('edit-clip-button');
-    await pressControl(testId);
+    [['tool-clips', 'trim-clips-button'], '/import', { segmentId: 'first' }],
+    [['add-clip-button'], '/camera', {}],
+    [['tool-clips', 'edit-clip-button', 'retake-button'], '/camera', { retakeSegmentId: 'first' }],
+  ])('%s opens %s', async (testIds, pathname, params) => {
+    const { view, readProject } = await renderEditor({ segments: [{ id: 'first' }] });
+    for (const testId of testIds) await pressControl(testId);
     expect(view.getPathname()).toBe(pathname);
-    expect(view.getSearchParams()).toMatchObject({ projectId: (await readProject()).id });
+    expect(view.getSearchParams()).toEqual({ projectId: (await readProject()).id, ...params });
+  });
+});
+
+describe('Trim Silence', () => {
+  const SPEECH = { ranges: [{ startMs: 650, endMs: 1350, isSpeech: true }] };
+
+  it('leaves a muted clip, and one that changes during the analysis, as they are', async () => {
+    let finishAnalysis;
+    const analysis = new Promise((resolve) => (finishAnalysis = resolve));
+    const { readProject } = await renderEditor(
+      { segments: [{}, { volume: 0 }, {}] },
+      { findSoundRanges: () => analysis },
+    );
+    for (const testId of [
+      'tool-clips',
+      'trim-silence-button',
+      'edit-clip-button',
+      'clip-blur-switch',
+    ]) {
+      await pressControl(testId);
+    }
+    finishAnalysis(SPEECH);
+    await advanceTime(50);
+    expect((await readProject()).segments.map(({ effectiveMs }) => effectiveMs)).toEqual([
+      2000, 2000, 1000,
+    ]);
+    expect(screen.getByTestId('notice')).toHaveTextContent('Removed 1.0s of silence.');
+  });
+
+  it('changes nothing if a clip cannot be decoded, and says so', async () => {
+    const findSoundRanges = jest
+      .fn()
+      .mockResolvedValueOnce(SPEECH)
+      .mockRejectedValue(new RenderError('engineFailed', 'Simulated'));
+    await renderEditor({ segments: [{}, {}] }, { findSoundRanges });
+    await pressControl('tool-clips');
+    await pressControl('trim-silence-button');
+    expect(screen.getByTestId('notice')).toHaveTextContent(/^Could not trim the silence/);
+    expect(screen.getByTestId('edit-undo-button')).toBeDisabled();
   });
 });

@@ -1,104 +1,122 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/button';
-import { HistoryButtons } from '@/components/history-buttons';
 import { HomeRedirect } from '@/components/home-redirect';
 import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
 import { TapGuard } from '@/components/tap-guard';
 import type { Project } from '@/domain/records';
 import { getDurationMs } from '@/domain/timeline';
 import { useCoverRendering } from '@/features/projects/use-cover-rendering';
+import { Timeline } from '@/features/timeline/timeline';
+import { layOutLanes } from '@/features/timeline/timeline-metrics';
+import { useViewport } from '@/features/timeline/use-viewport';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { usePreviewEdit, useProject } from '@/store/use-records';
 
-import { EditorControls } from './editor-controls';
+import { BottomBar } from './bottom-bar';
+import { CropLayer } from './crop-layer';
+import { EditorHeader } from './editor-header';
 import { EditorLayout } from './editor-layout';
 import { EditorPreview } from './editor-preview';
-import { createEditorStore, EditorStoreContext, useEditorState } from './editor-store';
+import {
+  createEditorStore,
+  EditorStoreContext,
+  useEditorState,
+  useEditorStore,
+} from './editor-store';
+import { EmptyEditor } from './empty-editor';
 import { OverlayLayer } from './overlay-layer';
 import { ToolPanels } from './tool-panels';
-import { ToolTabs } from './tool-tabs';
+import { TransportRow } from './transport-row';
 import { useAudioPreparation } from './use-audio-preparation';
 import { useEditorPreview } from './use-editor-preview';
 import { useOverlayEditing } from './use-overlay-editing';
 import { usePreviewPlayback } from './use-preview-playback';
+import { useToolSheet } from './use-tool-sheet';
 
 function ProjectEditor({ project }: { project: Project }): ReactElement {
   const { overlays } = project.edit;
-  const { openScreen, closeScreen } = useScreenNavigation();
+  const { closeScreen } = useScreenNavigation();
   const insets = useSafeAreaInsets();
-  const { selectedToolId, selectedOverlayId, clearSelection } = useEditorState((state) => state);
+  const editorStore = useEditorStore();
+  const selectedToolId = useEditorState((state) => state.selectedToolId);
+  const selectedOverlayId = useEditorState((state) => state.selectedOverlayId);
   const selectedOverlay = overlays.find(({ id }) => id === selectedOverlayId && !selectedToolId);
-  const sheetInset = useSharedValue(0);
+  const sheet = useToolSheet(selectedToolId);
   const editing = useOverlayEditing(project.id, overlays);
   const playback = usePreviewPlayback(getDurationMs(project.edit));
   const preview = useEditorPreview(usePreviewEdit(project), selectedOverlay, playback);
   useAudioPreparation(project.edit, preview.isReady);
-  useHardwareBack(selectedToolId || selectedOverlay ? clearSelection : closeScreen);
-  // Another screen can remove the selected clip or overlay.
-  useFocusEffect(useCallback(() => clearSelection, [clearSelection]));
   useCoverRendering(project, preview.isReady);
+  const viewport = useViewport(project.edit, playback.playheadMs);
+  const context = { project, playback, viewport };
+  useHardwareBack(() => {
+    const { selectedSegmentId, closeTool, clearSelection } = editorStore.getState();
+    if (selectedToolId) closeTool();
+    else if (selectedOverlay || selectedSegmentId) clearSelection();
+    else closeScreen();
+  });
+  // Another screen can remove the selected segment or overlay.
+  useFocusEffect(useCallback(() => editorStore.getState().clearSelection, [editorStore]));
 
   return (
-    <>
+    <View
+      style={styles.content}
+      onStartShouldSetResponderCapture={() => {
+        viewport.stopFling();
+        return false;
+      }}>
       <View
         aria-hidden={selectedToolId === 'text'}
         // A change of `aria-hidden` would otherwise reparent the engine's native view.
         collapsable={false}
         style={[styles.content, { paddingBottom: insets.bottom }]}>
-        <ScreenHeader
-          title="Edit"
-          onBack={closeScreen}
-          toolbar={<HistoryButtons projectId={project.id} />}>
-          <Button
-            label="Export"
-            isCompact
-            testID="export-button"
-            onPress={() => openScreen('/export', { projectId: project.id })}
-          />
-        </ScreenHeader>
+        <EditorHeader projectId={project.id} canExport />
         <EditorLayout
-          sheetInset={sheetInset}
+          sheet={sheet}
+          timelineHeight={layOutLanes(project.edit).totalHeight}
           preview={
             <EditorPreview
               project={project}
               preview={preview}
               renderLayer={(frame) => (
-                <OverlayLayer
-                  overlays={overlays}
-                  frame={frame}
-                  editing={editing}
-                  playback={playback}
-                  preview={preview}
-                />
+                <>
+                  <OverlayLayer
+                    overlays={overlays}
+                    frame={frame}
+                    editing={editing}
+                    playback={playback}
+                    preview={preview}
+                  />
+                  {selectedToolId === 'fit' && <CropLayer project={project} frame={frame} />}
+                </>
               )}
             />
-          }>
-          <EditorControls
-            project={project}
-            selectedOverlay={selectedOverlay}
-            editing={editing}
-            playback={playback}
-            canPlay={preview.isReady}
-          />
-        </EditorLayout>
-        <ToolTabs />
-        {/* The Text Composer's Done and Back lie over Export and Back. */}
-        {selectedToolId !== 'text' && <TapGuard />}
+          }
+          transport={
+            <TransportRow
+              {...context}
+              selectedOverlay={selectedOverlay}
+              canPlay={preview.isReady}
+            />
+          }
+          timeline={
+            <Timeline
+              {...context}
+              selectedOverlay={selectedOverlay}
+              editing={editing}
+              canLoad={preview.isReady}
+            />
+          }
+        />
+        <BottomBar {...context} selectedOverlay={selectedOverlay} />
       </View>
-      <ToolPanels
-        project={project}
-        playback={playback}
-        canPlay={preview.isReady}
-        sheetInset={sheetInset}
-      />
-    </>
+      <ToolPanels {...context} canPlay={preview.isReady} sheet={sheet} />
+      <TapGuard key={selectedToolId} />
+    </View>
   );
 }
 
@@ -106,11 +124,20 @@ export function EditorScreen(): ReactElement {
   const [editorStore] = useState(createEditorStore);
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useProject(projectId);
-  if (!project || project.edit.segments.length === 0) return <HomeRedirect />;
+  const isFocused = useIsFocused();
+  const hasSegments = project !== undefined && project.edit.segments.length > 0;
+  // A video that loses its last segment on this screen stays open, for Undo and Redo.
+  const [staysOpen, setStaysOpen] = useState(hasSegments);
+  if (staysOpen !== hasSegments && (hasSegments || !isFocused)) setStaysOpen(hasSegments);
+  if (!staysOpen) return <HomeRedirect />;
   return (
     <Screen isAlwaysDark extendsToBottom>
       <EditorStoreContext value={editorStore}>
-        <ProjectEditor key={projectId} project={project} />
+        {hasSegments ? (
+          <ProjectEditor key={projectId} project={project} />
+        ) : (
+          <EmptyEditor projectId={projectId} />
+        )}
       </EditorStoreContext>
     </Screen>
   );

@@ -2,22 +2,28 @@ import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 export type EffectToolId = 'filters' | 'frames' | 'styles' | 'split' | 'motion';
+export type SegmentToolId = 'speed' | 'volume' | 'fit';
 /** The tools that open in the bottom sheet. */
-export type PanelId = EffectToolId | 'music' | 'stickers' | 'animated' | 'clip' | 'layers';
+export type PanelId =
+  EffectToolId | SegmentToolId | 'clips' | 'music' | 'stickers' | 'animated' | 'layers';
 export type ToolId = PanelId | 'text';
 
 export interface EditorState {
   selectedToolId: ToolId | null;
-  /** The clip that the `clip` tool edits. */
+  /** The segment that has trim handles, and that the segment tools edit. */
   selectedSegmentId: string | null;
   /** The overlay that has handles, or that the `text` tool edits. */
   selectedOverlayId: string | null;
-  /** Each action replaces the whole selection. */
+  /** These four actions replace the whole selection. */
   selectTool(toolId: ToolId): void;
-  selectSegment(segmentId: string): void;
   selectOverlay(overlayId: string | null): void;
   editText(overlayId: string): void;
   clearSelection(): void;
+  /** Keeps an open segment tool. */
+  selectSegment(segmentId: string): void;
+  /** Keeps the selected segment, as `closeTool` does. */
+  selectSegmentTool(toolId: SegmentToolId): void;
+  closeTool(): void;
 }
 
 const EMPTY_SELECTION = { selectedToolId: null, selectedSegmentId: null, selectedOverlayId: null };
@@ -27,19 +33,28 @@ export function createEditorStore(): StoreApi<EditorState> {
   return createStore<EditorState>((setState) => ({
     ...EMPTY_SELECTION,
     selectTool: (selectedToolId) => setState({ ...EMPTY_SELECTION, selectedToolId }),
-    selectSegment: (selectedSegmentId) =>
-      setState({ ...EMPTY_SELECTION, selectedToolId: 'clip', selectedSegmentId }),
     selectOverlay: (selectedOverlayId) => setState({ ...EMPTY_SELECTION, selectedOverlayId }),
     editText: (selectedOverlayId) =>
       setState({ ...EMPTY_SELECTION, selectedToolId: 'text', selectedOverlayId }),
     clearSelection: () => setState(EMPTY_SELECTION),
+    selectSegment: (selectedSegmentId) =>
+      setState((state) => ({
+        ...(state.selectedSegmentId === null && EMPTY_SELECTION),
+        selectedSegmentId,
+      })),
+    selectSegmentTool: (selectedToolId) => setState({ selectedToolId }),
+    closeTool: () => setState({ selectedToolId: null }),
   }));
 }
 
 export const EditorStoreContext = createContext<StoreApi<EditorState> | null>(null);
 
-export function useEditorState<T>(selectValue: (state: EditorState) => T): T {
+export function useEditorStore(): StoreApi<EditorState> {
   const store = use(EditorStoreContext);
-  if (!store) throw new Error('useEditorState requires an EditorStoreContext provider');
-  return useStore(store, selectValue);
+  if (!store) throw new Error('useEditorStore requires an EditorStoreContext provider');
+  return store;
+}
+
+export function useEditorState<T>(selectValue: (state: EditorState) => T): T {
+  return useStore(useEditorStore(), selectValue);
 }

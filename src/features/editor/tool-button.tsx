@@ -1,15 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { DARK_PALETTE, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 
-interface ToolButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ToolButtonProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
   label: string;
   isActive?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
 }
 
 /** An icon above its label. */
@@ -17,13 +19,24 @@ export function ToolButton({
   icon: Icon,
   label,
   isActive = false,
+  isBusy = false,
+  onPress,
   style,
   ...touchableProps
 }: ToolButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} {...touchableProps} style={[styles.button, style]}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      {...touchableProps}
+      style={[styles.button, style]}>
       <View style={[styles.icon, isActive && styles.activeIcon]}>
-        <Icon size={22} color={DARK_PALETTE.text} />
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={DARK_PALETTE.text} />
+        ) : (
+          <Icon size={22} color={DARK_PALETTE.text} />
+        )}
       </View>
       <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}

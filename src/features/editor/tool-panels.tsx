@@ -1,77 +1,39 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { SPACING } from '@/constants/theme';
-import type { Project } from '@/domain/records';
 import { MusicPanel } from '@/features/music/music-panel';
 import { AnimatedPanel } from '@/features/overlays/animated-panel';
 import { StickerPanel } from '@/features/overlays/sticker-panel';
 import { TextComposer } from '@/features/overlays/text-composer';
+import type { TimelineContext } from '@/features/timeline/use-segment-selection';
 import { getProjectOrDefault } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
+import { ClipsPanel } from './clips-panel';
 import { type PanelId, useEditorState } from './editor-store';
 import { EffectPanel } from './effect-panel';
 import { LayersPanel } from './layers-panel';
 import { isShownAtPlayhead } from './overlay-geometry';
-import { SegmentPanel, SegmentStepper } from './segment-panel';
-import { SHEET_HEADER_HEIGHT, ToolSheet } from './tool-sheet';
-import { TOOL_TABS_HEIGHT } from './tool-tabs';
+import { SegmentPanel } from './segment-panel';
+import { ToolSheet } from './tool-sheet';
 import { TOOL_NAMES } from './tools';
 import { dependsOnTime } from './use-editor-preview';
-import type { PreviewPlayback } from './use-preview-playback';
+import type { ToolSheetState } from './use-tool-sheet';
 
-function getContentHeight(panelId: PanelId, windowHeight: number): number {
-  switch (panelId) {
-    case 'clip':
-      return 60;
-    case 'music':
-      return 200;
-    case 'stickers':
-      return Math.max(240, Math.round(windowHeight / 3));
-    default:
-      return 132;
-  }
-}
-
-interface ToolPanelsProps {
-  project: Project;
-  playback: PreviewPlayback;
+interface ToolPanelsProps extends TimelineContext {
   canPlay: boolean;
-  /** Receives the height in pt that the sheet needs above the tool tabs. */
-  sheetInset: SharedValue<number>;
+  sheet: ToolSheetState;
 }
 
 /** The selected tool: a panel in the bottom sheet, or the Text Composer over the whole screen. */
-export function ToolPanels({
-  project,
-  playback,
-  canPlay,
-  sheetInset,
-}: ToolPanelsProps): ReactElement {
+export function ToolPanels({ canPlay, sheet, ...context }: ToolPanelsProps): ReactElement {
+  const { project, playback } = context;
+  const { panelId, ...sheetProps } = sheet;
   const store = useRecordStore();
-  const isFocused = useIsFocused();
-  const { height: windowHeight } = useWindowDimensions();
-  const { selectedToolId, selectedSegmentId, selectedOverlayId, selectOverlay, clearSelection } =
-    useEditorState((state) => state);
-  const isOpen = selectedToolId !== null && selectedToolId !== 'text';
-  // The last selection stays on the sheet while it slides out.
-  const [panel, setPanel] = useState<{ id: PanelId; segmentId: string | null } | null>(null);
-  if (isOpen && (panel?.id !== selectedToolId || panel.segmentId !== selectedSegmentId)) {
-    setPanel({ id: selectedToolId, segmentId: selectedSegmentId });
-  }
-  // A covered screen may not run the closing animation.
-  if (!isFocused && !isOpen && panel) setPanel(null);
-
-  const contentHeight = panel ? getContentHeight(panel.id, windowHeight) : 0;
-  const openInset = panel ? SHEET_HEADER_HEIGHT + contentHeight + SPACING.xs - TOOL_TABS_HEIGHT : 0;
-  const animatedIndex = useSharedValue(-1);
-  useAnimatedReaction(
-    () => (1 + animatedIndex.get()) * openInset,
-    (inset) => sheetInset.set(inset),
+  const { selectedToolId, selectedOverlayId, selectOverlay, closeTool } = useEditorState(
+    (state) => state,
   );
 
   // The preview plays while the mixer is open. Picking a music file pauses the preview, so a new file resumes it.
@@ -94,20 +56,16 @@ export function ToolPanels({
     }
   }
 
-  const { segments, overlays } = project.edit;
-  const segmentIndex = segments.findIndex(({ id }) => id === panel?.segmentId);
-  const segmentProps = {
-    projectId: project.id,
-    segments,
-    index: Math.max(0, segmentIndex),
-    playback,
-  };
   const pickerProps = { project, onAdded: (id: string) => revealOverlay(id, { isNew: true }) };
 
-  function renderPanel(panelId: PanelId): ReactElement {
-    switch (panelId) {
-      case 'clip':
-        return <SegmentPanel {...segmentProps} />;
+  function renderPanel(toolId: PanelId): ReactElement {
+    switch (toolId) {
+      case 'clips':
+        return <ClipsPanel {...context} canAnalyze={canPlay} />;
+      case 'speed':
+      case 'volume':
+      case 'fit':
+        return <SegmentPanel {...context} toolId={toolId} />;
       case 'music':
         return <MusicPanel project={project} />;
       case 'stickers':
@@ -115,15 +73,15 @@ export function ToolPanels({
       case 'animated':
         return <AnimatedPanel {...pickerProps} />;
       case 'layers':
-        return <LayersPanel overlays={overlays} onSelect={revealOverlay} />;
+        return <LayersPanel overlays={project.edit.overlays} onSelect={revealOverlay} />;
       default:
         return (
           <EffectPanel
-            key={panelId}
-            toolId={panelId}
+            key={toolId}
+            toolId={toolId}
             project={project}
             isPreviewLoaded={canPlay}
-            onApplied={panelId === 'motion' ? () => playback.setPlaying(canPlay) : undefined}
+            onApplied={toolId === 'motion' ? () => playback.setPlaying(canPlay) : undefined}
           />
         );
     }
@@ -131,23 +89,16 @@ export function ToolPanels({
 
   return (
     <>
-      {panel && (
+      {panelId && (
         <ToolSheet
-          isOpen={isOpen}
+          {...sheetProps}
           title={
-            panel.id === 'clip' ? (
-              <SegmentStepper {...segmentProps} />
-            ) : (
-              <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
-                {TOOL_NAMES[panel.id]}
-              </AppText>
-            )
+            <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
+              {TOOL_NAMES[panelId]}
+            </AppText>
           }
-          contentHeight={contentHeight}
-          animatedIndex={animatedIndex}
-          onDismiss={clearSelection}
-          onClosed={() => setPanel(null)}>
-          {renderPanel(panel.id)}
+          onDismiss={closeTool}>
+          {renderPanel(panelId)}
         </ToolSheet>
       )}
       {selectedToolId === 'text' && (

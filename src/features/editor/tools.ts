@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Blend from 'lucide-react-native/icons/blend';
+import Film from 'lucide-react-native/icons/film';
 import Frame from 'lucide-react-native/icons/frame';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Music from 'lucide-react-native/icons/music';
@@ -15,24 +16,28 @@ export const TOOL_NAMES: Record<ToolId, string> = {
   filters: 'Filters',
   frames: 'Frames',
   styles: 'Styles',
-  split: 'Split',
+  split: 'Split Screen',
   motion: 'Motion',
   music: 'Music',
   stickers: 'Stickers',
   text: 'Text',
   animated: 'Animated',
-  clip: 'Edit Clip',
+  clips: 'Clips',
+  speed: 'Speed',
+  volume: 'Volume',
+  fit: 'Fit',
   layers: 'Layers',
 };
 
 export const TOOL_TABS: readonly { toolId: ToolId; icon: LucideIcon }[] = [
+  { toolId: 'clips', icon: Film },
+  { toolId: 'text', icon: Type },
+  { toolId: 'music', icon: Music },
   { toolId: 'filters', icon: Blend },
+  { toolId: 'stickers', icon: Sticker },
   { toolId: 'frames', icon: Frame },
   { toolId: 'styles', icon: Palette },
   { toolId: 'split', icon: LayoutGrid },
   { toolId: 'motion', icon: Orbit },
-  { toolId: 'music', icon: Music },
-  { toolId: 'stickers', icon: Sticker },
-  { toolId: 'text', icon: Type },
   { toolId: 'animated', icon: Sparkles },
 ];

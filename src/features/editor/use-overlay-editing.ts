@@ -7,9 +7,7 @@ import type { OverlayChanges } from '@/domain/overlay-commands';
 import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
-import type { RangeEdge } from './overlay-range';
-
-export type GestureName = 'pan' | 'pinch' | 'rotation' | RangeEdge;
+export type GestureName = 'pan' | 'pinch' | 'rotation';
 
 /** The methods are worklets. Gestures can overlap; the store is written when the last one ends. */
 export interface OverlayEditing {

@@ -1,4 +1,4 @@
-import type { TimeRange } from '@/domain/edit';
+import type { Segment, TimeRange } from '@/domain/edit';
 import { deleteCachedFiles } from '@/services/cached-files';
 import { type Services, useServices } from '@/services/services';
 import { groupByKey } from '@/utils/collections';
@@ -14,13 +14,14 @@ const BATCH_FRAME_COUNT = 4;
 const MAX_STEP_MS = 1000 * 2 ** 13;
 const MIN_STEP_MS = 1000 / 2 ** 5;
 
-/** The range of a file, in source time, that one tile of a filmstrip stands for. */
+type FrameSource = Pick<Segment, 'fileUri' | 'timeOrigin'>;
+
+/** The range of a segment's source that one tile of a filmstrip stands for. */
 export interface FilmstripRange extends TimeRange {
-  fileUri: string;
+  segment: FrameSource;
 }
 
-interface FrameRequest {
-  fileUri: string;
+interface FrameRequest extends FrameSource {
   timeMs: number;
 }
 
@@ -30,12 +31,17 @@ const getFrameCache = memoizeByIdentity(
       maxEntryCount: MAX_FRAME_COUNT,
       getKey: ({ fileUri, timeMs }) => `the frame at ${timeMs} ms of ${fileUri}`,
       loadBatch(missing) {
-        const { fileUri } = missing[0];
+        const { fileUri, timeOrigin } = missing[0];
         const batch = missing
           .filter((request) => request.fileUri === fileUri)
           .slice(0, BATCH_FRAME_COUNT);
         const timesMs = batch.map(({ timeMs }) => timeMs);
-        const extraction = thumbnailExtractor.extractFrames(fileUri, timesMs, FRAME_SIZE);
+        const extraction = thumbnailExtractor.extractFrames(
+          fileUri,
+          timesMs,
+          FRAME_SIZE,
+          timeOrigin,
+        );
         return batch.map((request, index) => [request, extraction.then((uris) => uris[index])]);
       },
       disposeValue: (cacheUri) => void deleteCachedFiles(fileStorage, [cacheUri]),
@@ -63,8 +69,9 @@ export function useFilmstripFrames(
   ranges: readonly FilmstripRange[],
   canLoad = true,
 ): (string | null)[] {
-  const requests = ranges.map(({ fileUri, ...range }) => ({
+  const requests = ranges.map(({ segment: { fileUri, timeOrigin }, ...range }) => ({
     fileUri,
+    timeOrigin,
     timeMs: selectFrameTimeMs(range),
   }));
   const entries = useDemand(getFrameCache(useServices()), canLoad ? requests : []);

@@ -1,0 +1,114 @@
+import type { Overlay, TimeRange } from '@/domain/edit';
+import { MIN_SEGMENT_DURATION_MS } from '@/domain/limits';
+import type { Project } from '@/domain/records';
+import type { OverlayEditing } from '@/features/editor/use-overlay-editing';
+import type { PreviewPlayback } from '@/features/editor/use-preview-playback';
+import { describeOverlay } from '@/features/overlays/describe-overlay';
+import { dispatchCommand, previewCommand } from '@/store/edit-actions';
+import type { RecordStore } from '@/store/record-store';
+
+import type { RangeEdge, RangeLimits } from './range-snapping';
+import { listSegmentRanges, type SegmentRange } from './segment-ranges';
+import { createTrimCommand, extendSegmentRange } from './segment-trim';
+import { FRAME_DURATION_MS, type Lane, OVERLAY_LANE, SEGMENT_LANE } from './timeline-metrics';
+
+const MIN_OVERLAY_DURATION_MS = 100;
+
+/** The selected segment or overlay, as its two handles see it. Times are output times. */
+export interface EditableRange extends RangeLimits {
+  kind: 'segment' | 'overlay';
+  /** Read by screen readers. */
+  name: string;
+  lane: Lane;
+  range: TimeRange;
+  /** A time at which a frame and a whole second start. */
+  originMs: number;
+  /** The cuts that attract a handle. */
+  snapTimesMs: number[];
+  beginDrag?(edge: RangeEdge): void;
+  /** A worklet that shows the frame at `edge` of `range`. */
+  previewRange(edge: RangeEdge, range: TimeRange): void;
+  /** Stores `range` as one step, and moves the playhead to its `edge`. */
+  commitRange(edge: RangeEdge, range: TimeRange): void;
+}
+
+/** Returns the time of the first or the last frame of `range`. */
+function getEdgeFrameMs({ startMs, endMs }: TimeRange, edge: RangeEdge): number {
+  'worklet';
+  return edge === 'startMs' ? startMs : Math.max(startMs, endMs - FRAME_DURATION_MS);
+}
+
+export function createOverlayRange(
+  overlay: Overlay,
+  { edit }: Project,
+  { durationMs, scrubToTime, seekToTime }: PreviewPlayback,
+  { liveOverlays, commitChanges }: OverlayEditing,
+): EditableRange {
+  const { id, startMs, endMs } = overlay;
+  return {
+    kind: 'overlay',
+    name: describeOverlay(overlay),
+    lane: OVERLAY_LANE,
+    range: { startMs, endMs },
+    bounds: { startMs: 0, endMs: durationMs },
+    minLengthMs: MIN_OVERLAY_DURATION_MS,
+    originMs: 0,
+    snapTimesMs: [0, ...listSegmentRanges(edit.segments).map((range) => range.endMs)],
+    previewRange: (edge, range) => {
+      'worklet';
+      liveOverlays.set({ ...liveOverlays.get(), [id]: { ...liveOverlays.get()[id], ...range } });
+      scrubToTime(getEdgeFrameMs(range, edge));
+    },
+    commitRange: (edge, range) => {
+      commitChanges(id, range);
+      seekToTime(getEdgeFrameMs(range, edge));
+    },
+  };
+}
+
+/** During a drag the preview has the segment at its full length, so each move is only a seek. */
+export function createTrimRange(
+  selected: SegmentRange,
+  { id: projectId, edit }: Project,
+  { durationMs, scrubToTime, seekToTime }: PreviewPlayback,
+  store: RecordStore,
+): EditableRange {
+  const { segment, index, startMs, endMs } = selected;
+  const extended = {
+    startMs: extendSegmentRange(selected, 'startMs', durationMs),
+    endMs: extendSegmentRange(selected, 'endMs', durationMs),
+  };
+  const bounds = { startMs: extended.startMs.startMs, endMs: extended.endMs.endMs };
+  const originMs = startMs - segment.trimStartMs / segment.speed;
+  return {
+    kind: 'segment',
+    name: `clip ${index + 1}`,
+    lane: SEGMENT_LANE,
+    range: { startMs, endMs },
+    bounds,
+    minLengthMs: MIN_SEGMENT_DURATION_MS,
+    originMs,
+    // The neighbours move with a handle, so the cuts that it can reach are those in its own file.
+    snapTimesMs: edit.segments
+      .filter(({ fileUri }) => fileUri === segment.fileUri)
+      .flatMap(({ trimStartMs, trimEndMs }) => [trimStartMs, trimEndMs])
+      .map((sourceMs) => originMs + sourceMs / segment.speed),
+    beginDrag: (edge) => {
+      const command = createTrimCommand(extended[edge].segment, edge, extended[edge]);
+      previewCommand(store, projectId, command);
+    },
+    previewRange: (edge, range) => {
+      'worklet';
+      scrubToTime(
+        getEdgeFrameMs(range, edge) + (edge === 'startMs' ? startMs - bounds.startMs : 0),
+      );
+    },
+    commitRange: (edge, range) => {
+      const lengthMs = range.endMs - range.startMs;
+      if (lengthMs === endMs - startMs) previewCommand(store, projectId, null);
+      else
+        dispatchCommand(store, projectId, createTrimCommand(extended[edge].segment, edge, range));
+      seekToTime(getEdgeFrameMs({ startMs, endMs: startMs + lengthMs }, edge));
+    },
+  };
+}

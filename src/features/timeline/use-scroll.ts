@@ -1,0 +1,69 @@
+import { clamp, useAnimatedReaction, useSharedValue, withDecay } from 'react-native-reanimated';
+
+import type { PreviewPlayback } from '@/features/editor/use-preview-playback';
+
+import { findSnapTarget, roundToFrame } from './range-snapping';
+import type { Viewport } from './use-viewport';
+
+/** In pt per second. A slower release stops on the frame that the user chose. */
+const MIN_FLING_VELOCITY = 300;
+
+/** The methods are worklets. */
+export interface TimelineScroll {
+  startDrag(): void;
+  moveDrag(translationX: number): void;
+  endDrag(velocityX: number): void;
+}
+
+/** Scrolls the timeline by scrubbing. It comes to rest on a frame, or on one of `cutTimesMs`. */
+export function useScroll(
+  { pointsPerMs, flingOffset }: Viewport,
+  { playheadMs, durationMs, scrubToTime }: PreviewPlayback,
+  cutTimesMs: readonly number[],
+): TimelineScroll {
+  /** The playhead's time when the drag began; null without a drag. */
+  const originMs = useSharedValue<number | null>(null);
+  const isFlinging = useSharedValue(false);
+
+  useAnimatedReaction(
+    () => flingOffset.get(),
+    (offset) => {
+      if (isFlinging.get()) scrubToTime(offset / pointsPerMs.get());
+    },
+  );
+
+  const settleAtTime = (timeMs: number): void => {
+    'worklet';
+    // Half the handles' distance, so that a time near a cut can be reached without zooming.
+    const cutMs = findSnapTarget(cutTimesMs, timeMs, 2 * pointsPerMs.get());
+    scrubToTime(Math.min(durationMs, cutMs ?? roundToFrame(timeMs)));
+  };
+
+  return {
+    startDrag: () => {
+      'worklet';
+      originMs.set(playheadMs.get());
+    },
+    moveDrag: (translationX) => {
+      'worklet';
+      const startMs = originMs.get();
+      if (startMs === null) return;
+      scrubToTime(clamp(startMs - translationX / pointsPerMs.get(), 0, durationMs));
+    },
+    endDrag: (velocityX) => {
+      'worklet';
+      if (originMs.get() === null) return;
+      originMs.set(null);
+      if (Math.abs(velocityX) < MIN_FLING_VELOCITY) return settleAtTime(playheadMs.get());
+      const maxOffset = durationMs * pointsPerMs.get();
+      flingOffset.set(playheadMs.get() * pointsPerMs.get());
+      isFlinging.set(true);
+      flingOffset.set(
+        withDecay({ velocity: -velocityX, clamp: [0, maxOffset] }, (isFinished) => {
+          isFlinging.set(false);
+          if (isFinished) settleAtTime(flingOffset.get() / pointsPerMs.get());
+        }),
+      );
+    },
+  };
+}
