@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import {
-  AudioSource,
+  type AudioSource,
   CustomSource,
   Input,
   MATROSKA,
@@ -12,19 +12,19 @@ import {
   StreamTarget,
   type StreamTargetChunk,
   type Target,
-  type VideoSource,
   WEBM,
 } from 'mediabunny';
+import pMap from 'p-map';
 
-import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 import { addReadAhead, type RangeReader } from '@/pipeline/read-ahead';
 import { isCancellationError } from '@/pipeline/render-error';
 
 import { callApp } from './app-bridge';
 import { readUrlRange } from './direct-read';
 
-const OUTPUT_CHUNK_BYTE_COUNT = 192 * 1024;
-const MAX_PENDING_WRITE_COUNT = 4;
+/** Crosses a bridge of 3 MB/s in 60 ms, which is as long as it can delay the preview. */
+const WRITE_BYTE_COUNT = 128 * 1024;
+const MAX_PENDING_WRITE_COUNT = 8;
 /** Starts after the first byte, so that it differs from what a reader that ignores `start` returns. */
 const PROBE_RANGE = [1, 17] as const;
 
@@ -90,15 +90,31 @@ export function openVideoInput(fileId: string): Input {
   });
 }
 
-/** Runs a one-track MP4 output while `feedSource` runs, and releases its encoder on failure. */
-async function runOutput(
-  target: Target,
-  source: VideoSource | AudioSource,
+/** Writes `bytes` to an output of the app, with up to `concurrency` messages in flight. */
+export async function writeOutput(
+  outputId: number,
+  bytes: Uint8Array,
+  { position = 0, concurrency = MAX_PENDING_WRITE_COUNT } = {},
+): Promise<void> {
+  await pMap(
+    Array.from({ length: Math.ceil(bytes.length / WRITE_BYTE_COUNT) }),
+    (_, index) => {
+      const offset = index * WRITE_BYTE_COUNT;
+      const base64 = toBase64(bytes.subarray(offset, offset + WRITE_BYTE_COUNT));
+      return callApp('writeOutput', { outputId, position: position + offset, base64 });
+    },
+    { concurrency },
+  );
+}
+
+/** Encodes what `feedSource` adds to `source` as an MP4, and releases the encoder on failure. */
+export async function runEncoder(
+  source: AudioSource,
   feedSource: () => Promise<void>,
+  target: Target = new NullTarget(),
 ): Promise<void> {
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target });
-  if (source instanceof AudioSource) output.addAudioTrack(source);
-  else output.addVideoTrack(source, { frameRate: OUTPUT_FRAME_RATE });
+  output.addAudioTrack(source);
   try {
     await output.start();
     await feedSource();
@@ -109,32 +125,15 @@ async function runOutput(
   await output.finalize();
 }
 
-/** Writes to the app an MP4 of the media that `feedSource` adds to `source`. */
+/** Like `runEncoder`, and writes the file to the app while it is encoded. */
 export function writeMp4Output(
   outputId: number,
-  source: VideoSource | AudioSource,
+  source: AudioSource,
   feedSource: () => Promise<void>,
 ): Promise<void> {
-  const pendingWrites: Promise<unknown>[] = [];
   const stream = new WritableStream<StreamTargetChunk>({
-    async write({ position, data }) {
-      const write = callApp('writeOutput', { outputId, position, base64: toBase64(data) });
-      // A later `write` or `close` reports its failure.
-      void Promise.allSettled([write]);
-      if (pendingWrites.push(write) === MAX_PENDING_WRITE_COUNT) await pendingWrites.shift();
-    },
-    async close() {
-      await Promise.all(pendingWrites);
-    },
+    write: ({ position, data }) => writeOutput(outputId, data, { position }),
   });
-  const target = new StreamTarget(stream, { chunked: true, chunkSize: OUTPUT_CHUNK_BYTE_COUNT });
-  return runOutput(target, source, feedSource);
-}
-
-/** Encodes what `feedSource` adds to `source`, whose `onEncodedPacket` receives the result. */
-export function runEncoder(
-  source: VideoSource | AudioSource,
-  feedSource: () => Promise<void>,
-): Promise<void> {
-  return runOutput(new NullTarget(), source, feedSource);
+  const target = new StreamTarget(stream, { chunked: true, chunkSize: 3 * WRITE_BYTE_COUNT });
+  return runEncoder(source, feedSource, target);
 }

@@ -16,7 +16,7 @@ export async function checkDecoders({
     await decodeAudioRange(fileId, startMs, startMs + CHECKED_AUDIO_MS);
     return;
   }
-  const reader = new FrameReader(fileId, startMs, Infinity);
+  const reader = new FrameReader(fileId, Infinity);
   try {
     await reader.getFrame(startMs);
   } finally {

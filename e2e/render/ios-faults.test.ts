@@ -4,7 +4,7 @@ import { openInChromium } from '@dev/node/chromium';
 import { startNodeRenderer } from '@dev/node/node-renderer';
 
 import { generateSegment } from '../support/generate-media';
-import { readFrameIndex } from '../support/inspect-video';
+import { decodeFrames, readFrameIndex } from '../support/inspect-video';
 import { createRenderHelpers } from '../support/render-fixture';
 
 /** Runs before the engine. Gives Chromium the faults of iOS that `top.faults` turns on. */
@@ -56,6 +56,30 @@ function installFaults() {
   };
 }
 
+/** Runs in a worker. Its first decoder fails at the tenth packet. */
+function failFirstDecoder() {
+  let packetCount = 0;
+  self.VideoDecoder = class extends VideoDecoder {
+    decode(chunk) {
+      if (++packetCount === 10) {
+        this.close();
+        new BroadcastChannel('faults').postMessage(null);
+      }
+      super.decode(chunk);
+    }
+  };
+}
+
+/** Runs in the host page. Makes each worker run `script` first. */
+function installWorkerScript(script) {
+  new BroadcastChannel('faults').onmessage = () => (top.faults.hasWorkerFailed = true);
+  frames[0].Blob = class extends frames[0].Blob {
+    constructor(parts, options) {
+      super(options?.type === 'text/javascript' ? [script, ...parts] : parts, options);
+    }
+  };
+}
+
 let renderer;
 let events;
 const runInPage = (script) => renderer.session.page.evaluate(script);
@@ -72,6 +96,8 @@ test.beforeEach(async () => {
   renderer = createRenderHelpers(
     await startNodeRenderer((url) => openInChromium(url, `(${installFaults})()`)),
   );
+  // Any request waits for the engine's page.
+  await setPlaying(false);
   events = [];
   renderer.engineClient.addListener((event) => events.push(event));
 });
@@ -98,6 +124,17 @@ test('a killed or silenced decoder is replaced, and a file is damaged only if th
   await runInPage("faults.newDecoderFault = 'error'");
   await renderer.engineClient.sendRequest('seekPreview', { timeMs: 0 });
   expect(listErrors()).toMatchObject([{ code: 'fileDamaged' }]);
+});
+
+test('an export continues at the same frame after its decoder was killed', async () => {
+  await renderer.session.page.evaluate(installWorkerScript, `(${failFirstDecoder})();`);
+  const { outputPath } = await renderer.renderProject({
+    segments: [{ fileUri: generateSegment(), trimStartMs: 100, trimEndMs: 900 }],
+  });
+  expect(await runInPage('faults.hasWorkerFailed')).toBe(true);
+  expect(decodeFrames(outputPath).map(readFrameIndex)).toEqual(
+    Array.from({ length: 24 }, (_, index) => 3 + index),
+  );
 });
 
 test('playback continues on a new AudioContext, or in silence if none runs', async () => {

@@ -26,7 +26,6 @@ export class FrameReader {
 
   constructor(
     private readonly fileId: string,
-    private readonly startMs: number,
     private readonly endMs: number,
   ) {
     this.input = openVideoInput(fileId);
@@ -49,11 +48,11 @@ export class FrameReader {
     });
   }
 
-  /** Reads the file's index, and also its first frame if a decoder fits beside that of `other`. */
-  async preload(other: FrameReader): Promise<void> {
+  /** Reads the file's index, and the frame at `timeMs` if a decoder fits beside that of `other`. */
+  async preload(timeMs: number, other: FrameReader): Promise<void> {
     const isOversized = (await this.exceedsFullHd()) || (await other.exceedsFullHd());
     if (isOversized || !hasDecoderBackpressure() || this.hasStarted) return;
-    await this.getFrame(this.startMs);
+    await this.getFrame(timeMs);
   }
 
   close(): void {

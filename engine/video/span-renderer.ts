@@ -91,12 +91,12 @@ export class SpanRenderer {
     return (await this.planeReader.readPlanes(sample, matrix)) ?? sample;
   }
 
-  private openSource({ job: { fileId, frames }, decodeEndMs }: SpanRequest): FrameReader {
+  private openSource({ job: { fileId }, decodeEndMs }: SpanRequest): FrameReader {
     const key = `${fileId} ${decodeEndMs}`;
     if (this.source?.key !== key) {
       this.closeSource();
       const endMs = decodeEndMs + 2 * TIMESTAMP_TOLERANCE_MS;
-      this.source = { key, reader: new FrameReader(fileId, frames[0].sourceTimeMs, endMs) };
+      this.source = { key, reader: new FrameReader(fileId, endMs) };
     }
     return this.source.reader;
   }

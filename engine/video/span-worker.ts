@@ -1,22 +1,18 @@
 /** The entry of a worker that renders spans. It is bundled apart from the page. */
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { VideoSample } from 'mediabunny';
-import pMap from 'p-map';
 
 import { serializeError } from '@/pipeline/rpc-peer';
 import type { SpanRequest } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { callApp, connectToRelay } from '../app-bridge';
+import { connectToRelay } from '../app-bridge';
+import { writeOutput } from '../bridge-files';
 import { createVideoFrame, type I420Picture } from './i420';
 import { SpanRenderer } from './span-renderer';
 import { createCanvasContext } from '../compositor/canvas';
 import { Compositor } from '../compositor/compositor';
 import { connectToSvgPort } from '../compositor/svg-rasterizer';
 
-/** Crosses a bridge of 3 MB/s in 60 ms, which is as long as it can delay the preview. */
-const CHUNK_BYTE_COUNT = 128 * 1024;
-const MAX_PENDING_WRITE_COUNT = 8;
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
 const DISPLAY_INTERVAL_MS = 400;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
@@ -42,19 +38,6 @@ function createDisplayBitmap(picture: I420Picture): ImageBitmap {
   return context.canvas.transferToImageBitmap();
 }
 
-async function writeOutput(request: SpanRequest, bytes: Uint8Array): Promise<void> {
-  const { outputId, isBackground } = request;
-  await pMap(
-    Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTE_COUNT) }),
-    (_, index) => {
-      const position = index * CHUNK_BYTE_COUNT;
-      const base64 = toBase64(bytes.subarray(position, position + CHUNK_BYTE_COUNT));
-      return callApp('writeOutput', { outputId, position, base64 });
-    },
-    { concurrency: isBackground ? 1 : MAX_PENDING_WRITE_COUNT },
-  );
-}
-
 async function handleRequest(request: SpanRequest, replyPort: MessagePort): Promise<void> {
   const sendReply = (reply: WorkerReply, ...transfer: Transferable[]): void =>
     replyPort.postMessage(reply, transfer);
@@ -73,7 +56,7 @@ async function handleRequest(request: SpanRequest, replyPort: MessagePort): Prom
   try {
     // The next span starts while this one crosses the bridge.
     const bytes = await enqueueSpan(() => renderer.renderSpan(request, reportPicture));
-    await writeOutput(request, bytes);
+    await writeOutput(request.outputId, bytes, request.isBackground ? { concurrency: 1 } : {});
     sendReply({ type: 'finished' });
   } catch (error) {
     sendReply({ type: 'failed', error: serializeError(error) });

@@ -32,8 +32,9 @@ export class TimelineReader {
 
     const reader = this.openReader(segment);
     if (preloadedSegment && !this.readers.has(getRangeKey(preloadedSegment))) {
+      const nextReader = this.openReader(preloadedSegment);
       // A failure here recurs in that reader's `getFrame` call, which reports it.
-      void Promise.allSettled([this.openReader(preloadedSegment).preload(reader)]);
+      void Promise.allSettled([nextReader.preload(preloadedSegment.sourceStartMs, reader)]);
     }
     return reader.getFrame(sourceTimeMs);
   }
@@ -48,9 +49,7 @@ export class TimelineReader {
 
   private openReader(segment: SegmentTiming): FrameReader {
     const key = getRangeKey(segment);
-    const reader =
-      this.readers.get(key) ??
-      new FrameReader(segment.fileId, segment.sourceStartMs, segment.sourceEndMs);
+    const reader = this.readers.get(key) ?? new FrameReader(segment.fileId, segment.sourceEndMs);
     this.readers.set(key, reader);
     return reader;
   }

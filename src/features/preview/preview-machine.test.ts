@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSegment, EMPTY_EDIT } from '@/domain/record-factories';
 import { RenderError } from '@/pipeline/render-error';
