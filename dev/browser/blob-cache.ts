@@ -1,10 +1,16 @@
 /** Emulates the phone's cache directory, where the camera and the pickers leave files. */
 const cachedBlobs = new Map<string, Blob>();
+const deletionCallbacks = new Map<string, () => Promise<unknown>>();
 
-/** Returns a loadable URI that ends with `extension`. */
-export function addCachedBlob(blob: Blob, extension: string): string {
+/** Returns a loadable URI that ends with `extension`. `onDelete` removes a persistent copy. */
+export function addCachedBlob(
+  blob: Blob,
+  extension: string,
+  onDelete?: () => Promise<unknown>,
+): string {
   const cacheUri = `${URL.createObjectURL(blob)}#file${extension}`;
   cachedBlobs.set(cacheUri, blob);
+  if (onDelete) deletionCallbacks.set(cacheUri, onDelete);
   return cacheUri;
 }
 
@@ -14,7 +20,9 @@ export function getCachedBlob(cacheUri: string): Blob {
   return blob;
 }
 
-export function deleteCachedBlob(cacheUri: string): void {
+export async function deleteCachedBlob(cacheUri: string): Promise<void> {
+  await deletionCallbacks.get(cacheUri)?.();
+  deletionCallbacks.delete(cacheUri);
   cachedBlobs.delete(cacheUri);
   URL.revokeObjectURL(cacheUri.split('#')[0]);
 }

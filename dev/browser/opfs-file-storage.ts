@@ -105,10 +105,10 @@ export function createOpfsFileStorage(): FileStorage {
     },
     async moveFromCache(cacheUri, destinationPath) {
       await writeBlob(getCachedBlob(cacheUri), destinationPath);
-      deleteCachedBlob(cacheUri);
+      await deleteCachedBlob(cacheUri);
     },
-    deleteFromCache: async (cacheUri) => deleteCachedBlob(cacheUri),
-    // The blob cache does not outlive the page.
+    deleteFromCache: deleteCachedBlob,
+    // Only recordings outlive the page.
     clearCache: async () => undefined,
   };
 }

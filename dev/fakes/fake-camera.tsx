@@ -7,12 +7,16 @@ import type {
   CameraPreviewProps,
 } from '@/services/camera';
 
+import { createFakeSoundPlayer, type FakeSpeaker } from './fake-camera-sounds';
 import type { MemoryFileStorage } from './memory-file-storage';
 import { createVideoBytes } from './video-bytes';
 
 export const GRANTED = { isGranted: true, canAskAgain: true };
 /** A cached recording is named after its creation time. */
 const CACHE_URI_PATTERN = /\/Camera\/(\d*)/;
+
+/** A file that ends at `maxDuration` is a few frames shorter than that. */
+const MAX_DURATION_SHORTFALL_MS = 150;
 
 /** The failure modes of an expo-camera recording. */
 export interface RecordingFaults {
@@ -39,12 +43,14 @@ interface FakeCameraView extends CameraHandle {
   unmountView(): void;
 }
 
-export interface FakeCamera extends Camera {
+export interface FakeCamera extends Camera, FakeSpeaker {
   permissions: CameraPermissions;
+  /** Time from a mount until the ready event. */
+  openDelayMs: number;
   /** Read at the start of each recording. */
   faults: RecordingFaults;
-  /** Every file written, oldest first. `requestedAtMs` is the Unix time of its start call. */
-  writtenFiles: { requestedAtMs: number; durationMs: number }[];
+  /** Every file written, oldest first. The start call and the first frame are in Unix time. */
+  writtenFiles: { requestedAtMs: number; firstFrameMs: number; durationMs: number }[];
   /** Start calls that arrived during a recording. Like those on iOS, they never settle. */
   overlappingStartCount: number;
   /** Null while no preview is mounted. */
@@ -62,7 +68,10 @@ function createCameraView(camera: FakeCamera, fileStorage: MemoryFileStorage): F
     let { lostStopCount = 0, rejectsAtEnd } = camera.faults;
     const requestedAtMs = Date.now();
     const firstFrameMs = requestedAtMs + startDelayMs;
-    const maxDurationMs = Math.min(selfStopMs, maxDurationSeconds * 1000);
+    const maxDurationMs = Math.min(
+      selfStopMs,
+      maxDurationSeconds * 1000 - MAX_DURATION_SHORTFALL_MS,
+    );
 
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
     await new Promise<void>((endWriting) => {
@@ -86,7 +95,7 @@ function createCameraView(camera: FakeCamera, fileStorage: MemoryFileStorage): F
     if (durationMs <= 0) throw new Error('The recording ended before its first frame');
     const bytes = await createVideoBytes(durationMs);
     const cacheUri = fileStorage.addCachedFile(`Camera/${firstFrameMs}.mp4`, bytes);
-    camera.writtenFiles.push({ requestedAtMs, durationMs });
+    camera.writtenFiles.push({ requestedAtMs, firstFrameMs, durationMs });
     if (settleDelayMs > 0) {
       await new Promise(
         (resolve) => settleDelayMs < Infinity && setTimeout(resolve, settleDelayMs),
@@ -121,7 +130,8 @@ export function createFakeCamera(fileStorage: MemoryFileStorage): FakeCamera {
     const reportReady = useEffectEvent(props.onReady);
     useImperativeHandle(ref, () => view, [view]);
     useEffect(() => {
-      reportReady();
+      if (camera.openDelayMs === 0) reportReady();
+      else setTimeout(() => reportReady(), camera.openDelayMs);
       return view.unmountView;
     }, [view]);
     useEffect(() => {
@@ -133,7 +143,12 @@ export function createFakeCamera(fileStorage: MemoryFileStorage): FakeCamera {
 
   const camera: FakeCamera = {
     permissions: { camera: GRANTED, microphone: GRANTED },
+    openDelayMs: 0,
     faults: {},
+    soundDelayMs: 0,
+    playedSounds: [],
+    openPlayerCount: 0,
+    createSoundPlayer: (_, options) => createFakeSoundPlayer(camera, options),
     writtenFiles: [],
     overlappingStartCount: 0,
     previewProps: null,

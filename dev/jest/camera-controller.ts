@@ -1,9 +1,12 @@
+import { resolveSpeed } from '@/domain/speeds';
 import { createCaptureController } from '@/features/camera/capture-controller';
 import { openRecordStore } from '@/features/startup/open-record-store';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
 
 import { getRows, seedProject, selectProjectRows } from './seed-records';
+import { FAKE_SONG_DURATION_MS } from '../fakes/fake-camera-sounds';
 import { createFakeServices } from '../fakes/fake-services';
+import { createVideoBytes } from '../fakes/video-bytes';
 
 export const PROJECT_ID = 'project';
 
@@ -11,12 +14,45 @@ export function getNoticeMessage() {
   return useNoticeStore.getState().notice?.message ?? null;
 }
 
+/** Stores a song, and returns the project fields that make it the music. */
+export async function seedSong(services) {
+  const musicUri = 'media/song.mp4';
+  services.fileStorage.files.set(musicUri, await createVideoBytes(FAKE_SONG_DURATION_MS));
+  return { musicUri };
+}
+
+export function createCaptureRequest({
+  speed = 1,
+  countdownSeconds = 0,
+  repeatCount = 1,
+  ...settings
+} = {}) {
+  const defaults = {
+    projectId: PROJECT_ID,
+    camera: 'back',
+    blur: false,
+    vignette: false,
+    isMuted: false,
+  };
+  return {
+    countdownSeconds,
+    repeatCount,
+    settings: { ...defaults, ...settings, speed: resolveSpeed(speed) },
+  };
+}
+
 /** Connects a capture controller to a ready fake camera, without React. Needs fake timers. */
-export async function createCaptureFixture({ recordedMs = 0, faults = {} } = {}) {
+export async function createCaptureFixture({
+  recordedMs = 0,
+  segments = recordedMs > 0 ? [{ sourceDurationMs: recordedMs }] : [],
+  faults = {},
+  musicOffsetMs,
+} = {}) {
   const services = createFakeServices();
   services.camera.faults = faults;
-  if (recordedMs > 0) {
-    await seedProject(services, { id: PROJECT_ID, segments: [{ sourceDurationMs: recordedMs }] });
+  if (segments.length > 0) {
+    const music = musicOffsetMs !== undefined && { ...(await seedSong(services)), musicOffsetMs };
+    await seedProject(services, { id: PROJECT_ID, segments, ...music });
   }
   const store = await openRecordStore(services);
   const controller = createCaptureController(services, store, PROJECT_ID);
@@ -26,10 +62,7 @@ export async function createCaptureFixture({ recordedMs = 0, faults = {} } = {})
   controller.dispatchEvent({ type: 'cameraReady' });
   dismissNotice();
 
-  function startRecording(settings = {}, countdownMs = 0) {
-    const defaults = { speed: 'medium', camera: 'back', blur: false, vignette: false };
-    controller.startRecording({ ...defaults, ...settings }, countdownMs);
-  }
+  const startRecording = (fields) => controller.startRecording(createCaptureRequest(fields));
 
   return {
     services,

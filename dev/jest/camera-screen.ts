@@ -14,6 +14,16 @@ export async function recordSegment(durationMs) {
   await pressButton('capture-button', 100);
 }
 
+/** Opens the Timer sheet, presses the options `testIds`, and closes it. */
+export async function setTimer(...testIds) {
+  for (const testId of ['countdown-button', ...testIds, 'close-panel-button'])
+    await pressButton(testId);
+}
+
+export function reviewSegment(index) {
+  return pressElement(screen.getAllByTestId('clip-thumbnail')[index]);
+}
+
 /** Opens the Camera on a stored project with the fields of `project`, or on a new one. */
 export async function renderCamera(project = null, services = createFakeServices()) {
   const query = project ? `?projectId=${await seedProject(services, project)}` : '';

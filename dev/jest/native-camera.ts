@@ -11,9 +11,25 @@ export const nativeCameraModule = {
   requestMicrophonePermissionsAsync: jest.fn(async () => GRANTED),
 };
 
+/** The calls to every audio player, as `[name, ...args]`. */
+export const audioPlayerCalls = [];
+
+/** Loads 100 ms after its creation. */
+class AudioPlayer extends globalThis.expo.SharedObject {
+  constructor(...args) {
+    super();
+    audioPlayerCalls.push(['constructor', ...args]);
+    setTimeout(() => this.emit('playbackStatusUpdate', { isLoaded: true }), 100);
+  }
+}
+for (const name of ['seekTo', 'setPlaybackRate', 'play', 'pause', 'remove', 'release']) {
+  AudioPlayer.prototype[name] = (...args) =>
+    void audioPlayerCalls.push([name, ...args.filter((arg) => arg !== undefined)]);
+}
+
 export const nativeAudioModule = {
   // expo-audio patches these prototypes when it is loaded.
-  AudioPlayer: class {},
+  AudioPlayer,
   AudioRecorder: class {},
   setAudioModeAsync: jest.fn(async () => undefined),
 };

@@ -1,3 +1,5 @@
+import './native-scroll-view';
+
 import { act, renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

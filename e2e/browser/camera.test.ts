@@ -144,3 +144,30 @@ test('keeps its clips across a reload, and a recording across the browser’s Ba
   await page.goto(`${page.url()}&camera=synthetic`);
   await expect(getControl(page, 'clip-thumbnail')).toHaveCount(1);
 });
+
+test('ignores the second tap on Stop and on Back, and keeps a clip through a reload at Stop', async ({
+  page,
+}) => {
+  await page.goto('/camera?camera=synthetic');
+  const button = getControl(page, 'capture-button');
+  const thumbnails = getControl(page, 'clip-thumbnail');
+  await recordSegment(page, 700);
+  await button.click();
+  await page.waitForTimeout(700);
+  await button.dblclick({ force: true });
+  await expect(thumbnails).toHaveCount(2);
+  await expect(button).toHaveAccessibleName('Start recording');
+
+  await getControl(page, 'undo-button').click();
+  await thumbnails.click();
+  await expect(getControl(page, 'review-time')).not.toHaveText(/^0.0s/);
+  await getControl(page, 'back-button').dblclick();
+  await expect(getControl(page, 'redo-button')).toBeEnabled();
+
+  await button.click();
+  await page.waitForTimeout(2000);
+  await button.click({ force: true });
+  await page.goto('/?tab=drafts');
+  await expect(getControl(page, 'draft-card')).toContainText('2 clips');
+  expect((await readDurations(page))[1]).toBeGreaterThan(1000);
+});

@@ -25,8 +25,8 @@ interface PlaybackProps {
   resumeTimeMs?: number;
   /** Receives the source time while a range with an `endMs` plays. */
   onTimeChange?(timeMs: number): void;
-  /** Playback of a range with an `endMs` has reached its end. */
-  onLoop?(): void;
+  /** Called at `endMs`, instead of looping. */
+  onEnd?(): void;
 }
 
 function seekPlayer(player: VideoPlayer, timeMs: number): void {
@@ -71,7 +71,7 @@ function PlayerView({
   stillTimeMs,
   resumeTimeMs = startMs,
   onTimeChange,
-  onLoop,
+  onEnd,
   onError,
 }: PlaybackProps & { uri: string; onError(): void }): ReactElement {
   const player = useVideoPlayer(uri, (createdPlayer) => {
@@ -81,9 +81,9 @@ function PlayerView({
   const handleTime = useEffectEvent((timeMs: number) => {
     if (!isPlaying) return;
     if (timeMs < endMs) return onTimeChange?.(timeMs);
+    if (onEnd) return onEnd();
     seekPlayer(player, startMs);
     player.play();
-    onLoop?.();
   });
   useEffect(() => {
     seekPlayer(player, stillTimeMs ?? resumeTimeMs);

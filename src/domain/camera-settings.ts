@@ -9,9 +9,17 @@ export const cameraSettingsSchema = z.object({
   /** 0 is off. */
   countdownSeconds: countSchema,
   /** Output time of each timed segment; 0 is off. */
-  segmentLengthSeconds: countSchema,
+  segmentLengthMs: countSchema,
   repeatCount: z.int().check(z.gte(1)),
   isAlignOn: z.boolean(),
 });
 
 export type CameraSettings = z.infer<typeof cameraSettingsSchema>;
+
+export const DEFAULT_CAMERA_SETTINGS: CameraSettings = {
+  facing: 'back',
+  countdownSeconds: 0,
+  segmentLengthMs: 0,
+  repeatCount: 1,
+  isAlignOn: false,
+};

@@ -8,6 +8,11 @@ const HANDLERS = {
   ...SEGMENT_COMMANDS,
   ...OVERLAY_COMMANDS,
   restoreSegment,
+  /** Returns to the earlier edit `source`, but keeps the effects and the audio mix. */
+  restoreTimeline: (edit: Edit, { source }: { source: Edit }): CommandResult => ({
+    edit: { ...source, effects: edit.effects, audio: edit.audio },
+    notices: [],
+  }),
   updateEffects: (
     edit: Edit,
     { changes }: { changes: Partial<EffectSelection> },

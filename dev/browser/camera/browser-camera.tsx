@@ -4,23 +4,24 @@ import { HD_SIZE, OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 import type { Camera, CameraPreviewProps } from '@/services/camera';
 import { logError } from '@/utils/log-error';
 
-import { addCachedBlob } from '../blob-cache';
 import type { DevOptions } from '../dev-options';
+import { type CanvasRecorder, startCanvasRecorder } from './canvas-recorder';
 import {
   type CaptureSource,
   hasDevice,
   openSyntheticSource,
   openWebcamSource,
 } from './capture-source';
+import { listCachedRecordings } from './recording-cache';
+import { createBrowserSoundPlayer } from './sound-player';
 import { createWebcamPermissions } from './webcam-permissions';
 
-const MIME_TYPE = 'video/mp4;codecs=avc1,opus';
-const VIDEO_BITRATE = 4_000_000;
 const TORCH_COLOR = 'rgba(255, 250, 235, 0.2)';
 
 function BrowserCameraPreview({
   ref,
   facing,
+  isMuted,
   isTorchOn,
   zoomFactor,
   onReady,
@@ -29,7 +30,7 @@ function BrowserCameraPreview({
 }: CameraPreviewProps & { isSynthetic: boolean }): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const sourceRef = useRef<Promise<CaptureSource | void>>(null);
-  const recorderRef = useRef<MediaRecorder>(null);
+  const recorderRef = useRef<CanvasRecorder>(null);
   const reportOpened = useEffectEvent((isOpen: boolean) => (isOpen ? onReady() : onError()));
 
   const drawFrame = useEffectEvent((source: CaptureSource) => {
@@ -39,9 +40,11 @@ function BrowserCameraPreview({
     const offset = (1 - zoomFactor) / 2;
     context.setTransform(zoomFactor, 0, 0, zoomFactor, offset * width, offset * height);
     source.drawFrame(context, performance.now());
-    if (!isTorchOn) return;
-    context.fillStyle = TORCH_COLOR;
-    context.fillRect(0, 0, width, height);
+    if (isTorchOn) {
+      context.fillStyle = TORCH_COLOR;
+      context.fillRect(0, 0, width, height);
+    }
+    recorderRef.current?.captureFrame();
   });
 
   useEffect(() => {
@@ -64,7 +67,7 @@ function BrowserCameraPreview({
     return () => {
       isCurrent = false;
       clearInterval(intervalId);
-      recorderRef.current?.stop();
+      recorderRef.current?.stopRecording();
       void sourcePromise.then((source) => source?.close());
     };
   }, [facing, isSynthetic]);
@@ -75,24 +78,17 @@ function BrowserCameraPreview({
       async startRecording(maxDurationSeconds) {
         const audioTracks = await (await sourceRef.current)?.getAudioTracks();
         if (!audioTracks || !canvasRef.current) return null;
-        const [videoTrack] = canvasRef.current.captureStream().getVideoTracks();
-        const recorder = new MediaRecorder(new MediaStream([videoTrack, ...audioTracks]), {
-          mimeType: MIME_TYPE,
-          videoBitsPerSecond: VIDEO_BITRATE,
-        });
-        recorderRef.current = recorder;
-        recorder.start();
-        const timeoutId = setTimeout(() => recorder.stop(), maxDurationSeconds * 1000);
-        const { data } = await new Promise<BlobEvent>(
-          (resolve) => (recorder.ondataavailable = resolve),
+        const recorder = startCanvasRecorder(
+          canvasRef.current,
+          isMuted ? undefined : audioTracks[0],
         );
-        clearTimeout(timeoutId);
-        videoTrack.stop();
-        return addCachedBlob(data, '.mp4');
+        recorderRef.current = recorder;
+        const timeoutId = setTimeout(recorder.stopRecording, maxDurationSeconds * 1000);
+        return recorder.result.finally(() => clearTimeout(timeoutId));
       },
-      stopRecording: () => recorderRef.current?.stop(),
+      stopRecording: () => recorderRef.current?.stopRecording(),
     }),
-    [],
+    [isMuted],
   );
 
   const transform = facing === 'front' ? 'scaleX(-1)' : 'none';
@@ -105,12 +101,13 @@ function BrowserCameraPreview({
   );
 }
 
-/** A webcam through MediaRecorder, or a synthetic scene when there is no webcam. */
+/** A webcam, or a synthetic scene when there is no webcam. */
 export function createBrowserCamera(mode: DevOptions['camera']): Camera {
   return {
     ...createWebcamPermissions(mode),
     prepareAudioSession: async () => undefined,
-    listCachedRecordings: async () => [],
+    createSoundPlayer: createBrowserSoundPlayer,
+    listCachedRecordings,
     Preview: (props) => <BrowserCameraPreview {...props} isSynthetic={mode === 'synthetic'} />,
   };
 }

@@ -5,7 +5,7 @@ import { createSyntheticSound, SOUND_SAMPLE_RATE } from './synthetic-sound';
 
 /** A picture and sound that the browser camera previews and records. */
 export interface CaptureSource {
-  getAudioTracks(): Promise<MediaStreamTrack[]>;
+  getAudioTracks(): Promise<MediaStreamAudioTrack[]>;
   drawFrame(context: CanvasRenderingContext2D, timeMs: number): void;
   close(): void;
 }

@@ -11,9 +11,12 @@ import { AccessExplanation } from './access-explanation';
 import { CaptureView } from './capture-view';
 import { useCameraAccess } from './use-camera-access';
 
-/** Records into the project `projectId`, or into a new one without that parameter. */
+/**
+ * Records into the project `projectId`, or into a new one without that parameter. With
+ * `retakeSegmentId`, it retakes that segment and returns to the Editor.
+ */
 export function CameraScreen(): ReactElement {
-  const params = useLocalSearchParams<{ projectId?: string }>();
+  const params = useLocalSearchParams<{ projectId?: string; retakeSegmentId?: string }>();
   const { createId } = useServices();
   const [projectId] = useState(() => params.projectId ?? createId());
   const { closeScreen } = useScreenNavigation();
@@ -29,16 +32,13 @@ export function CameraScreen(): ReactElement {
     }, [needsParam, projectId, router]),
   );
 
+  if (permissions?.camera.isGranted && permissions.microphone.isGranted) {
+    return <CaptureView projectId={projectId} retakeSegmentId={params.retakeSegmentId} />;
+  }
   return (
     <Screen isAlwaysDark>
-      {permissions?.camera.isGranted && permissions.microphone.isGranted ? (
-        <CaptureView projectId={projectId} />
-      ) : (
-        <>
-          <ScreenHeader title="Camera" onBack={closeScreen} />
-          {permissions && <AccessExplanation permissions={permissions} />}
-        </>
-      )}
+      <ScreenHeader title="Camera" onBack={closeScreen} />
+      {permissions && <AccessExplanation permissions={permissions} />}
     </Screen>
   );
 }

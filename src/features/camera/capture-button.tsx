@@ -6,7 +6,7 @@ import { Touchable } from '@/components/touchable';
 import { DARK_PALETTE } from '@/constants/theme';
 
 /** A shorter press toggles recording; a longer one records until it is released. */
-const HOLD_THRESHOLD_MS = 250;
+const HOLD_THRESHOLD_MS = 600;
 /** An `onPress` that arrives this soon after a release belongs to that press. */
 const MAX_CLICK_DELAY_MS = 500;
 /** A finger that drifts off the button keeps holding it. */

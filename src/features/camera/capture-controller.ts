@@ -1,65 +1,47 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MIN_EXPORT_FREE_BYTES, MIN_SEGMENT_DURATION_MS } from '@/domain/limits';
-import { SPEED_FACTORS } from '@/domain/speeds';
-import { getDurationMs } from '@/domain/timeline';
+import type { RecordingDescriptor } from '@/features/recordings/recording-name';
 import {
   addRecordedSegment,
   getStartMarkerPath,
   isCreatedSince,
   moveRecording,
+  type RecordingOutcome,
 } from '@/features/recordings/store-recording';
 import type { CameraHandle } from '@/services/camera';
 import { writeFile } from '@/services/file-operations';
 import type { Services } from '@/services/services';
-import { displayNotice } from '@/store/notice-store';
+import { displayNotice, type Notice } from '@/store/notice-store';
 import { getProjectOrDefault } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { logError, tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { getNextDeadlineMs, LIMIT_OVERRUN_MS, reduceCapture } from './capture-machine';
+import { getNextDeadlineMs, reduceCapture } from './capture-machine';
+import { CAPTURE_NOTICES, describeOutcome } from './capture-notices';
+import { createCaptureSounds } from './capture-sounds';
 import {
   type CaptureAttempt,
   type CaptureCommand,
   type CaptureEvent,
-  type CaptureSettings,
+  type CaptureRequest,
   type CaptureState,
   INITIAL_CAPTURE_STATE,
   isCaptureBusy,
   type StopCause,
 } from './capture-state';
 
-const NOTICES = {
-  tooShort: 'That clip was too short to keep.',
-  failed: 'The camera could not record that clip. Check your free space.',
-  interrupted: 'Recording was interrupted. The clip was kept.',
-  outOfSpace: 'Recording stopped because this device is almost out of space.',
-  addedToNewDraft: 'This video is full, so that clip was saved as a new draft.',
-  storageFailed: 'Could not save that clip yet. Reopen Takelet to find it in Drafts.',
-};
-
 export interface CaptureController {
   stateStore: StoreApi<CaptureState>;
   dispatchEvent(event: CaptureEvent): void;
   /** The ref callback of the camera view. */
   setCameraHandle(handle: CameraHandle | null): void;
-  startRecording(settings: Omit<CaptureSettings, 'projectId'>, countdownMs: number): void;
+  startRecording(request: CaptureRequest): void;
   /** Ends any recording, and resolves once it is stored. No other can start until then. */
   finishRecording(): Promise<void>;
 }
 
-function reportFailure({ startMs, descriptor }: CaptureAttempt, cause: StopCause): void {
-  // Android fails a recording that is stopped before its first frame.
-  const minimumMs = MIN_SEGMENT_DURATION_MS * SPEED_FACTORS[descriptor.speed];
-  if (cause === 'request' && performance.now() - startMs < minimumMs + LIMIT_OVERRUN_MS) {
-    displayNotice(NOTICES.tooShort);
-  } else {
-    displayNotice(NOTICES.failed, 'warning');
-  }
-}
-
-/** Runs the state machine's commands and timer against the camera and storage. */
+/** Runs the state machine's commands and timer against the camera, the speaker and storage. */
 export function createCaptureController(
   services: Services,
   store: RecordStore,
@@ -67,10 +49,33 @@ export function createCaptureController(
 ): CaptureController {
   const { camera, fileStorage, haptics } = services;
   const stateStore = createStore<CaptureState>(() => INITIAL_CAPTURE_STATE);
+  const sounds = createCaptureSounds(services);
   const enqueueStorageTask = createSerialQueue();
   const finishCallbacks: (() => void)[] = [];
+  /** Descriptors that have gained their `songElapsedMs`. */
+  const timedDescriptors = new WeakMap<CaptureAttempt, RecordingDescriptor>();
   let cameraHandle: CameraHandle | null = null;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let deferredNotice: Notice | null = null;
+
+  /** While the app is inactive, `notice` is deferred, because the toast would expire unseen. */
+  function reportNotice(notice: Notice | null): void {
+    deferredNotice = notice ?? deferredNotice;
+    if (!deferredNotice || !stateStore.getState().isAppActive) return;
+    displayNotice(deferredNotice.message, deferredNotice.kind);
+    deferredNotice = null;
+  }
+
+  /** The song plays exactly during the `recording` phase, and haptics mark both of its ends. */
+  async function updateFeedback(previous: CaptureState, state: CaptureState): Promise<void> {
+    const isRecording = state.activity.phase === 'recording';
+    if (isRecording !== (previous.activity.phase === 'recording')) {
+      haptics.playPattern('impact');
+      if (isRecording) sounds.playSong();
+      else if (!sounds.finishSong()) reportNotice(CAPTURE_NOTICES.songFailed);
+    }
+    if (state.camera.status === 'closed' || state.needsRemount) sounds.releasePlayers();
+  }
 
   function dispatchEvent(event: CaptureEvent): void {
     const nowMs = performance.now();
@@ -78,7 +83,7 @@ export function createCaptureController(
     const { state, commands } = reduceCapture(previous, event, {
       nowMs,
       unixTimeMs: Date.now(),
-      totalDurationMs: getDurationMs(getProjectOrDefault(store, projectId).edit),
+      segments: getProjectOrDefault(store, projectId).edit.segments,
     });
     const delayMs = Math.ceil(getNextDeadlineMs(state) - nowMs);
     clearTimeout(timeoutId);
@@ -87,11 +92,15 @@ export function createCaptureController(
     }
     stateStore.setState(state, true);
 
-    if ((previous.activity.phase === 'recording') !== (state.activity.phase === 'recording')) {
-      haptics.playPattern('impact');
-    }
     for (const command of commands) void tryOperation(command.type, () => runCommand(command));
     if (!isCaptureBusy(state)) finishCallbacks.splice(0).forEach((resolve) => resolve());
+  }
+
+  function writeStartMarker(descriptor: RecordingDescriptor): void {
+    const path = getStartMarkerPath(descriptor);
+    void enqueueStorageTask(() =>
+      tryOperation(`Writing ${path}`, () => writeFile(fileStorage, path)),
+    );
   }
 
   /** Resolves with the cache URI of the file that the camera wrote, if any. */
@@ -113,21 +122,24 @@ export function createCaptureController(
   }
 
   async function recordAttempt(attempt: CaptureAttempt, maxDurationSeconds: number): Promise<void> {
-    const markerPath = getStartMarkerPath(attempt.descriptor);
-    void enqueueStorageTask(() =>
-      tryOperation(`Writing ${markerPath}`, () => writeFile(fileStorage, markerPath)),
-    );
     let cacheUri: string | null = null;
     try {
+      writeStartMarker(attempt.descriptor);
+      sounds.cueSong(attempt, getProjectOrDefault(store, projectId).edit);
       cacheUri = await recordFile(attempt, maxDurationSeconds);
     } finally {
       dispatchEvent({ type: 'recordingSettled', attempt, cacheUri });
     }
   }
 
-  async function reportEarlyStop(): Promise<void> {
-    const isOutOfSpace = (await fileStorage.getFreeByteCount()) < MIN_EXPORT_FREE_BYTES;
-    displayNotice(isOutOfSpace ? NOTICES.outOfSpace : NOTICES.interrupted, 'warning');
+  function stopAttempt(attempt: CaptureAttempt): void {
+    const songElapsedMs = sounds.getSongElapsedMs(attempt);
+    if (songElapsedMs !== undefined && !timedDescriptors.has(attempt)) {
+      const descriptor = { ...attempt.descriptor, songElapsedMs };
+      timedDescriptors.set(attempt, descriptor);
+      writeStartMarker(descriptor);
+    }
+    cameraHandle?.stopRecording();
   }
 
   async function storeAttempt(
@@ -135,19 +147,18 @@ export function createCaptureController(
     cacheUri: string,
     cause: StopCause,
   ): Promise<void> {
-    const { descriptor } = attempt;
+    const descriptor = timedDescriptors.get(attempt) ?? attempt.descriptor;
+    let outcome: RecordingOutcome | undefined;
     try {
       const path = await moveRecording(fileStorage, cacheUri, descriptor);
-      const outcome = await addRecordedSegment(services, store, path, descriptor);
-      if (outcome === 'unplayable') reportFailure(attempt, cause);
-      else if (outcome !== 'added') displayNotice(NOTICES[outcome]);
-      else if (cause === 'camera') await tryOperation('Reporting an early stop', reportEarlyStop);
+      outcome = await addRecordedSegment(services, store, path, descriptor);
     } catch (error) {
-      displayNotice(NOTICES.storageFailed, 'warning');
+      reportNotice(CAPTURE_NOTICES.storageFailed);
       throw error;
     } finally {
-      dispatchEvent({ type: 'storageSettled', attempt });
+      dispatchEvent({ type: 'storageSettled', attempt, isAppended: outcome === 'added' });
     }
+    reportNotice(await describeOutcome(fileStorage, attempt, cause, outcome));
   }
 
   async function runCommand(command: CaptureCommand): Promise<void> {
@@ -155,15 +166,26 @@ export function createCaptureController(
       case 'startRecording':
         return recordAttempt(command.attempt, command.maxDurationSeconds);
       case 'stopRecording':
-        return cameraHandle?.stopRecording();
+        return stopAttempt(command.attempt);
+      case 'playBeep':
+        return cameraHandle ? sounds.playBeep(command.kind) : undefined;
       case 'storeRecording':
         return enqueueStorageTask(() =>
           storeAttempt(command.attempt, command.cacheUri, command.cause),
         );
       case 'reportFailure':
-        return reportFailure(command.attempt, command.cause);
+        return reportNotice(
+          await describeOutcome(fileStorage, command.attempt, command.cause, 'unplayable'),
+        );
+      case 'reportTimerInterrupted':
+        return reportNotice(CAPTURE_NOTICES.timerInterrupted);
     }
   }
+
+  stateStore.subscribe((state, previous) => {
+    void tryOperation('Playing capture feedback', () => updateFeedback(previous, state));
+    reportNotice(deferredNotice);
+  });
 
   return {
     stateStore,
@@ -171,9 +193,8 @@ export function createCaptureController(
     setCameraHandle(handle) {
       cameraHandle = handle;
     },
-    startRecording(settings, countdownMs) {
-      if (finishCallbacks.length > 0) return;
-      dispatchEvent({ type: 'startRequested', settings: { ...settings, projectId }, countdownMs });
+    startRecording(request) {
+      if (finishCallbacks.length === 0) dispatchEvent({ type: 'startRequested', request });
     },
     finishRecording: () =>
       new Promise((resolve) => {

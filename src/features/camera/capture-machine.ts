@@ -1,9 +1,12 @@
-import { SPEED_FACTORS } from '@/domain/speeds';
-import { getRemainingCaptureMs } from '@/domain/timeline';
-
 import {
+  addBeep,
+  advancePendingStart,
+  getStartDeadlineMs,
+  MAX_START_DELAY_MS,
+} from './capture-schedule';
+import {
+  type CaptureActivity,
   type CaptureAttempt,
-  type CaptureCommand,
   type CaptureContext,
   type CaptureEvent,
   type CaptureState,
@@ -12,6 +15,7 @@ import {
   isCameraOpen,
   isCaptureActive,
   isCaptureBusy,
+  isHandsFree,
   type StopCause,
 } from './capture-state';
 
@@ -21,30 +25,37 @@ const STOP_RETRY_INTERVAL_MS = 300;
 /** The stop timeout is a count, so that time for which the app was suspended does not use it up. */
 const MAX_STOP_COUNT = 20;
 export const READY_TIMEOUT_MS = 10_000;
-/** iOS reports no end of a camera switch, and has no video connection to record during one. */
-export const SWITCH_DURATION_MS = 600;
-/** The camera starts late and has no start event, so it runs this far past the limit. */
-export const LIMIT_OVERRUN_MS = 1000;
-/** A file that ends at the camera's own `maxDuration` can be a few frames short of it. */
-const MAX_DURATION_MARGIN_MS = 100;
 
-interface CaptureStep {
-  state: CaptureState;
-  command?: CaptureCommand;
+function getActivityDeadlineMs(activity: CaptureActivity): number {
+  switch (activity.phase) {
+    case 'leadIn':
+      return activity.attempt.contentStartMs;
+    case 'recording':
+      return activity.attempt.contentEndMs;
+    case 'stopping':
+      return activity.nextStopMs;
+    default:
+      return Infinity;
+  }
 }
 
 /** Returns the monotonic time at which `timerElapsed` is next due, or Infinity. */
-export function getNextDeadlineMs({ camera, activity, pendingStart }: CaptureState): number {
+export function getNextDeadlineMs(state: CaptureState): number {
   return Math.min(
-    'deadlineMs' in camera ? camera.deadlineMs : Infinity,
-    activity.phase === 'recording' ? activity.attempt.startMs + activity.attempt.limitMs : Infinity,
-    activity.phase === 'stopping' ? activity.nextStopMs : Infinity,
-    pendingStart?.countdownEndMs ?? Infinity,
+    state.camera.status === 'opening' ? state.camera.deadlineMs : Infinity,
+    getActivityDeadlineMs(state.activity),
+    getStartDeadlineMs(state),
   );
 }
 
-function remountCamera({ mountCount }: CaptureState): CaptureState {
-  return { ...INITIAL_CAPTURE_STATE, mountCount: mountCount + 1 };
+function remountCamera({ mountCount, beepEndMs, isAppActive }: CaptureState): CaptureState {
+  return {
+    ...INITIAL_CAPTURE_STATE,
+    beepEndMs,
+    isAppActive,
+    needsRemount: !isAppActive,
+    mountCount: mountCount + 1,
+  };
 }
 
 function scheduleStop(
@@ -60,48 +71,65 @@ function scheduleStop(
   };
 }
 
-/** An overrun past the limit goes on, because it is what makes the total exact. */
-function requestStop(state: CaptureState, nowMs: number): CaptureState {
+/** Ends the series. An overrun past a segment's end goes on, because it makes the length exact. */
+function requestStop(state: CaptureState, cause: StopCause, nowMs: number): CaptureState {
   const { activity } = state;
-  return activity.phase === 'recording'
-    ? scheduleStop(state, activity.attempt, 'request', nowMs)
-    : { ...state, pendingStart: null };
+  const cleared = { ...state, pendingStart: null };
+  return activity.phase === 'leadIn' || activity.phase === 'recording'
+    ? scheduleStop(cleared, activity.attempt, cause, nowMs)
+    : cleared;
 }
 
-/** The camera is about to unmount, so an overrun ends too. */
-function forceStop(state: CaptureState, nowMs: number): CaptureState {
-  const stopping = requestStop(state, nowMs);
+/** The camera is about to close, so an overrun ends too. */
+function forceStop(state: CaptureState, nowMs: number): CaptureTransition {
+  const stopping = requestStop(state, 'interruption', nowMs);
   const { activity } = stopping;
-  return activity.phase === 'stopping' && activity.sentStopCount === 0
-    ? scheduleStop(stopping, activity.attempt, activity.cause, nowMs)
-    : stopping;
+  // A segment that this cuts short reports the interruption when it is stored.
+  const isOnlyTimerAffected = state.pendingStart !== null && activity === state.activity;
+  return {
+    state:
+      activity.phase === 'stopping' && activity.sentStopCount === 0
+        ? scheduleStop(stopping, activity.attempt, activity.cause, nowMs)
+        : stopping,
+    commands: isOnlyTimerAffected ? [{ type: 'reportTimerInterrupted' }] : [],
+  };
+}
+
+/** Cancels the rest of a series. A start that the user queued after a stop is not part of one. */
+function abortSeries(state: CaptureState, cause: StopCause): CaptureState {
+  return cause === 'request' ? state : { ...state, pendingStart: null };
 }
 
 function settleRecording(
   state: CaptureState,
   attempt: CaptureAttempt,
   cacheUri: string | null,
-): CaptureStep {
+  nowMs: number,
+): CaptureTransition {
   const { activity } = state;
   if (activity.phase === 'idle' || activity.attempt !== attempt) {
-    // A file that arrives after its attempt timed out is stored all the same.
+    // `attempt` has timed out, but a file that it produced is still stored.
     if (cacheUri === null) return { state };
-    return { state, command: { type: 'storeRecording', attempt, cacheUri, cause: 'request' } };
+    return { state, commands: [{ type: 'storeRecording', attempt, cacheUri, cause: 'request' }] };
   }
-  const cause = activity.phase === 'recording' ? 'camera' : activity.cause;
+  const cause = 'cause' in activity ? activity.cause : 'camera';
   if (cacheUri === null) {
     return {
-      state: { ...state, activity: { phase: 'idle' } },
-      command: { type: 'reportFailure', attempt, cause },
+      state: { ...abortSeries(state, cause), activity: { phase: 'idle' } },
+      commands: [{ type: 'reportFailure', attempt, cause }],
     };
   }
-  return {
+  const storing: CaptureTransition = {
     state: { ...state, activity: { phase: 'storing', attempt, cause } },
-    command: { type: 'storeRecording', attempt, cacheUri, cause },
+    commands: [{ type: 'storeRecording', attempt, cacheUri, cause }],
   };
+  if (cause !== 'limit') return { ...storing, state: abortSeries(storing.state, cause) };
+  return isHandsFree(attempt.request) && state.isAppActive
+    ? addBeep(storing, 'end', nowMs)
+    : storing;
 }
 
-function applyEvent(state: CaptureState, event: CaptureEvent, nowMs: number): CaptureStep {
+function applyEvent(state: CaptureState, event: CaptureEvent, nowMs: number): CaptureTransition {
   const { camera, activity } = state;
   switch (event.type) {
     case 'cameraMounted':
@@ -109,96 +137,81 @@ function applyEvent(state: CaptureState, event: CaptureEvent, nowMs: number): Ca
         state: { ...state, camera: { status: 'opening', deadlineMs: nowMs + READY_TIMEOUT_MS } },
       };
     case 'cameraUnmounted':
-      return { state: forceStop({ ...state, camera: { status: 'closed' } }, nowMs) };
+      return forceStop({ ...state, camera: { status: 'closed' } }, nowMs);
     case 'cameraReady':
       if (camera.status === 'closed') return { state };
       return { state: { ...state, camera: { status: 'ready' } } };
     case 'cameraFailed':
       if (camera.status === 'closed') return { state };
-      return { state: forceStop({ ...state, camera: { status: 'failed' } }, nowMs) };
-    case 'cameraSwitched': {
-      if (!isCameraOpen(state)) return applyEvent(state, { type: 'remountRequested' }, nowMs);
-      const deadlineMs = nowMs + SWITCH_DURATION_MS;
-      return { state: { ...state, camera: { status: 'switching', deadlineMs } } };
-    }
+      return forceStop({ ...state, camera: { status: 'failed' } }, nowMs);
     case 'remountRequested':
       if (camera.status !== 'failed' || isCaptureBusy(state)) return { state };
       return { state: remountCamera(state) };
     case 'startRequested': {
       if (!isCameraOpen(state) || isCaptureActive(state)) return { state };
-      const countdownEndMs = event.countdownMs > 0 ? nowMs + event.countdownMs : null;
-      return { state: { ...state, pendingStart: { settings: event.settings, countdownEndMs } } };
+      const pendingStart = { request: event.request, repeatIndex: 0, countdown: null };
+      return { state: { ...state, pendingStart } };
     }
     case 'stopRequested':
-      return { state: requestStop(state, nowMs) };
-    case 'appInterrupted':
-      return { state: forceStop(state, nowMs) };
+      return { state: requestStop(state, 'request', nowMs) };
+    case 'appStateChanged': {
+      if (event.appState === 'active') return { state: { ...state, isAppActive: true } };
+      const needsRemount = state.needsRemount || event.appState === 'background';
+      return forceStop({ ...state, isAppActive: false, needsRemount }, nowMs);
+    }
     case 'timerElapsed':
       return { state };
     case 'recordingSettled':
-      return settleRecording(state, event.attempt, event.cacheUri);
-    case 'storageSettled':
-      if (activity.phase === 'idle' || activity.attempt !== event.attempt) return { state };
-      return { state: { ...state, activity: { phase: 'idle' } } };
+      return settleRecording(state, event.attempt, event.cacheUri, nowMs);
+    case 'storageSettled': {
+      if (activity.phase !== 'storing' || activity.attempt !== event.attempt) return { state };
+      const next = event.isAppended ? state : abortSeries(state, activity.cause);
+      return { state: { ...next, activity: { phase: 'idle' } } };
+    }
   }
 }
 
-function advanceCamera(state: CaptureState, { nowMs }: CaptureContext): CaptureStep {
-  const { camera } = state;
-  if (!('deadlineMs' in camera) || nowMs < camera.deadlineMs) return { state };
-  const status = camera.status === 'switching' ? 'ready' : 'failed';
-  return { state: { ...state, camera: { status } } };
+function advanceCamera(state: CaptureState, { nowMs }: CaptureContext): CaptureTransition {
+  const { camera, needsRemount, isAppActive } = state;
+  // An unmount would reject a recording that the camera is still finishing.
+  if (needsRemount && isAppActive && !isCaptureBusy(state)) return { state: remountCamera(state) };
+  if (camera.status !== 'opening' || nowMs < camera.deadlineMs) return { state };
+  return { state: { ...state, camera: { status: 'failed' } } };
 }
 
-function advanceActivity(state: CaptureState, { nowMs }: CaptureContext): CaptureStep {
+function advanceActivity(state: CaptureState, { nowMs }: CaptureContext): CaptureTransition {
   const { activity } = state;
-  if (activity.phase === 'recording') {
-    const limitEndMs = activity.attempt.startMs + activity.attempt.limitMs;
-    if (nowMs < limitEndMs) return { state };
-    return { state: scheduleStop(state, activity.attempt, 'limit', limitEndMs + LIMIT_OVERRUN_MS) };
+  if (activity.phase === 'idle' || nowMs < getActivityDeadlineMs(activity)) return { state };
+  const { attempt } = activity;
+  if (activity.phase === 'leadIn') {
+    return { state: { ...state, activity: { phase: 'recording', attempt } } };
   }
-  if (activity.phase !== 'stopping' || nowMs < activity.nextStopMs) return { state };
-  const { attempt, cause, sentStopCount } = activity;
+  if (activity.phase !== 'stopping') {
+    const stopMs = attempt.contentEndMs + MAX_START_DELAY_MS;
+    return { state: scheduleStop(state, attempt, 'limit', stopMs) };
+  }
+  const { cause, sentStopCount } = activity;
   if (sentStopCount === MAX_STOP_COUNT) {
-    return { state: remountCamera(state), command: { type: 'reportFailure', attempt, cause } };
+    return { state: remountCamera(state), commands: [{ type: 'reportFailure', attempt, cause }] };
   }
   const nextStopMs = nowMs + STOP_RETRY_INTERVAL_MS;
   return {
     state: { ...state, activity: { ...activity, nextStopMs, sentStopCount: sentStopCount + 1 } },
-    command: { type: 'stopRecording' },
-  };
-}
-
-function advancePendingStart(state: CaptureState, context: CaptureContext): CaptureStep {
-  const { camera, activity, pendingStart } = state;
-  const { nowMs, unixTimeMs, totalDurationMs } = context;
-  if (!pendingStart || nowMs < (pendingStart.countdownEndMs ?? nowMs)) return { state };
-  const { settings } = pendingStart;
-  if (camera.status !== 'ready' || activity.phase !== 'idle') {
-    return { state: { ...state, pendingStart: { settings, countdownEndMs: null } } };
-  }
-  const limitMs = getRemainingCaptureMs(totalDurationMs, SPEED_FACTORS[settings.speed]);
-  if (limitMs === 0) return { state: { ...state, pendingStart: null } };
-
-  const attempt = { descriptor: { ...settings, startedAtMs: unixTimeMs }, limitMs, startMs: nowMs };
-  const maxDurationSeconds = Math.ceil((limitMs + MAX_DURATION_MARGIN_MS) / 1000);
-  return {
-    state: { ...state, pendingStart: null, activity: { phase: 'recording', attempt } },
-    command: { type: 'startRecording', attempt, maxDurationSeconds },
+    commands: [{ type: 'stopRecording', attempt }],
   };
 }
 
 /** The pure recording state machine: applies `event`, and then whatever has become due. */
 export function reduceCapture(
-  state: CaptureState,
+  previous: CaptureState,
   event: CaptureEvent,
   context: CaptureContext,
-): CaptureTransition {
-  let step = applyEvent(state, event, context.nowMs);
-  const commands = step.command ? [step.command] : [];
+): Required<CaptureTransition> {
+  let { state, commands = [] } = applyEvent(previous, event, context.nowMs);
   for (const advanceState of [advanceCamera, advanceActivity, advancePendingStart]) {
-    step = advanceState(step.state, context);
-    if (step.command) commands.push(step.command);
+    const transition = advanceState(state, context);
+    state = transition.state;
+    commands = [...commands, ...(transition.commands ?? [])];
   }
-  return { state: step.state, commands };
+  return { state, commands };
 }

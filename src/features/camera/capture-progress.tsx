@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
 import { formatSpeed } from '@/constants/speeds';
 import { DARK_PALETTE, RADII, SPACING, SPEED_COLORS } from '@/constants/theme';
 import type { Segment } from '@/domain/edit';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
-import { classifySpeed, type RecordingSpeed, type Speed } from '@/domain/speeds';
-import { getEffectiveMs, getRemainingOutputMs, sumEffectiveMs } from '@/domain/timeline';
+import { classifySpeed, type Speed } from '@/domain/speeds';
+import { getEffectiveMs, sumEffectiveMs } from '@/domain/timeline';
 import { formatSeconds } from '@/utils/format';
 
 /** Fraction of the bar that one character of a label needs on the narrowest screen. */
@@ -33,7 +33,7 @@ const SegmentBlock = memo(function SegmentBlock({
         { width: `${100 * fraction}%`, backgroundColor: SPEED_COLORS[classifySpeed(speed)] },
       ]}>
       {fraction >= label.length * CHARACTER_WIDTH_FRACTION && (
-        <AppText color="black" isBold allowFontScaling={false} style={styles.label}>
+        <AppText variant="caption" color="black" isBold allowFontScaling={false}>
           {label}
         </AppText>
       )}
@@ -43,21 +43,33 @@ const SegmentBlock = memo(function SegmentBlock({
 
 interface CaptureProgressBarProps {
   segments: readonly Segment[];
-  liveDurationMs: SharedValue<number>;
-  speed: RecordingSpeed;
+  /** Index of the segment that is retaken, or else `segments.length`. */
+  captureIndex: number;
+  positionMs: SharedValue<number>;
+  speed: Speed;
 }
 
+function renderBlock(segment: Segment): ReactElement {
+  const fraction = getEffectiveMs(segment) / MAX_PROJECT_DURATION_MS;
+  return <SegmentBlock key={segment.id} speed={segment.speed} fraction={fraction} />;
+}
+
+/** The stored segments, with a gap at `captureIndex` that the running recording fills. */
 export function CaptureProgressBar({
   segments,
-  liveDurationMs,
+  captureIndex,
+  positionMs,
   speed,
 }: CaptureProgressBarProps): ReactElement {
   const storedDurationMs = sumEffectiveMs(segments);
-  const remainingMs = getRemainingOutputMs(storedDurationMs);
+  const precedingSegments = segments.slice(0, captureIndex);
+  const isRetake = captureIndex < segments.length;
+  const gapStartMs = sumEffectiveMs(precedingSegments);
+  const gapMs = isRetake
+    ? getEffectiveMs(segments[captureIndex])
+    : MAX_PROJECT_DURATION_MS - gapStartMs;
   const liveStyle = useAnimatedStyle(() => ({
-    transform: [
-      { scaleX: Math.max(0, liveDurationMs.get() - storedDurationMs) / (remainingMs || 1) },
-    ],
+    transform: [{ scaleX: clamp((positionMs.get() - gapStartMs) / (gapMs || 1), 0, 1) }],
   }));
   return (
     <View
@@ -66,20 +78,25 @@ export function CaptureProgressBar({
       aria-label="Recorded time"
       aria-valuemin={0}
       aria-valuemax={MAX_PROJECT_DURATION_MS}
-      aria-valuenow={MAX_PROJECT_DURATION_MS - remainingMs}
+      aria-valuenow={storedDurationMs}
       aria-valuetext={`${formatSeconds(storedDurationMs)} of ${formatSeconds(MAX_PROJECT_DURATION_MS)}`}
       style={styles.outline}>
       <View style={styles.track}>
-        {segments.map((segment) => (
-          <SegmentBlock
-            key={segment.id}
-            speed={segment.speed}
-            fraction={getEffectiveMs(segment) / (storedDurationMs + remainingMs)}
+        {precedingSegments.map(renderBlock)}
+        <View
+          style={[
+            { width: `${(100 * gapMs) / MAX_PROJECT_DURATION_MS}%` },
+            isRetake && styles.retake,
+          ]}>
+          <Animated.View
+            style={[
+              styles.liveBlock,
+              { backgroundColor: SPEED_COLORS[classifySpeed(speed)] },
+              liveStyle,
+            ]}
           />
-        ))}
-        <Animated.View
-          style={[styles.liveBlock, { backgroundColor: SPEED_COLORS[speed] }, liveStyle]}
-        />
+        </View>
+        {segments.slice(captureIndex + 1).map(renderBlock)}
       </View>
     </View>
   );
@@ -93,13 +110,13 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_PALETTE.backdrop,
   },
   track: {
-    height: 12,
+    height: 13,
     flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: RADII.pill,
     backgroundColor: DARK_PALETTE.surfacePressed,
   },
   block: { alignItems: 'center', borderRightWidth: 1, borderColor: DARK_PALETTE.black },
-  label: { fontSize: 10, lineHeight: 12 },
+  retake: { backgroundColor: DARK_PALETTE.white },
   liveBlock: { flex: 1, transformOrigin: 'left' },
 });

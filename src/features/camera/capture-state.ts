@@ -1,31 +1,51 @@
+import type { AppStateStatus } from 'react-native';
+
+import type { Segment } from '@/domain/edit';
 import type { RecordingDescriptor } from '@/features/recordings/recording-name';
 
-export type CaptureSettings = Omit<RecordingDescriptor, 'startedAtMs'>;
+export type CaptureSettings = Omit<RecordingDescriptor, 'startedAtMs' | 'songElapsedMs'>;
+
+/** What one press of Record asks for. */
+export interface CaptureRequest {
+  settings: CaptureSettings;
+  /** Precedes each segment; 0 is off. */
+  countdownSeconds: number;
+  /** The number of segments in the series. */
+  repeatCount: number;
+}
 
 /** What the state machine reads from outside. Every other time in its state is monotonic. */
 export interface CaptureContext {
   nowMs: number;
   unixTimeMs: number;
-  /** Output duration of the project's stored segments. */
-  totalDurationMs: number;
+  /** The project's stored segments. */
+  segments: readonly Segment[];
 }
 
-export interface CaptureAttempt {
+export interface SeriesPosition {
+  request: CaptureRequest;
+  /** From 0 to `request.repeatCount - 1`. */
+  repeatIndex: number;
+}
+
+export interface CaptureAttempt extends SeriesPosition {
   descriptor: RecordingDescriptor;
+  /** Time of the camera's start call. */
   startMs: number;
-  /** Real time that fills the project. */
-  limitMs: number;
+  /** End of the song's lead-in; `startMs` without a song. */
+  contentStartMs: number;
+  /** Time at which the segment reaches its timed length or fills the project. */
+  contentEndMs: number;
 }
 
 export type CameraState =
-  | { status: 'closed' | 'ready' | 'failed' }
-  | { status: 'opening' | 'switching'; deadlineMs: number };
+  { status: 'closed' | 'ready' | 'failed' } | { status: 'opening'; deadlineMs: number };
 
-export type StopCause = 'request' | 'limit' | 'camera';
+export type StopCause = 'request' | 'limit' | 'interruption' | 'camera';
 
 export type CaptureActivity =
   | { phase: 'idle' }
-  | { phase: 'recording'; attempt: CaptureAttempt }
+  | { phase: 'leadIn' | 'recording'; attempt: CaptureAttempt }
   | {
       phase: 'stopping';
       attempt: CaptureAttempt;
@@ -35,54 +55,66 @@ export type CaptureActivity =
     }
   | { phase: 'storing'; attempt: CaptureAttempt; cause: StopCause };
 
-/** A start that waits for its countdown, a camera switch or the previous segment. */
-export interface PendingStart {
-  settings: CaptureSettings;
-  /** Null without a countdown, and once it has ended. */
-  countdownEndMs: number | null;
+/** A start that waits for the previous segment, a beep or its countdown. */
+export interface PendingStart extends SeriesPosition {
+  /** Null until the countdown begins. */
+  countdown: { seconds: number; nextTickMs: number } | null;
 }
 
 export interface CaptureState {
   camera: CameraState;
   activity: CaptureActivity;
   pendingStart: PendingStart | null;
+  /** Time from which the last beep is inaudible. */
+  beepEndMs: number;
+  isAppActive: boolean;
+  /** The background stopped the capture session, and iOS restarts it without an event. */
+  needsRemount: boolean;
   /** The camera view's key. Incrementing it remounts the view. */
   mountCount: number;
 }
 
 export type CaptureEvent =
   | { type: 'cameraMounted' | 'cameraUnmounted' | 'cameraReady' | 'cameraFailed' }
-  | { type: 'cameraSwitched' | 'remountRequested' }
-  | { type: 'stopRequested' | 'appInterrupted' | 'timerElapsed' }
-  | { type: 'startRequested'; settings: CaptureSettings; countdownMs: number }
+  | { type: 'remountRequested' | 'stopRequested' | 'timerElapsed' }
+  | { type: 'appStateChanged'; appState: AppStateStatus }
+  | { type: 'startRequested'; request: CaptureRequest }
   | { type: 'recordingSettled'; attempt: CaptureAttempt; cacheUri: string | null }
-  | { type: 'storageSettled'; attempt: CaptureAttempt };
+  | { type: 'storageSettled'; attempt: CaptureAttempt; isAppended: boolean };
+
+export type BeepKind = 'count' | 'end';
 
 export type CaptureCommand =
   | { type: 'startRecording'; attempt: CaptureAttempt; maxDurationSeconds: number }
-  | { type: 'stopRecording' }
+  | { type: 'stopRecording'; attempt: CaptureAttempt }
+  | { type: 'playBeep'; kind: BeepKind }
   | { type: 'storeRecording'; attempt: CaptureAttempt; cacheUri: string; cause: StopCause }
-  | { type: 'reportFailure'; attempt: CaptureAttempt; cause: StopCause };
+  | { type: 'reportFailure'; attempt: CaptureAttempt; cause: StopCause }
+  | { type: 'reportTimerInterrupted' };
 
 export interface CaptureTransition {
   state: CaptureState;
-  commands: CaptureCommand[];
+  commands?: CaptureCommand[];
 }
 
 export const INITIAL_CAPTURE_STATE: CaptureState = {
   camera: { status: 'closed' },
   activity: { phase: 'idle' },
   pendingStart: null,
+  beepEndMs: 0,
+  isAppActive: true,
+  needsRemount: false,
   mountCount: 0,
 };
 
-export function isCameraOpen({ camera }: CaptureState): boolean {
-  return camera.status === 'ready' || camera.status === 'switching';
+export function isCameraOpen({ camera, needsRemount }: CaptureState): boolean {
+  return camera.status === 'ready' && !needsRemount;
 }
 
-/** Whether the capture button stops rather than starts. */
+/** Whether the capture button stops rather than starts. It does until a timed segment is stored. */
 export function isCaptureActive({ activity, pendingStart }: CaptureState): boolean {
-  return activity.phase === 'recording' || pendingStart !== null;
+  const isRunning = 'cause' in activity ? activity.cause === 'limit' : activity.phase !== 'idle';
+  return isRunning || pendingStart !== null;
 }
 
 /** Whether a segment is anywhere between its start request and its record. */
@@ -90,7 +122,7 @@ export function isCaptureBusy({ activity, pendingStart }: CaptureState): boolean
   return activity.phase !== 'idle' || pendingStart !== null;
 }
 
-/** Whether the segment that is being finished fills the project. */
-export function hasReachedLimit({ activity }: CaptureState): boolean {
-  return 'cause' in activity && activity.cause === 'limit';
+/** Whether the timer runs `request`, so that the user may be away from the phone. */
+export function isHandsFree({ countdownSeconds, settings }: CaptureRequest): boolean {
+  return countdownSeconds > 0 || settings.lengthMs !== undefined;
 }

@@ -5,28 +5,35 @@ import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/app-text';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
-import { type RecordingSpeed, SPEED_FACTORS } from '@/domain/speeds';
+import type { Speed } from '@/domain/speeds';
 import { useSampledValue } from '@/hooks/use-sampled-value';
 import { formatSeconds, formatTimecode } from '@/utils/format';
+
+import type { CaptureActivity } from './capture-state';
 
 const MAX_FONT_SCALE = 1.15;
 
 interface CaptureTimerProps {
-  liveDurationMs: SharedValue<number>;
-  speed: RecordingSpeed;
-  isRecording: boolean;
-  isFull: boolean;
+  positionMs: SharedValue<number>;
+  storedDurationMs: number;
+  phase: CaptureActivity['phase'];
+  speed: Speed;
+  /** Whether the next recording can run from the project's end toward its limit. */
+  canAppend: boolean;
 }
 
 /** Output time, and the real time left where that differs. Only this re-renders as time passes. */
 export function CaptureTimer({
-  liveDurationMs,
+  positionMs,
+  storedDurationMs,
+  phase,
   speed,
-  isRecording,
-  isFull,
+  canAppend,
 }: CaptureTimerProps): ReactElement {
-  const durationMs = useSampledValue(liveDurationMs, 100);
-  const remainingCaptureMs = (MAX_PROJECT_DURATION_MS - durationMs) * SPEED_FACTORS[speed];
+  const sampledMs = useSampledValue(positionMs, 100);
+  const durationMs = phase === 'idle' ? storedDurationMs : sampledMs;
+  const remainingCaptureMs = (MAX_PROJECT_DURATION_MS - durationMs) * speed;
+  const isRecording = phase === 'recording';
   return (
     <View accessible role="timer" style={[styles.pill, isRecording && styles.recordingPill]}>
       <AppText
@@ -37,7 +44,7 @@ export function CaptureTimer({
         testID="capture-timer">
         {formatTimecode(durationMs)}
       </AppText>
-      {speed !== 'medium' && !isFull && (
+      {speed !== 1 && canAppend && (
         <AppText
           variant="caption"
           isNumeric

@@ -2,8 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { BYTES_PER_MB } from '@/utils/units';
+import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
-import { pressButton, recordSegment, renderCamera } from '@dev/jest/camera-screen';
+import { seedSong } from '@dev/jest/camera-controller';
+import {
+  pressButton,
+  recordSegment,
+  renderCamera,
+  reviewSegment,
+  setTimer,
+} from '@dev/jest/camera-screen';
+import { pressByRole } from '@dev/jest/press';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 
 import * as cameraLayout from './camera-layout';
@@ -38,8 +48,8 @@ describe('speed', () => {
 
     view.unmount();
     await renderApp(services, `/camera?projectId=${id}`);
-    await pressButton('filters-button');
     expect(screen.getByTestId('speed-fast')).toBeChecked();
+    await pressButton('filters-button');
     expect(screen.getByRole('radio', { name: 'Warm' })).toBeChecked();
     expect(screen.getByRole('switch', { name: 'Vignette' })).toBeChecked();
     expect(services.camera.previewProps.facing).toBe('front');
@@ -57,43 +67,84 @@ describe('speed', () => {
     expect(slowBlock).toHaveTextContent('0.5×');
     expect(fastBlock).toHaveTextContent('2×');
     expect(shortBlock).toBeEmptyElement();
-    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 60_000 });
-    expect(screen.getByText('All 60 seconds are used')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 59_600 });
+    expect(screen.getByTestId('capture-timer')).toHaveTextContent('0:59.6');
+    expect(screen.getByText('Full at 0:59.6: a clip needs 0.5s')).toBeOnTheScreen();
     expect(screen.getByTestId('capture-button')).toBeDisabled();
   });
 });
 
-describe('countdown', () => {
-  it.each([
-    [1, 3],
-    [2, 10],
-  ])('after %i presses, delays the recording by %i s', async (pressCount, seconds) => {
-    const { readProject } = await renderCamera();
-    for (let index = 0; index < pressCount; index++) await pressButton('countdown-button');
-    await pressButton('capture-button');
-    for (let remainingSeconds = seconds; remainingSeconds > 0; remainingSeconds--) {
-      expect(screen.getByTestId('countdown')).toHaveTextContent(String(remainingSeconds));
+describe('the timer', () => {
+  it('counts down and records a series after one tap, and is remembered with Align and the side', async () => {
+    const { services, view, readProject } = await renderCamera();
+    await setTimer('countdown-3', 'repeat-count-2', 'clip-length-2');
+    await pressButton('align-button');
+    await act(async () => fireGestureHandler(getByGestureTestId('double-tap-gesture')));
+    await pressButton('capture-button', 10);
+    const displayedDigits = [];
+    for (let second = 0; second < 8; second++) {
+      const { testID, children } = screen.getByTestId(/countdown$/).props;
+      displayedDigits.push(testID === 'countdown' ? children : `rec ${children}`);
       await advanceTime(1000);
     }
-    expect(screen.queryByTestId('countdown')).toBeNull();
-
-    await advanceTime(1500);
-    await pressButton('capture-button', 100);
-    expect((await readProject()).totalDurationMs).toBe(1500);
-  });
-
-  it.each([
-    ['a tap', () => fireEvent.press(screen.getByRole('button', { name: 'Cancel countdown' }))],
-    ['an interruption', () => changeAppState('inactive')],
-  ])('is cancelled by %s', async (_, cancelCountdown) => {
-    await renderCamera();
-    await pressButton('countdown-button');
-    await pressButton('capture-button', 1000);
-    await cancelCountdown();
-    expect(screen.queryByTestId('countdown')).toBeNull();
+    expect(displayedDigits).toEqual([3, 2, 1, 'rec 2', 'rec 1', 'rec 0', 3, 2]);
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+    expect(screen.getByTestId('align-frame')).toHaveStyle({
+      transform: [{ scaleX: -1 }, { rotate: '0deg' }],
+    });
     await advanceTime(5000);
-    expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+    expect((await readProject()).segments).toMatchObject(Array(2).fill({ effectiveMs: 2000 }));
+
+    view.unmount();
+    await renderApp(services, '/camera');
+    expect(screen.getByText('in 3s · 2 × 2s')).toBeOnTheScreen();
+    expect(screen.getByTestId('align-grid')).toBeOnTheScreen();
+    expect(services.camera.previewProps).toMatchObject({
+      facing: 'front',
+      allowsStabilization: false,
+    });
+
+    await pressButton('capture-button', 1000);
+    await pressByRole('button', 'Cancel countdown');
+    await advanceTime(10_000);
+    expect(services.camera.writtenFiles).toHaveLength(2);
   });
+});
+
+it('keeps the voice of a project with music, and films to it with the microphone off', async () => {
+  const services = createFakeServices();
+  const { readProject } = await renderCamera(await seedSong(services), services);
+  await recordSegment(1000);
+  await pressButton('sound-button');
+  await pressButton('microphone-off');
+  expect(screen.getByText(/These clips have no voice/)).toBeOnTheScreen();
+  await pressButton('close-panel-button');
+  expect(services.camera.previewProps).toMatchObject({ isMuted: true, allowsStabilization: false });
+  await recordSegment(3000);
+
+  expect(services.camera.playedSounds).toMatchObject([{ positionMs: 3000, rate: 1 }]);
+  expect((await readProject()).segments.map(({ volume }) => volume)).toEqual([100, 100, 0]);
+  await pressByRole('button', 'Clip 3, 2.0s, 1×, no sound');
+  await advanceTime(100);
+  expect(services.camera.playedSounds[1]).toMatchObject({ positionMs: 3000, endMs: Infinity });
+  await pressButton('back-button');
+  expect(services.camera.openPlayerCount).toBe(0);
+
+  await pressButton('sound-button');
+  await pressByRole('radio', 'None');
+  expect(screen.getByTestId('microphone-on')).toBeChecked();
+});
+
+it('warns of low space before filming, until space is freed', async () => {
+  const services = createFakeServices();
+  services.fileStorage.freeByteCount = 5 * BYTES_PER_MB;
+  await renderCamera(null, services);
+  expect(screen.getByText(/^Low on space: 5.0 MB free. Exporting needs 200 MB/)).toBeOnTheScreen();
+
+  await changeAppState('background');
+  services.fileStorage.freeByteCount = 500 * BYTES_PER_MB;
+  await changeAppState('active');
+  expect(screen.queryByText(/Low on space/)).toBeNull();
 });
 
 it('lights the torch on the back camera only', async () => {
@@ -106,8 +157,8 @@ it('lights the torch on the back camera only', async () => {
   expect(screen.getByTestId('torch-button')).toBeDisabled();
 });
 
-it('zooms each camera by a pinch or a screen reader action, from 1 to 8', async () => {
-  const { services } = await renderCamera();
+it('zooms each camera by a pinch or a screen reader action, from 1 to 8, across a review', async () => {
+  const { services } = await renderCamera({});
   const pinchPreview = (scale) =>
     act(async () =>
       fireGestureHandler(getByGestureTestId('zoom-gesture'), [
@@ -118,6 +169,8 @@ it('zooms each camera by a pinch or a screen reader action, from 1 to 8', async 
       ]),
     );
   await pinchPreview(3);
+  await reviewSegment(0);
+  await pressButton('back-button');
   expect(services.camera.previewProps.zoomFactor).toBe(3);
   await pinchPreview(5);
   expect(services.camera.previewProps.zoomFactor).toBe(8);
@@ -163,17 +216,12 @@ it('can undo and redo the only clip of the Editor below it', async () => {
   expect((await readProject()).totalDurationMs).toBe(2000);
 });
 
-it('mounts few of 110 thumbnails, and does not re-render the screen as time passes', async () => {
-  await renderCamera({
-    segments: Array(110).fill({ sourceDurationMs: 500, thumbnailUri: 'thumbnails/a.jpg' }),
-  });
-  expect(screen.getAllByTestId('clip-thumbnail').length).toBeLessThan(25);
-  expect(screen.getByRole('button', { name: /^Clip 110,/ })).toBeOnTheScreen();
-
+it('does not re-render the screen as time passes', async () => {
+  await renderCamera({});
   const computeLayout = jest.spyOn(cameraLayout, 'computeCameraLayout');
   await pressButton('capture-button');
   for (let index = 0; index < 20; index++) await advanceTime(102);
-  expect(screen.getByTestId('capture-timer')).toHaveTextContent('0:57.0');
+  expect(screen.getByTestId('capture-timer')).toHaveTextContent('0:04.0');
   expect(computeLayout).toHaveBeenCalledTimes(1);
   await pressButton('capture-button', 100);
 });

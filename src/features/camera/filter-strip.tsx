@@ -12,7 +12,7 @@ import { FilterLayers } from './live-effects';
 
 const OPTION_WIDTH = 58;
 const SWATCH_SIZE = 40;
-const OPTIONS = [{ id: null, name: 'None' }, ...listAssets('filter')];
+const FILTER_OPTIONS = [{ id: null, name: 'None' }, ...listAssets('filter')];
 
 /** A small landscape with sky, highlight, skin and foliage tones, as the filter changes it. */
 const FilterSwatch = memo(function FilterSwatch({ id }: { id: string | null }): ReactElement {
@@ -37,7 +37,8 @@ interface FilterStripProps {
 export function FilterStrip({ selectedId, onSelect }: FilterStripProps): ReactElement {
   const { haptics } = useServices();
   const scrollRef = useRef<ScrollView>(null);
-  const selectedCenter = (OPTIONS.findIndex(({ id }) => id === selectedId) + 0.5) * OPTION_WIDTH;
+  const selectedCenter =
+    (FILTER_OPTIONS.findIndex(({ id }) => id === selectedId) + 0.5) * OPTION_WIDTH;
   return (
     <ScrollView
       ref={scrollRef}
@@ -53,7 +54,7 @@ export function FilterStrip({ selectedId, onSelect }: FilterStripProps): ReactEl
           animated: false,
         })
       }>
-      {OPTIONS.map(({ id, name }) => {
+      {FILTER_OPTIONS.map(({ id, name }) => {
         const isSelected = id === selectedId;
         return (
           <Touchable

@@ -13,7 +13,7 @@ import { CAPTURE_HEADER_HEIGHT } from './camera-layout';
 
 /** Close to the export's blur radius on a preview that is 390 pt wide. */
 const BLUR_INTENSITY = 32;
-/** Share of a layer's opacity that is kept when it is drawn without its blend mode. */
+/** Fraction of a layer's opacity that is kept when it is drawn without its blend mode. */
 const TINT_STRENGTH = 0.4;
 /** These change contrast or chroma, and do not move the picture toward the layer's colour. */
 const TONAL_BLEND_MODES: readonly string[] = ['saturation', 'color-burn', 'color-dodge'];

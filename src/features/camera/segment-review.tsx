@@ -1,63 +1,109 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { LoopingVideo } from '@/components/looping-video';
-import { PortraitFrame } from '@/components/portrait-frame';
 import { ScreenHeader } from '@/components/screen-header';
+import { TapGuard } from '@/components/tap-guard';
 import { formatSpeed } from '@/constants/speeds';
 import { SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/edit';
-import { getEffectiveMs } from '@/domain/timeline';
-import { formatSeconds } from '@/utils/format';
+import type { Project } from '@/domain/records';
+import { useScreenNavigation } from '@/hooks/use-screen-navigation';
+import { dispatchCommand } from '@/store/edit-actions';
+import { useRecordStore } from '@/store/use-records';
 
-import { LiveEffects } from './live-effects';
+import { ReviewPlayer } from './review-player';
 
 interface SegmentReviewProps {
+  project: Project;
   segment: Segment;
-  index: number;
-  colorFilterId: string | null;
+  onSelect(segmentId: string): void;
+  onRetake(): void;
   onClose(): void;
-  onDelete(): void;
 }
 
-/** Plays one recorded clip in place of the camera, and offers to delete it. */
+/** Plays the segments in place of the camera, and offers to retake, trim or delete one. */
 export function SegmentReview({
+  project: { id: projectId, edit },
   segment,
-  index,
-  colorFilterId,
+  onSelect,
+  onRetake,
   onClose,
-  onDelete,
 }: SegmentReviewProps): ReactElement {
-  const { speed, blur, vignette } = segment;
+  const store = useRecordStore();
+  const { openScreen } = useScreenNavigation();
+  const [isPlayingAll, setIsPlayingAll] = useState(false);
+  const [isPaused, setIsPaused] = useState(false);
+  const { segments } = edit;
+  const { id: segmentId, speed } = segment;
+  const title = `Clip ${segments.indexOf(segment) + 1} of ${segments.length}`;
+
+  function togglePlayAll(): void {
+    setIsPlayingAll(!isPlayingAll);
+    setIsPaused(false);
+    if (!isPlayingAll) onSelect(segments[0].id);
+  }
+
   return (
     <>
       <ScreenHeader
-        title={`Clip ${index + 1} · ${formatSeconds(getEffectiveMs(segment))} · ${formatSpeed(speed)}`}
-        onBack={onClose}
+        title={speed === 1 ? title : `${title} · ${formatSpeed(speed)}`}
+        onBack={onClose}>
+        {segments.length > 1 && (
+          <Button
+            label="Play All"
+            role="switch"
+            aria-checked={isPlayingAll}
+            variant={isPlayingAll ? 'primary' : 'secondary'}
+            isCompact
+            testID="play-all-button"
+            onPress={togglePlayAll}
+          />
+        )}
+      </ScreenHeader>
+      <ReviewPlayer
+        edit={edit}
+        segment={segment}
+        isPaused={isPaused}
+        isPlayingAll={isPlayingAll}
+        onTogglePause={() => setIsPaused(!isPaused)}
+        onSelect={onSelect}
       />
-      <PortraitFrame>
-        <LoopingVideo
-          path={segment.fileUri}
-          startMs={segment.trimStartMs}
-          endMs={segment.trimEndMs}
-          speedFactor={speed}
+      <View style={styles.actions}>
+        <Button
+          label="Retake"
+          icon={RotateCcw}
+          testID="retake-button"
+          style={styles.button}
+          onPress={onRetake}
         />
-        <LiveEffects colorFilterId={colorFilterId} blur={blur} vignette={vignette} />
-      </PortraitFrame>
-      <Button
-        label="Delete Clip"
-        icon={Trash}
-        variant="secondary"
-        testID="delete-button"
-        style={styles.button}
-        onPress={onDelete}
-      />
+        <Button
+          label="Trim"
+          icon={Scissors}
+          variant="secondary"
+          testID="trim-button"
+          style={styles.button}
+          onPress={() => openScreen('/import', { projectId, segmentId })}
+        />
+        <Button
+          label="Delete"
+          aria-label="Delete Clip"
+          icon={Trash}
+          variant="secondary"
+          testID="delete-button"
+          style={styles.button}
+          onPress={() => dispatchCommand(store, projectId, { type: 'removeSegment', segmentId })}
+        />
+      </View>
+      <TapGuard />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { margin: SPACING.md },
+  actions: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.xs },
+  button: { flex: 1, paddingHorizontal: SPACING.xs },
 });

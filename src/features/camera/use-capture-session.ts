@@ -15,8 +15,8 @@ export function useCaptureSession(projectId: string): CaptureController {
   const [controller] = useState(() => createCaptureController(services, store, projectId));
 
   useWakeLock(useIsFocused());
-  useAppStateListener((state) => {
-    if (state !== 'active') controller.dispatchEvent({ type: 'appInterrupted' });
-  });
+  useAppStateListener((appState) =>
+    controller.dispatchEvent({ type: 'appStateChanged', appState }),
+  );
   return controller;
 }

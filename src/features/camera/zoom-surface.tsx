@@ -1,4 +1,4 @@
-import { type Dispatch, type ReactElement, type SetStateAction, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,25 +9,27 @@ const ACCESSIBILITY_STEP = Math.SQRT2;
 
 interface ZoomSurfaceProps {
   zoomFactor: number;
-  onChange: Dispatch<SetStateAction<number>>;
-}
-
-function scaleZoom(scale: number): SetStateAction<number> {
-  return (zoomFactor) => Math.min(MAX_ZOOM_FACTOR, Math.max(1, zoomFactor * scale));
+  onZoom(getZoomFactor: (current: number) => number): void;
+  onDoubleTap(): void;
 }
 
 /** Covers the preview, and zooms by a pinch or a screen reader's adjust actions. */
-export function ZoomSurface({ zoomFactor, onChange }: ZoomSurfaceProps): ReactElement {
-  const pinchGesture = useMemo(
-    () =>
-      Gesture.Pinch()
-        .withTestId('zoom-gesture')
-        .runOnJS(true)
-        .onChange(({ scaleChange }) => onChange(scaleZoom(scaleChange))),
-    [onChange],
+export function ZoomSurface({ zoomFactor, onZoom, onDoubleTap }: ZoomSurfaceProps): ReactElement {
+  const scaleZoom = (scale: number): void =>
+    onZoom((current) => Math.min(MAX_ZOOM_FACTOR, Math.max(1, current * scale)));
+  const gesture = Gesture.Race(
+    Gesture.Pinch()
+      .withTestId('zoom-gesture')
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => scaleZoom(scaleChange)),
+    Gesture.Tap()
+      .withTestId('double-tap-gesture')
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .onStart(onDoubleTap),
   );
   return (
-    <GestureDetector gesture={pinchGesture}>
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"
@@ -37,7 +39,7 @@ export function ZoomSurface({ zoomFactor, onChange }: ZoomSurfaceProps): ReactEl
         aria-valuenow={Math.round((100 * Math.log(zoomFactor)) / Math.log(MAX_ZOOM_FACTOR))}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          onChange(scaleZoom(ACCESSIBILITY_STEP ** (actionName === 'increment' ? 1 : -1)))
+          scaleZoom(ACCESSIBILITY_STEP ** (actionName === 'increment' ? 1 : -1))
         }
         style={StyleSheet.absoluteFill}
       />

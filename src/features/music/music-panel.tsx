@@ -16,7 +16,13 @@ import { MixerSlider } from './mixer-slider';
 import { MusicList } from './music-list';
 
 /** The music picker and the mixer. */
-export function MusicPanel({ project }: { project: Project }): ReactElement {
+export function MusicPanel({
+  project,
+  hasMixer = true,
+}: {
+  project: Project;
+  hasMixer?: boolean;
+}): ReactElement {
   const services = useServices();
   const store = useRecordStore();
   const items = useRecords((records) => records.mediaItems).filter(({ kind }) => kind === 'music');
@@ -58,23 +64,27 @@ export function MusicPanel({ project }: { project: Project }): ReactElement {
         onImport={() => void addMusic()}
         onRemove={setItemToRemove}
       />
-      <MixerSlider
-        label="Voice"
-        accessibilityLabel="Voice volume"
-        value={voiceVolume}
-        maxValue={MAX_VOLUME}
-        onPreview={(value) => previewChanges({ voiceVolume: value })}
-        onCommit={(value) => applyChanges({ voiceVolume: value })}
-      />
-      <MixerSlider
-        label="Music"
-        accessibilityLabel="Music volume"
-        value={musicVolume}
-        maxValue={MAX_VOLUME}
-        disabled={musicUri === null}
-        onPreview={(value) => previewChanges({ musicVolume: value })}
-        onCommit={(value) => applyChanges({ musicVolume: value })}
-      />
+      {hasMixer && (
+        <>
+          <MixerSlider
+            label="Voice"
+            accessibilityLabel="Voice volume"
+            value={voiceVolume}
+            maxValue={MAX_VOLUME}
+            onPreview={(value) => previewChanges({ voiceVolume: value })}
+            onCommit={(value) => applyChanges({ voiceVolume: value })}
+          />
+          <MixerSlider
+            label="Music"
+            accessibilityLabel="Music volume"
+            value={musicVolume}
+            maxValue={MAX_VOLUME}
+            disabled={musicUri === null}
+            onPreview={(value) => previewChanges({ musicVolume: value })}
+            onCommit={(value) => applyChanges({ musicVolume: value })}
+          />
+        </>
+      )}
       <MixerSlider
         label="Start"
         accessibilityLabel="Music start"

@@ -150,3 +150,24 @@ it('does not recover a deleted segment whose file outlived a kill', async () => 
   expect((await restartApp(services)).segments).toEqual([]);
   expect(listDirectories(services)).toEqual([]);
 });
+
+it.each([
+  ['replaces the old take', 3000, [2000, 1000]],
+  ['follows the old take if it is incomplete', 800, [2000, 800, 1000]],
+])('a recovered retake of an import %s', async (_, recordedMs, durationsMs) => {
+  const fileUri = 'imports/old.mp4';
+  const { services, recordSegment } = await createCaptureFixture({
+    segments: [{ id: 'old' }, { sourceDurationMs: 1000 }],
+  });
+  killAtNextCall(services.fileStorage, 'openReader');
+  await recordSegment(recordedMs, { retakeSegmentId: 'old', lengthMs: 2000 });
+  const { values } = services.keyValueStore;
+  const [oldPath] = services.fileStorage.files.keys();
+  await services.fileStorage.moveFile(oldPath, fileUri);
+  values.set('takelet.segments', values.get('takelet.segments').replace(oldPath, fileUri));
+
+  const { segments } = await restartApp(services);
+  expect(segments.map(({ effectiveMs }) => effectiveMs)).toEqual(durationsMs);
+  expect(segments.at(-2).fileUri).toContain('retake-old');
+  expect(services.fileStorage.files.has(fileUri)).toBe(true);
+});

@@ -18,10 +18,11 @@ function createDefaultDescriptor(projectId: string): RecordingDescriptor {
   return {
     startedAtMs: Date.now(),
     projectId,
-    speed: 'medium',
+    speed: 1,
     camera: 'back',
     blur: false,
     vignette: false,
+    isMuted: false,
   };
 }
 
@@ -36,6 +37,8 @@ async function moveCachedRecordings({
   for (const recording of (await camera.listCachedRecordings()).reverse()) {
     descriptors = descriptors.filter(({ startedAtMs }) => isCreatedSince(recording, startedAtMs));
     const descriptor = descriptors.pop() ?? createDefaultDescriptor(createId());
+    // A recording with a song has a second marker, which sorts last and adds the song's timing.
+    descriptors = descriptors.filter(({ startedAtMs }) => startedAtMs !== descriptor.startedAtMs);
     await moveRecording(fileStorage, recording.cacheUri, descriptor);
   }
   for (const path of markerPaths) await tryDeleteFile(fileStorage, path);
@@ -51,24 +54,27 @@ export async function recoverRecordings(
 
   const referencedPaths = collectReferencedPaths(store.getState());
   const removalMarkers = new Set(await fileStorage.listFiles(DIRECTORIES.removed));
-  let recoveredCount = 0;
+  const lostPaths: string[] = [];
   for (const path of (await fileStorage.listFiles(DIRECTORIES.recordings)).sort()) {
     if (referencedPaths.has(path)) continue;
     const markerPath = getRemovalMarkerPath(path);
-    if (removalMarkers.has(markerPath)) {
-      // The marker must outlive the file.
-      if (!(await tryDeleteFile(fileStorage, path))) removalMarkers.delete(markerPath);
-      continue;
-    }
+    if (!removalMarkers.has(markerPath)) lostPaths.push(path);
+    // The marker must outlive the file.
+    else if (!(await tryDeleteFile(fileStorage, path))) removalMarkers.delete(markerPath);
+  }
+  // Deleted before the recovery, because a recovered retake marks the take that it replaces.
+  for (const path of removalMarkers) await tryDeleteFile(fileStorage, path);
+
+  let recoveredCount = 0;
+  for (const path of lostPaths) {
     await tryOperation(`Recovering ${path}`, async () => {
       const descriptor = parseRecordingName(path) ?? createDefaultDescriptor(createId());
       const outcome = await addRecordedSegment(services, store, path, descriptor, {
         isRecovered: true,
       });
-      if (outcome === 'added' || outcome === 'addedToNewDraft') recoveredCount++;
+      if (outcome !== 'tooShort' && outcome !== 'unplayable') recoveredCount++;
     });
   }
-  for (const path of removalMarkers) await tryDeleteFile(fileStorage, path);
   if (recoveredCount > 0) {
     displayNotice(`Recovered ${formatCount(recoveredCount, 'clip')} into Drafts.`, 'success');
   }

@@ -1,8 +1,10 @@
-import type { Edit } from '@/domain/edit';
+import { applyCommand, type Command } from '@/domain/commands';
+import type { Edit, Segment, TrimRange } from '@/domain/edit';
+import { MAX_VOLUME } from '@/domain/limits';
 import { isProjectFrozen } from '@/domain/project-selectors';
 import { createSegment } from '@/domain/record-factories';
-import { SPEED_FACTORS } from '@/domain/speeds';
-import { getDurationMs, getRemainingOutputMs } from '@/domain/timeline';
+import { classifySpeed } from '@/domain/speeds';
+import { getEffectiveMs, getSourceLengthMs } from '@/domain/timeline';
 import { RenderError } from '@/pipeline/render-error';
 import { probeVideo } from '@/render/probe';
 import type { CachedRecording } from '@/services/camera';
@@ -20,7 +22,10 @@ import {
   type RecordingDescriptor,
 } from './recording-name';
 
-export type RecordingOutcome = 'added' | 'addedToNewDraft' | 'tooShort' | 'unplayable';
+export type RecordingOutcome = 'added' | 'replaced' | 'addedToNewDraft' | 'tooShort' | 'unplayable';
+
+/** A song that seems to have started later than this after its lead-in was paused on the way. */
+const MAX_SONG_LATENCY_MS = 500;
 
 /** Path of the marker that identifies a recording while it is still in the camera's cache. */
 export function getStartMarkerPath(descriptor: RecordingDescriptor): string {
@@ -40,14 +45,17 @@ export async function moveRecording(
 ): Promise<string> {
   const path = `${DIRECTORIES.recordings}/${formatRecordingName(descriptor)}${getExtension(cacheUri)}`;
   await fileStorage.moveFromCache(cacheUri, path);
-  await tryDeleteFile(fileStorage, getStartMarkerPath(descriptor));
+  const markerPaths = [{ ...descriptor, songElapsedMs: undefined }, descriptor].map(
+    getStartMarkerPath,
+  );
+  for (const markerPath of new Set(markerPaths)) await tryDeleteFile(fileStorage, markerPath);
   return path;
 }
 
 /** Returns null for a file that holds no playable video. Rejects when it cannot be read. */
 async function probeDurationMs(fileStorage: FileStorage, path: string): Promise<number | null> {
   try {
-    return (await probeVideo(fileStorage, path)).durationMs;
+    return (await probeVideo(fileStorage, path)).pictureDurationMs;
   } catch (error) {
     const code = error instanceof RenderError ? error.code : null;
     if (code === 'fileDamaged' || code === 'noVideoTrack') return null;
@@ -55,16 +63,55 @@ async function probeDurationMs(fileStorage: FileStorage, path: string): Promise<
   }
 }
 
-/** Returns the index of the first recording that started after `startedAtMs`, or else the end. */
+/** Returns the source time at which the song reached the segment's start; 0 without a song. */
+function estimateSongStartMs(
+  { leadInMs = 0, songElapsedMs }: RecordingDescriptor,
+  sourceDurationMs: number,
+): number {
+  if (songElapsedMs === undefined) return leadInMs;
+  const estimateMs = Math.max(0, sourceDurationMs - songElapsedMs);
+  return estimateMs > leadInMs + MAX_SONG_LATENCY_MS ? leadInMs : estimateMs;
+}
+
+function getRecordedRange(descriptor: RecordingDescriptor, sourceDurationMs: number): TrimRange {
+  const { speed, lengthMs = Infinity } = descriptor;
+  const trimStartMs = estimateSongStartMs(descriptor, sourceDurationMs);
+  // An even effectiveMs keeps the remaining time even, which a slow segment can fill exactly.
+  const availableMs = 2 * Math.floor((sourceDurationMs - trimStartMs) / (2 * speed));
+  const trimEndMs = trimStartMs + getSourceLengthMs(Math.min(lengthMs, availableMs), speed);
+  return { trimStartMs, trimEndMs };
+}
+
+/** Returns the index of the first segment that was appended after `startedAtMs`, or else the end. */
 function findInsertionIndex({ segments }: Edit, startedAtMs: number): number {
-  const index = segments.findIndex(
-    ({ fileUri }) => (parseRecordingName(fileUri)?.startedAtMs ?? 0) > startedAtMs,
-  );
+  const index = segments.findIndex(({ fileUri }) => {
+    const other = parseRecordingName(fileUri);
+    return other !== null && other.retakeSegmentId === undefined && other.startedAtMs > startedAtMs;
+  });
   return index === -1 ? segments.length : index;
 }
 
+/** A recovered retake that is incomplete may have been cut off, so it follows the old take. */
+function createCommand(
+  edit: Edit,
+  segment: Segment,
+  { startedAtMs, retakeSegmentId, lengthMs, speed }: RecordingDescriptor,
+  isRecovered: boolean,
+): Command<'addSegment' | 'replaceSegment'> {
+  const retakeIndex = edit.segments.findIndex(({ id }) => id === retakeSegmentId);
+  if (retakeIndex === -1) {
+    const index = isRecovered ? findInsertionIndex(edit, startedAtMs) : undefined;
+    return { type: 'addSegment', segment, index };
+  }
+  const replaced = edit.segments[retakeIndex];
+  const expectedLengthMs = getSourceLengthMs(lengthMs ?? getEffectiveMs(replaced), speed);
+  return isRecovered && segment.trimEndMs - segment.trimStartMs < expectedLengthMs
+    ? { type: 'addSegment', segment, index: retakeIndex + 1 }
+    : { type: 'replaceSegment', segment, segmentId: replaced.id };
+}
+
 /**
- * Appends the recording at `path` to its project, clamped to the limit; if that project is full or
+ * Adds the recording at `path` to its project, clamped to the limit; if that project is full or
  * posted, it starts a new draft. With `isRecovered`, it goes before the recordings that followed it.
  * Only a file that is unplayable or below the minimum is deleted.
  */
@@ -72,7 +119,7 @@ export async function addRecordedSegment(
   { fileStorage, createId }: Pick<Services, 'fileStorage' | 'createId'>,
   store: RecordStore,
   path: string,
-  { startedAtMs, projectId, speed: recordingSpeed, ...settings }: RecordingDescriptor,
+  descriptor: RecordingDescriptor,
   { isRecovered = false } = {},
 ): Promise<RecordingOutcome> {
   const sourceDurationMs = await probeDurationMs(fileStorage, path);
@@ -81,27 +128,33 @@ export async function addRecordedSegment(
     return 'unplayable';
   }
 
-  // An even effectiveMs keeps the remaining time even, which a slow segment can fill exactly.
-  const speed = SPEED_FACTORS[recordingSpeed];
+  const { projectId, speed, camera, blur, vignette } = descriptor;
   const segment = createSegment({
-    ...settings,
     id: createId(),
     sourceType: 'camera',
     fileUri: path,
+    timeOrigin: 'firstFrame',
     sourceDurationMs,
-    trimEndMs: sourceDurationMs - (sourceDurationMs % (2 * speed)),
+    ...getRecordedRange(descriptor, sourceDurationMs),
     speed,
+    camera,
+    blur,
+    vignette,
+    volume: descriptor.isMuted ? 0 : MAX_VOLUME,
   });
   const { edit } = getProjectOrDefault(store, projectId);
-  const needsNewDraft =
-    getRemainingOutputMs(getDurationMs(edit)) === 0 || isProjectFrozen(store.getState(), projectId);
-  const targetId = needsNewDraft ? createId() : projectId;
-  const index = isRecovered ? findInsertionIndex(edit, startedAtMs) : undefined;
-  const result = executeCommand(store, targetId, { type: 'addSegment', segment, index });
-  if ('rejection' in result) {
+  const command = createCommand(edit, segment, descriptor, isRecovered);
+  const result = applyCommand(edit, command);
+  if ('rejection' in result && result.rejection === 'tooShort') {
     await tryDeleteFile(fileStorage, path);
     return 'tooShort';
   }
-  await patchProject(store, targetId, { recordingSpeed });
-  return needsNewDraft ? 'addedToNewDraft' : 'added';
+
+  const needsNewDraft = 'rejection' in result || isProjectFrozen(store.getState(), projectId);
+  const targetId = needsNewDraft ? createId() : projectId;
+  executeCommand(store, targetId, needsNewDraft ? { type: 'addSegment', segment } : command);
+  const isRetake = descriptor.retakeSegmentId !== undefined;
+  await patchProject(store, targetId, isRetake ? {} : { recordingSpeed: classifySpeed(speed) });
+  if (needsNewDraft) return 'addedToNewDraft';
+  return command.type === 'replaceSegment' ? 'replaced' : 'added';
 }

@@ -4,6 +4,7 @@ import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { readProtectedPaths } from '@/store/backups';
+import { getSessionStore } from '@/store/edit-sessions';
 import { collectReferencedPaths } from '@/store/file-references';
 import type { RecordStore } from '@/store/record-store';
 import { tryOperation } from '@/utils/log-error';
@@ -30,7 +31,11 @@ async function listCollectedFiles(fileStorage: FileStorage): Promise<string[]> {
 
 function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): string[] {
   if (paths.length === 0) return [];
-  const referencedPaths = collectReferencedPaths(store.getState());
+  // A recovered retake leaves the old take in an undo history.
+  const referencedPaths = collectReferencedPaths([
+    store.getState(),
+    getSessionStore(store).getState(),
+  ]);
   return paths.filter((path) => !referencedPaths.has(path));
 }
 

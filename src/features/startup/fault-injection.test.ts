@@ -12,6 +12,7 @@ import { deleteProject } from '@/store/project-actions';
 import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
+import { createCaptureRequest } from '@dev/jest/camera-controller';
 import { getRows, seedProject } from '@dev/jest/seed-records';
 import { cloneDevice, interceptStorageCalls } from '@dev/jest/storage-faults';
 
@@ -67,10 +68,7 @@ const SCENARIOS = {
       });
       controller.dispatchEvent({ type: 'cameraMounted' });
       controller.dispatchEvent({ type: 'cameraReady' });
-      controller.startRecording(
-        { speed: 'slow', camera: 'front', blur: false, vignette: false },
-        0,
-      );
+      controller.startRecording(createCaptureRequest({ projectId: 'edited', speed: 'slow' }));
       await new Promise((resolve) => setTimeout(resolve, 1000));
       services.isRecordingFinished = true;
       await controller.finishRecording();

@@ -4,7 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { Camera, CameraPreviewProps } from '../camera';
+import type { Camera, CameraPermissions, CameraPreviewProps } from '../camera';
+import { createDeviceSoundPlayer } from './camera-sound-player';
 import { convertPermission } from './permission';
 
 const VIDEO_BITRATE = 8_000_000;
@@ -12,6 +13,11 @@ const VIDEO_BITRATE = 8_000_000;
 const CACHE_DIRECTORY_NAME = 'Camera';
 /** expo-camera's `zoom` is relative to the lens's maximum, which it does not report. */
 const TYPICAL_MAX_ZOOM_FACTORS = { ios: 100, android: 10 };
+/**
+ * After a pause, expo-video sets the iOS session to playback on a queue of its own. That takes up
+ * to 70 ms, reports no end, and would undo a recording mode that was set meanwhile.
+ */
+const PLAYER_RELEASE_DELAY_MS = 250;
 
 /** iOS magnifies by `maximum ** zoom`, and Android by `maximum * zoom`. */
 function convertZoomFactor(zoomFactor: number): number {
@@ -24,6 +30,8 @@ function convertZoomFactor(zoomFactor: number): number {
 function DeviceCameraPreview({
   ref,
   facing,
+  isMuted,
+  allowsStabilization,
   isTorchOn,
   zoomFactor,
   onReady,
@@ -46,6 +54,9 @@ function DeviceCameraPreview({
       ref={viewRef}
       mode="video"
       facing={facing}
+      mute={isMuted}
+      // Android enables stabilisation unchecked, and a camera that lacks it then cannot record.
+      videoStabilizationMode={allowsStabilization && Platform.OS === 'ios' ? 'auto' : 'off'}
       enableTorch={isTorchOn}
       zoom={convertZoomFactor(zoomFactor)}
       videoQuality="1080p"
@@ -57,21 +68,36 @@ function DeviceCameraPreview({
   );
 }
 
-export const deviceCamera: Camera = {
-  Preview: DeviceCameraPreview,
-  getPermissions: async () => ({
+async function getPermissions(): Promise<CameraPermissions> {
+  return {
     camera: convertPermission(await ExpoCamera.getCameraPermissionsAsync()),
     microphone: convertPermission(await ExpoCamera.getMicrophonePermissionsAsync()),
-  }),
-  requestPermissions: async () => ({
-    camera: convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
-    microphone: convertPermission(await ExpoCamera.requestMicrophonePermissionsAsync()),
-  }),
-  async prepareAudioSession() {
+  };
+}
+
+export const deviceCamera: Camera = {
+  Preview: DeviceCameraPreview,
+  createSoundPlayer: createDeviceSoundPlayer,
+  getPermissions,
+  async requestPermissions() {
+    // Android starts its permission activity, and so pauses the app, even for a held permission.
+    const { camera, microphone } = await getPermissions();
+    return {
+      camera: camera.isGranted
+        ? camera
+        : convertPermission(await ExpoCamera.requestCameraPermissionsAsync()),
+      microphone: microphone.isGranted
+        ? microphone
+        : convertPermission(await ExpoCamera.requestMicrophonePermissionsAsync()),
+    };
+  },
+  async prepareAudioSession({ isMuted, playbackEndMs }) {
     // Android has no session to restore, and there the call turns the speakerphone on.
     if (Platform.OS !== 'ios') return;
+    const delayMs = playbackEndMs + PLAYER_RELEASE_DELAY_MS - performance.now();
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
     await setAudioModeAsync({
-      allowsRecording: true,
+      allowsRecording: !isMuted,
       playsInSilentMode: true,
       interruptionMode: 'doNotMix',
     });

@@ -6,6 +6,7 @@ import { nativeCameraView } from '@dev/jest/native-camera';
 import { listNativeFiles, writeNativeFile } from '@dev/jest/native-file-system';
 import { nativeLibrary, resetNativeLibrary } from '@dev/jest/native-media-library';
 import { emitWebViewEvent, nativeWebView } from '@dev/jest/native-web-view';
+import '@dev/jest/native-scroll-view';
 
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
@@ -100,6 +101,7 @@ it('records with both cameras, exports, and hands the video to the photo library
   await advanceTime(100);
 
   await pressButton('Open camera');
+  await advanceTime(1000);
   const getCameraProps = () =>
     screen.UNSAFE_root.find(({ type }) => typeof type === 'string' && /ExpoCamera/.test(type))
       .props;
@@ -107,6 +109,7 @@ it('records with both cameras, exports, and hands the video to the photo library
   expect(getCameraProps().facing).toBe('back');
   const backBytes = await recordSegment(2000, 0);
   await pressButton('Flip to front camera', 1000);
+  act(() => getCameraProps().onCameraReady({ nativeEvent: {} }));
   expect(getCameraProps().facing).toBe('front');
   const frontBytes = await recordSegment(1000, frontRotation);
 
