@@ -29,6 +29,7 @@ connectToApp({
   renderAudio: ({ plan, outputId }, request) => renderAudio(plan, outputId, request),
   loadPreview: ({ video, audio, timeMs }) => previewPlayer.loadPlan(video, audio, timeMs),
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),
+  loadSmoothSpans: (list) => previewPlayer.loadSmoothSpans(list),
   setPreviewPlaying: ({ isPlaying }) => previewPlayer.setPlaying(isPlaying),
   resetPreview: () => previewPlayer.resetMedia(),
   renderEffectThumbnail: ({ effects }) => previewPlayer.renderEffectThumbnail(effects),

@@ -1,10 +1,18 @@
 import type { VideoSample } from 'mediabunny';
 
 import type { EffectSelection } from '@/domain/edit';
-import { type AudioPlan, HD_SIZE, type VideoPlan } from '@/pipeline/plan';
+import { type AudioPlan, HD_SIZE, type SegmentTiming, type VideoPlan } from '@/pipeline/plan';
 import { isCancellationError } from '@/pipeline/render-error';
 import { serializeError } from '@/pipeline/rpc-peer';
-import type { Scene } from '@/pipeline/scene';
+import {
+  type Drawing,
+  EMPTY_DRAWING,
+  evaluateScene,
+  getFrameIndex,
+  getSourceTimeMs,
+  type Scene,
+} from '@/pipeline/scene';
+import type { SmoothSpanList } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { callApp } from '../app-bridge';
@@ -14,6 +22,7 @@ import { findBrightFrame, type SourceFrame } from './bright-frame';
 import { EffectThumbnails } from './effect-thumbnails';
 import { findScene, getContainingFrameIndex } from './find-scene';
 import { KeyframeReader } from './keyframe-reader';
+import { findSmoothSpan } from './smooth-spans';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import type { Compositor } from '../compositor/compositor';
 import { TimelineReader } from '../video/timeline-reader';
@@ -40,6 +49,7 @@ export class PreviewPlayer {
   private readonly backBuffer = createCanvasContext(9, 16, { alpha: false });
   private loadedPlan: VideoPlan | null = null;
   private requestedPlan: VideoPlan | null = null;
+  private smoothSpans: SmoothSpanList | null = null;
   private planLoad: Promise<void> | undefined;
   private lastFrameIndex = -1;
   /** Resolvers of the requests that the next drawn frame satisfies. */
@@ -65,6 +75,10 @@ export class PreviewPlayer {
     if (this.requestedPlan !== video) return;
     this.loadedPlan = video;
     await this.requestDraw();
+  }
+
+  loadSmoothSpans(list: SmoothSpanList): void {
+    this.smoothSpans = list;
   }
 
   async seekToTime(timeMs: number): Promise<void> {
@@ -156,21 +170,47 @@ export class PreviewPlayer {
   }
 
   private async readSample(
-    { segments }: VideoPlan,
+    plan: VideoPlan,
     { segmentIndex, sourceTimeMs }: Scene,
     accuracy: Accuracy,
   ): Promise<VideoSample> {
-    const segment = segments[segmentIndex];
+    const segment = plan.segments[segmentIndex];
     if (accuracy === 'keyframe') {
       // Their read-ahead would compete for the bridge.
       this.timelineReader.closeReaders();
       const keyframe = await this.keyframeReader.getKeyframe(segment, sourceTimeMs);
       if (keyframe) return keyframe;
     }
-    const nextSegment = this.clock.isPlaying
-      ? (segments[segmentIndex + 1] ?? segments[0])
-      : undefined;
-    return this.timelineReader.getFrame(segment, sourceTimeMs, nextSegment);
+    return this.timelineReader.getFrame(segment, sourceTimeMs, this.findNextRange(plan, segment));
+  }
+
+  /** Returns what plays after `range`, so that its decoder can open in time. */
+  private findNextRange(plan: VideoPlan, range: SegmentTiming): SegmentTiming | undefined {
+    if (!this.clock.isPlaying) return undefined;
+    const frameIndex = getFrameIndex(range.outputEndMs) % getFrameIndex(plan.durationMs);
+    return (
+      findSmoothSpan(this.smoothSpans, plan, frameIndex) ??
+      plan.segments[evaluateScene(plan, frameIndex).segmentIndex]
+    );
+  }
+
+  /** A prepared span has its effects and overlays in its pictures, so nothing is drawn on it. */
+  private async readPicture(
+    plan: VideoPlan,
+    scene: Scene,
+    accuracy: Accuracy,
+  ): Promise<{ sample: VideoSample; drawing: Drawing }> {
+    const span = accuracy === 'exact' && findSmoothSpan(this.smoothSpans, plan, scene.frameIndex);
+    if (span) {
+      const timeMs = getSourceTimeMs(span, scene.frameIndex);
+      const [result] = await Promise.allSettled([
+        this.timelineReader.getFrame(span, timeMs, this.findNextRange(plan, span)),
+      ]);
+      if (result.status === 'fulfilled') return { sample: result.value, drawing: EMPTY_DRAWING };
+      // The cache can delete a span at any time.
+      this.smoothSpans = null;
+    }
+    return { sample: await this.readSample(plan, scene, accuracy), drawing: scene };
   }
 
   /** Reports a failure to the app instead of rejecting. */
@@ -182,9 +222,9 @@ export class PreviewPlayer {
     const isLarge = window.innerHeight * window.devicePixelRatio > HD_SIZE.height;
     const { width, height } = isLarge ? HD_SIZE : SMALL_PREVIEW_SIZE;
     await this.enqueueRead(async () => {
-      const sample = await this.readSample(plan, scene, accuracy);
+      const { sample, drawing } = await this.readPicture(plan, scene, accuracy);
       resizeCanvas(this.backBuffer, width, height);
-      await this.compositor.drawScene(this.backBuffer, scene, sample);
+      await this.compositor.drawScene(this.backBuffer, drawing, sample);
       resizeCanvas(this.context, width, height);
       this.context.drawImage(this.backBuffer.canvas, 0, 0);
     }).catch((error: unknown) => this.reportError(error));

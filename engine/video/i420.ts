@@ -10,7 +10,9 @@ const STRIP_ROW_COUNT = 64;
 /** Scaling mixes a cell's edges with its neighbours, so this fraction of each side is not measured. */
 const CELL_MARGIN = 0.2;
 
-/** `width` and `height` are even and at least 8. */
+export const MIN_PICTURE_SIZE = 8;
+
+/** `width` and `height` are even and at least `MIN_PICTURE_SIZE`. */
 export interface I420Format extends Size {
   /** The clockwise turn that makes the picture upright. */
   rotation: Rotation;

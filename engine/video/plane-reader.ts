@@ -2,9 +2,7 @@ import type { VideoSample } from 'mediabunny';
 
 import type { YuvMatrix } from '@/pipeline/spans';
 
-import { type I420Picture, ReusableBuffer } from './i420';
-
-const MIN_SIZE = 8;
+import { type I420Picture, MIN_PICTURE_SIZE, ReusableBuffer } from './i420';
 
 /** Copies decoded frames into one reused I420 picture. */
 export class PlaneReader {
@@ -23,7 +21,7 @@ export class PlaneReader {
       !sample.flip &&
       width === squarePixelWidth &&
       height === squarePixelHeight &&
-      [width, height].every((size) => size >= MIN_SIZE && size % 2 === 0);
+      [width, height].every((size) => size >= MIN_PICTURE_SIZE && size % 2 === 0);
     if (!isReadable) return null;
 
     // A decoder may change the range, and then says so.

@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import type { VideoSample } from 'mediabunny';
+import { VideoSample } from 'mediabunny';
 
 import { parseAvcConfig } from '@/pipeline/h264/avc-config';
 import { rewriteSpan } from '@/pipeline/h264/rewrite-span';
@@ -8,6 +8,7 @@ import { classifyErrors } from '@/pipeline/render-error';
 import { EMPTY_DRAWING, evaluateDrawing } from '@/pipeline/scene';
 import {
   computeMaxDifference,
+  getLastSourceTimeMs,
   type SpanJob,
   type SpanRequest,
   type YuvMatrix,
@@ -15,7 +16,8 @@ import {
 
 import { encodePictures } from './encode-pictures';
 import { FrameReader } from './frame-reader';
-import { type I420Picture, measureCellMeans } from './i420';
+import { type I420Picture, measureCellMeans, MIN_PICTURE_SIZE } from './i420';
+import { InterpolatingReader } from './interpolating-reader';
 import { PictureRenderer } from './picture-renderer';
 import { PlaneReader } from './plane-reader';
 import { inspectLastFrame, writeSpanFile } from './span-file';
@@ -28,6 +30,7 @@ const MAX_MEAN_ERROR = 5;
 /** Decodes, draws and encodes spans, one at a time. */
 export class SpanRenderer {
   private readonly planeReader = new PlaneReader();
+  private readonly interpolatingReader = new InterpolatingReader();
   private readonly pictureRenderer: PictureRenderer;
   private source: { key: string; reader: FrameReader } | null = null;
 
@@ -60,7 +63,7 @@ export class SpanRenderer {
         classifyErrors('engineFailed', null, () => renderPicture(frameIndex)),
       ),
     );
-    if (frames[lastIndex].sourceTimeMs >= decodeEndMs) this.closeSource();
+    if (getLastSourceTimeMs(frames) >= decodeEndMs) this.closeSource();
 
     const isSpliced = encoder.baseDescription !== null;
     return classifyErrors(isSpliced ? 'spliceFailed' : 'encoderFailed', null, async () => {
@@ -78,8 +81,41 @@ export class SpanRenderer {
     frameIndex: number,
   ): Promise<I420Picture | VideoSample> {
     const { job } = request;
-    const sample = await this.openSource(request).getFrame(job.frames[frameIndex].sourceTimeMs);
-    return this.readPicture(job, sample, job.sourceMatrix);
+    const frame = job.frames[frameIndex];
+    const readAtTime = async (sourceTimeMs: number): Promise<I420Picture | VideoSample> =>
+      this.readPicture(
+        job,
+        await this.openSource(request).getFrame(sourceTimeMs),
+        job.sourceMatrix,
+      );
+    if (!job.frames.some(({ interpolation }) => interpolation))
+      return readAtTime(frame.sourceTimeMs);
+    return this.interpolatingReader.getPicture(job.fileId, frame, async (sourceTimeMs) =>
+      this.convertToPlanes(job, await readAtTime(sourceTimeMs)),
+    );
+  }
+
+  /** A picture that only the browser can read is drawn in its own shape, at most as long as the output. */
+  private async convertToPlanes(
+    { encoder }: SpanJob,
+    source: I420Picture | VideoSample,
+  ): Promise<I420Picture> {
+    if (!(source instanceof VideoSample)) return source;
+    const sides = [source.displayWidth, source.displayHeight];
+    const scale = Math.min(1, Math.max(encoder.width, encoder.height) / Math.max(...sides));
+    const [width, height] = sides.map((side) =>
+      Math.max(MIN_PICTURE_SIZE, 2 * Math.round((side * scale) / 2)),
+    );
+    const drawing = {
+      ...EMPTY_DRAWING,
+      appearance: { ...EMPTY_DRAWING.appearance, fit: 'cover' as const },
+    };
+    return this.pictureRenderer.renderPicture(source, drawing, {
+      width,
+      height,
+      rotation: 0,
+      colorSpace: encoder.colorSpace,
+    });
   }
 
   private async readPicture(

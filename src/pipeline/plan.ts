@@ -19,7 +19,7 @@ export const TIMESTAMP_TOLERANCE_MS = 1;
  * Source times are packet timestamps for video, and playback times, after the file's edit list, for
  * audio. Output times are after trim and speed.
  */
-const segmentTimingSchema = z.object({
+export const segmentTimingSchema = z.object({
   fileId: z.string(),
   sourceStartMs: z.number(),
   sourceEndMs: z.number(),

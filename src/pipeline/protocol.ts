@@ -6,7 +6,12 @@ import { appearanceSchema, effectSelectionSchema } from '@/domain/edit';
 import { soundRangeSchema } from './audio-analysis';
 import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
 import { RENDER_ERROR_CODES } from './render-error';
-import { encoderCandidateSchema, encoderSettingsSchema, spanRequestSchema } from './spans';
+import {
+  encoderCandidateSchema,
+  encoderSettingsSchema,
+  smoothSpanListSchema,
+  spanRequestSchema,
+} from './spans';
 
 const emptySchema = z.object({});
 const fileSchema = z.object({ fileId: z.string() });
@@ -75,6 +80,7 @@ export const ENGINE_METHODS = {
   },
   /** Resolves once the frame at `timeMs`, or that of a later seek, is drawn. */
   seekPreview: { params: z.object({ timeMs: z.number() }), result: emptySchema },
+  loadSmoothSpans: { params: smoothSpanListSchema, result: emptySchema },
   setPreviewPlaying: { params: z.object({ isPlaying: z.boolean() }), result: emptySchema },
   /** Replaces the decoders and the audio output, which the background invalidates, and draws again. */
   resetPreview: { params: emptySchema, result: emptySchema },

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { appearanceSchema, effectSelectionSchema } from '@/domain/edit';
 
-import { overlayPlanSchema } from './plan';
+import { overlayPlanSchema, segmentTimingSchema } from './plan';
 
 const STANDARD_PRIMARIES: readonly string[] = ['bt709', 'bt470bg', 'smpte170m'];
 const YUV_MATRICES: Partial<Record<string, YuvMatrix>> = {
@@ -49,6 +49,8 @@ const spanFrameSchema = z.object({
   timeMs: z.number(),
   /** The timestamp of the source frame, on the file's own clock. */
   sourceTimeMs: z.number(),
+  /** For a computed frame: the following source frame, and the position toward it, in (0, 1). */
+  interpolation: z.optional(z.object({ nextSourceTimeMs: z.number(), fraction: z.number() })),
 });
 
 export const spanJobSchema = z.object({
@@ -78,6 +80,13 @@ export const spanRequestSchema = z.object({
   isBackground: z.boolean(),
 });
 
+/** Cached spans with computed frames, which the preview plays while its plan has `planHash`. */
+export const smoothSpanListSchema = z.object({
+  planHash: z.string(),
+  spans: z.array(segmentTimingSchema),
+});
+
+export type SmoothSpanList = z.infer<typeof smoothSpanListSchema>;
 export type YuvMatrix = z.infer<typeof yuvMatrixSchema>;
 export type YuvSpace = z.infer<typeof yuvSpaceSchema>;
 export type EncoderCandidate = z.infer<typeof encoderCandidateSchema>;
@@ -85,6 +94,12 @@ export type EncoderSettings = z.infer<typeof encoderSettingsSchema>;
 export type SpanFrame = z.infer<typeof spanFrameSchema>;
 export type SpanJob = z.infer<typeof spanJobSchema>;
 export type SpanRequest = z.infer<typeof spanRequestSchema>;
+
+/** Returns the timestamp of the last source frame that `frames` need. */
+export function getLastSourceTimeMs(frames: readonly SpanFrame[]): number {
+  const { sourceTimeMs, interpolation } = frames[frames.length - 1];
+  return interpolation?.nextSourceTimeMs ?? sourceTimeMs;
+}
 
 /** Returns null for colours that a matrix alone does not convert, such as a wide gamut. */
 export function getYuvSpace({ colorSpace }: VideoDecoderConfig): YuvSpace | null {

@@ -19,6 +19,7 @@ import { createSerialQueue } from '@/utils/serial-queue';
 
 import { createRenderPlan, probeSources } from './create-plan';
 import { muxOutput, type TrackSegment, verifyOutput } from './mux';
+import { createSmoothSpanPublisher } from './spans/smooth-preview';
 import { RESERVED_BYTE_COUNT } from './spans/span-cache';
 import { countFrames, type VideoTrack } from './spans/span-packets';
 import type { SpliceServices } from './spans/splice-support';
@@ -79,6 +80,7 @@ function runWithFallback<T>(runJob: (allowsCopy: boolean) => Promise<T>): Promis
 export function createVideoRenderer(services: SpliceServices): VideoRenderer {
   const { fileStorage, engineClient } = services;
   const trackBuilder = new TrackBuilder(services);
+  const publishSmoothSpans = createSmoothSpanPublisher(engineClient);
   const audioCache = new TrackCache(fileStorage, 'audio');
   // Jobs run one at a time, because one may delete a cached file that another is reading.
   const enqueueJob = createSerialQueue();
@@ -184,7 +186,12 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
         if ((await fileStorage.getFreeByteCount()) < RESERVED_BYTE_COUNT) return;
         const request = { ...(await planEdit(edit, signal)), signal, onProgress: ignoreProgress };
         await runWithFallback((allowsCopy) =>
-          trackBuilder.buildTrack({ ...request, allowsCopy, isBackground: true }),
+          trackBuilder.buildTrack({
+            ...request,
+            allowsCopy,
+            isBackground: true,
+            onSmoothSpans: (spans) => publishSmoothSpans(request.plan.video, spans),
+          }),
         );
       }),
     clearCache: () =>

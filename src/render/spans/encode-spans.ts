@@ -2,7 +2,7 @@ import { type FileTable, FULL_HD_SIZE, TIMESTAMP_TOLERANCE_MS } from '@/pipeline
 import { hasErrorCode, RenderError } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
 import { runTasks } from '@/pipeline/run-tasks';
-import type { SpanJob } from '@/pipeline/spans';
+import { getLastSourceTimeMs, type SpanJob } from '@/pipeline/spans';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { groupByKey } from '@/utils/collections';
@@ -29,6 +29,8 @@ export interface SpanTask {
 export interface EncodeContext extends RequestContext {
   files: FileTable;
   isBackground: boolean;
+  /** Receives the cached files by key, at the start and after each span. */
+  onSpansCached(paths: ReadonlyMap<string, string>): void;
 }
 
 function getFirstSourceMs({ job: { frames } }: SpanTask): number {
@@ -36,7 +38,7 @@ function getFirstSourceMs({ job: { frames } }: SpanTask): number {
 }
 
 function getLastSourceMs({ job: { frames } }: SpanTask): number {
-  return frames[frames.length - 1].sourceTimeMs;
+  return getLastSourceTimeMs(frames);
 }
 
 function estimateByteCount(tasks: readonly SpanTask[]): number {
@@ -100,6 +102,7 @@ export async function encodeSpans(
   const keys = new Set(allTasks.map(({ key }) => key));
   const paths = new Map([...(await listCachedSpans(fileStorage))].filter(([key]) => keys.has(key)));
   const tasks = allTasks.filter(({ key }) => !paths.has(key));
+  context.onSpansCached(paths);
   if (tasks.length === 0) return paths;
   await checkSources(fileStorage, tasks, context);
   await evictSpans(fileStorage, keys, estimateByteCount(tasks));
@@ -140,6 +143,7 @@ export async function encodeSpans(
       throw new RenderError(error.code, `After ${timeMs} ms: ${error.message}`, error.file, timeMs);
     });
     paths.set(key, path);
+    context.onSpansCached(paths);
     onProgress(1);
   }
 

@@ -5,6 +5,7 @@
  */
 import { type SegmentTiming, TIMESTAMP_TOLERANCE_MS, type VideoSegment } from '@/pipeline/plan';
 import { getFrameIndex, getFrameTimeMs, getSourceTimeMs } from '@/pipeline/scene';
+import type { SpanFrame } from '@/pipeline/spans';
 
 import type { SourceFrame } from './source-frames';
 
@@ -18,6 +19,7 @@ export interface OutputFrame {
   /** Output time. The frame lasts until the next one. */
   timeMs: number;
   source: SourceFrame;
+  interpolation?: SpanFrame['interpolation'];
 }
 
 /** `sources` is never empty, here and below. */

@@ -1,10 +1,10 @@
 import type { VideoPlan, VideoSegment } from '@/pipeline/plan';
 import { evaluateDrawing, getDrawingTimeMs, needsDrawing } from '@/pipeline/scene';
 
+import { listInterpolatedFrames } from './interpolated-frames';
 import {
   hasCopyableFrameRate,
   listAllFrames,
-  listGridFrames,
   listResampledFrames,
   needsInterpolation,
   type OutputFrame,
@@ -163,6 +163,6 @@ export function listSegmentSpans(
   const spans = segmentReason ? [] : listSplicedSpans(plan, segment, sources);
   if (spans.some(({ reason }) => reason === null)) return spans;
   const reason = segmentReason ?? spans.at(0)?.reason ?? 'reference';
-  const listFrames = reason === 'interpolation' ? listGridFrames : listResampledFrames;
+  const listFrames = reason === 'interpolation' ? listInterpolatedFrames : listResampledFrames;
   return divideFrames(segment, listFrames(segment, sources), () => reason);
 }

@@ -56,6 +56,7 @@ export function createSpanJob(
   const frames = span.frames.map((frame) => ({
     timeMs: getDrawingTimeMs(segment, frame.timeMs),
     sourceTimeMs: frame.source.timeMs,
+    interpolation: frame.interpolation,
   }));
   // The first frame's duration depends on the trim and on the previous segment.
   const timesMs = frames.slice(1).map(({ timeMs }) => timeMs);
@@ -105,7 +106,9 @@ export function hashSpanJob(job: SpanJob, path: string): string {
       version: RENDERER_VERSION,
       encoder: hashTree(encoder),
       fileId: path,
-      frames: frames.map(({ timeMs, ...source }) => Object.values(source).map(roundToMicroseconds)),
+      frames: frames.map(({ timeMs, interpolation, ...source }) =>
+        Object.values({ ...source, ...interpolation }).map(roundToMicroseconds),
+      ),
       overlays: overlays.map((overlay) => [
         hashOverlayContent(overlay),
         frames.findIndex(({ timeMs }) => isOverlayVisible(overlay, timeMs)),

@@ -42,6 +42,8 @@ export interface TrackRequest extends RequestContext {
   allowsCopy: boolean;
   isBackground: boolean;
   target?: VideoTarget;
+  /** Has the spans with computed frames encoded first, and receives those that are cached so far. */
+  onSmoothSpans?(spans: VideoTrack['spans']): void;
 }
 
 function createDecoderConfig(
@@ -163,7 +165,10 @@ export class TrackBuilder {
     const yieldIfDue = createYieldPoint(request.signal);
     const tasks = new Map<string, SpanTask>();
     const keys = new Map<Span, string>();
-    for (const span of spanPlan.spans) {
+    const smoothSpans = request.onSmoothSpans
+      ? spanPlan.spans.filter(({ reason }) => reason === 'interpolation')
+      : [];
+    for (const span of new Set([...smoothSpans, ...spanPlan.spans])) {
       if (span.reason === null) continue;
       await yieldIfDue();
       const path = files[span.segment.fileId];
@@ -174,7 +179,17 @@ export class TrackBuilder {
       tasks.set(key, { key, job, source });
     }
 
-    const paths = await encodeSpans(this.services, [...tasks.values()], { ...request, files });
+    const paths = await encodeSpans(this.services, [...tasks.values()], {
+      ...request,
+      files,
+      onSpansCached: (cachedPaths) =>
+        request.onSmoothSpans?.(
+          smoothSpans.flatMap((span) => {
+            const path = cachedPaths.get(keys.get(span) ?? '');
+            return path === undefined ? [] : { ...span, path };
+          }),
+        ),
+    });
     const spans = spanPlan.spans.map((span) => ({
       ...span,
       path: paths.get(keys.get(span) ?? '') ?? files[span.segment.fileId],
