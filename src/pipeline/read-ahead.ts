@@ -43,12 +43,13 @@ export function addReadAhead(readRange: RangeReader, byteCount: number): RangeRe
   }
 
   function requestBlocksAhead(): void {
+    const maxPendingCount = Math.max(1, Math.floor(MAX_QUEUE_DELAY_MS / blockDurationMs));
+    // An unused block costs most on a slow link, so fewer are kept ready there.
     const aheadByteCount = Math.min(
       READ_AHEAD_FRACTION * (sequence.end - sequence.start),
-      MAX_AHEAD_BLOCK_COUNT * BLOCK_BYTE_COUNT,
+      Math.min(2 * maxPendingCount - 1, MAX_AHEAD_BLOCK_COUNT) * BLOCK_BYTE_COUNT,
     );
-    const lastStart = Math.min(sequence.end + aheadByteCount - BLOCK_BYTE_COUNT / 2, byteCount - 1);
-    const maxPendingCount = Math.max(1, Math.floor(MAX_QUEUE_DELAY_MS / blockDurationMs));
+    const lastStart = Math.min(sequence.end + aheadByteCount - BLOCK_BYTE_COUNT, byteCount - 1);
     let start = blocks.at(-1)?.end ?? sequence.end;
     for (; start <= lastStart && pendingCount < maxPendingCount; start += BLOCK_BYTE_COUNT) {
       requestBlock(start, Math.min(start + BLOCK_BYTE_COUNT, byteCount));

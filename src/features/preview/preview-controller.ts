@@ -41,7 +41,8 @@ export function createPreviewController(
   let loadController: AbortController | undefined;
   let lastProbe: Promise<unknown> | undefined;
   let revokeFiles: (() => void) | undefined;
-  let pendingSeekCount = 0;
+  /** The latest seek, until the engine has drawn it. */
+  let pendingSeek: { timeMs: number } | null = null;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   /** `playhead` is set asynchronously on a phone, so it is read only while it moves by itself. */
@@ -88,15 +89,15 @@ export function createPreviewController(
 
   /** Follows any edit from the same event, so that the engine never shows the old one at `timeMs`. */
   async function seekEngine(timeMs: number): Promise<void> {
-    pendingSeekCount++;
+    const seek = (pendingSeek = { timeMs });
     try {
       // React reports that edit in a microtask that is already queued.
       await Promise.resolve();
       await Promise.allSettled([lastProbe]);
-      if (!isEngineRunning(stateStore.getState())) return;
-      await engineClient.sendRequest('seekPreview', { timeMs });
+      if (seek !== pendingSeek || !isEngineRunning(stateStore.getState())) return;
+      await engineClient.sendRequest('seekPreview', seek);
     } finally {
-      pendingSeekCount--;
+      if (seek === pendingSeek) pendingSeek = null;
     }
   }
 
@@ -122,7 +123,7 @@ export function createPreviewController(
       dispatchEvent({ type: 'engineReady' });
     } else if (event.type === 'playback') {
       // A report that was in flight at a seek would undo it.
-      if (pendingSeekCount === 0) dispatchEvent({ ...event, type: 'playbackReported' });
+      if (!pendingSeek) dispatchEvent({ ...event, type: 'playbackReported' });
     } else if (!isCancellationError(event.error)) {
       const type = event.type === 'disconnected' ? 'engineDisconnected' : 'previewFailed';
       dispatchEvent({ type, error: event.error });
