@@ -10,9 +10,13 @@ async function downloadFile(
   shouldFail: boolean,
 ): Promise<void> {
   if (shouldFail) throw new Error(`Simulated failure for path ${path}`);
-  const href = await fileStorage.resolveUri(path);
-  if (href === null) throw new Error(`${path} does not exist`);
+  const uri = await fileStorage.resolveUri(path);
+  if (uri === null) throw new Error(`${path} does not exist`);
+  // The app may delete the file once this resolves, so the download gets a copy in memory.
+  const bytes = await (await fetch(uri)).arrayBuffer();
+  const href = URL.createObjectURL(new Blob([bytes], { type: 'video/mp4' }));
   Object.assign(document.createElement('a'), { href, download: getFileName(path) }).click();
+  URL.revokeObjectURL(href);
 }
 
 /** Saving downloads the file. */

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { RenderError } from '@/pipeline/render-error';
+import { renderWithinLimit } from '@/render/smaller-copy';
 
 import { openInChromium } from './chromium';
 import { startNodeRenderer } from './node-renderer';
@@ -36,6 +37,10 @@ function checkOutputPath(outputPath: string, inputPath: string, input: RenderInp
   }
 }
 
+function printProgress(fraction: number): void {
+  if (process.stderr.isTTY) process.stderr.write(`${Math.round(fraction * 100)}%  \r`);
+}
+
 async function renderFile(inputPath: string, outputPath: string): Promise<void> {
   const input = parseRenderInput(JSON.parse(new TextDecoder().decode(fs.readFileSync(inputPath))));
   checkOutputPath(outputPath, inputPath, input);
@@ -43,13 +48,16 @@ async function renderFile(inputPath: string, outputPath: string): Promise<void> 
   try {
     const edit = await loadEdit(renderer, input, path.dirname(inputPath), console.warn);
     const startMs = performance.now();
-    const { outputUri, videoMode, audioMode, encodedFrameCount } =
-      await renderer.videoRenderer.render(
-        edit,
-        (fraction) =>
-          process.stderr.isTTY && process.stderr.write(`${Math.round(fraction * 100)}%\r`),
-        new AbortController().signal,
-      );
+    const { signal } = new AbortController();
+    const result = await renderer.videoRenderer.render(edit, printProgress, signal);
+    const copy = await renderWithinLimit(renderer, {
+      videoUri: result.outputUri,
+      maxByteCount: input.maxByteCount ?? Infinity,
+      onProgress: printProgress,
+      signal,
+    });
+    const { outputUri, videoMode, encodedFrameCount } = copy ?? result;
+    const audioMode = copy?.audioMode === 'transcode' ? copy.audioMode : result.audioMode;
     const elapsedMs = Math.round(performance.now() - startMs);
     publishOutput(path.join(renderer.rootDirectory, outputUri), outputPath);
     console.log(JSON.stringify({ videoMode, audioMode, encodedFrameCount, elapsedMs }));

@@ -27,6 +27,7 @@ import { checkOverlay, requireAsset } from './check-overlay';
 z.config(z.locales.en());
 
 const inputSchema = z.strictObject({
+  maxByteCount: z.optional(z.int().check(z.positive())),
   project: z.optional(z.strictObject(z.partial(ROW_SCHEMAS.projects).shape)),
   segments: z
     .array(z.strictObject({ ...z.partial(ROW_SCHEMAS.segments).shape, fileUri: z.string() }))

@@ -178,6 +178,51 @@ test('takes a double tap on Save, a row’s menu and Delete as one action each',
   await expectAccessible(page);
 });
 
+test('saves a smaller copy beside full quality, also of a post without its clips', async ({
+  page,
+}) => {
+  // Constant bitrate pads the 2 s to 12 MB.
+  const sourcePath = generateSegment({
+    seconds: 2,
+    color: 'red',
+    outputArgs: [
+      ...['-b:v', '-minrate', '-maxrate'].flatMap((name) => [name, '48M']),
+      '-bufsize',
+      '2M',
+      '-nal-hrd',
+      'cbr',
+    ],
+  });
+  const projectId = await seedProject(page, { name: 'Beach', segments: [{ sourcePath }] });
+  async function downloadAtSize(name, testId) {
+    await getControl(page, 'smaller-copy-button').click();
+    await expect(page.getByRole('radio', { name: /^Email/ })).toContainText('already fits');
+    await page.getByRole('radio', { name }).click();
+    const videoPath = await downloadVideo(page, testId);
+    expect(path.basename(videoPath)).toBe('Beach.mp4');
+    expect(readFrameIndex(decodeFrames(videoPath).at(-1))).toBe(59);
+    return readFileSync(videoPath).length;
+  }
+
+  await page.goto(`/export?projectId=${projectId}`);
+  expect(await downloadAtSize(/^Small/)).toBeLessThanOrEqual(10_000_000);
+  await getControl(page, 'done-button').click();
+  await expect(getControl(page, 'finished-card')).toContainText('Saved to library (smaller copy)');
+  await getControl(page, 'finished-card').click();
+  const fullByteCount = readFileSync(await downloadVideo(page)).length;
+  expect(fullByteCount).toBeGreaterThan(10_000_000);
+  expect(await downloadAtSize(/^Email/, 'share-button')).toBe(fullByteCount);
+
+  for (const name of ['post', 'about', 'storage', 'delete-clips', 'confirm']) {
+    await getControl(page, `${name}-button`).click();
+  }
+  await expect(getControl(page, 'delete-clips-button')).toHaveCount(0);
+  await page.goto('/');
+  await getControl(page, 'post-tile').click();
+  expect((await listStoredFiles(page)).filter((name) => name.endsWith('.mp4'))).toHaveLength(1);
+  expect(await downloadAtSize(/^Small/, 'share-button')).toBeLessThanOrEqual(10_000_000);
+});
+
 test('blocks the export under 200 MB of free space', async ({ page }) => {
   await openExport(page, { freeSpaceMb: '199' });
   await expect(page.getByText('needs at least 200 MB of free space')).toBeVisible();

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, statSync, writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
@@ -34,6 +34,19 @@ test('renders paths relative to the input, and prints the modes last', () => {
   expect(decodeFrames(outputPath).map(readFrameIndex)).toEqual(
     Array.from({ length: 30 }, (_, index) => 45 + (index >> 1)),
   );
+});
+
+test('keeps the output within maxByteCount', () => {
+  const fileUri = generateSegment({
+    seconds: 1,
+    video: 'testsrc2=s=144x256:r=30',
+    outputArgs: ['-qp', '1'],
+  });
+  const maxByteCount = Math.round(statSync(fileUri).size / 2);
+  const { stdout, outputPath } = runRenderCommand({ maxByteCount, segments: [{ fileUri }] });
+  expect(stdout).toContain('"videoMode":"transcode","audioMode":"copy","encodedFrameCount":30');
+  expect(statSync(outputPath).size).toBeLessThanOrEqual(maxByteCount);
+  expect(decodeFrames(outputPath)).toHaveLength(30);
 });
 
 for (const [segment, expectedMessage] of [

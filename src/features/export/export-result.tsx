@@ -21,6 +21,7 @@ import { SaveToLibraryButton } from './save-to-library-button';
 import { isVideoSaved } from './saved-state';
 import { ShareButton } from './share-button';
 import { SizePill } from './size-pill';
+import { SizeSheet } from './size-sheet';
 import { useSizeChoice } from './use-size-choice';
 
 interface ExportResultProps {
@@ -44,12 +45,13 @@ export function ExportResult({
   const { video } = sizeChoice;
   const sourcePath = getSourcePath(video);
   const [isPaused, setIsPaused] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'menu' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'size' | 'menu' | null>(null);
   const [sharedPath, setSharedPath] = useState<string | null>(null);
   const isSaved = useRecords((records) => isVideoSaved(records, video));
   const isDelivered = isSaved || sharedPath === sourcePath || (isPosted && !video.copy);
   const closeSheet = (): void => setOpenSheet(null);
   const sheets = {
+    size: <SizeSheet choice={sizeChoice} onClose={closeSheet} />,
     menu: <ProjectMenu project={project} onConfirmDelete={onDone} onClose={closeSheet} />,
   };
 
@@ -80,6 +82,7 @@ export function ExportResult({
             path={sourcePath}
             durationMs={getVideoDurationMs(project)}
             size={sizeChoice.size}
+            onPress={() => setOpenSheet('size')}
           />
           <IconButton
             icon={Ellipsis}

@@ -15,7 +15,7 @@ interface SizePillProps {
   path: string;
   durationMs: number;
   size: VideoSize;
-  onPress?(): void;
+  onPress(): void;
 }
 
 /** Shows the chosen size, and the length, resolution and byte count of the file at `path`. */

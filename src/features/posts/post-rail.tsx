@@ -1,4 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { hasSegments } from '@/domain/project-selectors';
 import type { Post, Project } from '@/domain/records';
 import { SaveToLibraryButton } from '@/features/export/save-to-library-button';
 import { ShareButton } from '@/features/export/share-button';
-import { type SizeChoice } from '@/features/export/use-size-choice';
+import { SIZE_LABELS, type SizeChoice } from '@/features/export/use-size-choice';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
 import { obtainEditableProjectId } from '@/store/project-actions';
@@ -21,6 +22,7 @@ interface PostRailProps {
   post: Post;
   project: Project;
   sizeChoice: SizeChoice;
+  onOpenSizeSheet(): void;
   /** Undefined if the post's edit is gone. */
   onExportAgain?(): void;
 }
@@ -29,7 +31,8 @@ interface PostRailProps {
 export function PostRail({
   post,
   project,
-  sizeChoice: { video },
+  sizeChoice: { size, video },
+  onOpenSizeSheet,
   onExportAgain,
 }: PostRailProps): ReactElement {
   const { haptics, createId } = useServices();
@@ -49,6 +52,14 @@ export function PostRail({
           }
         />
       )}
+      <IconButton
+        icon={Minimize2}
+        label={`Size: ${SIZE_LABELS[size]}`}
+        caption={size === 'full' ? 'Size' : SIZE_LABELS[size]}
+        variant="video"
+        testID="smaller-copy-button"
+        onPress={onOpenSizeSheet}
+      />
       <SaveToLibraryButton video={video} variant="rail" onExportAgain={onExportAgain} />
       <ShareButton video={video} variant="rail" />
       <IconButton

@@ -8,6 +8,7 @@ import { findProject, hasSegments } from '@/domain/project-selectors';
 import type { Post, Project } from '@/domain/records';
 import { MissingVideoState } from '@/features/export/export-failure';
 import { getSourcePath } from '@/features/export/outgoing-video';
+import { SizeSheet } from '@/features/export/size-sheet';
 import { useSizeChoice } from '@/features/export/use-size-choice';
 import { DeleteDialog } from '@/features/projects/delete-dialog';
 import { RenameDialog } from '@/features/projects/rename-dialog';
@@ -30,7 +31,9 @@ function PostViewer({ post, project }: { post: Post; project: Project }): ReactE
     : undefined;
 
   return (
-    <Screen isAlwaysDark>
+    <Screen
+      isAlwaysDark
+      sheet={modal === 'size' && <SizeSheet choice={sizeChoice} onClose={closeModal} />}>
       <PostHeader
         post={post}
         name={project.name}
@@ -48,6 +51,7 @@ function PostViewer({ post, project }: { post: Post; project: Project }): ReactE
             post={post}
             project={project}
             sizeChoice={sizeChoice}
+            onOpenSizeSheet={() => setModal('size')}
             onExportAgain={exportAgain}
           />
         </PostPlayer>

@@ -1,6 +1,7 @@
+import type { Project } from '@/domain/records';
 import { deleteExpiredSpans } from '@/render/spans/span-cache';
 import { emptyDirectory, tryDeleteFile } from '@/services/file-operations';
-import { DIRECTORIES } from '@/services/file-paths';
+import { DIRECTORIES, getFileName, parseVideoDate } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { readProtectedPaths } from '@/store/backups';
@@ -39,10 +40,16 @@ function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): 
   return paths.filter((path) => !referencedPaths.has(path));
 }
 
+/** Returns the end of the second that the newest output's filename holds; 0 without one. */
+function findLastExportMs(projects: readonly Project[]): number {
+  const fileNames = projects.map(({ outputUri }) => getFileName(outputUri ?? ''));
+  const date = parseVideoDate(fileNames.sort().at(-1) ?? '');
+  return date ? date.getTime() + 999 : 0;
+}
+
 export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {
   await emptyDirectory(fileStorage, DIRECTORIES.temporary);
   await emptyDirectory(fileStorage, DIRECTORIES.outgoing);
-  await deleteExpiredSpans(fileStorage);
   await fileStorage.clearCache();
 }
 
@@ -61,6 +68,7 @@ export async function deleteUnreferencedFiles(
   }
 
   const { projects, posts } = store.getState();
+  await deleteExpiredSpans(fileStorage, findLastExportMs(projects));
   const segmentCount = projects.reduce((count, { edit }) => count + edit.segments.length, 0);
   const isDeferred = 2 * (segmentCount + posts.length) > MAX_BLOCKING_FILE_COUNT;
   const candidatePaths = isDeferred

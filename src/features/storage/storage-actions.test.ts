@@ -59,6 +59,18 @@ it('stores each video once through export, post, edit, export, post, undo and ex
   expect((await countStoredBytes()) / neededByteCount).toBeLessThan(1.01);
 });
 
+it('keeps at a restart only the spans that are newer than the last export', async () => {
+  const [exportedPath, pendingPath] = [-5000, 5000].map(
+    (offsetMs) => `spans/${Date.now() + offsetMs}-key.mp4`,
+  );
+  for (const path of [exportedPath, pendingPath])
+    services.fileStorage.files.set(path, new Uint8Array(50));
+  store = await openRecordStore(services);
+
+  expect(await services.fileStorage.listFiles('spans')).toEqual([pendingPath]);
+  expect((await measureUsage()).cacheByteCount).toBe(50);
+});
+
 it('frees what it reports for the clips of a post, and keeps the video across a restart', async () => {
   await createPost(services, store, PROJECT_ID);
   const { totalByteCount, projects } = await measureUsage();

@@ -12,6 +12,8 @@ import { collectReferencedPaths } from '@/store/file-references';
 import type { RecordStore } from '@/store/record-store';
 import { groupByKey } from '@/utils/collections';
 
+const CACHE_DIRECTORIES = [DIRECTORIES.temporary, DIRECTORIES.spans, DIRECTORIES.outgoing];
+
 export interface ProjectUsage {
   project: Project;
   post: Post | undefined;
@@ -100,12 +102,10 @@ export async function measureStorage(
     projects: removeStaleOutputs(records.projects),
   });
 
-  const allPaths = new Set([
-    ...references,
-    ...keptPaths,
-    ...(await fileStorage.listFiles(DIRECTORIES.temporary)),
-    ...(await fileStorage.listFiles(DIRECTORIES.outgoing)),
-  ]);
+  const cacheListings = await Promise.all(
+    CACHE_DIRECTORIES.map((directory) => fileStorage.listFiles(directory)),
+  );
+  const allPaths = new Set([...references, ...keptPaths, ...cacheListings.flat()]);
   const byteCounts = await readByteCounts(fileStorage, allPaths);
   const sumByteCounts = (paths: Iterable<string>): number =>
     [...paths].reduce((sum, path) => sum + (byteCounts.get(path) ?? 0), 0);

@@ -19,11 +19,18 @@ function parseSpanPath(path: string): { createdAtMs: number; key: string } {
   return { createdAtMs: Number(createdAtText), key };
 }
 
-/** Deletes spans that are more than a day old, so that those of deleted clips do not stay. */
-export async function deleteExpiredSpans(fileStorage: FileStorage): Promise<void> {
+/**
+ * Deletes the spans up to `lastExportMs`, which a finished video holds a second time, and those that
+ * are more than a day old, so that the spans of deleted clips do not stay.
+ */
+export async function deleteExpiredSpans(
+  fileStorage: FileStorage,
+  lastExportMs = 0,
+): Promise<void> {
   for (const path of await fileStorage.listFiles(DIRECTORIES.spans)) {
-    const ageMs = Date.now() - parseSpanPath(path).createdAtMs;
-    if (Math.abs(ageMs) > millisecondsInDay) await tryDeleteFile(fileStorage, path);
+    const { createdAtMs } = parseSpanPath(path);
+    const isOld = Math.abs(Date.now() - createdAtMs) > millisecondsInDay;
+    if (isOld || createdAtMs <= lastExportMs) await tryDeleteFile(fileStorage, path);
   }
 }
 

@@ -23,6 +23,7 @@ import { CONCURRENT_READ_COUNT, readInput, requireVideoTrack } from '../media-in
 import { createYieldPoint, type YieldPoint } from '../yield-point';
 import { encodeSpans, type SpanTask } from './encode-spans';
 import { listSpliceCandidates, listTrackCandidates } from './encoder-candidates';
+import { mergeSpans } from './merge-spans';
 import { planSpans, readPlanFrames, type SpanPlan } from './plan-spans';
 import type { Span } from './segment-spans';
 import { createSpanJob, getDefaultBitrate, hashSpanJob } from './span-jobs';
@@ -73,7 +74,8 @@ export class TrackBuilder {
     const { plan, sources, signal } = request;
     const yieldIfDue = createYieldPoint(signal);
     const frameLists = await readPlanFrames(this.services.fileStorage, plan, sources, yieldIfDue);
-    const spanPlan = planSpans(plan, sources, frameLists, request.allowsCopy);
+    const shortSpanPlan = planSpans(plan, sources, frameLists, request.allowsCopy);
+    const spanPlan = request.target ? mergeSpans(shortSpanPlan) : shortSpanPlan;
     const { baseSource, spans } = spanPlan;
     if (baseSource && spans.every(({ reason }) => reason === null)) {
       const storedSpans = spans.map((span) => ({ ...span, path: plan.files[span.segment.fileId] }));

@@ -1,0 +1,129 @@
+import { EncodedPacketSink } from 'mediabunny';
+
+import { createSegment, EMPTY_EDIT } from '@/domain/record-factories';
+import { RenderError } from '@/pipeline/render-error';
+import { hasFile, tryDeleteFile } from '@/services/file-operations';
+import { DIRECTORIES, getFileName } from '@/services/file-paths';
+import type { RenderResult, VideoRenderer } from '@/services/renderer';
+import type { FileStorage } from '@/services/storage';
+
+import { readInput, requireVideoTrack } from './media-input';
+import { probeVideo } from './probe';
+import { type Attempt, getNextTarget } from './size-search';
+
+/** An attempt takes this fraction of the remaining progress, because another can follow it. */
+const ATTEMPT_PROGRESS_FRACTION = 0.75;
+
+interface CopyServices {
+  fileStorage: FileStorage;
+  videoRenderer: VideoRenderer;
+}
+
+interface CopyRequest {
+  /** A finished video. */
+  videoUri: string;
+  maxByteCount: number;
+  onProgress(fraction: number): void;
+  signal: AbortSignal;
+}
+
+async function requireByteCount(fileStorage: FileStorage, path: string): Promise<number> {
+  const byteCount = await fileStorage.getByteCount(path);
+  if (byteCount === null) throw new RenderError('fileMissing', `${path} does not exist`, path);
+  return byteCount;
+}
+
+/** Returns the bytes of the file's video track, and those that `maxByteCount` leaves for it. */
+async function measureVideoTrack(
+  fileStorage: FileStorage,
+  path: string,
+  maxByteCount: number,
+): Promise<{ trackByteCount: number; budgetByteCount: number }> {
+  const byteCount = await requireByteCount(fileStorage, path);
+  let trackByteCount = 0;
+  await readInput(fileStorage, path, async (input) => {
+    const sink = new EncodedPacketSink(await requireVideoTrack(input, path));
+    for await (const packet of sink.packets(undefined, undefined, { metadataOnly: true })) {
+      trackByteCount += packet.byteLength;
+    }
+  });
+  const overheadByteCount = byteCount - trackByteCount;
+  if (maxByteCount <= overheadByteCount) {
+    throw new RangeError(
+      `maxByteCount (${maxByteCount}) must exceed the size of the audio and container (${overheadByteCount})`,
+    );
+  }
+  return { trackByteCount, budgetByteCount: maxByteCount - overheadByteCount };
+}
+
+/**
+ * Encodes the picture of a video again, until the file has at most `maxByteCount` bytes. Its audio
+ * is copied. Resolves with the largest attempt that fits, or with null if the video itself does.
+ */
+export async function renderWithinLimit(
+  { fileStorage, videoRenderer }: CopyServices,
+  { videoUri, maxByteCount, onProgress, signal }: CopyRequest,
+): Promise<RenderResult | null> {
+  if ((await requireByteCount(fileStorage, videoUri)) <= maxByteCount) return null;
+  const source = await probeVideo(fileStorage, videoUri);
+  const segment = createSegment({
+    id: videoUri,
+    fileUri: videoUri,
+    sourceDurationMs: source.durationMs,
+    interpolation: false,
+  });
+  const edit = { ...EMPTY_EDIT, segments: [segment] };
+  const { budgetByteCount } = await measureVideoTrack(fileStorage, videoUri, maxByteCount);
+  const budgetBitrate = (8 * budgetByteCount) / (source.durationMs / 1000);
+
+  const attempts: (Attempt & { result: RenderResult })[] = [];
+  const discardedPaths = new Set<string>();
+  try {
+    let target = getNextTarget(source, budgetBitrate, attempts);
+    while (target) {
+      const remainingFraction = (1 - ATTEMPT_PROGRESS_FRACTION) ** attempts.length;
+      const reportProgress = (fraction: number): void =>
+        onProgress(1 - remainingFraction * (1 - ATTEMPT_PROGRESS_FRACTION * fraction));
+      const result = await videoRenderer.render(edit, reportProgress, signal, target);
+      discardedPaths.add(result.outputUri);
+      const track = await measureVideoTrack(fileStorage, result.outputUri, maxByteCount);
+      attempts.push({ target, result, fillFraction: track.trackByteCount / track.budgetByteCount });
+      target = getNextTarget(source, budgetBitrate, attempts);
+    }
+
+    const best = attempts
+      .filter(({ fillFraction }) => fillFraction <= 1)
+      .sort((first, second) => second.fillFraction - first.fillFraction)
+      .at(0);
+    if (!best)
+      throw new RangeError(
+        `maxByteCount (${maxByteCount}) is below the smallest encoding of the video`,
+      );
+    discardedPaths.delete(best.result.outputUri);
+    onProgress(1);
+    return best.result;
+  } finally {
+    for (const path of discardedPaths) await tryDeleteFile(fileStorage, path);
+  }
+}
+
+/** Returns the path of a cached copy within `maxByteCount`; `videoUri` itself if that fits. */
+export async function obtainSmallerCopy(
+  services: CopyServices,
+  request: CopyRequest,
+): Promise<string> {
+  const { fileStorage } = services;
+  const { videoUri, maxByteCount } = request;
+  const copyPath = `${DIRECTORIES.temporary}/${maxByteCount}-${getFileName(videoUri)}`;
+  if (await hasFile(fileStorage, copyPath)) return copyPath;
+
+  const earlierSpanPaths = new Set(await fileStorage.listFiles(DIRECTORIES.spans));
+  const result = await renderWithinLimit(services, request);
+  if (!result) return videoUri;
+  await fileStorage.moveFile(result.outputUri, copyPath);
+  // No edit can reuse the spans of a copy.
+  for (const path of await fileStorage.listFiles(DIRECTORIES.spans)) {
+    if (!earlierSpanPaths.has(path)) await tryDeleteFile(fileStorage, path);
+  }
+  return copyPath;
+}
