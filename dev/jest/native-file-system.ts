@@ -1,5 +1,6 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
+/** With no free bytes, nothing can be created. A move within existing directories still works. */
 export const nativeDisk = { freeByteCount: 64 * 2 ** 30 };
 
 // jest-expo uses expo-file-system's own in-memory native module, but replaces the whole legacy API
@@ -35,6 +36,22 @@ export function listNativeFiles(directory) {
 
 export function emptyNativeDirectory(directory) {
   directory.list().forEach((entry) => entry.delete());
+}
+
+/** Gives the document directory a new URI, as an app update does on iOS. */
+export async function moveDocumentDirectory() {
+  const uri = Paths.document.uri.replace(/\/$/, '-moved/');
+  new Directory(uri).create({ intermediates: true });
+  for (const entry of Paths.document.list()) await entry.move(new Directory(uri));
+  jest.spyOn(Paths, 'document', 'get').mockImplementation(() => new Directory(uri));
+}
+
+for (const { prototype } of [File, Directory]) {
+  const { create } = prototype;
+  prototype.create = function (options) {
+    if (nativeDisk.freeByteCount === 0 && !this.exists) throw new Error('No space left on device');
+    create.call(this, options);
+  };
 }
 
 // On a phone, a write past the end leaves a gap of zeros. The package's mock appends instead.

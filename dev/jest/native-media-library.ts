@@ -8,7 +8,7 @@ export function resetNativeLibrary(state = {}) {
   Object.assign(
     nativeLibrary,
     { needsPermission: true, status: 'undetermined', remainingPromptCount: 1, answers: [] },
-    { canAskAgain: true, promptCount: 0, savedUris: [] },
+    { canAskAgain: true, promptCount: 0, savedUris: [], readFile: jest.fn() },
     state,
   );
 }
@@ -36,6 +36,7 @@ async function requestPermissionsAsync(isWriteOnly) {
 async function saveToLibraryAsync(uri) {
   if (!(await getPermissionsAsync(true)).granted) throw new Error('Missing write permission');
   if (!/^file:\/\/.+\.\w+$/.test(uri)) throw new Error(`${uri} lacks a scheme or an extension`);
+  await nativeLibrary.readFile(uri);
   nativeLibrary.savedUris.push(uri);
 }
 
