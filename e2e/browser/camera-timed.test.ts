@@ -166,7 +166,6 @@ test('films to a song at slow and fast speed, within 50 ms of the beat', async (
         .filter(({ timeMs }) => Math.abs(timeMs - beatMs) < 350)
         .map(({ timeMs, clockMs }) => timeMs - clockMs),
     );
-    console.log(pictureDelayMs, soundDelayMs, readings.length);
     expect(Math.abs(pictureDelayMs - soundDelayMs)).toBeLessThan(50);
   }
   expect(measurePeak(sliceSamples(samples, 700, 1300))).toBeLessThan(0.005);

@@ -19,7 +19,8 @@ const TINT_STRENGTH = 0.4;
 const TONAL_BLEND_MODES: readonly string[] = ['saturation', 'color-burn', 'color-dodge'];
 
 type FilterProps = Pick<EffectSelection, 'colorFilterId'>;
-type LiveEffectsProps = FilterProps & Pick<Segment, 'blur' | 'vignette'>;
+type LiveEffectsProps = FilterProps &
+  Pick<Segment, 'blur' | 'vignette'> & { isLabelHidden?: boolean };
 
 /** Blends a colour filter with the earlier children of its parent. */
 export function FilterLayers({ colorFilterId }: FilterProps): ReactElement[] {
@@ -74,14 +75,19 @@ function Vignette(): ReactElement {
 }
 
 /** Android's preview is a SurfaceView, whose pixels blend modes and blur cannot read. */
-function ApproximateEffects({ colorFilterId, blur, vignette }: LiveEffectsProps): ReactElement {
+function ApproximateEffects({
+  colorFilterId,
+  blur,
+  vignette,
+  isLabelHidden,
+}: LiveEffectsProps): ReactElement {
   const names = [findAsset('filter', colorFilterId)?.name, blur && 'Blur'].filter(Boolean);
   return (
     <>
       {blur && <View testID="blur-tint" style={[styles.layer, styles.blurTint]} />}
       <FilterTints colorFilterId={colorFilterId} />
       {vignette && <Vignette />}
-      {names.length > 0 && (
+      {names.length > 0 && !isLabelHidden && (
         <View style={styles.label}>
           <AppText variant="footnote" isBold>
             {names.join(' + ')}

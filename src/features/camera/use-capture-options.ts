@@ -98,10 +98,10 @@ export function useCaptureOptions(project: Project, retakeSegment?: Segment): Ca
     ...getInitialOptions(edit),
     isTorchOn: false,
   }));
-  const [changedPresets, setChangedPresets] = useState<Record<string, Partial<CaptureOptions>>>({});
+  const [changedPresets, setChangedPresets] = useState<Map<Segment, Partial<CaptureOptions>>>();
 
   const preset =
-    retakeSegment && (changedPresets[retakeSegment.id] ?? getRetakePreset(retakeSegment));
+    retakeSegment && (changedPresets?.get(retakeSegment) ?? getRetakePreset(retakeSegment));
   const options: CaptureOptions = {
     ...sessionOptions,
     ...settings,
@@ -134,7 +134,7 @@ export function useCaptureOptions(project: Project, retakeSegment?: Segment): Ca
       if (!retakeSegment || !preset) return saveChanges(changes);
       const selectChanges = (isPreset: boolean): Partial<CaptureOptions> =>
         Object.fromEntries(Object.entries(changes).filter(([key]) => key in preset === isPreset));
-      setChangedPresets({ [retakeSegment.id]: { ...preset, ...selectChanges(true) } });
+      setChangedPresets(new Map([[retakeSegment, { ...preset, ...selectChanges(true) }]]));
       saveChanges(selectChanges(false));
     },
   };

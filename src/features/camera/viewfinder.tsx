@@ -44,6 +44,7 @@ export function Viewfinder({
   const { facing, isTorchOn, isMuted, isAlignOn, colorFilterId, blur, vignette } = options;
   const isFocused = useIsFocused();
   const status = useStore(stateStore, ({ camera }) => camera.status);
+  const isBusy = useStore(stateStore, isCaptureBusy);
   const isIdle = useStore(stateStore, ({ activity }) => activity.phase === 'idle');
   const zoomFactor = useStore(zoomStore, (zoomFactors) => zoomFactors[facing]);
 
@@ -77,14 +78,19 @@ export function Viewfinder({
               isMirrored={facing === 'front'}
             />
           )}
-          <LiveEffects colorFilterId={colorFilterId} blur={blur} vignette={vignette} />
+          <LiveEffects
+            colorFilterId={colorFilterId}
+            blur={blur}
+            vignette={vignette}
+            isLabelHidden={isBusy}
+          />
           <ZoomSurface
             zoomFactor={zoomFactor}
             onZoom={(getZoomFactor) =>
               zoomStore.setState((current) => ({ [facing]: getZoomFactor(current[facing]) }))
             }
             onDoubleTap={() => {
-              if (!isCaptureBusy(stateStore.getState())) onChangeOptions(getFlipChanges(options));
+              if (!isBusy) onChangeOptions(getFlipChanges(options));
             }}
           />
         </>
