@@ -37,6 +37,7 @@ const AUDIO_TRACKS = {
   'both enabled tracks': [{}, TONES_HZ],
   'only the enabled track': [{ dispositions: ['0', 'default'] }, [1000]],
   'one track of a Matroska file': [{ extension: '.mkv' }, [440]],
+  'the enabled track that decodes': [{ codec: 'mp2' }, [1000]],
   'AAC rather than AC-3': [{ codec: 'ac3' }, [1000]],
   'a disabled track when the enabled one has an unknown codec': [
     { codec: 'alac', dispositions: ['default', '0'], extension: '.mov' },
@@ -108,8 +109,13 @@ for (const [size, matrix] of [
       overlays: [{ kind: 'text', text: 'Hi' }],
     };
     const { outputPath } = await renderer.renderProject(input);
-    await renderer.loadPreview(input);
-    for (const frame of [decodeFrames(outputPath)[0], await renderer.capturePreview(0)]) {
+    const frames = decodeFrames(outputPath).slice(0, 1);
+    // WebKit draws a decoded frame by the stream's own tags, whatever the decoder's configuration.
+    if (test.info().project.name !== 'webkit') {
+      await renderer.loadPreview(input);
+      frames.push(await renderer.capturePreview(0));
+    }
+    for (const frame of frames) {
       const color = getPixel(frame, 0.5, 0.9);
       const errors = [30, 180, 40].map((value, index) => Math.abs(color[index] - value));
       expect(Math.max(...errors), `color ${color}`).toBeLessThanOrEqual(6);

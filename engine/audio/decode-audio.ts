@@ -2,6 +2,7 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { type AudioPacket, deserializeAudioPackets } from '@/pipeline/audio-packets';
 import type { AudioPart } from '@/pipeline/protocol';
+import { hasErrorCode, type RenderError } from '@/pipeline/render-error';
 
 import { callApp } from '../app-bridge';
 import { decodePackets } from './decode-packets';
@@ -35,7 +36,8 @@ async function decodePart(
   { format, range, runs }: AudioPart,
   packets: readonly AudioPacket[],
 ): Promise<DecodedAudio> {
-  const gaplessAudio = await decodeSkippingInvalidPackets(fileId, packets, (validPackets) =>
+  const source = { fileId, startMs: runs[0].startMs };
+  const gaplessAudio = await decodeSkippingInvalidPackets(source, packets, (validPackets) =>
     decodePackets(format, validPackets),
   );
   let runEndMs = 0;
@@ -54,7 +56,8 @@ async function decodePart(
 
 /**
  * Returns what a player plays between two playback times, in stereo, with time 0 at `startMs`. It
- * ends where the sound does. Returns null when the range has no sound.
+ * ends where the sound does. Returns null when the range has no sound. Of tracks in several codecs,
+ * those that this device cannot decode are left out.
  */
 export async function decodeAudioRange(
   fileId: string,
@@ -64,10 +67,21 @@ export async function decodeAudioRange(
   const { parts, base64 } = await callApp('extractAudio', { fileId, startMs, endMs });
   const packets = deserializeAudioPackets(fromBase64(base64));
   const pieces: DecodedAudio[] = [];
+  const errorsByCodec = new Map<string, RenderError>();
+  const decodedCodecs = new Set<string>();
   for (const part of parts) {
-    const audio = await decodePart(fileId, part, packets.splice(0, part.packetCount));
-    const { range } = part;
-    pieces.push(moveRange(audio, 0, range.endMs - range.startMs, range.startMs - startMs));
+    const { range, format } = part;
+    try {
+      const audio = await decodePart(fileId, part, packets.splice(0, part.packetCount));
+      pieces.push(moveRange(audio, 0, range.endMs - range.startMs, range.startMs - startMs));
+      decodedCodecs.add(format.codec);
+    } catch (error) {
+      if (!hasErrorCode(error, 'unsupportedCodec')) throw error;
+      errorsByCodec.set(format.codec, error);
+    }
+  }
+  for (const [codec, error] of errorsByCodec) {
+    if (decodedCodecs.size === 0 || decodedCodecs.has(codec)) throw error;
   }
   return pieces.length > 0 ? sumAudio(pieces) : null;
 }

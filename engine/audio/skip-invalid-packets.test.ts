@@ -31,7 +31,11 @@ describe.each([
   { isStrict: true, trimMs: 44 },
 ])('with a decoder that has %j', (options) => {
   const decodeFile = (invalidIndexes) =>
-    decodeSkippingInvalidPackets('file', createPackets(invalidIndexes), createDecoder(options));
+    decodeSkippingInvalidPackets(
+      { fileId: 'file', startMs: 500 },
+      createPackets(invalidIndexes),
+      createDecoder(options),
+    );
 
   it.each([[[]], [[0]], [[5]], [[30, 31, 70]], [[97]], [[99]]])(
     'keeps every other packet in place when those at %j are invalid',
@@ -48,10 +52,10 @@ describe.each([
   );
 
   it.each([
-    ['fileDamaged', 50],
-    ['unsupportedCodec', 0],
-  ])('rejects as %s when every packet from %i on is invalid', async (code, startIndex) => {
+    ['fileDamaged', 50, 1500],
+    ['unsupportedCodec', 0, null],
+  ])('rejects as %s when every packet from %i on is invalid', async (code, startIndex, timeMs) => {
     const invalidIndexes = [...Array(PACKET_COUNT).keys()].slice(startIndex);
-    await expect(decodeFile(invalidIndexes)).rejects.toMatchObject({ code, file: 'file' });
+    await expect(decodeFile(invalidIndexes)).rejects.toMatchObject({ code, file: 'file', timeMs });
   });
 });

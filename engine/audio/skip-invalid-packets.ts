@@ -75,14 +75,15 @@ async function measureDecoderTrimMs(
   return Math.max(0, sumDurationsMs(validPackets) - (validPcm ? getLengthMs(validPcm) : 0));
 }
 
-/** Decodes `packets` of the file `fileId` end to end, with silence in place of each invalid one. */
+/** Decodes `packets` end to end, with silence for each invalid one. `source` locates the first. */
 export async function decodeSkippingInvalidPackets(
-  fileId: string,
+  source: { fileId: string; startMs: number },
   packets: readonly AudioPacket[],
   decodePackets: PacketDecoder,
 ): Promise<DecodedAudio> {
   const pieces: DecodedAudio[] = [];
   let index = 0;
+  let decodedEndMs = 0;
   for (let skippedCount = 0; skippedCount <= MAX_SKIPPED_PACKET_COUNT; skippedCount++) {
     const remainingPackets = packets.slice(index);
     const pcm = await decodeValidPrefix(remainingPackets, decodePackets);
@@ -91,16 +92,16 @@ export async function decodeSkippingInvalidPackets(
       const startMs = sumDurationsMs(packets.slice(0, index)) + trimMs;
       fadeEdges(pcm);
       pieces.push({ pcm, startIndex: -countSamples(startMs) });
+      decodedEndMs = startMs + getLengthMs(pcm);
       index += countPacketsWithin(remainingPackets, trimMs + getLengthMs(pcm));
     }
     index++;
     if (index >= packets.length && pieces.length > 0) return sumAudio(pieces);
   }
-  throw pieces.length === 0
-    ? new RenderError('unsupportedCodec', 'The audio track does not decode', fileId)
-    : new RenderError(
-        'fileDamaged',
-        `More than ${MAX_SKIPPED_PACKET_COUNT} audio packets do not decode`,
-        fileId,
-      );
+  if (pieces.length === 0) {
+    throw new RenderError('unsupportedCodec', 'The audio track does not decode', source.fileId);
+  }
+  const timeMs = Math.max(0, Math.round(source.startMs + decodedEndMs));
+  const message = `The audio packets at ${timeMs} ms are invalid`;
+  throw new RenderError('fileDamaged', message, source.fileId, timeMs);
 }

@@ -46,6 +46,7 @@ export const errorSchema = z.object({
   code: z.enum(RENDER_ERROR_CODES),
   message: z.string(),
   file: z.nullable(z.string()),
+  timeMs: z.nullish(z.number()),
 });
 
 /** Methods that the app calls on the engine. */

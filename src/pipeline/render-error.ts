@@ -16,6 +16,7 @@ export const RENDER_ERROR_CODES = [
   'encoderFailed',
   'spliceFailed',
   // Writing the output
+  'audioCopyFailed',
   'writeFailed',
   'verificationFailed',
 ] as const;

@@ -63,8 +63,8 @@ function getMessageKey({ type, id }: BodyHeader): string {
 }
 
 export function serializeError(error: unknown): z.infer<typeof errorSchema> {
-  const { code, message, file } = convertToRenderError(error, 'engineFailed');
-  return { code, message, file };
+  const { code, message, file, timeMs } = convertToRenderError(error, 'engineFailed');
+  return { code, message, file, timeMs };
 }
 
 /**
@@ -114,7 +114,12 @@ export class RpcPeer<Local extends MethodTable, Remote extends MethodTable> {
       }
       case 'error':
         pending?.reject(
-          new RenderError(header.error.code, header.error.message, header.error.file),
+          new RenderError(
+            header.error.code,
+            header.error.message,
+            header.error.file,
+            header.error.timeMs,
+          ),
         );
         break;
       case 'progress':

@@ -1,15 +1,22 @@
 import { type EncodedPacket, EncodedPacketSink, type Input } from 'mediabunny';
 
 import { AAC_FRAME_SAMPLE_COUNT, type SegmentTiming } from '@/pipeline/plan';
+import { RenderError } from '@/pipeline/render-error';
 
 import { findAudioTrack } from './media-input';
 
 export type PacketStream = AsyncGenerator<EncodedPacket, void>;
 
+/** A valid AAC packet has a set bit in its first 4 bytes, and its terminator in its last byte. */
+function hasZeroedEdge({ data }: EncodedPacket): boolean {
+  return !(data[0] | data[1] | data[2] | data[3]) || data[data.length - 1] === 0;
+}
+
 /**
  * Yields the AAC packets of `segment` on the output's packet grid. The segment's grid range is derived
  * from its output times alone, so the offset from the picture stays within half a packet.
- * The first segment also yields the priming packet, at index -1.
+ * The first segment also yields the priming packet, at index -1. Throws `audioCopyFailed` at a
+ * damaged packet, at which players would stop.
  */
 export async function* copyAudioPackets(
   input: Input,
@@ -40,6 +47,9 @@ export async function* copyAudioPackets(
     if (index > firstPacketIndex) {
       const nextPacket: EncodedPacket | null = await sink.getNextPacket(packet);
       if (nextPacket && nextPacket.timestamp <= lastUsableSeconds) packet = nextPacket;
+    }
+    if (hasZeroedEdge(packet)) {
+      throw new RenderError('audioCopyFailed', `The AAC packet at ${packet.timestamp} s is zeroed`);
     }
     const timestamp = index * packetSeconds;
     const duration = isLastSegment

@@ -27,6 +27,7 @@ export function isPermanentFileError({ code }: RenderError): boolean {
 
 /** Returns a sentence for the user about `subject`, or null if `error` is not about a file. */
 export function describeFileError(subject: string, error: RenderError): string | null {
+  if (error.timeMs !== null) return `${subject} is damaged: only a part of it can be read.`;
   const phrase = FILE_ERROR_PHRASES[error.code];
   return phrase === undefined ? null : `${subject} ${phrase}.`;
 }

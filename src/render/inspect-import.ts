@@ -1,6 +1,6 @@
 import { MAX_SOURCE_SIZE } from '@/domain/limits';
 import type { EngineMethods } from '@/pipeline/protocol';
-import { RenderError } from '@/pipeline/render-error';
+import { hasErrorCode, RenderError } from '@/pipeline/render-error';
 import type { MethodParams } from '@/pipeline/rpc-peer';
 import type { FileStorage } from '@/services/storage';
 
@@ -35,8 +35,9 @@ async function checkDecoder(
   );
 }
 
-function createTruncationError(path: string): RenderError {
-  return new RenderError('fileDamaged', `${path} is truncated: only a part is readable`, path);
+function createTruncationError(path: string, durationMs: number): RenderError {
+  const message = `${path} is truncated: it lacks samples, and ${durationMs} ms are readable`;
+  return new RenderError('fileDamaged', message, path, durationMs);
 }
 
 /** Checks a video with the mounted engine. Rejects with a `RenderError` if none of it is usable. */
@@ -63,7 +64,7 @@ export async function inspectImportedVideo(
   );
   const inspection = {
     durationMs,
-    truncationError: isTruncated ? createTruncationError(path) : null,
+    truncationError: isTruncated ? createTruncationError(path, durationMs) : null,
     audioError: null,
   };
 
@@ -74,9 +75,7 @@ export async function inspectImportedVideo(
     await checkDecoder(engineClient, path, { trackType: 'audio', startMs: audioStartMs }, signal);
     return inspection;
   } catch (error) {
-    const isUndecodable =
-      error instanceof RenderError && ['unsupportedCodec', 'fileDamaged'].includes(error.code);
-    if (!isUndecodable) throw error;
+    if (!hasErrorCode(error, 'unsupportedCodec', 'fileDamaged')) throw error;
     return { ...inspection, audioError: error };
   }
 }
@@ -90,8 +89,8 @@ export async function inspectImportedMusic(
   const isTruncated = await readAudioInput(fileStorage, path, (input, reader) =>
     hasMissingSamples(input, reader, createYieldPoint()),
   );
-  if (isTruncated) throw createTruncationError(path);
   const durationMs = await probeAudioDurationMs(fileStorage, path);
+  if (isTruncated) throw createTruncationError(path, durationMs);
   await checkDecoder(engineClient, path, { trackType: 'audio', startMs: 0 });
   return durationMs;
 }

@@ -1,5 +1,6 @@
 import {
   EncodedPacketSink,
+  FLAC,
   type Input,
   type InputAudioTrack,
   type InputTrack,
@@ -106,13 +107,14 @@ export async function probeVideo(fileStorage: FileStorage, path: string): Promis
 }
 
 async function readAudioEndSeconds(track: InputAudioTrack): Promise<number> {
-  if ((await track.input.getFormat()) !== MP3) {
+  const format = await track.input.getFormat();
+  if (format === FLAC) {
     // Computing the duration of a FLAC file searches all of its bytes.
     const headerSeconds = (await track.getDurationFromMetadata()) ?? 0;
-    const isPlausible = headerSeconds > 0 && headerSeconds < MAX_PLAUSIBLE_AUDIO_SECONDS;
-    return isPlausible ? headerSeconds : track.computeDuration();
+    if (headerSeconds > 0 && headerSeconds < MAX_PLAUSIBLE_AUDIO_SECONDS) return headerSeconds;
   }
-  // For MP3, the metadata can be an estimate from the bitrate of the first frame.
+  if (format !== MP3) return track.computeDuration();
+  // The metadata of an MP3 file can be an estimate from the bitrate of its first frame.
   const sink = new EncodedPacketSink(track);
   const yieldIfDue = createYieldPoint();
   for (let seconds = SCAN_STEP_SECONDS; ; seconds += SCAN_STEP_SECONDS) {

@@ -94,9 +94,10 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
   async function buildAudioTrack(
     { plan, sources }: PlannedEdit,
     { signal, onProgress }: RequestContext,
+    allowsCopy = true,
   ): Promise<{ mode: TrackMode; segments: TrackSegment[] }> {
     const { audio, files } = plan;
-    if (await canCopyAudio(fileStorage, sources, plan, createYieldPoint(signal))) {
+    if (allowsCopy && (await canCopyAudio(fileStorage, sources, plan, createYieldPoint(signal)))) {
       const segments = audio.segments.map((segment) => ({
         ...segment,
         path: files[segment.fileId],
@@ -117,6 +118,7 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
     request: Omit<TrackRequest, 'onProgress' | 'isBackground'>,
     temporaryPath: string,
     getListener: (stage: Stage) => ProgressListener,
+    allowsAudioCopy = true,
   ): Promise<RenderResult> {
     const { durationMs } = request.plan.video;
     const [videoTrack, audioTrack] = await runTasks(request.signal, [
@@ -124,20 +126,26 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
         const onProgress = getListener('video');
         return trackBuilder.buildTrack({ ...request, signal, onProgress, isBackground: false });
       },
-      (signal) => buildAudioTrack(request, { signal, onProgress: getListener('audio') }),
+      (signal) =>
+        buildAudioTrack(request, { signal, onProgress: getListener('audio') }, allowsAudioCopy),
     ]);
 
     const creationTime = new Date();
-    await writeFile(fileStorage, temporaryPath, (writer) =>
-      muxOutput(fileStorage, writer, {
-        videoTrack,
-        audioSegments: audioTrack.segments,
-        durationMs,
-        creationTime,
-        onProgress: getListener('mux'),
-        yieldIfDue: createYieldPoint(request.signal),
-      }),
-    );
+    try {
+      await writeFile(fileStorage, temporaryPath, (writer) =>
+        muxOutput(fileStorage, writer, {
+          videoTrack,
+          audioSegments: audioTrack.segments,
+          durationMs,
+          creationTime,
+          onProgress: getListener('mux'),
+          yieldIfDue: createYieldPoint(request.signal),
+        }),
+      );
+    } catch (error) {
+      if (audioTrack.mode !== 'copy' || !hasErrorCode(error, 'audioCopyFailed')) throw error;
+      return renderFile(request, temporaryPath, getListener, false);
+    }
     await verifyOutput(fileStorage, temporaryPath, durationMs);
     const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, creationTime);
     throwIfAborted(request.signal);

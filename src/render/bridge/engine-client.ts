@@ -89,8 +89,10 @@ export class EngineClient {
           this.emitEvent({ type: 'ready' });
         },
         reportPlayback: (playback) => this.emitEvent({ type: 'playback', ...playback }),
-        reportPreviewError: ({ code, message, file }) => {
-          const error = this.fileAccess.resolveErrorFile(new RenderError(code, message, file));
+        reportPreviewError: ({ code, message, file, timeMs }) => {
+          const error = this.fileAccess.resolveErrorFile(
+            new RenderError(code, message, file, timeMs),
+          );
           this.emitEvent({ type: 'previewError', error });
         },
       },

@@ -88,7 +88,9 @@ export function createFileAccess(fileStorage: FileStorage, directRootUri?: strin
     },
     resolveErrorFile(error) {
       const path = error.file === null ? undefined : findPath(error.file);
-      return path === undefined ? error : new RenderError(error.code, error.message, path);
+      return path === undefined
+        ? error
+        : new RenderError(error.code, error.message, path, error.timeMs);
     },
   };
 }
