@@ -27,9 +27,10 @@ function listTimedSegments(segments: readonly Segment[]): TimedSegment[] {
 /** Returns the output time in `next` of the footage at `timeMs` in `previous`, clamped to `next`. */
 function mapTime(timeMs: number, previous: TimedSegment, next: TimedSegment): number {
   if (timeMs <= previous.startMs) return next.startMs;
-  if (timeMs >= previous.endMs) return next.endMs;
+  // Unlike `next.endMs`, this is not rounded down, so the last source ms keeps a length.
+  const nextLengthMs = (next.segment.trimEndMs - next.segment.trimStartMs) / next.segment.speed;
+  if (timeMs >= previous.endMs) return next.startMs + nextLengthMs;
   const elapsedMs = timeMs - previous.startMs;
-  const nextLengthMs = next.endMs - next.startMs;
   // A retake has other footage, so only the proportion carries over.
   if (previous.segment.fileUri !== next.segment.fileUri) {
     return next.startMs + (elapsedMs * nextLengthMs) / (previous.endMs - previous.startMs);
@@ -39,11 +40,12 @@ function mapTime(timeMs: number, previous: TimedSegment, next: TimedSegment): nu
   return next.startMs + Math.min(nextLengthMs, Math.max(0, nextElapsedMs));
 }
 
-/** Rounds a range that is not empty to whole ms, and keeps it so. */
-function roundRange({ startMs, endMs }: TimeRange): TimeRange {
-  const rounded = { startMs: Math.round(startMs), endMs: Math.round(endMs) };
+/** Rounds a range that is not empty to whole ms up to `maxEndMs`, and keeps it so. */
+function roundRange({ startMs, endMs, maxEndMs }: TimeRange & { maxEndMs: number }): TimeRange {
+  const rounded = { startMs: Math.round(startMs), endMs: Math.min(maxEndMs, Math.round(endMs)) };
   if (rounded.startMs < rounded.endMs) return rounded;
-  return { startMs: Math.floor(startMs), endMs: Math.floor(startMs) + 1 };
+  const firstMs = Math.min(maxEndMs - 1, Math.floor(startMs));
+  return { startMs: firstMs, endMs: firstMs + 1 };
 }
 
 function setRange(overlay: Overlay, range: TimeRange): Overlay {
@@ -70,6 +72,7 @@ export function mapOverlays(edit: Edit, change: TimelineChange): Overlay[] {
         (successors.get(previous.segment.id) ?? []).map((next) => ({
           startMs: mapTime(startMs, previous, next),
           endMs: mapTime(endMs, previous, next),
+          maxEndMs: next.endMs,
         })),
       )
       .filter((part) => part.startMs < part.endMs)
