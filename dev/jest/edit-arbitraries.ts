@@ -31,6 +31,11 @@ export function recordCommands(history, ...commands) {
   );
 }
 
+const buildTrim = ({ timeMs, lengthMs, index }) => ({
+  range: { trimStartMs: timeMs - 200, trimEndMs: timeMs + lengthMs },
+  clampedEdge: index % 2 === 0 ? 'trimStartMs' : 'trimEndMs',
+});
+
 /** Each turns random `values` into a command that is plausible for `edit`. */
 const COMMAND_BUILDERS = {
   addSegment: ({ newSegment, index }) => ({ segment: newSegment, index }),
@@ -38,10 +43,15 @@ const COMMAND_BUILDERS = {
   removeSegment: () => ({}),
   duplicateSegment: ({ id }) => ({ newSegmentId: id }),
   moveSegment: ({ index }) => ({ index }),
-  trimSegment: ({ timeMs, lengthMs, index }) => ({
-    range: { trimStartMs: timeMs - 200, trimEndMs: timeMs + lengthMs },
-    clampedEdge: index % 2 === 0 ? 'trimStartMs' : 'trimEndMs',
-  }),
+  trimSegment: buildTrim,
+  importSegment: ({ newSegment }) => ({ segment: newSegment }),
+  trimSegmentAndJoin: buildTrim,
+  removeSegmentAndJoin: () => ({}),
+  trimPendingSegment: (values) => ({ ...buildTrim(values), segmentId: values.pendingId }),
+  movePendingSegment: ({ pendingId, index }) => ({ segmentId: pendingId, index }),
+  removePendingSegment: ({ pendingId }) => ({ segmentId: pendingId }),
+  clearPendingSegments: () => ({}),
+  joinPendingSegments: () => ({}),
   setSegmentSpeed: ({ speed }) => ({ speed }),
   cutSegment: ({ id, timeMs }) => ({ newSegmentId: id, offsetMs: timeMs }),
   updateSegment: ({ index }) => ({ changes: { volume: index } }),
@@ -60,7 +70,7 @@ const COMMAND_BUILDERS = {
 const commandValues = fc.record({
   type: fc.oneof(
     fc.constantFrom(...Object.keys(COMMAND_BUILDERS)),
-    fc.constantFrom('addSegment', 'addOverlay', 'addOverlay'),
+    fc.constantFrom('addSegment', 'importSegment', 'addOverlay', 'addOverlay', 'addOverlay'),
   ),
   selector: fc.nat(),
   index: fc.nat(12),
@@ -69,7 +79,7 @@ const commandValues = fc.record({
   lengthMs: fc.oneof(fc.nat(3000), fc.nat(10_000), fc.nat(130_000)),
 });
 
-function buildCommand({ segments, overlays }, values, id) {
+function buildCommand({ segments, pendingSegments, overlays }, values, id) {
   const { type, selector, speed, lengthMs } = values;
   const newSegment = createSegment({
     id,
@@ -77,11 +87,12 @@ function buildCommand({ segments, overlays }, values, id) {
     sourceDurationMs: lengthMs,
     speed,
   });
+  const pendingId = pendingSegments[selector % pendingSegments.length]?.id;
   return {
     type,
     segmentId: segments[selector % segments.length]?.id,
     overlayId: overlays[selector % overlays.length]?.id,
-    ...COMMAND_BUILDERS[type]({ ...values, id, newSegment }),
+    ...COMMAND_BUILDERS[type]({ ...values, id, newSegment, pendingId }),
   };
 }
 

@@ -25,7 +25,7 @@ function listLimitViolations(edit) {
     [startMs, endMs].every(Number.isInteger);
   return [
     ...(durationMs > 60_000 ? [durationMs] : []),
-    ...edit.segments.filter((segment) => !isValidSegment(segment)),
+    ...[...edit.segments, ...edit.pendingSegments].filter((segment) => !isValidSegment(segment)),
     ...edit.overlays.filter((overlay, index) => index >= 30 || !isValidOverlay(overlay)),
   ];
 }

@@ -5,6 +5,11 @@ import { mapOverlays, type TimelineChange } from './overlay-mapping';
 export type CommandNotice =
   | { type: 'segmentClamped'; segment: Segment }
   | { type: 'segmentRemoved'; index: number }
+  /** Pending segments entered the timeline, became pending again, or were discarded. */
+  | {
+      type: 'segmentsJoined' | 'segmentsDeferred' | 'segmentsOmitted';
+      segments: readonly Segment[];
+    }
   | { type: 'overlayRemoved'; overlay: Overlay }
   /** All footage of these overlays left the timeline. */
   | { type: 'overlaysDropped'; overlays: readonly Overlay[] };

@@ -1,11 +1,13 @@
 import type { CommandResult } from './command-result';
 import type { AudioMix, Edit, EffectSelection } from './edit';
 import { OVERLAY_COMMANDS } from './overlay-commands';
+import { PENDING_SEGMENT_COMMANDS } from './pending-segment-commands';
 import { restoreSegment } from './restore-segment';
 import { SEGMENT_COMMANDS } from './segment-commands';
 
 const HANDLERS = {
   ...SEGMENT_COMMANDS,
+  ...PENDING_SEGMENT_COMMANDS,
   ...OVERLAY_COMMANDS,
   restoreSegment,
   /** Returns to the earlier edit `source`, but keeps the effects and the audio mix. */

@@ -1,6 +1,7 @@
 import type { CommandNotice, Rejection } from './command-result';
 import { applyCommand, type Command } from './commands';
 import { type Edit, hashEdit } from './edit';
+import { listPendingNotices } from './pending-segment-commands';
 
 export const MAX_UNDO_COUNT = 100;
 
@@ -33,7 +34,9 @@ export function moveInHistory(history: History, direction: -1 | 1): History | nu
 /** Returns whether both commands set the same timing property of the same segment. */
 function isSameAdjustment(command: Command, other: Command | null): boolean {
   return (
-    (command.type === 'trimSegment' || command.type === 'setSegmentSpeed') &&
+    (command.type === 'trimSegment' ||
+      command.type === 'trimSegmentAndJoin' ||
+      command.type === 'setSegmentSpeed') &&
     other?.type === command.type &&
     other.segmentId === command.segmentId
   );
@@ -68,7 +71,10 @@ export function recordCommand(
   const result = applyCommand(findBaseEdit(history, command), command);
   if ('rejection' in result) return result;
   const current = getCurrentEdit(history);
-  const notices = omitRepeatedNotices(result.notices, current);
+  const notices = [
+    ...omitRepeatedNotices(result.notices, current),
+    ...listPendingNotices(current, result.edit),
+  ];
   if (hashEdit(result.edit) === hashEdit(current)) return { history, notices };
 
   const undoable = history.entries.slice(0, history.index + 1).slice(-MAX_UNDO_COUNT);

@@ -1,5 +1,5 @@
 import type { CommandNotice, Rejection } from '@/domain/command-result';
-import type { Overlay } from '@/domain/edit';
+import type { Overlay, Segment } from '@/domain/edit';
 import {
   MAX_OVERLAY_COUNT,
   MAX_PROJECT_DURATION_MS,
@@ -34,6 +34,12 @@ export function formatNotice(notice: CommandNotice): string {
     }
     case 'segmentRemoved':
       return `Clip ${notice.index + 1} removed.`;
+    case 'segmentsJoined':
+      return `${formatSegmentNames(notice.segments)} joined your video.`;
+    case 'segmentsDeferred':
+      return `${formatSegmentNames(notice.segments)} went back to waiting for room.`;
+    case 'segmentsOmitted':
+      return `Left out ${formatSegmentNames(notice.segments)}, which did not fit.`;
     case 'overlayRemoved':
       return `${OVERLAY_NOUNS[notice.overlay.kind]} removed.`;
     case 'overlaysDropped':
@@ -41,6 +47,11 @@ export function formatNotice(notice: CommandNotice): string {
         ? `${OVERLAY_NOUNS[notice.overlays[0].kind]} removed with its part of the video.`
         : `${notice.overlays.length} stickers or texts removed with their part of the video.`;
   }
+}
+
+/** Returns the quoted filename of one imported segment, or the count of several. */
+export function formatSegmentNames(segments: readonly Segment[]): string {
+  return segments.length === 1 ? `“${segments[0].fileName}”` : `${segments.length} clips`;
 }
 
 export function displayCommandNotices(notices: readonly CommandNotice[]): void {

@@ -15,6 +15,7 @@ import { convertToRenderError, RenderError, throwIfAborted } from '@/pipeline/re
 import { hasFile, tryDeleteFile } from '@/services/file-operations';
 import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
+import { dispatchCommand } from '@/store/edit-actions';
 import { applyStatusEvent } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { patchById } from '@/utils/collections';
@@ -58,6 +59,9 @@ export async function exportProject(
   signal: AbortSignal,
 ): Promise<string> {
   throwIfAborted(signal);
+  if (findProject(store.getState(), projectId)?.edit.pendingSegments.length) {
+    dispatchCommand(store, projectId, { type: 'clearPendingSegments' });
+  }
   const project = findProject(store.getState(), projectId);
   if (!project) throw new RangeError(`projectId (${projectId}) has no record`);
 
