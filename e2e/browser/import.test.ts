@@ -1,14 +1,30 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { listStoredFiles, readStoredRows } from '@dev/node/browser-storage';
+import { generateMedia } from '@dev/node/ffmpeg';
 
 import { exportVideo, getControl, openCamera } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
 import { expectAccessible } from '../support/expect-accessible';
 import { generateSegment, generateTone } from '../support/generate-media';
-import { dragAlongFilmstrip, pickVideos } from '../support/import-actions';
-import { decodeAudio, measureToneAmplitude, sliceSamples } from '../support/inspect-audio';
+import { dragAlongRange, dragControl, dragOverview, pickVideos } from '../support/import-actions';
+import {
+  decodeAudio,
+  measurePeak,
+  measureToneAmplitude,
+  sliceSamples,
+} from '../support/inspect-audio';
 import { decodeFrames, readFrameIndex } from '../support/inspect-video';
+
+test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
+
+/** Returns a silent video that repeats 100 s of numbered frames `repeatCount` times. */
+function generateLongVideo(repeatCount) {
+  const sourcePath = generateSegment({ seconds: 100, size: '72x128', audio: null });
+  return generateMedia(['-stream_loop', String(repeatCount - 1), '-i', sourcePath, '-c', 'copy']);
+}
 
 async function importFromHome(page, files) {
   await page.goto('/');
@@ -17,7 +33,9 @@ async function importFromHome(page, files) {
 
 function expectStoredTrims(page, expectedTrims) {
   const readTrims = async () =>
-    (await readStoredRows(page)).segments.map((clip) => [clip.trimStartMs, clip.trimEndMs]);
+    (await readStoredRows(page)).segments
+      .filter(({ isPending }) => !isPending)
+      .map(({ trimStartMs, trimEndMs }) => [trimStartMs, trimEndMs]);
   return expect.poll(readTrims).toEqual(expectedTrims);
 }
 
@@ -44,61 +62,98 @@ test('acceptance check 6: import and trim', async ({ page }) => {
     [0, 20_000],
   ]);
 
-  await dragAlongFilmstrip(page, getControl(page, 'trim-range').last(), 0.6);
+  await dragOverview(page, 0.6);
   await expectStoredTrims(page, [
     [0, 40_000],
     [20_000, 40_000],
   ]);
-  await expect(getControl(page, 'filmstrip').locator('img')).toHaveCount(14);
+  await expect(getControl(page, 'source-overview').locator('img')).toHaveCount(7);
   await page.reload();
   await expect(getControl(page, 'clip-card').last()).toContainText('0:20.00–0:40.00');
 });
 
-test('previews and exports the frames chosen by dragging, stepping and reordering', async ({
+test('chooses 3:00 to 3:10 of a 2-hour file by touch, and exports those frames', async ({
   page,
 }) => {
   await importFromHome(page, {
-    'a.mp4': generateSegment({ seconds: 0.5, toneHz: 1000 }),
-    'b.mp4': generateSegment(),
+    'long.mp4': generateLongVideo(72),
+    'short.mp4': generateSegment({ seconds: 0.5, size: '72x128', toneHz: 1000 }),
+    'other.mp4': generateLongVideo(3),
   });
-  await page.getByRole('button', { name: 'Move clip 2 earlier' }).click();
-  await dragAlongFilmstrip(page, page.getByRole('slider', { name: 'Start of clip 1' }), 0.35);
-  await dragAlongFilmstrip(page, page.getByRole('slider', { name: 'End of clip 1' }), -0.3);
+  await expect(getControl(page, 'running-total')).toHaveText('1:00.0 of 1:00 · 1 clip · 2 waiting');
+  expect((await getControl(page, 'import-preview').boundingBox()).height).toBeGreaterThanOrEqual(
+    240,
+  );
+  await expect(getControl(page, 'trim-controls')).toBeInViewport({ ratio: 1 });
+
+  await dragOverview(page, 3 / 120);
+  await expectStoredTrims(page, [[180_000, 240_000]]);
+  await dragAlongRange(page, page.getByRole('slider', { name: 'End of clip 1' }), -50 / 60);
   await expectStoredTrims(page, [
-    [700, 1400],
+    [180_000, 190_000],
     [0, 500],
   ]);
+  await expect(getControl(page, 'notice')).toHaveText('“short.mp4” joined your video.');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
 
-  await page.getByRole('button', { name: 'Start one frame later' }).click();
-  await expect.poll(() => readPreviewFrameIndex(page)).toBe(22);
-  await page.getByRole('button', { name: 'End one frame earlier' }).click();
-  await expect.poll(() => readPreviewFrameIndex(page)).toBe(40);
+  // 3:00 is frame 2400 of the second repeat.
+  await page.getByRole('button', { name: 'Start one frame later' }).tap();
+  await expect.poll(() => readPreviewFrameIndex(page)).toBe(2401);
+  await page.getByRole('button', { name: 'End one frame earlier' }).tap();
+  await expect.poll(() => readPreviewFrameIndex(page)).toBe(2698);
+  await getControl(page, 'trim-range').tap();
+  await expect.poll(() => readPreviewFrameIndex(page)).toBeCloseTo(2550, -1);
+  await dragAlongRange(page, getControl(page, 'trim-playhead'), -0.25);
+  await expect.poll(() => readPreviewFrameIndex(page)).toBeCloseTo(2475, -1);
 
-  await getControl(page, 'next-button').click();
+  await dragControl(page, getControl(page, 'reorder-handle').nth(1), 0, -210);
+  await expectStoredTrims(page, [
+    [0, 500],
+    [180_033, 189_966],
+  ]);
+  await expectAccessible(page);
+
+  await getControl(page, 'next-button').tap();
+  await page.getByRole('button', { name: 'Leave Out' }).tap();
   const videoPath = await exportVideo(page);
-  const frameIndexes = [...Array(60).keys()];
+  const frameIndexes = [...Array(3000).keys()];
   expect(decodeFrames(videoPath).map(readFrameIndex)).toEqual([
-    ...frameIndexes.slice(22, 41),
     ...frameIndexes.slice(0, 15),
+    ...frameIndexes.slice(2401, 2699),
   ]);
   const samples = decodeAudio(videoPath);
-  expect(measureToneAmplitude(sliceSamples(samples, 50, 600), 440)).toBeCloseTo(0.25, 1);
-  expect(measureToneAmplitude(sliceSamples(samples, 680, 1100), 1000)).toBeCloseTo(0.25, 1);
+  expect(measureToneAmplitude(sliceSamples(samples, 50, 450), 1000)).toBeCloseTo(0.25, 1);
+  expect(measurePeak(sliceSamples(samples, 600, 10_000))).toBeLessThan(0.01);
 });
 
-test('imports from the Camera, and names each refused file with its cause', async ({ page }) => {
+test('imports from the Camera, asks about partly usable files, and names the unusable', async ({
+  page,
+}) => {
+  const bytes = readFileSync(generateSegment({ outputArgs: ['-movflags', '+faststart'] }));
+  const truncatedPath = test.info().outputPath('truncated.mp4');
+  writeFileSync(truncatedPath, bytes.subarray(0, 0.7 * bytes.length));
   await openCamera(page);
   await pickVideos(page, page.getByRole('button', { name: /^Import/ }), {
     'song.mp4': generateTone({ extension: '.mp4' }),
     'good.mp4': generateSegment(),
     'old.mp4': generateSegment({ seconds: 0.5, outputArgs: ['-c:v', 'mpeg4'] }),
     'notes.mov': __filename,
+    'part.mp4': truncatedPath,
+    'alac.mov': generateSegment({ seconds: 0.5, outputArgs: ['-c:a', 'alac'], extension: '.mov' }),
   });
+  await expect(
+    page.getByText(/“part.mp4” is damaged .* its first 0:01.\d can be read/),
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Add That Part' }).tap();
+  await page.getByRole('button', { name: 'Add Without Sound' }).tap();
   await expect(getControl(page, 'refusal-list')).toHaveText(
     /“song.mp4” has no video.*“old.mp4” uses a format that this device.*“notes.mov” is damaged/,
   );
-  await expect(getControl(page, 'clip-card')).toHaveText([/good.mp4/]);
-  expect((await listStoredFiles(page)).filter((path) => /^imports/.test(path))).toHaveLength(1);
+  await expect(getControl(page, 'clip-card')).toHaveText([
+    /good.mp4/,
+    /part.mp4/,
+    /alac.mov · No sound/,
+  ]);
+  expect((await listStoredFiles(page)).filter((path) => /^imports/.test(path))).toHaveLength(3);
   await expectAccessible(page);
 });

@@ -2,7 +2,7 @@ import { copyFileSync, readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
-import { listFrameBoundariesMs } from '@/features/import/frame-boundaries';
+import { FrameBoundaryReader } from '@/features/import/frame-boundaries';
 import { generateMedia } from '@dev/node/ffmpeg';
 import { setDisplayMatrix } from '@dev/node/rotation';
 
@@ -188,9 +188,11 @@ test('holds each frame of a variable frame rate until the next', async ({ render
   expect(frames.map(readFrameIndex)).toEqual(
     createRange(1, 29).map((index) => keptIndexes.findLast((keptIndex) => keptIndex <= index)),
   );
-  expect(await listFrameBoundariesMs(renderer.fileStorage, fileUri, 100)).toEqual(
+  const reader = new FrameBoundaryReader(renderer.fileStorage);
+  expect(await reader.listBoundariesMs(fileUri, 100)).toEqual(
     listFrameTimesMs(fileUri).slice(0, 5).map(Math.floor),
   );
+  reader.dispose();
 });
 
 test('joins clips with no, mono and 5.1 audio @webkit', async ({ renderer }) => {

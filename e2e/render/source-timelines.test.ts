@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { listFrameBoundariesMs } from '@/features/import/frame-boundaries';
+import { FrameBoundaryReader } from '@/features/import/frame-boundaries';
 import { probeAudioDurationMs } from '@/render/probe';
 import { generateMedia } from '@dev/node/ffmpeg';
 
@@ -122,9 +122,11 @@ test('trim points and frame steps count from after a removed middle', async ({ r
     frameIndexes: createRange(75, 15),
     tonesHz: [1200],
   });
-  expect(await listFrameBoundariesMs(renderer.fileStorage, fileUri, 1000)).toEqual([
+  const reader = new FrameBoundaryReader(renderer.fileStorage);
+  expect(await reader.listBoundariesMs(fileUri, 1000)).toEqual([
     900, 933, 966, 1000, 1008, 1041, 1075,
   ]);
+  reader.dispose();
 });
 
 test('a stored trim that reaches into hidden footage keeps its length, and shows none', async ({

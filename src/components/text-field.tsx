@@ -18,7 +18,7 @@ interface TextFieldProps<Fields extends FieldValues> extends TextInputProps {
   name: FieldPathByValue<Fields, string>;
   label: string;
   /** Shown by the counter. `maxLength` is not used, because it can cut an emoji in half. */
-  maxCharacterCount: number;
+  maxCharacterCount?: number;
 }
 
 /** A labelled input with its counter and error. `onLayout` reports the bounds of all three. */
@@ -48,12 +48,14 @@ export function TextField<Fields extends FieldValues>({
         <AppText variant="footnote" color="secondaryText" isBold>
           {label}
         </AppText>
-        <AppText
-          variant="footnote"
-          color={characterCount > maxCharacterCount ? 'accentText' : 'secondaryText'}
-          isNumeric>
-          {`${characterCount}/${maxCharacterCount}`}
-        </AppText>
+        {maxCharacterCount !== undefined && (
+          <AppText
+            variant="footnote"
+            color={characterCount > maxCharacterCount ? 'accentText' : 'secondaryText'}
+            isNumeric>
+            {`${characterCount}/${maxCharacterCount}`}
+          </AppText>
+        )}
       </View>
       <TextInput
         ref={ref}

@@ -1,73 +1,63 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/hooks/use-palette';
-import { deleteCachedFiles } from '@/services/cached-files';
-import { useServices } from '@/services/services';
-import { logError } from '@/utils/log-error';
-import { createSerialQueue } from '@/utils/serial-queue';
+import { DARK_PALETTE } from '@/constants/theme';
+import type { Segment, TimeRange } from '@/domain/edit';
+import { useFilmstripFrames } from '@/features/timeline/use-filmstrip-frames';
 
-export const FILMSTRIP_HEIGHT = 50;
-const FRAME_COUNT = 7;
-const FRAME_SIZE = 192;
-
-/** Filmstrips load one at a time, so those that have scrolled away can be skipped. */
-const enqueueTask = createSerialQueue();
+export const TILE_COUNT = 7;
+/** Tiles drawn on each side of the strip, so that scrolling uncovers no gap. */
+const MARGIN_TILE_COUNT = 2;
 
 interface FilmstripProps {
-  path: string;
-  durationMs: number;
+  segment: Segment;
+  /** The part of the source that `TILE_COUNT` tiles, and the parent's width, stand for. */
+  timeRange: TimeRange;
+  /** Index of the first visible tile, if the parent is scrolled. Tile 0 starts `timeRange`. */
+  firstTileIndex?: number;
 }
 
-/** Evenly spaced frames of a whole video. Their files exist for as long as it is mounted. */
-export const Filmstrip = memo(function Filmstrip({
-  path,
-  durationMs,
+/** Evenly spaced frames of a segment's source. */
+export function Filmstrip({
+  segment,
+  timeRange,
+  firstTileIndex = 0,
 }: FilmstripProps): ReactElement {
-  const { fileStorage, thumbnailExtractor } = useServices();
-  const palette = usePalette();
-  const [frameUris, setFrameUris] = useState<string[]>([]);
-
-  useEffect(() => {
-    let isCurrent = true;
-    const timesMs = Array.from(
-      { length: FRAME_COUNT },
-      (_, index) => ((index + 0.5) * durationMs) / FRAME_COUNT,
-    );
-    const extraction = enqueueTask(async () =>
-      isCurrent ? thumbnailExtractor.extractFrames(path, timesMs, FRAME_SIZE) : [],
-    ).catch((error: unknown) => {
-      logError(`Creating the filmstrip of ${path}`, error);
-      return [];
-    });
-    void extraction.then((cacheUris) => isCurrent && setFrameUris(cacheUris));
-    return () => {
-      isCurrent = false;
-      void extraction.then((cacheUris) => deleteCachedFiles(fileStorage, cacheUris));
-    };
-  }, [fileStorage, thumbnailExtractor, path, durationMs]);
+  const lengthMs = timeRange.endMs - timeRange.startMs;
+  const getTileStartMs = (index: number): number =>
+    timeRange.startMs + (index * lengthMs) / TILE_COUNT;
+  const tiles = Array.from({ length: TILE_COUNT + 2 * MARGIN_TILE_COUNT }, (_, offset) => {
+    const index = firstTileIndex - MARGIN_TILE_COUNT + offset;
+    const startMs = Math.max(0, getTileStartMs(index));
+    const endMs = Math.min(segment.sourceDurationMs, getTileStartMs(index + 1));
+    return { index, segment, startMs, endMs };
+  }).filter(({ startMs, endMs }) => endMs - startMs >= 1);
+  const frameUris = useFilmstripFrames(tiles);
 
   return (
-    <View
-      aria-hidden
-      testID="filmstrip"
-      style={[styles.strip, { backgroundColor: palette.surfacePressed }]}>
-      {frameUris.map((uri) => (
+    <View aria-hidden testID="filmstrip" style={styles.strip}>
+      {tiles.map(({ index, startMs, endMs }, offset) => (
         <Image
-          key={uri}
-          source={{ uri }}
+          key={index}
+          source={frameUris[offset]}
           accessibilityLabel=""
           cachePolicy="none"
           contentFit="cover"
-          style={styles.frame}
+          style={[
+            styles.tile,
+            {
+              left: `${(100 * (startMs - timeRange.startMs)) / lengthMs}%`,
+              width: `${(100 * (endMs - startMs)) / lengthMs}%`,
+            },
+          ]}
         />
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  strip: { height: FILMSTRIP_HEIGHT, flexDirection: 'row', pointerEvents: 'none' },
-  frame: { flex: 1 },
+  strip: { flex: 1, pointerEvents: 'none' },
+  tile: { position: 'absolute', height: '100%', backgroundColor: DARK_PALETTE.surfacePressed },
 });

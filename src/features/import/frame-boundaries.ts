@@ -1,7 +1,7 @@
-import { EncodedPacketSink } from 'mediabunny';
+import { EncodedPacketSink, type Input } from 'mediabunny';
 
 import type { Segment } from '@/domain/edit';
-import { readInput, requireVideoTrack } from '@/render/media-input';
+import { openInput, requireVideoTrack } from '@/render/media-input';
 import { probeVideo } from '@/render/probe';
 import {
   clipRanges,
@@ -18,23 +18,34 @@ export const FRAME_LOOKUP_OFFSET_MS = 0.999;
 const FLOAT_TOLERANCE_MS = 0.0001;
 
 /**
- * Returns, in ascending order, the trim points within `MAX_FRAME_STEP_MS` of `timeMs` at which a
- * frame starts or the video ends.
+ * Keeps the latest file open, because parsing the sample table of a long one costs far more than a
+ * lookup. Calls must not overlap.
  */
-export async function listFrameBoundariesMs(
-  fileStorage: FileStorage,
-  path: string,
-  timeMs: number,
-  timeOrigin?: Segment['timeOrigin'],
-): Promise<number[]> {
-  const source = await probeVideo(fileStorage, path);
-  const originMs = getOriginMs(source, timeOrigin);
-  const bounds = {
-    startMs: originMs + timeMs - MAX_FRAME_STEP_MS - 1,
-    endMs: originMs + timeMs + MAX_FRAME_STEP_MS + 1,
-  };
-  return readInput(fileStorage, path, async (input) => {
-    const sink = new EncodedPacketSink(await requireVideoTrack(input, path));
+export class FrameBoundaryReader {
+  private openFile: { path: string; input: Input } | null = null;
+
+  constructor(private readonly fileStorage: FileStorage) {}
+
+  /**
+   * Returns, in ascending order, the trim points within `MAX_FRAME_STEP_MS` of `timeMs` at which a
+   * frame starts or the video ends.
+   */
+  async listBoundariesMs(
+    path: string,
+    timeMs: number,
+    timeOrigin?: Segment['timeOrigin'],
+  ): Promise<number[]> {
+    const source = await probeVideo(this.fileStorage, path);
+    const originMs = getOriginMs(source, timeOrigin);
+    const bounds = {
+      startMs: originMs + timeMs - MAX_FRAME_STEP_MS - 1,
+      endMs: originMs + timeMs + MAX_FRAME_STEP_MS + 1,
+    };
+    if (this.openFile?.path !== path) {
+      this.dispose();
+      this.openFile = { path, input: await openInput(this.fileStorage, path) };
+    }
+    const sink = new EncodedPacketSink(await requireVideoTrack(this.openFile.input, path));
     const boundariesMs = new Set<number>();
     for (const range of clipRanges(source.videoRanges, bounds).filter(({ rate }) => rate > 0)) {
       let boundaryMs = Math.round(range.endMs - originMs);
@@ -55,5 +66,11 @@ export async function listFrameBoundariesMs(
     return [...boundariesMs]
       .filter((boundaryMs) => Math.abs(boundaryMs - timeMs) <= MAX_FRAME_STEP_MS)
       .sort((first, second) => first - second);
-  });
+  }
+
+  /** Closes the file. A later lookup opens it again. */
+  dispose(): void {
+    this.openFile?.input.dispose();
+    this.openFile = null;
+  }
 }

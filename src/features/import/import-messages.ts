@@ -1,11 +1,19 @@
-import type { Rejection } from '@/domain/command-result';
 import type { Segment, TrimEdge } from '@/domain/edit';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { RenderError } from '@/pipeline/render-error';
 import { describeFileError, ENGINE_UNSUPPORTED_MESSAGE } from '@/render/error-messages';
-import { formatTimecode } from '@/utils/format';
+import type { VideoInspection } from '@/render/inspect-import';
+import { formatSegmentNames } from '@/store/command-messages';
+import { formatCount, formatTimecode } from '@/utils/format';
 
-export type RefusalCause = Rejection | RenderError;
+export type ImportErrorCause = 'tooShort' | RenderError;
+
+/** The text of a dialog that asks one question. */
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
 
 const LIMIT_NAME = `the ${MAX_PROJECT_DURATION_MS / 1000}-second limit`;
 
@@ -22,10 +30,9 @@ export function formatFrameTime(timeMs: number): string {
   return formatTimecode(timeMs, 2);
 }
 
-export function describeRefusal(fileName: string, cause: RefusalCause): string {
+export function formatImportError(fileName: string, cause: ImportErrorCause): string {
   const subject = `“${fileName}”`;
   if (cause === 'tooShort') return `${subject} is shorter than half a second.`;
-  if (typeof cause === 'string') return `${subject} was left out: your video is at ${LIMIT_NAME}.`;
   switch (cause.code) {
     case 'insufficientSpace':
       return `${subject} does not fit in the free space on this device.`;
@@ -36,4 +43,33 @@ export function describeRefusal(fileName: string, cause: RefusalCause): string {
     default:
       return describeFileError(subject, cause) ?? `${subject} could not be checked. Try again.`;
   }
+}
+
+/** Returns what to ask about a file that is only partly usable; null if all of it is. */
+export function createPartialImportQuestion(
+  fileName: string,
+  { durationMs, truncationError, audioError }: VideoInspection,
+): Question | null {
+  if (truncationError) {
+    return {
+      title: 'Add part of this video?',
+      message: `“${fileName}” is damaged or incomplete. Only its first ${formatTimecode(durationMs)} can be read${audioError ? ', without sound' : ''}.`,
+      confirmLabel: 'Add That Part',
+    };
+  }
+  return (
+    audioError && {
+      title: 'Add without sound?',
+      message: `“${fileName}” has sound that this device can’t play.`,
+      confirmLabel: 'Add Without Sound',
+    }
+  );
+}
+
+export function createOmissionQuestion(pendingSegments: readonly Segment[]): Question {
+  return {
+    title: `Leave out ${formatCount(pendingSegments.length, 'clip')}?`,
+    message: `There is no room for ${formatSegmentNames(pendingSegments)} within ${LIMIT_NAME}. Your library is not changed.`,
+    confirmLabel: 'Leave Out',
+  };
 }

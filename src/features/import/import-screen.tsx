@@ -5,65 +5,74 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Dialog } from '@/components/dialog';
 import { HistoryButtons } from '@/components/history-buttons';
 import { MessageState } from '@/components/message-state';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import type { TrimEdge } from '@/domain/edit';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
-import { useProject } from '@/store/use-records';
+import { dispatchCommand } from '@/store/edit-actions';
+import { useProject, useRecordStore } from '@/store/use-records';
 
-import { FrameStepper } from './frame-stepper';
+import { ImportErrorList } from './import-error-list';
+import { ImportFooter } from './import-footer';
 import { ImportProgress } from './import-progress';
-import { RefusalList } from './refusal-list';
-import { RunningTotal } from './running-total';
+import { isPending } from './segment-edits';
 import { SegmentList } from './segment-list';
 import { SegmentPreview } from './segment-preview';
+import { TimeDialog } from './time-dialog';
 import { useSegmentSelection } from './use-segment-selection';
 import { useVideoImport } from './use-video-import';
 
+const MIN_PREVIEW_HEIGHT = 240;
+
 /**
- * Adds, trims, reorders and removes the clips of the project `projectId`, or of a new one without
+ * Adds, trims, reorders and removes the segments of the project `projectId`, or of a new one without
  * that parameter. With `pick=1` the picker opens at once, and cancelling it closes the screen.
- * `segmentId` is the clip to select first.
+ * `segmentId` is the segment to select first.
  */
 export function ImportScreen(): ReactElement {
   const params = useLocalSearchParams<{ projectId?: string; segmentId?: string; pick?: string }>();
   const { createId } = useServices();
+  const store = useRecordStore();
   const [projectId] = useState(() => params.projectId ?? createId());
   const [opensPicker] = useState(params.pick === '1');
-  const palette = usePalette();
+  const [typedEdge, setTypedEdge] = useState<TrimEdge | null>(null);
   const router = useRouter();
-  const { closeScreen, continueToScreen } = useScreenNavigation();
-  const selection = useSegmentSelection(
-    projectId,
-    useProject(projectId)?.edit.segments ?? [],
-    params.segmentId ?? null,
-  );
-  const { segments, selectedSegment, previewMode, actions } = selection;
-  const { state, startImport, dismissRefusals } = useVideoImport(projectId, opensPicker);
+  const { closeScreen } = useScreenNavigation();
+  const thumbnails = useProject(projectId)?.thumbnails ?? {};
+  const selection = useSegmentSelection(projectId, params.segmentId);
+  const { pendingSegments, selectedSegment, actions } = selection;
+  const { state, question, startImport, dismissErrors } = useVideoImport(projectId, opensPicker);
   const isBusy = state.phase !== 'idle';
-  const isEmpty = !isBusy && segments.length === 0;
+  const isEmpty = !isBusy && !selectedSegment;
 
   async function addVideos(onCancel?: () => void): Promise<void> {
     const result = await startImport();
     if (!result) return;
-    const lastSegment = result.addedSegments.at(-1);
-    if (!lastSegment && result.refusals.length === 0) return onCancel?.();
-    if (lastSegment) actions.selectSegment(lastSegment.id);
+    const addedIds = result.addedSegments.map(({ id }) => id);
+    if (addedIds.length === 0 && result.importErrors.length === 0) return onCancel?.();
+    // The last one in the timeline is the one that the limit may have shortened.
+    const selectedId =
+      addedIds.filter((id) => !isPending(store, projectId, id)).at(-1) ?? addedIds.at(0);
+    if (selectedId) actions.selectSegment(selectedId);
     // A restored route then shows this project and does not open the picker again.
     router.setParams({ projectId, pick: undefined });
   }
 
-  const openInitialPicker = useEffectEvent(() => void addVideos(closeScreen));
-  useEffect(() => {
-    if (opensPicker) openInitialPicker();
-  }, [opensPicker]);
+  const handleOpen = useEffectEvent(() => {
+    // The Editor or the Camera may have made room.
+    if (pendingSegments.length > 0)
+      dispatchCommand(store, projectId, { type: 'joinPendingSegments' });
+    if (opensPicker) void addVideos(closeScreen);
+  });
+  useEffect(() => handleOpen(), []);
 
   return (
-    <Screen>
+    <Screen isAlwaysDark>
       {/* The back swipe on iOS would take over a drag of a trim handle. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <ScreenHeader
@@ -79,32 +88,24 @@ export function ImportScreen(): ReactElement {
             isCompact
             testID="add-videos-button"
             disabled={isBusy}
-            style={styles.addButton}
             onPress={() => void addVideos()}
           />
         )}
       </ScreenHeader>
       {!isEmpty && (
-        <View style={[styles.preview, { borderColor: palette.hairline }]}>
+        <View testID="import-preview" style={styles.preview}>
           {isBusy && <ImportProgress state={state} />}
           {!isBusy && selectedSegment && (
             <SegmentPreview
               key={selectedSegment.id}
               segment={selectedSegment}
-              mode={previewMode}
-              onModeChange={(mode) => actions.selectSegment(selectedSegment.id, mode)}
+              selection={selection}
             />
           )}
         </View>
       )}
-      {selectedSegment && (
-        <View key={selectedSegment.id} style={styles.steppers}>
-          <FrameStepper segment={selectedSegment} edge="trimStartMs" actions={actions} />
-          <FrameStepper segment={selectedSegment} edge="trimEndMs" actions={actions} />
-        </View>
-      )}
-      {!isBusy && state.refusals.length > 0 && (
-        <RefusalList refusals={state.refusals} onDismiss={dismissRefusals} />
+      {!isBusy && state.importErrors.length > 0 && (
+        <ImportErrorList messages={state.importErrors} onDismiss={dismissErrors} />
       )}
       {isEmpty ? (
         <MessageState
@@ -120,48 +121,44 @@ export function ImportScreen(): ReactElement {
         </MessageState>
       ) : (
         <>
-          <SegmentList projectId={projectId} selection={selection} />
-          <View style={[styles.footer, { borderColor: palette.hairline }]}>
-            <RunningTotal segments={segments} />
-            <Button
-              label="Next"
-              testID="next-button"
-              disabled={isBusy}
-              style={styles.nextButton}
-              onPress={() => continueToScreen('/editor', { projectId })}
-            />
-          </View>
+          <SegmentList selection={selection} thumbnails={thumbnails} onTypeTime={setTypedEdge} />
+          <ImportFooter projectId={projectId} selection={selection} isBusy={isBusy} />
         </>
+      )}
+      {typedEdge && selectedSegment && (
+        <TimeDialog
+          segment={selectedSegment}
+          edge={typedEdge}
+          actions={actions}
+          onClose={() => setTypedEdge(null)}
+        />
+      )}
+      {question && (
+        <Dialog
+          title={question.title}
+          message={question.message}
+          dismissLabel="Skip"
+          onDismiss={() => question.submitAnswer(false)}>
+          <Button
+            label={question.confirmLabel}
+            testID="confirm-button"
+            onPress={() => question.submitAnswer(true)}
+          />
+        </Dialog>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  addButton: { marginRight: SPACING.sm },
   preview: {
-    height: '28%',
+    height: '37%',
+    minHeight: MIN_PREVIEW_HEIGHT,
     justifyContent: 'center',
-    marginHorizontal: SPACING.md,
-    marginBottom: SPACING.sm,
+    margin: SPACING.sm,
+    marginTop: 0,
     overflow: 'hidden',
     borderRadius: RADII.card,
-    borderWidth: StyleSheet.hairlineWidth,
-    backgroundColor: DARK_PALETTE.black,
+    backgroundColor: DARK_PALETTE.sheet,
   },
-  steppers: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    marginHorizontal: SPACING.md,
-    marginBottom: SPACING.sm,
-  },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  nextButton: { minWidth: 112 },
 });

@@ -1,3 +1,5 @@
+import '@dev/jest/native-scroll-view';
+
 import { act, screen } from '@testing-library/react-native';
 
 import { RenderError } from '@/pipeline/render-error';
@@ -5,6 +7,7 @@ import { createFakeEngineView } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
 import { pressButton } from '@dev/jest/export-actions';
+import { pressElement } from '@dev/jest/press';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { getRows, readStoredRows, seedProject } from '@dev/jest/seed-records';
 
@@ -28,13 +31,16 @@ async function importFiles(contents, query = '') {
   return app;
 }
 
-/** Asserts that the stored clips have `fileNames`, and that no other imported file remains. */
-async function expectStoredSegments(fileNames) {
+/** Asserts the stored segments' `fileNames`, and that only Undo keeps any other imported file. */
+async function expectStoredSegments(fileNames, undoableCount = 0) {
   const { segments } = await readStoredRows(services);
   expect(segments.map(({ fileName }) => fileName)).toEqual(fileNames);
-  expect(await services.fileStorage.listFiles('imports')).toEqual(
-    segments.filter(({ sourceType }) => sourceType === 'import').map(({ fileUri }) => fileUri),
-  );
+  const paths = await services.fileStorage.listFiles('imports');
+  const usedPaths = segments
+    .filter(({ sourceType }) => sourceType === 'import')
+    .map(({ fileUri }) => fileUri);
+  expect(paths).toEqual(expect.arrayContaining(usedPaths));
+  expect(paths).toHaveLength(usedPaths.length + undoableCount);
   expect([...services.fileStorage.cachedFiles.keys()].join()).not.toContain('ImagePicker');
   return segments;
 }
@@ -58,17 +64,44 @@ it('adds videos in the order picked, under generated names, and opens the Editor
   expect(services.fileStorage.cachedFiles.size).toBe(0);
 });
 
-it('clamps the clip that passes the limit, and names those that are left out', async () => {
-  const segments = [{ sourceDurationMs: 29_000, speed: 'slow' }];
+it('keeps the videos that do not fit until Next is confirmed, and names a damaged one', async () => {
+  const segments = [{ sourceDurationMs: 14_500, speed: 0.25 }];
   const projectId = await seedProject(services, { segments });
-  await importFiles({ 'a.mp4': 3000, 'b.mp4': 1000, 'c.mp4': 1000 }, `&projectId=${projectId}`);
+  const files = { 'a.mp4': 3000, 'b.mp4': 3000, 'c.mp4': new Uint8Array(), 'd.mp4': 1000 };
+  const { view } = await importFiles(files, `&projectId=${projectId}`);
 
-  const [, clamped] = await expectStoredSegments([null, 'a.mp4']);
+  const [, clamped] = await expectStoredSegments([null, 'a.mp4', 'b.mp4', 'd.mp4']);
   expect(clamped).toMatchObject({ trimEndMs: 2000, sourceDurationMs: 3000 });
+  expect(screen.getByRole('radio', { name: /^clip 2: a.mp4/ })).toBeChecked();
   expect(screen.getByTestId('notice')).toHaveTextContent(/“a.mp4” was trimmed to 2.0s/);
-  expect(screen.getByTestId('refusal-list')).toHaveTextContent(
-    /“b.mp4” was left out.*“c.mp4” was left out/,
+  expect(screen.getByTestId('refusal-list')).toHaveTextContent(/^Not added“c.mp4” is damaged/);
+
+  await pressButton('Remove clip 2');
+  expect(screen.getByTestId('notice')).toHaveTextContent(
+    'Clip 2 removed. “d.mp4” joined your video.',
   );
+  expect(screen.getByTestId('pending-header')).toHaveTextContent(/to 1.0s or less/);
+  await pressButton('Next');
+  await pressButton('Cancel');
+  await expectStoredSegments([null, 'd.mp4', 'b.mp4'], 1);
+  await pressButton('Next');
+  await pressButton('Leave Out', 100);
+  expect(view.getPathname()).toBe('/editor');
+  await expectStoredSegments([null, 'd.mp4'], 2);
+});
+
+it('asks before adding a video without its sound, and deletes a skipped one', async () => {
+  services.EngineView = createFakeEngineView({
+    async checkDecoders({ trackType }) {
+      if (trackType === 'audio') throw new RenderError('unsupportedCodec', 'Simulated');
+    },
+  });
+  await importFiles({ 'a.mp4': 1000, 'b.mp4': 1000, 'c.mp4': 1000 });
+  expect(screen.getByText('“a.mp4” has sound that this device can’t play.')).toBeOnTheScreen();
+  await pressButton('Skip', 100);
+  await pressButton('Add Without Sound', 100);
+  await pressElement(screen.getByTestId('back-button'), 100);
+  expect(await expectStoredSegments(['b.mp4'])).toMatchObject([{ isAudioOmitted: true }]);
 });
 
 it.each([
@@ -76,7 +109,7 @@ it.each([
   ['is damaged', new Uint8Array()],
   ['is damaged', new TextEncoder().encode('A shopping list, not a video.')],
   ['does not fit in the free space', 20_000],
-])('refuses a file that %s, and keeps the others', async (cause, content) => {
+])('rejects a file that %s, and keeps the others', async (cause, content) => {
   services.fileStorage.freeByteCount = 10_000;
   await importFiles({ 'a.mp4': 1000, 'b.mp4': content, 'c.mp4': 1000 });
   expect(screen.getByText(new RegExp(`^“b.mp4” ${cause}`))).toBeOnTheScreen();

@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { RADII, SPACING } from '@/constants/theme';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/edit';
 import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import { sumEffectiveMs } from '@/domain/timeline';
-import { usePalette } from '@/hooks/use-palette';
 import { formatCount, formatMinutesSeconds, formatTimecode } from '@/utils/format';
 
-export function RunningTotal({ segments }: { segments: readonly Segment[] }): ReactElement {
-  const palette = usePalette();
+interface RunningTotalProps {
+  segments: readonly Segment[];
+  pendingCount: number;
+}
+
+export function RunningTotal({ segments, pendingCount }: RunningTotalProps): ReactElement {
   // A handle can be dragged past the limit, and is clamped to it on release.
   const totalMs = Math.min(MAX_PROJECT_DURATION_MS, sumEffectiveMs(segments));
   const width = `${(100 * totalMs) / MAX_PROJECT_DURATION_MS}%` as const;
@@ -21,9 +24,15 @@ export function RunningTotal({ segments }: { segments: readonly Segment[] }): Re
           {formatTimecode(totalMs)}
         </AppText>
         {` of ${formatMinutesSeconds(MAX_PROJECT_DURATION_MS)} · ${formatCount(segments.length, 'clip')}`}
+        {pendingCount > 0 && (
+          <>
+            {' · '}
+            <AppText variant="footnote" color="warning">{`${pendingCount} waiting`}</AppText>
+          </>
+        )}
       </AppText>
-      <View style={[styles.bar, { backgroundColor: palette.surfacePressed }]}>
-        <View style={[styles.bar, { width, backgroundColor: palette.accent }]} />
+      <View style={styles.bar}>
+        <View style={[styles.bar, styles.elapsed, { width }]} />
       </View>
     </View>
   );
@@ -31,5 +40,6 @@ export function RunningTotal({ segments }: { segments: readonly Segment[] }): Re
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.sm },
-  bar: { height: 6, borderRadius: RADII.pill },
+  bar: { height: 6, borderRadius: RADII.pill, backgroundColor: DARK_PALETTE.surfacePressed },
+  elapsed: { backgroundColor: DARK_PALETTE.accent },
 });

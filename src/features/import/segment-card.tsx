@@ -1,105 +1,125 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
+import { StoredImage } from '@/components/stored-image';
 import { Touchable } from '@/components/touchable';
 import { formatSpeed } from '@/constants/speeds';
-import { RADII, SPACING } from '@/constants/theme';
+import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/edit';
 import { getEffectiveMs } from '@/domain/timeline';
-import { usePalette } from '@/hooks/use-palette';
 import { formatSeconds } from '@/utils/format';
 
 import { formatFrameTime, getSegmentName } from './import-messages';
-import { TRIM_BAR_HEIGHT, TrimBar } from './trim-bar';
 import type { SegmentActions } from './use-segment-selection';
 
-const TITLE_ROW_HEIGHT = 54;
-const BORDER_WIDTH = 1.5;
+export const COMPACT_CARD_HEIGHT = 52;
+const THUMBNAIL_SIZE = COMPACT_CARD_HEIGHT - 2 * SPACING.sm;
 /** Two lines of text at this scale fill the title row. */
-const MAX_FONT_SCALE = 1.35;
-export const SEGMENT_CARD_HEIGHT =
-  TITLE_ROW_HEIGHT + TRIM_BAR_HEIGHT + SPACING.sm + 2 * BORDER_WIDTH;
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const MOVE_ACTIONS = [
+  { name: 'moveEarlier', label: 'Move earlier' },
+  { name: 'moveLater', label: 'Move later' },
+];
 
 interface SegmentCardProps {
   segment: Segment;
+  /** Counts within the timeline, or within the pending segments. */
   index: number;
-  isSelected: boolean;
-  isLast: boolean;
+  isPending: boolean;
+  thumbnailUri: string | null;
   actions: SegmentActions;
-  onMove(segment: Segment, index: number): void;
-  onRemove(segment: Segment): void;
+  /** The controls of the selected segment. Without them the card is compact. */
+  children?: ReactNode;
+}
+
+/** Returns how screen readers refer to a segment. */
+export function formatSegmentLabel(index: number, isPending: boolean): string {
+  return `${isPending ? 'waiting clip' : 'clip'} ${index + 1}`;
 }
 
 export const SegmentCard = memo(function SegmentCard({
   segment,
   index,
-  isSelected,
-  isLast,
+  isPending,
+  thumbnailUri,
   actions,
-  onMove,
-  onRemove,
+  children,
 }: SegmentCardProps): ReactElement {
-  const palette = usePalette();
-  const { id, speed, trimStartMs, trimEndMs } = segment;
-  const position = index + 1;
-  const title = `${getSegmentName(segment)}${speed === 1 ? '' : ` · ${formatSpeed(speed)}`}`;
-  const times = `${formatSeconds(getEffectiveMs(segment))} · ${formatFrameTime(trimStartMs)}–${formatFrameTime(trimEndMs)}`;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
-  const borderColor = isSelected ? palette.accent : palette.surface;
+  const { id, speed, trimStartMs, trimEndMs, isAudioOmitted } = segment;
+  const label = formatSegmentLabel(index, isPending);
+  const title = [
+    getSegmentName(segment),
+    speed !== 1 && formatSpeed(speed),
+    isAudioOmitted && 'No sound',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const duration = formatSeconds(getEffectiveMs(segment));
+  const range = `${formatFrameTime(trimStartMs)}–${formatFrameTime(trimEndMs)}`;
 
   return (
-    <View
-      testID="clip-card"
-      style={[styles.card, { backgroundColor: palette.surface, borderColor }]}>
+    <View testID="clip-card" style={styles.card}>
       <View style={styles.titleRow}>
         <Touchable
           role="radio"
-          aria-label={`Clip ${position}: ${title}, ${times}`}
-          aria-checked={isSelected}
-          style={styles.title}
+          aria-label={`${label}: ${title}, ${duration}, ${range}`}
+          aria-checked={Boolean(children)}
+          accessibilityActions={MOVE_ACTIONS}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            actions.moveSegment(id, index + (actionName === 'moveEarlier' ? -1 : 1))
+          }
+          style={styles.summary}
           onPress={() => actions.selectSegment(id)}>
-          <AppText variant="detail" isBold ellipsizeMode="middle" {...textProps}>
-            {`${position}. ${title}`}
-          </AppText>
-          <AppText variant="footnote" color="secondaryText" isNumeric {...textProps}>
-            {times}
-          </AppText>
+          <StoredImage path={thumbnailUri} style={styles.thumbnail} />
+          <View style={styles.text}>
+            <AppText variant="detail" isBold ellipsizeMode="middle" {...TEXT_PROPS}>
+              {isPending ? title : `${index + 1}. ${title}`}
+            </AppText>
+            <AppText variant="footnote" color="secondaryText" isNumeric {...TEXT_PROPS}>
+              <AppText variant="footnote" color={isPending ? 'warning' : 'text'} {...TEXT_PROPS}>
+                {duration}
+              </AppText>
+              {` · ${range}`}
+            </AppText>
+          </View>
         </Touchable>
         <IconButton
-          icon={ArrowUp}
-          label={`Move clip ${position} earlier`}
-          disabled={index === 0}
-          onPress={() => onMove(segment, index - 1)}
-        />
-        <IconButton
-          icon={ArrowDown}
-          label={`Move clip ${position} later`}
-          disabled={isLast}
-          onPress={() => onMove(segment, index + 1)}
-        />
-        <IconButton
           icon={Trash}
-          label={`Remove clip ${position}`}
-          onPress={() => onRemove(segment)}
+          label={`Remove ${label}`}
+          onPress={() => actions.removeSegment(id)}
         />
+        <Sortable.Handle>
+          <View aria-hidden testID="reorder-handle" style={styles.grip}>
+            <GripHorizontal size={22} color={DARK_PALETTE.secondaryText} />
+          </View>
+        </Sortable.Handle>
       </View>
-      <TrimBar segment={segment} index={index} actions={actions} />
+      {children}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    height: SEGMENT_CARD_HEIGHT,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.card,
-    borderWidth: BORDER_WIDTH,
+  card: { borderRadius: RADII.card, backgroundColor: DARK_PALETTE.sheet },
+  titleRow: { height: COMPACT_CARD_HEIGHT, flexDirection: 'row' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.sm,
   },
-  titleRow: { height: TITLE_ROW_HEIGHT, flexDirection: 'row', marginRight: -SPACING.sm },
-  title: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.xs },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.thumbnail },
+  text: { flex: 1 },
+  grip: {
+    width: MIN_TARGET_SIZE,
+    height: COMPACT_CARD_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,24 +1,28 @@
+import '@dev/jest/native-scroll-view';
 import { videoPlayers } from '@dev/jest/native-video';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createOverlay } from '@/domain/record-factories';
+import { exportProject } from '@/features/export/export-project';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton } from '@dev/jest/export-actions';
 import { advanceTime, renderApp } from '@dev/jest/render-app';
 import { getRows, readStoredRows, seedProject } from '@dev/jest/seed-records';
 
 /** The filmstrip is 300 points wide, so a point is 10 ms of a 3 s source. */
-const BAR_WIDTH = 348;
-const START_HANDLE_X = 12;
-const END_HANDLE_X = BAR_WIDTH - 12;
+const BAR_WIDTH = 340;
+const START_HANDLE_X = 10;
+const END_HANDLE_X = BAR_WIDTH - START_HANDLE_X;
+/** A zoomed range is 225 points wide. */
+const ZOOMED_START_HANDLE_X = 47;
+const ZOOMED_END_HANDLE_X = BAR_WIDTH - ZOOMED_START_HANDLE_X;
 
 let services;
 
 async function openSegments(segments, overlays = []) {
   services = createFakeServices();
-  jest.spyOn(services.thumbnailExtractor, 'extractFrames');
   await seedProject(services, {
     id: 'project',
     overlays,
@@ -31,13 +35,13 @@ async function openSegments(segments, overlays = []) {
   });
   const app = await renderApp(services, '/import?projectId=project');
   const nativeEvent = { layout: { width: BAR_WIDTH } };
-  fireEvent(screen.getAllByTestId('trim-bar')[0], 'layout', { nativeEvent });
+  fireEvent(screen.getByTestId('trim-controls'), 'layout', { nativeEvent });
   await advanceTime();
   return app;
 }
 
 async function sendGestureEvent(callbackName, ...args) {
-  act(() => getByGestureTestId('trim-gesture-clip-0').handlers[callbackName](...args));
+  act(() => getByGestureTestId('trim-bar-pan').handlers[callbackName](...args));
   await advanceTime(100);
 }
 
@@ -50,6 +54,14 @@ async function startDrag(x, distance) {
 async function dragAndRelease(x, distance) {
   await startDrag(x, distance);
   await sendGestureEvent('onEnd', {}, true);
+  await advanceTime(300);
+}
+
+async function performAction(role, name, actionName) {
+  fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await advanceTime();
 }
 
 async function readStoredTrim() {
@@ -90,21 +102,55 @@ it('discards a drag that the system cancels', async () => {
   expect(screen.getByTestId('running-total')).toHaveTextContent(/^0:03.0 /);
 });
 
-it('moves a clamped range, and clamps whichever handle passes the limit', async () => {
-  const clamped = { trimEndMs: 1000, unclampedTrimEndMs: 3000 };
-  await openSegments([clamped, { sourceDurationMs: 29_500, speed: 'slow' }]);
-  await dragAndRelease(74, 150);
-  expect(await readStoredTrim()).toEqual([1500, 2500]);
+it('moves a zoomed range, and clamps whichever handle passes the limit', async () => {
+  await openSegments([{ trimEndMs: 900 }, { sourceDurationMs: 14_775, speed: 0.25 }]);
+  await dragAndRelease(50, 250);
+  expect(await readStoredTrim()).toEqual([1000, 1900]);
   expect(screen.queryByTestId('notice')).toBeNull();
 
-  await dragAndRelease(START_HANDLE_X + 150, 20);
-  await dragAndRelease(END_HANDLE_X - 50, 50);
-  expect(await readStoredTrim()).toEqual([1700, 2700]);
-  expect(screen.getByTestId('notice')).toHaveTextContent(/trimmed to 1.0s to fit/);
+  await dragAndRelease(ZOOMED_END_HANDLE_X, 25);
+  await dragAndRelease(ZOOMED_START_HANDLE_X, -25);
+  expect(await readStoredTrim()).toEqual([1000, 1900]);
+  expect(screen.getByTestId('notice')).toHaveTextContent(/trimmed to 0.9s to fit/);
 
-  await dragAndRelease(END_HANDLE_X - 30, -30);
-  await dragAndRelease(START_HANDLE_X + 170, -170);
-  expect(await readStoredTrim()).toEqual([1400, 2400]);
+  await dragAndRelease(ZOOMED_START_HANDLE_X, 250);
+  expect(await readStoredTrim()).toEqual([2000, 2900]);
+});
+
+it('scrolls the source while a handle is held at the end of the bar', async () => {
+  await openSegments([{ trimStartMs: 500, trimEndMs: 1000 }]);
+  await startDrag(ZOOMED_END_HANDLE_X, 70);
+  await advanceTime(2000);
+  await sendGestureEvent('onEnd', {}, true);
+  expect(await readStoredTrim()).toEqual([500, 3000]);
+});
+
+it('keeps a typed time at the limit by moving the other edge', async () => {
+  await openSegments([{ trimEndMs: 1000 }, { sourceDurationMs: 14_750, speed: 0.25 }]);
+  await pressButton('End 0:01.00, type a time');
+  fireEvent.changeText(screen.getByTestId('trim-time-input'), '0:04');
+  await pressButton('Set');
+  expect(screen.getByText('This video ends at 0:03.00.')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByTestId('trim-time-input'), '2,54');
+  await pressButton('Set');
+  expect(await readStoredTrim()).toEqual([1533, 2533]);
+});
+
+it('joins a pending segment on opening, and lets none reach the export', async () => {
+  const pending = { isPending: true, fileName: 'a.mp4' };
+  const { store } = await openSegments([
+    { sourceDurationMs: 14_500, speed: 0.25 },
+    pending,
+    { ...pending, trimEndMs: 1000 },
+  ]);
+  expect(screen.getByTestId('running-total')).toHaveTextContent(/2 clips · 1 waiting$/);
+  await act(async () => {
+    void exportProject(services, store, 'project', jest.fn(), new AbortController().signal);
+  });
+  expect(await readStoredRows(services)).toMatchObject({
+    projects: [{ status: 'rendering' }],
+    segments: [{ id: 'clip-0' }, { id: 'clip-2' }],
+  });
 });
 
 it('steps one frame per tap, however fast the taps come', async () => {
@@ -121,20 +167,26 @@ it('stores a held step button’s movement on release', async () => {
   await openSegments([{ speed: 'slow' }]);
   const button = screen.getByRole('button', { name: 'End one frame earlier' });
   fireEvent(button, 'longPress');
-  for (let index = 0; index < 20; index++) await advanceTime(100);
+  await advanceTime(2000);
   expect(await readStoredTrim()).toEqual([0, 3000]);
   fireEvent(button, 'pressOut');
   await advanceTime();
   expect(await readStoredTrim()).toEqual([0, 266]);
 });
 
-it('trims through accessibility actions', async () => {
-  await openSegments([{ sourceDurationMs: 10_000 }]);
-  const handle = screen.getByRole('adjustable', { name: 'Start of clip 1' });
-  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-  await advanceTime();
-  expect(await readStoredTrim()).toEqual([500, 10_000]);
-  expect(handle).toHaveAccessibilityValue({ text: '0:00.50' });
+it('has an accessibility action for each gesture', async () => {
+  await openSegments([{ sourceDurationMs: 10_000 }, {}, {}]);
+  await performAction('adjustable', 'Start of clip 1', 'increment');
+  await performAction('adjustable', 'End of clip 1', 'jumpBack');
+  await performAction('adjustable', 'Chosen part of clip 1', 'nextFrame');
+  expect(await readStoredTrim()).toEqual([1033, 9533]);
+  await performAction('adjustable', 'Playhead', 'increment');
+  expect(videoPlayers.at(-1).currentTime).toBeCloseTo(2.034, 3);
+
+  await performAction('radio', /^clip 1/, 'moveLater');
+  await performAction('radio', /^clip 3/, 'moveEarlier');
+  const { segments } = await readStoredRows(services);
+  expect(segments.map(({ id }) => id)).toEqual(['clip-1', 'clip-2', 'clip-0']);
 });
 
 it('starts at the clip that the route names, and says when its file is missing', async () => {
@@ -142,18 +194,8 @@ it('starts at the clip that the route names, and says when its file is missing',
   const missing = { id: 'missing', fileUri: 'imports/missing.mp4' };
   const projectId = await seedProject(services, { segments: [{}, missing] });
   await renderApp(services, `/import?projectId=${projectId}&segmentId=missing`);
-  expect(screen.getByRole('radio', { name: /^Clip 2/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name: /^clip 2/ })).toBeChecked();
   expect(screen.getByText('This clip is no longer on this device.')).toBeOnTheScreen();
-});
-
-it('reorders clips', async () => {
-  await openSegments([{}, {}, {}]);
-  await pressButton('Move clip 1 later');
-  await pressButton('Move clip 3 earlier');
-  const { segments } = await readStoredRows(services);
-  expect(segments.map(({ id }) => id)).toEqual(['clip-1', 'clip-2', 'clip-0']);
-  expect(screen.getByRole('button', { name: 'Move clip 1 earlier' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Move clip 3 later' })).toBeDisabled();
 });
 
 it('removes a clip without a question, and offers the picker or Home after the last', async () => {
@@ -168,10 +210,4 @@ it('removes a clip without a question, and offers the picker or Home after the l
   expect(screen.getByRole('button', { name: 'Choose Videos' })).toBeOnTheScreen();
   await pressButton('Back', 100);
   expect(view.getPathname()).toBe('/');
-});
-
-it('loads filmstrips only for the first of 120 clips', async () => {
-  await openSegments(Array(120).fill({ sourceDurationMs: 500 }));
-  expect(screen.getByTestId('running-total')).toHaveTextContent('1:00.0 of 1:00 · 120 clips');
-  expect(services.thumbnailExtractor.extractFrames).toHaveBeenCalledTimes(4);
 });

@@ -1,82 +1,135 @@
-import { type ReactElement, useCallback, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { clamp, useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
 
-import { SPACING } from '@/constants/theme';
-import type { Segment } from '@/domain/edit';
-import { dispatchCommand } from '@/store/edit-actions';
-import { useRecordStore } from '@/store/use-records';
+import { useTapGuardRestart } from '@/components/screen';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import type { Segment, TrimEdge } from '@/domain/edit';
+import type { Thumbnails } from '@/domain/records';
+import { findThumbnailUri } from '@/domain/thumbnails';
+import { useServices } from '@/services/services';
 
-import { SEGMENT_CARD_HEIGHT, SegmentCard } from './segment-card';
+import { PENDING_HEADER_HEIGHT, PendingHeader } from './pending-header';
+import { COMPACT_CARD_HEIGHT, formatSegmentLabel, SegmentCard } from './segment-card';
+import { TRIM_CONTROLS_HEIGHT, TrimControls } from './trim-controls';
 import type { SegmentSelection } from './use-segment-selection';
 
-const ROW_HEIGHT = SEGMENT_CARD_HEIGHT + SPACING.sm;
+const ROW_GAP = SPACING.sm;
+const ROW_HEIGHT = COMPACT_CARD_HEIGHT + ROW_GAP;
 
 interface SegmentListProps {
-  projectId: string;
   selection: SegmentSelection;
+  thumbnails: Thumbnails;
+  onTypeTime(edge: TrimEdge): void;
 }
 
-/** Mounts only the cards near the viewport, because each one decodes a filmstrip. */
-export function SegmentList({ projectId, selection }: SegmentListProps): ReactElement {
-  const { segments, selectedSegment, actions } = selection;
-  const store = useRecordStore();
-  const listRef = useRef<FlatList<Segment>>(null);
-  const laidOutCountRef = useRef(0);
+/** Returns the distance in pt from the top of the list to the selected card. */
+function getSelectedOffset({
+  segments,
+  pendingSegments,
+  selectedSegment,
+}: SegmentSelection): number {
+  const index = [...segments, ...pendingSegments].findIndex((item) => item === selectedSegment);
+  return index * ROW_HEIGHT + (index < segments.length ? 0 : PENDING_HEADER_HEIGHT - ROW_GAP);
+}
 
-  const handleMove = useCallback(
-    (segment: Segment, index: number) => {
-      dispatchCommand(store, projectId, { type: 'moveSegment', segmentId: segment.id, index });
-      actions.selectSegment(segment.id);
-      listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    },
-    [projectId, store, actions],
-  );
-  const handleRemove = useCallback(
-    ({ id }: Segment) =>
-      dispatchCommand(store, projectId, { type: 'removeSegment', segmentId: id }),
-    [projectId, store],
-  );
+/** The cards of the timeline's segments, and then those of the pending ones. */
+export function SegmentList({ selection, thumbnails, onTypeTime }: SegmentListProps): ReactElement {
+  const { segments, pendingSegments, selectedSegment, actions } = selection;
+  const { haptics } = useServices();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const contentHeightRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const selectedId = selectedSegment?.id;
+  const isSelectedPending = pendingSegments.some(({ id }) => id === selectedId);
 
-  function scrollToSelectedSegment(): void {
-    if (!selectedSegment) return;
-    const index = segments.indexOf(selectedSegment);
-    listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  /** Shows the open card, with a part of its neighbours or the pending header if there is room. */
+  function scrollToSelectedCard(): void {
+    const spareHeight = viewportHeight - COMPACT_CARD_HEIGHT - TRIM_CONTROLS_HEIGHT;
+    const topMargin = clamp(isSelectedPending ? spareHeight : spareHeight / 2, 0, ROW_HEIGHT);
+    scrollRef.current?.scrollTo({ y: Math.max(0, getSelectedOffset(selection) - topMargin) });
   }
+  const handleSelectionChange = useEffectEvent(scrollToSelectedCard);
+  useEffect(() => handleSelectionChange(), [selectedId, isSelectedPending, viewportHeight]);
 
-  function handleContentSizeChange(): void {
-    if (laidOutCountRef.current === 0) scrollToSelectedSegment();
-    else if (segments.length > laidOutCountRef.current) listRef.current?.scrollToEnd();
-    laidOutCountRef.current = segments.length;
-  }
+  // Each of these changes moves other controls under the finger.
+  const restartTapGuard = useTapGuardRestart();
+  const cardCount = segments.length + pendingSegments.length;
+  useLayoutEffect(
+    () => restartTapGuard?.(),
+    [restartTapGuard, selectedId, isSelectedPending, cardCount],
+  );
 
-  return (
-    <FlatList
-      ref={listRef}
-      testID="clip-list"
-      data={segments}
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
-      windowSize={5}
-      getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
-      onLayout={scrollToSelectedSegment}
-      onContentSizeChange={handleContentSizeChange}
-      renderItem={({ item, index }) => (
-        <View style={styles.row}>
+  function renderCards(data: readonly Segment[], isPending: boolean): ReactElement {
+    return (
+      <Sortable.Grid
+        data={[...data]}
+        rowGap={ROW_GAP}
+        scrollableRef={scrollRef}
+        customHandle
+        dragActivationDelay={0}
+        dragActivationFailOffset={MIN_TARGET_SIZE}
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        overDrag="vertical"
+        autoScrollActivationOffset={SPACING.xl}
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={() => haptics.playPattern('selection')}
+        onDragEnd={({ key, toIndex }) => actions.moveSegment(key, toIndex)}
+        renderItem={({ item, index }) => (
           <SegmentCard
             segment={item}
             index={index}
-            isSelected={item === selectedSegment}
-            isLast={index === segments.length - 1}
-            actions={actions}
-            onMove={handleMove}
-            onRemove={handleRemove}
-          />
-        </View>
+            isPending={isPending}
+            thumbnailUri={findThumbnailUri(thumbnails, item)}
+            actions={actions}>
+            {item.id === selectedId && (
+              <TrimControls
+                segment={item}
+                segmentLabel={formatSegmentLabel(index, isPending)}
+                selection={selection}
+                onTypeTime={onTypeTime}
+              />
+            )}
+          </SegmentCard>
+        )}
+      />
+    );
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      testID="clip-list"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => {
+        // A grid has its height some frames after its cards, and a scroll before that falls short.
+        if (height >= contentHeightRef.current) scrollToSelectedCard();
+        contentHeightRef.current = height;
+      }}>
+      {renderCards(segments, false)}
+      {pendingSegments.length > 0 && (
+        <>
+          <PendingHeader segments={segments} />
+          {renderCards(pendingSegments, true)}
+        </>
       )}
-    />
+    </Animated.ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { height: ROW_HEIGHT, paddingHorizontal: SPACING.md },
+  list: { flex: 1 },
+  content: { padding: SPACING.sm, paddingTop: 0 },
 });

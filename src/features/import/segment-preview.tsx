@@ -1,13 +1,16 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { LoopingVideo } from '@/components/looping-video';
-import { SPACING } from '@/constants/theme';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import type { Segment } from '@/domain/edit';
+import { getTimeAdjustableProps } from '@/features/timeline/time-adjustable';
+import { useSampledValue } from '@/hooks/use-sampled-value';
 import { convertToRenderError, RenderError } from '@/pipeline/render-error';
 import { describeFileError } from '@/render/error-messages';
 import { probeVideo, type VideoSourceInfo } from '@/render/probe';
@@ -15,20 +18,41 @@ import { getOriginMs } from '@/render/source-timeline';
 import { useServices } from '@/services/services';
 
 import { FRAME_LOOKUP_OFFSET_MS } from './frame-boundaries';
-import type { PreviewMode } from './use-segment-selection';
+import { formatFrameTime } from './import-messages';
+import type { SegmentSelection } from './use-segment-selection';
 
 interface SegmentPreviewProps {
   segment: Segment;
-  mode: PreviewMode;
-  onModeChange(mode: PreviewMode): void;
+  selection: SegmentSelection;
 }
 
-/** Loops the trimmed range of one segment, or shows its first or last frame. Key it by id. */
-export function SegmentPreview({
-  segment: { fileUri, trimStartMs, trimEndMs, speed, timeOrigin },
-  mode,
-  onModeChange,
-}: SegmentPreviewProps): ReactElement | null {
+/** The playhead's time, which a screen reader can adjust. */
+function PlayheadTime({
+  segment,
+  selection: { playheadMs, actions },
+}: SegmentPreviewProps): ReactElement {
+  const timeMs = useSampledValue(playheadMs, 1);
+  const adjustableProps = getTimeAdjustableProps({
+    label: 'Playhead',
+    timeMs,
+    durationMs: segment.sourceDurationMs,
+    onAdjust: (stepMs) =>
+      actions.selectSegment(segment.id, { isPlaying: false, position: playheadMs.get() + stepMs }),
+  });
+  return (
+    <View {...adjustableProps} aria-valuetext={formatFrameTime(timeMs)} style={styles.time}>
+      <AppText variant="footnote" color="white" isBold isNumeric>
+        {formatFrameTime(timeMs)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Loops the trimmed range of one segment, or shows one of its frames. Key it by id. */
+export function SegmentPreview({ segment, selection }: SegmentPreviewProps): ReactElement | null {
+  const { id, fileUri, trimStartMs, trimEndMs, speed, timeOrigin } = segment;
+  const { playback, playheadMs, actions } = selection;
+  const { isPlaying, position } = playback;
   const { fileStorage } = useServices();
   const [source, setSource] = useState<VideoSourceInfo | RenderError | null>(null);
   useEffect(() => {
@@ -36,6 +60,10 @@ export function SegmentPreview({
       setSource(convertToRenderError(error, 'readFailed', fileUri)),
     );
   }, [fileStorage, fileUri]);
+
+  const requestedMs = typeof position === 'number' ? position : segment[position];
+  const positionMs = clamp(requestedMs, trimStartMs, trimEndMs - 1);
+  useEffect(() => playheadMs.set(positionMs), [playheadMs, positionMs, isPlaying]);
 
   if (!source) return null;
   if (source instanceof RenderError) {
@@ -46,22 +74,23 @@ export function SegmentPreview({
     );
   }
 
-  const startMs = getOriginMs(source, timeOrigin) + trimStartMs;
-  const endMs = getOriginMs(source, timeOrigin) + trimEndMs;
-  const stillTimesMs: Partial<Record<PreviewMode, number>> = {
-    trimStartMs: startMs + FRAME_LOOKUP_OFFSET_MS,
-    trimEndMs: endMs - 1,
-  };
-  const isPlaying = mode === 'playing';
+  function togglePlayback(): void {
+    if (!isPlaying && positionMs === trimEndMs - 1) return actions.selectSegment(id);
+    actions.selectSegment(id, { isPlaying: !isPlaying, position: playheadMs.get() });
+  }
+
+  const originMs = getOriginMs(source, timeOrigin);
+  const frameTimeMs = Math.min(positionMs + FRAME_LOOKUP_OFFSET_MS, trimEndMs - 1);
   return (
     <>
       <LoopingVideo
         path={fileUri}
-        startMs={startMs}
-        endMs={endMs}
+        startMs={originMs + trimStartMs}
+        endMs={originMs + trimEndMs}
         speedFactor={speed}
-        isPaused={!isPlaying}
-        stillTimeMs={stillTimesMs[mode]}
+        stillTimeMs={isPlaying ? undefined : originMs + frameTimeMs}
+        resumeTimeMs={originMs + positionMs}
+        onTimeChange={(timeMs) => playheadMs.set(timeMs - originMs)}
       />
       <IconButton
         icon={isPlaying ? Pause : Play}
@@ -70,8 +99,9 @@ export function SegmentPreview({
         size={40}
         isIconFilled
         style={styles.playButton}
-        onPress={() => onModeChange(isPlaying ? 'paused' : 'playing')}
+        onPress={togglePlayback}
       />
+      <PlayheadTime segment={segment} selection={selection} />
     </>
   );
 }
@@ -79,4 +109,13 @@ export function SegmentPreview({
 const styles = StyleSheet.create({
   message: { padding: SPACING.lg },
   playButton: { position: 'absolute', left: SPACING.xs, bottom: SPACING.xs },
+  time: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: DARK_PALETTE.backdrop,
+  },
 });

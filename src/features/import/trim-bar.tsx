@@ -1,98 +1,92 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
-import { ADJUST_ACTIONS } from '@/constants/interaction';
-import { RADII } from '@/constants/theme';
+import { DARK_PALETTE, RADII } from '@/constants/theme';
 import type { Segment, TrimEdge } from '@/domain/edit';
-import { usePalette } from '@/hooks/use-palette';
+import { useSampledValue } from '@/hooks/use-sampled-value';
 
-import { Filmstrip, FILMSTRIP_HEIGHT } from './filmstrip';
-import { EDGE_NAMES, formatFrameTime } from './import-messages';
-import { shiftTrim } from './trim-range';
-import type { SegmentActions } from './use-segment-selection';
-import { HANDLE_WIDTH, useTrimGesture } from './use-trim-gesture';
+import { Filmstrip, TILE_COUNT } from './filmstrip';
+import { EDGE_NAMES } from './import-messages';
+import { getTrimAdjustableProps } from './trim-adjustable';
+import type { SegmentSelection } from './use-segment-selection';
+import { HANDLE_WIDTH, useTrimBarGesture } from './use-trim-bar-gesture';
 
+export const TRIM_BAR_HEIGHT = 52;
 const BORDER_WIDTH = 3;
-export const TRIM_BAR_HEIGHT = FILMSTRIP_HEIGHT + 2 * BORDER_WIDTH;
-/** The number of accessibility actions that move a handle across the whole source. */
-const ACCESSIBILITY_STEP_COUNT = 20;
-const MIN_ACCESSIBILITY_STEP_MS = 200;
+const PLAYHEAD_WIDTH = 4;
 
-interface TrimBarProps {
+export interface TrimControlProps {
   segment: Segment;
-  index: number;
-  actions: SegmentActions;
+  /** Read by screen readers, such as "clip 2". */
+  segmentLabel: string;
+  selection: SegmentSelection;
+  width: number;
 }
 
-function TrimHandle({
+/** A filmstrip zoomed to the trimmed range, which has two handles and the playhead. */
+export function TrimBar({
   segment,
-  index,
-  actions,
-  edge,
-}: TrimBarProps & { edge: TrimEdge }): ReactElement {
-  const palette = usePalette();
-  const { id, sourceDurationMs } = segment;
-  const Icon = edge === 'trimStartMs' ? ChevronLeft : ChevronRight;
-  const stepMs = Math.max(MIN_ACCESSIBILITY_STEP_MS, sourceDurationMs / ACCESSIBILITY_STEP_COUNT);
-  return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={`${EDGE_NAMES[edge]} of clip ${index + 1}`}
-      aria-valuemin={0}
-      aria-valuemax={sourceDurationMs}
-      aria-valuenow={segment[edge]}
-      aria-valuetext={formatFrameTime(segment[edge])}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        const range = shiftTrim(segment, edge, actionName === 'increment' ? stepMs : -stepMs);
-        void actions.commitTrim(id, { target: edge, range });
-      }}
-      style={[styles.handle, { backgroundColor: palette.accent }]}>
-      <Icon size={20} strokeWidth={3} color={palette.white} />
-    </View>
+  segmentLabel,
+  selection,
+  width,
+}: TrimControlProps): ReactElement {
+  const { playheadMs, actions } = selection;
+  const { trimStartMs, trimEndMs } = segment;
+  const stripWidth = width - 2 * HANDLE_WIDTH;
+  const { gesture, zoomWindow, scrollX, rangeExtent, scrubMs } = useTrimBarGesture(
+    segment,
+    selection,
+    stripWidth,
   );
-}
+  const tileWidth = stripWidth / TILE_COUNT;
+  const firstTileIndex = Math.round(useSampledValue(scrollX, tileWidth) / tileWidth);
 
-/** A filmstrip of the whole source, with the trimmed range framed between two handles. */
-export function TrimBar({ segment, index, actions }: TrimBarProps): ReactElement {
-  const palette = usePalette();
-  const [stripWidth, setStripWidth] = useState(1);
-  const { fileUri, sourceDurationMs } = segment;
-  const pointsPerMs = stripWidth / sourceDurationMs;
-  const { gesture, range } = useTrimGesture(segment, pointsPerMs, actions);
-
+  const stripStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   const frameStyle = useAnimatedStyle(() => ({
-    left: range.get().trimStartMs * pointsPerMs,
-    right: (sourceDurationMs - range.get().trimEndMs) * pointsPerMs,
+    left: rangeExtent.get().left,
+    right: stripWidth - rangeExtent.get().right,
   }));
   const startMaskStyle = useAnimatedStyle(() => ({
-    width: range.get().trimStartMs * pointsPerMs + HANDLE_WIDTH,
+    width: Math.max(0, rangeExtent.get().left + HANDLE_WIDTH),
   }));
   const endMaskStyle = useAnimatedStyle(() => ({
-    width: (sourceDurationMs - range.get().trimEndMs) * pointsPerMs + HANDLE_WIDTH,
+    width: Math.max(0, stripWidth - rangeExtent.get().right + HANDLE_WIDTH),
   }));
-  const maskStyle = [styles.mask, { backgroundColor: palette.surface }];
+  const playheadStyle = useAnimatedStyle(() => {
+    const { left, right } = rangeExtent.get();
+    const timeMs = scrubMs.get() ?? playheadMs.get();
+    const fraction = clamp((timeMs - trimStartMs) / (trimEndMs - trimStartMs), 0, 1);
+    return { transform: [{ translateX: fraction * (right - left - PLAYHEAD_WIDTH) }] };
+  });
+
+  function renderHandle(edge: TrimEdge): ReactElement {
+    const Icon = edge === 'trimStartMs' ? ChevronLeft : ChevronRight;
+    const label = `${EDGE_NAMES[edge]} of ${segmentLabel}`;
+    return (
+      <View {...getTrimAdjustableProps(label, segment, edge, actions)} style={styles.handle}>
+        <Icon size={18} strokeWidth={3} color={DARK_PALETTE.white} />
+      </View>
+    );
+  }
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        testID="trim-bar"
-        style={styles.bar}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setStripWidth(Math.max(1, layout.width - 2 * HANDLE_WIDTH))
-        }>
-        <Filmstrip path={fileUri} durationMs={sourceDurationMs} />
-        <Animated.View style={[maskStyle, styles.startMask, startMaskStyle]} />
-        <Animated.View style={[maskStyle, styles.endMask, endMaskStyle]} />
+      <View testID="trim-bar" style={styles.bar}>
+        <Animated.View style={[styles.strip, stripStyle]}>
+          <Filmstrip segment={segment} timeRange={zoomWindow} firstTileIndex={firstTileIndex} />
+        </Animated.View>
+        <Animated.View style={[styles.mask, styles.startMask, startMaskStyle]} />
+        <Animated.View style={[styles.mask, styles.endMask, endMaskStyle]} />
         <Animated.View style={[styles.frame, frameStyle]}>
-          <TrimHandle index={index} segment={segment} actions={actions} edge="trimStartMs" />
-          <View testID="trim-range" style={[styles.range, { borderColor: palette.accent }]} />
-          <TrimHandle index={index} segment={segment} actions={actions} edge="trimEndMs" />
+          {renderHandle('trimStartMs')}
+          <View testID="trim-range" style={styles.range}>
+            <Animated.View testID="trim-playhead" style={[styles.playhead, playheadStyle]} />
+          </View>
+          {renderHandle('trimEndMs')}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -100,18 +94,45 @@ export function TrimBar({ segment, index, actions }: TrimBarProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: HANDLE_WIDTH, paddingVertical: BORDER_WIDTH, cursor: 'pointer' },
-  mask: { position: 'absolute', top: 0, bottom: 0, opacity: 0.6 },
+  bar: {
+    height: TRIM_BAR_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: RADII.thumbnail,
+    cursor: 'pointer',
+  },
+  strip: { flex: 1, marginHorizontal: HANDLE_WIDTH, marginVertical: BORDER_WIDTH },
+  mask: {
+    position: 'absolute',
+    height: '100%',
+    opacity: 0.65,
+    backgroundColor: DARK_PALETTE.sheet,
+  },
   startMask: { left: 0 },
   endMask: { right: 0 },
   frame: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
+    height: '100%',
     flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: RADII.thumbnail,
   },
-  range: { flex: 1, borderTopWidth: BORDER_WIDTH, borderBottomWidth: BORDER_WIDTH },
-  handle: { width: HANDLE_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  range: {
+    flex: 1,
+    borderTopWidth: BORDER_WIDTH,
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: DARK_PALETTE.accent,
+  },
+  handle: {
+    width: HANDLE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: DARK_PALETTE.accent,
+  },
+  playhead: {
+    flex: 1,
+    width: PLAYHEAD_WIDTH,
+    borderRadius: RADII.pill,
+    backgroundColor: DARK_PALETTE.white,
+    boxShadow: `0 0 2px ${DARK_PALETTE.black}`,
+  },
 });

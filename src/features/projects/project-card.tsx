@@ -37,6 +37,7 @@ interface ProjectCardProps extends Pick<TouchableProps, 'testID'> {
 
 /** Returns the screen in which work on a draft continues. */
 export function getDraftPathname(project: Project): string {
+  if (project.edit.pendingSegments.length > 0) return '/import';
   return hasSegments(project) ? '/editor' : '/camera';
 }
 

@@ -88,12 +88,12 @@ const SCENARIOS = {
         await createVideoBytes(900),
       );
       const job = { services, store, projectId: 'imported', signal };
-      const { refusals } = await importVideos(
+      const { importErrors } = await importVideos(
         job,
         [{ cacheUri, name: 'picked.mp4', byteCount: 1 }],
         jest.fn(),
       );
-      return refusals.length === 0;
+      return importErrors.length === 0;
     },
     isApplied: (records) => listSegments(records, 'imported').length === 1,
   },

@@ -12,7 +12,7 @@ import { NoticeBanner } from '@/components/notice-banner';
 import { type ColorScheme, PALETTES } from '@/constants/theme';
 import { ColorSchemeContext, useActiveColorScheme } from '@/hooks/use-palette';
 
-const DARK_PATHNAMES = ['/camera', '/editor', '/post'];
+const DARK_PATHNAMES = ['/camera', '/editor', '/import', '/post'];
 
 /** The native stack draws `background` behind each screen, and between two in a transition. */
 const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {

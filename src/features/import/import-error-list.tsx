@@ -5,34 +5,31 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
-import { RADII, SPACING } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { useTapGuardOnClose } from '@/components/screen';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 
-interface RefusalListProps {
-  refusals: readonly string[];
+interface ImportErrorListProps {
+  messages: readonly string[];
   onDismiss(): void;
 }
 
 /** Says why videos were not added. Unlike a toast, it scrolls and stays until it is dismissed. */
-export function RefusalList({ refusals, onDismiss }: RefusalListProps): ReactElement {
-  const palette = usePalette();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(refusals.join(' ')), [refusals]);
+export function ImportErrorList({ messages, onDismiss }: ImportErrorListProps): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(messages.join(' ')), [messages]);
+  useTapGuardOnClose();
   return (
-    <View
-      role="alert"
-      testID="refusal-list"
-      style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.warning }]}>
+    <View role="alert" testID="refusal-list" style={styles.panel}>
       <View style={styles.titleRow}>
-        <TriangleAlert size={18} color={palette.warning} />
+        <TriangleAlert size={18} color={DARK_PALETTE.warning} />
         <AppText variant="detail" isBold style={styles.title}>
-          {refusals.length > 1 ? `${refusals.length} files not added` : 'Not added'}
+          {messages.length > 1 ? `${messages.length} files not added` : 'Not added'}
         </AppText>
         <IconButton icon={X} label="Dismiss" onPress={onDismiss} />
       </View>
       <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.messages}>
-        {refusals.map((refusal, index) => (
+        {messages.map((message, index) => (
           <AppText key={index} variant="footnote">
-            {refusal}
+            {message}
           </AppText>
         ))}
       </ScrollView>
@@ -42,12 +39,14 @@ export function RefusalList({ refusals, onDismiss }: RefusalListProps): ReactEle
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '25%',
-    marginHorizontal: SPACING.md,
+    maxHeight: '20%',
+    marginHorizontal: SPACING.sm,
     marginBottom: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADII.card,
     borderWidth: 1,
+    borderColor: DARK_PALETTE.warning,
+    backgroundColor: DARK_PALETTE.sheet,
   },
   titleRow: {
     flexDirection: 'row',
@@ -56,5 +55,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
   },
   title: { flex: 1 },
-  messages: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  messages: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 });
