@@ -12,6 +12,8 @@ export interface GifFrame {
   width?: number;
   /** 1 keeps the rectangle, 2 clears it, and 3 restores its previous pixels. */
   disposal?: 1 | 2 | 3;
+  /** Declares no transparent colour. */
+  isOpaque?: boolean;
 }
 
 export function createGifBytes(
@@ -21,9 +23,10 @@ export function createGifBytes(
 ): Uint8Array {
   const bytes: number[] = [];
   const writer = new GifWriter(bytes, imageWidth, height, { palette: PALETTE, loop: 0 });
-  for (const { color, delayMs, x = 0, width = imageWidth, disposal = 1 } of frames) {
+  for (const { color, delayMs, x = 0, width = imageWidth, disposal = 1, isOpaque } of frames) {
     const pixels = new Array<number>(width * height).fill(COLOR_INDEXES[color]);
-    writer.addFrame(x, 0, width, height, pixels, { delay: delayMs / 10, disposal, transparent: 0 });
+    const transparent = isOpaque ? undefined : 0;
+    writer.addFrame(x, 0, width, height, pixels, { delay: delayMs / 10, disposal, transparent });
   }
   writer.end();
   return Uint8Array.from(bytes);

@@ -1,3 +1,4 @@
+import { MAX_TOTAL_ANIMATION_BYTE_COUNT } from '@/pipeline/animated-image';
 import type { OverlayPlan, VideoPlan } from '@/pipeline/plan';
 import type { Scene } from '@/pipeline/scene';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -12,8 +13,8 @@ import type { SourcePicture } from '../effects/sources';
 import { ArtworkLoader } from '../overlays/artwork-loader';
 import { drawOverlays } from '../overlays/draw-overlays';
 
-/** Exceeds what a 1080x1920 scene needs with every effect and with GIFs at their total limit. */
-const MAX_CACHE_BYTE_COUNT = 170 * BYTES_PER_MB;
+/** The second term exceeds the canvases of a 1080x1920 scene with every effect. */
+const MAX_CACHE_BYTE_COUNT = MAX_TOTAL_ANIMATION_BYTE_COUNT + 70 * BYTES_PER_MB;
 
 /** Draws the preview and the export, at any 9:16 size, on the page or in a worker. */
 export class Compositor {

@@ -1,8 +1,12 @@
 import type { AnimatedImage, AnimationFrame } from '@/pipeline/animated-image';
 
+import { callApp } from '../app-bridge';
 import type { CanvasContext } from '../compositor/canvas';
 import type { ResourceCache } from '../compositor/resource-cache';
 import { createRect, type Rect } from '../effects/geometry';
+
+/** A jump to a late frame of a large file decodes for many seconds. */
+const ACTIVITY_INTERVAL_MS = 500;
 
 /** Returns the top `rowCount` rows of the frame's rectangle, or null if they are damaged. */
 async function decodeRows(frame: AnimationFrame, rowCount: number): Promise<ImageBitmap | null> {
@@ -64,11 +68,15 @@ export class AnimationDecoder {
     const composedIndex = this.composedIndexes.get(context) ?? -1;
     const canContinue = keyframeIndex <= composedIndex && composedIndex <= index;
     this.composedIndexes.delete(context);
+    let reportedAtMs = performance.now();
     for (let next = canContinue ? composedIndex + 1 : keyframeIndex; next <= index; next++) {
       const previous = this.frames[next - 1];
       if (next === keyframeIndex) clearRect(context, this.bounds);
       else if (previous.disposal === 'clear') clearRect(context, previous);
       if (this.frames[next].disposal !== 'restore') await this.drawPatch(context, next);
+      if (performance.now() - reportedAtMs < ACTIVITY_INTERVAL_MS) continue;
+      await callApp('reportActivity', {});
+      reportedAtMs = performance.now();
     }
     // A keyframe that turned out to be damaged depends on the frames before it.
     if (this.findKeyframeIndex(index) !== keyframeIndex) return this.decodeFrame(index, readerId);

@@ -8,11 +8,12 @@ export const REFERENCE_SIZE = FULL_HD_SIZE;
 
 /** The different pictures that an artwork shows. */
 export interface FrameSequence {
-  count: number;
+  /** The elapsed time at which each is first shown. */
+  startTimesMs: readonly number[];
   getIndex(elapsedMs: number): number;
 }
 
-export const SINGLE_FRAME: FrameSequence = { count: 1, getIndex: () => 0 };
+export const SINGLE_FRAME: FrameSequence = { startTimesMs: [0], getIndex: () => 0 };
 
 /** The content of an overlay at scale 1, without its position, rotation and time range. */
 export interface Artwork extends Size {

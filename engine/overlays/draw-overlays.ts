@@ -1,7 +1,7 @@
 import type { OverlayPlan } from '@/pipeline/plan';
 import type { Scene } from '@/pipeline/scene';
 
-import { type Artwork, REFERENCE_SIZE } from './artwork';
+import { type Artwork, type FrameSequence, REFERENCE_SIZE, SINGLE_FRAME } from './artwork';
 import { getArtworkKey } from './artwork-loader';
 import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
 import type { RasterType, ResourceCache } from '../compositor/resource-cache';
@@ -13,10 +13,11 @@ interface Layer {
   key: string;
   /** The whole pixels of the output that it touches. */
   bounds: Rect;
-  /** A raster has the final scale and rotation. Null when the picture changes continuously. */
-  raster: { type: RasterType; frameCount: number; frameIndex: number } | null;
+  frames: FrameSequence | null;
+  rasterType: RasterType;
+  elapsedMs: number;
   /** Draws in the coordinates of the output. */
-  drawContent(context: CanvasContext): Promise<void>;
+  drawContent(context: CanvasContext, elapsedMs: number): Promise<void>;
 }
 
 function createBounds(left: number, top: number, right: number, bottom: number): Rect {
@@ -35,7 +36,6 @@ function createLayer(overlay: OverlayPlan, artwork: Artwork, output: Size, timeM
   const [cosine, sine] = [Math.abs(Math.cos(rotation)), Math.abs(Math.sin(rotation))];
   const extentX = (scale * (width * cosine + height * sine)) / 2;
   const extentY = (scale * (width * sine + height * cosine)) / 2;
-  const elapsedMs = timeMs - overlay.startMs;
   return {
     key: [getArtworkKey(overlay), x, y, scale, rotation, output.width].join(' '),
     bounds: createBounds(
@@ -44,12 +44,10 @@ function createLayer(overlay: OverlayPlan, artwork: Artwork, output: Size, timeM
       Math.min(output.width, Math.ceil(x + extentX)),
       Math.min(output.height, Math.ceil(y + extentY)),
     ),
-    raster: frames && {
-      type: frames.count === 1 ? 'stillRaster' : 'animationRaster',
-      frameCount: frames.count,
-      frameIndex: frames.getIndex(elapsedMs),
-    },
-    async drawContent(context) {
+    frames,
+    rasterType: frames?.startTimesMs.length === 1 ? 'stillRaster' : 'animationRaster',
+    elapsedMs: timeMs - overlay.startMs,
+    async drawContent(context, elapsedMs) {
       context.save();
       context.translate(x, y);
       context.rotate(rotation);
@@ -64,22 +62,33 @@ function createLayer(overlay: OverlayPlan, artwork: Artwork, output: Size, timeM
   };
 }
 
-/** Copies the layer's raster if the cache has room for it, and otherwise draws its content. */
+/** Copies the layer from a raster at its final scale and rotation, if the cache has room for one. */
 async function drawLayer(
   context: CanvasContext,
-  { key, bounds, raster, drawContent }: Layer,
+  { key, bounds, frames, rasterType, elapsedMs, drawContent }: Layer,
   cache: ResourceCache,
 ): Promise<void> {
-  const frames = raster && cache.reserveRaster(key, raster.type, bounds, raster.frameCount);
-  if (!frames) return drawContent(context);
-  let frame = frames.get(raster.frameIndex);
-  if (!frame) {
-    frame = createCanvasContext(bounds.width, bounds.height);
-    frame.translate(-bounds.x, -bounds.y);
-    await drawContent(frame);
-    frames.set(raster.frameIndex, frame);
+  const rasters =
+    frames && cache.reserveRaster(key, rasterType, bounds, frames.startTimesMs.length);
+  if (!rasters) return drawContent(context, elapsedMs);
+
+  const getRaster = async (index: number): Promise<CanvasContext> => {
+    let raster = rasters.get(index);
+    if (!raster) {
+      raster = createCanvasContext(bounds.width, bounds.height);
+      raster.translate(-bounds.x, -bounds.y);
+      await drawContent(raster, frames.startTimesMs[index]);
+      rasters.set(index, raster);
+    }
+    return raster;
+  };
+
+  const frameIndex = frames.getIndex(elapsedMs);
+  // A step backwards decodes the earlier frames again. They are kept, so that the next does not.
+  if (!rasters.has(frameIndex) && frameIndex < Math.max(...rasters.keys())) {
+    for (let index = 0; index < frameIndex; index++) await getRaster(index);
   }
-  context.drawImage(frame.canvas, bounds.x, bounds.y);
+  context.drawImage((await getRaster(frameIndex)).canvas, bounds.x, bounds.y);
 }
 
 /** Returns one layer in place of the still `layers`, if copying it costs less than copying them. */
@@ -94,7 +103,9 @@ function mergeLayers(layers: Layer[], cache: ResourceCache): Layer[] {
       Math.max(...rects.map(({ x, width }) => x + width)),
       Math.max(...rects.map(({ y, height }) => y + height)),
     ),
-    raster: { type: 'mergedRaster', frameCount: 1, frameIndex: 0 },
+    frames: SINGLE_FRAME,
+    rasterType: 'mergedRaster',
+    elapsedMs: 0,
     async drawContent(context) {
       for (const layer of layers) await drawLayer(context, layer, cache);
     },
@@ -115,7 +126,7 @@ export async function drawOverlays(
   for (const [index, overlay] of overlays.entries()) {
     const layer = createLayer(overlay, artworks[index], context.canvas, timeMs);
     if (countPixels(layer) === 0) continue;
-    if (layer.raster?.type === 'stillRaster') stillLayers.push(layer);
+    if (layer.rasterType === 'stillRaster') stillLayers.push(layer);
     else layers.push(...mergeLayers(stillLayers.splice(0), cache), layer);
   }
   layers.push(...mergeLayers(stillLayers, cache));

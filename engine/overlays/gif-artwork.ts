@@ -33,7 +33,7 @@ async function createGifArtwork(bytes: Uint8Array, cache: ResourceCache): Promis
     width,
     height,
     fileByteCount: bytes.length,
-    frames: { count: endTimesMs.length, getIndex },
+    frames: { startTimesMs: [0, ...endTimesMs.slice(0, -1)], getIndex },
     async drawContent(context, elapsedMs, overlayId) {
       const frame = await decoder.decodeFrame(getIndex(elapsedMs), overlayId);
       context.imageSmoothingQuality = 'medium';

@@ -7,6 +7,8 @@ export const MAX_ANIMATION_BYTE_COUNT = 10 * BYTES_PER_MB;
 /** In pixels, on either side. */
 export const MAX_ANIMATION_SIZE = 2048;
 export const MAX_ANIMATION_FRAME_COUNT = 300;
+/** For the imported files of one video: their sizes, and one decoded frame for each overlay. */
+export const MAX_TOTAL_ANIMATION_BYTE_COUNT = 100 * BYTES_PER_MB;
 
 /** Browsers and image viewers show a frame of up to 10 ms for 100 ms, and files rely on it. */
 const MAX_UNSPECIFIED_DELAY_MS = 10;
@@ -33,7 +35,8 @@ export interface AnimatedImage {
   frames: AnimationFrame[];
 }
 
-export type AnimationErrorCode = 'format' | 'damaged' | 'byteCount' | 'size' | 'frameCount';
+export type AnimationErrorCode =
+  'format' | 'damaged' | 'byteCount' | 'size' | 'frameCount' | 'totalByteCount';
 
 export class AnimationError extends Error {
   constructor(
@@ -65,6 +68,14 @@ function requireAtMost(code: AnimationErrorCode, value: number, limit: number): 
 /** Refuses an oversized file before it is read. */
 export function checkAnimationByteCount(byteCount: number): void {
   requireAtMost('byteCount', byteCount, MAX_ANIMATION_BYTE_COUNT);
+}
+
+export function checkTotalAnimationByteCount(totalByteCount: number): void {
+  if (totalByteCount <= MAX_TOTAL_ANIMATION_BYTE_COUNT) return;
+  throw new AnimationError(
+    'totalByteCount',
+    `The GIF files of overlays, plus 4 bytes per pixel for each overlay, must total at most ${MAX_TOTAL_ANIMATION_BYTE_COUNT} bytes, not ${totalByteCount} or more`,
+  );
 }
 
 /** Reads the structure of a GIF or WebP file, and decodes no pixel. Throws an `AnimationError`. */

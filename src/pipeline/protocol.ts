@@ -126,6 +126,8 @@ export const APP_METHODS = {
     params: z.object({ timeMs: z.number(), isPlaying: z.boolean() }),
     result: emptySchema,
   },
+  /** Sent during long work that has no other message, so that the app's timeout starts again. */
+  reportActivity: { params: emptySchema, result: emptySchema },
   reportPreviewError: { params: errorSchema, result: emptySchema },
   /** With `directUrl`, the engine may read the file without the bridge. */
   getFileSize: {

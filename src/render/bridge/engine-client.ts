@@ -89,6 +89,7 @@ export class EngineClient {
           this.emitEvent({ type: 'ready' });
         },
         reportPlayback: (playback) => this.emitEvent({ type: 'playback', ...playback }),
+        reportActivity: () => undefined,
         reportPreviewError: ({ code, message, file, timeMs }) => {
           const error = this.fileAccess.resolveErrorFile(
             new RenderError(code, message, file, timeMs),
