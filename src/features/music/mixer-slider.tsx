@@ -1,104 +1,59 @@
 import Slider from '@react-native-community/slider';
-import { type ReactElement, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { ADJUST_ACTIONS } from '@/constants/interaction';
 import { DISABLED_OPACITY, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-/** Each change remixes the preview's sound, so a drag reports no more often than this. */
-const CHANGE_INTERVAL_MS = 100;
-const ACCESSIBILITY_STEP = 5;
+import { type SliderOptions, type SliderValue, useSliderValue } from './use-slider-value';
 
-interface MixerSliderProps {
+interface MixerSliderProps extends SliderOptions {
   label: string;
   accessibilityLabel: string;
-  /** A whole number from 0 to `maxValue`. */
-  value: number;
-  maxValue: number;
-  formatValue?(value: number): string;
-  disabled?: boolean;
-  /** Called during a drag. */
-  onPreview(value: number): void;
-  /** Called once, on release. */
-  onCommit(value: number): void;
+  accessibilityStep?: number;
+  /** Returns a second control of the same value, which is shown below the slider. */
+  renderDetail?(slider: SliderValue): ReactNode;
 }
 
 export function MixerSlider({
   label,
   accessibilityLabel,
-  value,
-  maxValue,
-  formatValue = String,
-  disabled = false,
-  onPreview,
-  onCommit,
+  accessibilityStep = 5,
+  renderDetail,
+  ...options
 }: MixerSliderProps): ReactElement {
+  const { maxValue, disabled } = options;
   const palette = usePalette();
-  const [pendingValue, setPendingValue] = useState<number | null>(null);
-  const latestValueRef = useRef<number | null>(null);
-  const displayedValue = pendingValue ?? value;
-
-  function clampValue(sliderValue: number): number {
-    return Math.min(maxValue, Math.max(0, Math.round(sliderValue)));
-  }
-
-  function flushPreview(): void {
-    if (latestValueRef.current !== null) onPreview(latestValueRef.current);
-    latestValueRef.current = null;
-  }
-
-  function schedulePreview(sliderValue: number): void {
-    if (latestValueRef.current === null) setTimeout(flushPreview, CHANGE_INTERVAL_MS);
-    latestValueRef.current = clampValue(sliderValue);
-    setPendingValue(latestValueRef.current);
-  }
-
-  function commitValue(sliderValue: number): void {
-    latestValueRef.current = null;
-    setPendingValue(null);
-    onCommit(clampValue(sliderValue));
-  }
-
+  const slider = useSliderValue(options);
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={accessibilityLabel}
-      aria-disabled={disabled}
-      aria-valuemin={0}
-      aria-valuemax={maxValue}
-      aria-valuenow={displayedValue}
-      aria-valuetext={formatValue(displayedValue)}
-      accessibilityActions={disabled ? [] : ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        commitValue(
-          displayedValue + (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,
-        )
-      }
-      style={[styles.row, disabled && styles.disabled]}>
-      <AppText variant="detail" style={styles.label}>
-        {label}
-      </AppText>
-      <View aria-hidden style={styles.track}>
-        <Slider
-          value={displayedValue}
-          maximumValue={maxValue}
-          disabled={disabled}
-          tapToSeek
-          minimumTrackTintColor={palette.accent}
-          maximumTrackTintColor={palette.hairline}
-          thumbTintColor={palette.text}
-          style={styles.slider}
-          onValueChange={schedulePreview}
-          onSlidingComplete={commitValue}
-        />
+    <>
+      <View
+        {...slider.getAdjustableProps(accessibilityLabel, accessibilityStep)}
+        style={[styles.row, disabled && styles.disabled]}>
+        <AppText variant="detail" style={styles.label}>
+          {label}
+        </AppText>
+        <View aria-hidden style={styles.track}>
+          <Slider
+            value={slider.value}
+            maximumValue={maxValue}
+            disabled={disabled}
+            tapToSeek
+            minimumTrackTintColor={palette.accent}
+            maximumTrackTintColor={palette.hairline}
+            thumbTintColor={palette.text}
+            style={styles.slider}
+            onValueChange={slider.previewValue}
+            onSlidingComplete={slider.commitValue}
+          />
+        </View>
+        <AppText variant="detail" color="secondaryText" isNumeric style={styles.value}>
+          {slider.text}
+        </AppText>
       </View>
-      <AppText variant="detail" color="secondaryText" isNumeric style={styles.value}>
-        {formatValue(displayedValue)}
-      </AppText>
-    </View>
+      {renderDetail?.(slider)}
+    </>
   );
 }
 
@@ -113,5 +68,5 @@ const styles = StyleSheet.create({
   label: { minWidth: 48 },
   track: { flex: 1 },
   slider: { height: MIN_TARGET_SIZE },
-  value: { minWidth: 40, textAlign: 'right' },
+  value: { minWidth: 48, textAlign: 'right' },
 });

@@ -1,7 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type LayoutRectangle,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -18,6 +24,8 @@ interface MusicOptionProps {
   isSelected: boolean;
   onSelect(): void;
   onRemove?(): void;
+  /** Receives the option's rectangle in the list once it is selected and laid out. */
+  onReveal?(layout: LayoutRectangle): void;
 }
 
 function MusicOption({
@@ -26,11 +34,19 @@ function MusicOption({
   isSelected,
   onSelect,
   onRemove,
+  onReveal,
 }: MusicOptionProps): ReactElement {
   const palette = usePalette();
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const revealOption = useEffectEvent((rectangle: LayoutRectangle) => onReveal?.(rectangle));
+  useEffect(() => {
+    if (isSelected && layout) revealOption(layout);
+  }, [isSelected, layout]);
   const borderColor = isSelected ? palette.accent : palette.surface;
   return (
-    <View style={[styles.option, { backgroundColor: palette.surface, borderColor }]}>
+    <View
+      style={[styles.option, { backgroundColor: palette.surface, borderColor }]}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
       <Touchable
         role="radio"
         aria-label={name}
@@ -68,10 +84,19 @@ export function MusicList({
   onImport,
   onRemove,
 }: MusicListProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const listWidth = useWindowDimensions().width;
   const isUnlisted =
     selectedPath !== null && !items.some(({ fileUri }) => fileUri === selectedPath);
+
+  /** Scrolls as little as possible from the start, where None and Add are. */
+  function scrollToOption({ x, width }: LayoutRectangle): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, x + width + SPACING.md - listWidth) });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.list}
@@ -93,6 +118,7 @@ export function MusicList({
           detail="Only in this video"
           isSelected
           onSelect={() => onSelect(selectedPath)}
+          onReveal={scrollToOption}
         />
       )}
       {items.map((item) => (
@@ -103,6 +129,7 @@ export function MusicList({
           isSelected={item.fileUri === selectedPath}
           onSelect={() => onSelect(item.fileUri)}
           onRemove={() => onRemove(item)}
+          onReveal={scrollToOption}
         />
       ))}
     </ScrollView>

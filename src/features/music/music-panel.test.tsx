@@ -1,7 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openRecordStore } from '@/features/startup/open-record-store';
 import { createFakeEngineView } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
@@ -33,6 +32,7 @@ it('selects imported music, and sends each slider change to the preview and the 
     ['Voice volume', 'decrement'],
     ['Music volume', 'increment'],
     ['Music start', 'increment'],
+    ['Exact start', 'decrement'],
   ]) {
     const slider = screen.getByLabelText(label);
     // VoiceOver adjusts by swiping only with this role; `role="slider"` gives no trait on iOS.
@@ -44,11 +44,11 @@ it('selects imported music, and sends each slider change to the preview and the 
   const { projects, mediaItems } = await readStoredRows(services);
   expect(mediaItems).toMatchObject([{ kind: 'music', name: 'Song.m4a' }]);
   expect(projects).toMatchObject([
-    { musicUri: mediaItems[0].fileUri, voiceVolume: 95, musicVolume: 55, musicOffsetMs: 5000 },
+    { musicUri: mediaItems[0].fileUri, voiceVolume: 95, musicVolume: 55, musicOffsetMs: 4900 },
   ]);
   expect(loadPreview.mock.lastCall[0].audio).toMatchObject({
     voiceGain: 0.95,
-    music: { gain: 0.55, offsetMs: 5000 },
+    music: { gain: 0.55, offsetMs: 4900 },
   });
 });
 
@@ -68,18 +68,42 @@ it('previews a slider drag, and writes once on release', async () => {
   expect(setItem).toHaveBeenCalledTimes(1);
 });
 
-it('keeps the music of a draft when it is removed from the list', async () => {
-  const { services } = await importFile('Song.m4a', await createVideoBytes(1000));
+function advanceStart() {
+  const event = { nativeEvent: { actionName: 'increment' } };
+  fireEvent(screen.getByLabelText('Music start'), 'accessibilityAction', event);
+  return advanceTime(300);
+}
+
+it('takes a removed song out of the video, and Undo returns it with a working Start', async () => {
+  const { services } = await importFile('Song.m4a', await createVideoBytes(9000));
   await pressControl(screen.getByLabelText('Remove Song.m4a'));
   await pressControl(screen.getByTestId('confirm-button'));
+  expect(await readStoredRows(services)).toMatchObject({
+    mediaItems: [],
+    projects: [{ musicUri: null }],
+  });
 
-  const { projects, mediaItems } = await readStoredRows(services);
-  expect(mediaItems).toEqual([]);
-  expect(await services.fileStorage.listFiles('media')).toEqual([projects[0].musicUri]);
+  await pressControl(screen.getByTestId('edit-undo-button'));
+  await advanceStart();
+  const [musicUri] = await services.fileStorage.listFiles('media');
+  expect((await readStoredRows(services)).projects).toMatchObject([
+    { musicUri, musicOffsetMs: 5000 },
+  ]);
+});
 
-  await pressControl(screen.getByLabelText('None'));
-  await openRecordStore(services);
-  expect(await services.fileStorage.listFiles('media')).toEqual([]);
+it('keeps Start across None, and lists a file that is added twice once', async () => {
+  const { services } = await importFile('Song.m4a', await createVideoBytes(9000));
+  await advanceStart();
+  for (const label of ['Song.m4a', 'Add Music from Files']) {
+    await pressControl(screen.getByLabelText('None'));
+    await pressControl(screen.getByLabelText(label));
+    const paths = await services.fileStorage.listFiles('media');
+    expect(paths).toHaveLength(1);
+    expect(await readStoredRows(services)).toMatchObject({
+      mediaItems: [{ fileUri: paths[0] }],
+      projects: [{ musicUri: paths[0], musicOffsetMs: 5000 }],
+    });
+  }
 });
 
 it('names an unreadable file, and keeps no copy of it', async () => {

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ConfirmDialog } from '@/components/dialog';
 import type { AudioMix } from '@/domain/edit';
@@ -8,32 +8,28 @@ import type { MediaItem, Project } from '@/domain/records';
 import { useServices } from '@/services/services';
 import { dispatchCommand, previewCommand } from '@/store/edit-actions';
 import { removeMediaItem } from '@/store/media-item-actions';
-import { useRecords, useRecordStore } from '@/store/use-records';
-import { formatMinutesSeconds } from '@/utils/format';
+import { useHistory, useRecords, useRecordStore } from '@/store/use-records';
 
 import { importMusic } from './import-music';
 import { MixerSlider } from './mixer-slider';
 import { MusicList } from './music-list';
+import { MusicStart } from './music-start';
+
+interface MusicPanelProps {
+  project: Project;
+  /** False omits the two volumes. */
+  hasMixer?: boolean;
+}
 
 /** The music picker and the mixer. */
-export function MusicPanel({
-  project,
-  hasMixer = true,
-}: {
-  project: Project;
-  hasMixer?: boolean;
-}): ReactElement {
+export function MusicPanel({ project, hasMixer = true }: MusicPanelProps): ReactElement {
   const services = useServices();
   const store = useRecordStore();
+  const history = useHistory(project.id);
   const items = useRecords((records) => records.mediaItems).filter(({ kind }) => kind === 'music');
   const [isImporting, setIsImporting] = useState(false);
   const [itemToRemove, setItemToRemove] = useState<MediaItem | null>(null);
   const { musicUri, musicOffsetMs, voiceVolume, musicVolume } = project.edit.audio;
-  const musicDurationMs = items.find(({ fileUri }) => fileUri === musicUri)?.durationMs ?? 0;
-  const maxOffsetSeconds = Math.max(
-    Math.ceil(musicDurationMs / 1000) - 1,
-    Math.ceil(musicOffsetMs / 1000),
-  );
 
   function applyChanges(changes: Partial<AudioMix>): void {
     dispatchCommand(store, project.id, { type: 'updateAudio', changes });
@@ -43,8 +39,13 @@ export function MusicPanel({
     previewCommand(store, project.id, { type: 'updateAudio', changes });
   }
 
+  /** A song starts where it did when this video last had it. */
   function selectMusic(path: string | null): void {
-    if (path !== musicUri) applyChanges({ musicUri: path, musicOffsetMs: 0 });
+    if (path === musicUri) return;
+    const previous = history?.entries
+      .slice(0, history.index)
+      .findLast(({ edit }) => edit.audio.musicUri === path);
+    applyChanges({ musicUri: path, musicOffsetMs: previous?.edit.audio.musicOffsetMs ?? 0 });
   }
 
   async function addMusic(): Promise<void> {
@@ -54,8 +55,13 @@ export function MusicPanel({
     if (item) selectMusic(item.fileUri);
   }
 
+  function removeMusic({ id, fileUri }: MediaItem): void {
+    if (fileUri === musicUri) selectMusic(null);
+    void removeMediaItem(store, id);
+  }
+
   return (
-    <View>
+    <ScrollView alwaysBounceVertical={false}>
       <MusicList
         items={items}
         selectedPath={musicUri}
@@ -85,25 +91,25 @@ export function MusicPanel({
           />
         </>
       )}
-      <MixerSlider
-        label="Start"
-        accessibilityLabel="Music start"
-        value={Math.round(musicOffsetMs / 1000)}
-        maxValue={Math.max(1, maxOffsetSeconds)}
-        formatValue={(seconds) => formatMinutesSeconds(seconds * 1000)}
-        disabled={musicUri === null || maxOffsetSeconds < 1}
-        onPreview={(seconds) => previewChanges({ musicOffsetMs: seconds * 1000 })}
-        onCommit={(seconds) => applyChanges({ musicOffsetMs: seconds * 1000 })}
+      <MusicStart
+        musicUri={musicUri}
+        offsetMs={musicOffsetMs}
+        onPreview={(offsetMs) => previewChanges({ musicOffsetMs: offsetMs })}
+        onCommit={(offsetMs) => applyChanges({ musicOffsetMs: offsetMs })}
       />
       {itemToRemove && (
         <ConfirmDialog
           title="Remove this music?"
-          message={`“${itemToRemove.name}” leaves the list, but videos that already use it keep it.`}
+          message={
+            itemToRemove.fileUri === musicUri
+              ? `“${itemToRemove.name}” leaves the list and this video. Other videos that use it keep it.`
+              : `“${itemToRemove.name}” leaves the list, but videos that already use it keep it.`
+          }
           confirmLabel="Remove"
-          onConfirm={() => void removeMediaItem(store, itemToRemove.id)}
+          onConfirm={() => removeMusic(itemToRemove)}
           onDismiss={() => setItemToRemove(null)}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
