@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { pressElement } from './press';
 import { advanceTime, renderApp } from './render-app';
+import { renderSheetHandles } from './render-editor';
 import { seedProject } from './seed-records';
 
 /** Opens a tool in the Editor of a new 2 s project that has `stickerCount` stickers. */
 export async function openEditorTool(services, toolId, stickerCount = 0) {
+  renderSheetHandles();
   const projectId = services.createId();
   const overlays = Array.from({ length: stickerCount }, () => ({
     id: services.createId(),

@@ -47,9 +47,13 @@ function renderSheetWithHandle() {
   );
 }
 
+export function renderSheetHandles() {
+  jest.spyOn(BottomSheet.prototype, 'render').mockImplementation(renderSheetWithHandle);
+}
+
 /** Opens the Editor on a new project. `engine` holds a mock for each of its preview methods. */
 export async function renderEditor({ overlays = [], ...project } = {}, engineHandlers = {}) {
-  jest.spyOn(BottomSheet.prototype, 'render').mockImplementation(renderSheetWithHandle);
+  renderSheetHandles();
   const engine = {
     loadPreview: jest.fn(),
     seekPreview: jest.fn(),

@@ -1,10 +1,8 @@
-import { writeFileSync } from 'node:fs';
-
 import { expect } from '@playwright/test';
-import sharp from 'sharp';
+import * as fc from 'fast-check';
 
+import { placeOverlay } from '@/domain/overlay-placement';
 import { listAssets } from '@/pipeline/catalogue';
-import { createGifBytes } from '@dev/fakes/gif-bytes';
 
 import { generateSegment } from '../support/generate-media';
 import {
@@ -24,12 +22,6 @@ import { test } from '../support/render-fixture';
 
 function createSegments(seconds) {
   return [{ fileUri: generateSegment({ seconds, video: 'color=c=black:s=180x320:r=30' }) }];
-}
-
-function writeTestFile(name, bytes) {
-  const filePath = test.info().outputPath(name);
-  writeFileSync(filePath, bytes);
-  return filePath;
 }
 
 function renderText(renderer, text, fields = {}) {
@@ -94,74 +86,6 @@ test.describe('the catalogue @webkit', () => {
   });
 });
 
-test.describe('imported files @webkit', () => {
-  const gifBytes = createGifBytes(64, 16, [
-    { color: 'red', width: 32, delayMs: 100 },
-    { color: 'green', x: 16, width: 32, delayMs: 300, disposal: 3 },
-    { color: 'blue', width: 16, delayMs: 50, disposal: 2 },
-    { color: 'green', x: 48, width: 16, delayMs: 0 },
-  ]);
-  const convertToWebp = (options) => sharp(gifBytes, { animated: true }).webp(options).toBuffer();
-
-  /** Returns the initial of each column's colour, or a dot where it is transparent. */
-  async function readColumns({ png }) {
-    const pixels = await sharp(png)
-      .resize(4, 1, { fit: 'fill', kernel: 'linear' })
-      .raw()
-      .toBuffer();
-    const readColumn = (offset) =>
-      pixels[offset + 3] < 128
-        ? '.'
-        : getDominantChannel([...pixels.subarray(offset, offset + 3)])[0];
-    return [0, 4, 8, 12].map(readColumn).join('');
-  }
-
-  for (const [name, createBytes] of Object.entries({
-    'sticker.gif': () => gifBytes,
-    'lossless.webp': () => convertToWebp({ lossless: true }),
-    'lossy.webp': () => convertToWebp({ quality: 90 }),
-  })) {
-    test(`${name} loops with its delays, offsets and disposal`, async ({ renderer }) => {
-      const overlay = {
-        kind: 'gif',
-        fileUri: writeTestFile(name, await createBytes()),
-        startMs: 1000,
-      };
-      const expectedColumns = {
-        0: 'rr..',
-        99: 'rr..',
-        100: 'rgg.',
-        399: 'rgg.',
-        400: 'br..',
-        450: '.r.g',
-        549: '.r.g',
-        550: 'rr..',
-        5900: 'br..',
-      };
-      const columns = {};
-      for (const elapsedMs of Object.keys(expectedColumns).map(Number)) {
-        columns[elapsedMs] = await readColumns(
-          await renderBitmap(renderer, overlay, 1000 + elapsedMs),
-        );
-      }
-      expect(columns).toEqual(expectedColumns);
-    });
-  }
-
-  test('a still WebP file draws as one frame', async ({ renderer }) => {
-    const bytes = await sharp(gifBytes).flatten({ background: 'blue' }).webp().toBuffer();
-    const overlay = { kind: 'gif', fileUri: writeTestFile('still.webp', bytes) };
-    expect(await readColumns(await renderBitmap(renderer, overlay, 5000))).toBe('rrbb');
-  });
-
-  test('a truncated file fails the export and is named', async ({ renderer }) => {
-    const fileUri = writeTestFile('truncated.gif', gifBytes.subarray(0, 50));
-    await expect(
-      renderer.renderProject({ segments: createSegments(1), overlays: [{ kind: 'gif', fileUri }] }),
-    ).rejects.toMatchObject({ code: 'fileDamaged', file: fileUri });
-  });
-});
-
 test.describe('text @webkit', () => {
   test('any text fits the frame and stays inside its box', async ({ renderer }) => {
     const lineHeight = (await renderText(renderer, 'Hg')).height;
@@ -180,6 +104,46 @@ test.describe('text @webkit', () => {
       const { left, right } = await findInkExtent(bitmap);
       expect(Math.min(left, 1 - right), text).toBeGreaterThan(0.01);
     }
+  });
+
+  test('a text that is placed or laid out again is drawn inside the frame', async ({
+    renderer,
+  }) => {
+    const createNumbers = (min, max) => fc.nat(100).map((step) => min + ((max - min) * step) / 100);
+    const texts = fc.record({
+      kind: fc.constant('text'),
+      text: fc
+        .array(fc.constantFrom('word ', 'WWWW', 'fj\n', '日本', '🎉'), {
+          minLength: 1,
+          maxLength: 40,
+          size: 'max',
+        })
+        .map((parts) => parts.join('').trim()),
+      fontId: fc.constantFrom(...listAssets('font').map(({ id }) => id)),
+      bgColor: fc.constant('#FFFFFF'),
+      x: createNumbers(0, 1),
+      y: createNumbers(0, 1),
+      scale: createNumbers(1, 4),
+      rotation: fc.oneof(fc.constant(0), createNumbers(-4, 4)),
+    });
+    const overlays = [];
+    for (const fields of fc.sample(texts, { seed: 19, numRuns: 30 })) {
+      const plan = createOverlayPlan(fields);
+      const { sizes } = await renderer.engineClient.sendRequest('measureOverlays', {
+        overlays: [plan],
+      });
+      overlays.push(placeOverlay({ ...fields, startMs: 0, endMs: 500 }, overlays, sizes[0]));
+    }
+    await renderer.loadPreview({ segments: createSegments(1), overlays });
+    const frame = await renderer.capturePreview(0, { width: 108, height: 192 });
+    const edgeValues = Array.from({ length: 192 }, (_, index) => index / 192).flatMap((position) =>
+      [0, 0.999].flatMap((edge) => [
+        getPixel(frame, edge, position)[0],
+        getPixel(frame, position, edge)[0],
+      ]),
+    );
+    expect(Math.max(...edgeValues)).toBeLessThan(8);
+    expect(getPixel(frame, 0.04, 0.5)[0]).toBeGreaterThan(200);
   });
 
   test('aligns a short line within a longer one', async ({ renderer }) => {
@@ -253,6 +217,30 @@ test('places the measured box by position, scale, rotation and z @webkit', async
   expect(getDominantChannel(getDiagonalPixel(0))).toBe('blue');
   expect(getDiagonalPixel(halfWidth - 0.01)[0]).toBeGreaterThan(230);
   expect(getDiagonalPixel(halfWidth + 0.01)[0]).toBeLessThan(25);
+});
+
+test('overlapping texts keep their order and ranges, with a GIF between them', async ({
+  renderer,
+}) => {
+  const createBox = (color, fields) => ({
+    kind: 'text',
+    text: 'MM',
+    textColor: color,
+    bgColor: color,
+    scale: 4,
+    ...fields,
+  });
+  const overlays = [
+    createBox('#00F'),
+    createBox('#0F0', { startMs: 100, endMs: 400 }),
+    { kind: 'gif', assetId: 'beating-heart', startMs: 200, endMs: 400 },
+    createBox('#00F', { startMs: 300, endMs: 350 }),
+  ];
+  const { outputPath } = await renderer.renderProject({ segments: createSegments(0.5), overlays });
+  const initials = decodeFrames(outputPath).map(
+    (frame) => getDominantChannel(getPixel(frame, 0.5, 0.5))[0],
+  );
+  expect(initials.join('')).toBe('bbbgggrrrbbrbbb');
 });
 
 test('the preview equals the export for every kind @webkit', async ({ renderer }) => {

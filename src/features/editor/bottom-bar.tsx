@@ -37,7 +37,7 @@ export const BottomBar = memo(function BottomBar({
       {content === 'tabs' && <ToolTabs />}
       {content === 'segment' && <SegmentActions {...context} />}
       {selectedOverlay && <OverlayActions {...context} overlay={selectedOverlay} />}
-      <TapGuard key={content} />
+      <TapGuard key={selectedOverlay?.id ?? content} />
     </View>
   );
 });

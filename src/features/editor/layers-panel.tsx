@@ -1,52 +1,52 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { OptionTile } from '@/components/option-tile';
-import { DARK_PALETTE, SPACING } from '@/constants/theme';
+import { Touchable } from '@/components/touchable';
+import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
 import type { Overlay } from '@/domain/edit';
 import { MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
 import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 import { formatSeconds } from '@/utils/format';
 
-interface LayerTileProps {
+interface LayerRowProps {
   overlay: Overlay;
   onSelect(overlayId: string): void;
 }
 
-function LayerTile({ overlay, onSelect }: LayerTileProps): ReactElement {
+function LayerRow({ overlay, onSelect }: LayerRowProps): ReactElement {
   const { id, kind, startMs, endMs } = overlay;
   // The resolution of a bitmap follows the scale.
-  const scale = (kind === 'animated' ? 1 : 2) * MIN_OVERLAY_SCALE;
   const bitmap = useOverlayBitmap(
-    useMemo(() => ({ ...overlay, scale }), [overlay, scale]),
+    useMemo(() => ({ ...overlay, scale: MIN_OVERLAY_SCALE }), [overlay]),
     startMs,
   );
-  const label = describeOverlay(overlay);
+  const name = describeOverlay(overlay);
+  const times = [formatSeconds(startMs), formatSeconds(endMs)];
   return (
-    <OptionTile
-      label={label}
-      aria-label={`${label}, ${formatSeconds(startMs)} to ${formatSeconds(endMs)}`}
+    <Touchable
+      aria-label={`${name}, ${times.join(' to ')}`}
       testID="layer-tile"
+      style={styles.row}
       onPress={() => onSelect(id)}>
-      <Image
-        source={bitmap && { uri: bitmap.uri }}
-        accessibilityLabel=""
-        cachePolicy="none"
-        contentFit="contain"
-        style={styles.image}
-      />
-      <AppText
-        variant="caption"
-        isCentered
-        isNumeric
-        maxFontSizeMultiplier={1}
-        style={styles.range}>
-        {`${Math.floor(startMs / 1000)}–${Math.ceil(endMs / 1000)}s`}
+      <View style={styles.picture}>
+        <Image
+          source={bitmap && { uri: bitmap.uri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          contentFit={kind === 'animated' ? 'cover' : 'contain'}
+          style={styles.fill}
+        />
+      </View>
+      <AppText variant="detail" numberOfLines={1} style={styles.fill}>
+        {name}
       </AppText>
-    </OptionTile>
+      <AppText variant="footnote" color="secondaryText" isNumeric maxFontSizeMultiplier={1.3}>
+        {times.join(' – ')}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -54,21 +54,32 @@ function LayerTile({ overlay, onSelect }: LayerTileProps): ReactElement {
 export function LayersPanel({
   overlays,
   onSelect,
-}: Pick<LayerTileProps, 'onSelect'> & { overlays: readonly Overlay[] }): ReactElement {
+}: Pick<LayerRowProps, 'onSelect'> & { overlays: readonly Overlay[] }): ReactElement {
   return (
     <FlatList
-      horizontal
       data={[...overlays].reverse()}
-      renderItem={({ item }) => <LayerTile overlay={item} onSelect={onSelect} />}
+      renderItem={({ item }) => <LayerRow overlay={item} onSelect={onSelect} />}
+      initialNumToRender={5}
       windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.sm },
-  image: { flex: 1, margin: SPACING.xxs },
-  range: { paddingVertical: SPACING.xxs, backgroundColor: DARK_PALETTE.videoControl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm + SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  picture: {
+    width: 56,
+    height: 44,
+    padding: SPACING.xxs,
+    borderRadius: RADII.thumbnail,
+    backgroundColor: DARK_PALETTE.hairline,
+    pointerEvents: 'none',
+  },
+  fill: { flex: 1 },
 });

@@ -16,6 +16,7 @@ const CENTER = { x: 135, y: 240 };
 const STICKER = { id: 'sticker', kind: 'sticker', assetId: 'star' };
 const TEXT = { id: 'text', kind: 'text', text: 'Hello' };
 const SNOW = { id: 'snow', kind: 'animated', assetId: 'snow' };
+const GIF = { id: 'gif', kind: 'gif', assetId: 'yay' };
 
 function performDrag(testId, start, end) {
   return performGesture(testId, [
@@ -24,6 +25,11 @@ function performDrag(testId, start, end) {
     { state: State.ACTIVE, ...end },
     { state: State.END, ...end },
   ]);
+}
+
+function dragPreview({ x, y }, translationX, translationY) {
+  const end = { x: x + translationX, y: y + translationY, translationX, translationY };
+  return performDrag('overlay-pan', { x, y }, end);
 }
 
 async function tapPreview(point) {
@@ -64,11 +70,63 @@ it('writes a drag to the store only when it ends, and keeps the overlay on scree
 it('scales and rotates with the corner handle', async () => {
   const { readProject } = await renderEditor({ overlays: [STICKER] });
   await tapPreview(CENTER);
-  // The corner starts at (54, 54) from the centre and ends at (-108, 108).
-  await performDrag('overlay-pan', { x: 189, y: 294 }, { x: 27, y: 348 });
+  // The handle starts at (62, 62) from the centre and ends at (-124, 124).
+  await performDrag('overlay-pan', { x: 197, y: 302 }, { x: 11, y: 364 });
   expect((await readProject()).overlays).toMatchObject([
     { x: 0.5, y: 0.5, scale: expect.closeTo(2), rotation: expect.closeTo(Math.PI / 2) },
   ]);
+});
+
+it.each([
+  ['small', { scale: 0.25, x: 0.5, y: 0.5 }],
+  ['in the bottom right corner', { scale: 1, x: 0.92, y: 0.95 }],
+])('moves a selected overlay that is %s', async (_name, { scale, x, y }) => {
+  const { readProject } = await renderEditor({ overlays: [{ ...STICKER, scale, x, y }] });
+  const point = { x: 270 * x + 10, y: 480 * y + 10 };
+  await tapPreview(point);
+  await dragPreview(point, -54, -96);
+  expect((await readProject()).overlays).toMatchObject([
+    { x: expect.closeTo(x - 0.2), y: expect.closeTo(y - 0.2), scale, rotation: 0 },
+  ]);
+});
+
+it('snaps a drag to a centre line that it comes near', async () => {
+  const { readProject } = await renderEditor({ overlays: [{ ...STICKER, x: 0.2 }] });
+  await dragPreview({ x: 54, y: 240 }, 77, 12);
+  expect((await readProject()).overlays).toMatchObject([{ x: 0.5, y: 0.525 }]);
+});
+
+it('applies an animation once, marks it, and keeps it in place under a swipe', async () => {
+  const { readProject } = await renderEditor();
+  await pressControl('tool-animated');
+  await pressControl('animated-snow');
+  await dragPreview(CENTER, 100, 100);
+  await pressControl('deselect-button');
+  await pressControl('tool-animated');
+  await fireAndSettle(screen.getByLabelText('Snow, applied'), 'press');
+
+  expect(screen.getByLabelText('Delete Snow')).toBeOnTheScreen();
+  expect((await readProject()).overlays).toMatchObject([{ x: 0.5, y: 0.5, scale: 1 }]);
+});
+
+it('times, duplicates and reorders the selection with one tap each', async () => {
+  const editor = await renderEditor({ segments: [{}, {}], overlays: [STICKER] });
+  const readOverlays = async () => (await editor.readProject()).overlays;
+  await tapPreview(CENTER);
+  await pressControl('this-clip-button');
+  await pressControl('duplicate-overlay-button');
+  const [, copy] = await readOverlays();
+  expect(copy).toMatchObject({ assetId: 'star', y: 0.32, startMs: 0, endMs: 2000 });
+  expect(screen.getByTestId('bring-forward-button')).toBeDisabled();
+
+  await displayBitmap();
+  await pressControl('whole-video-button');
+  await pressControl('send-back-button');
+  // A bitmap would be in front of everything.
+  expect(listDrawnIds(editor)).toEqual([copy.id, 'sticker']);
+  expect(queryBitmap()).toBeNull();
+  await pressControl('bring-forward-button');
+  expect(await readOverlays()).toMatchObject([{ endMs: 2000 }, { id: copy.id, endMs: 4000 }]);
 });
 
 it('moves, scales and rotates with accessibility actions', async () => {
@@ -111,15 +169,15 @@ it('shows an overlay throughout both hand-overs between the engine and the bitma
   expect(queryBitmap()).toBeNull();
 });
 
-it('returns a selected animation to the engine while the preview plays', async () => {
-  const editor = await renderEditor({ overlays: [SNOW] });
+it('returns a selected GIF to the engine while the preview plays', async () => {
+  const editor = await renderEditor({ overlays: [GIF] });
   await pressControl('layers-button');
   await pressControl('layer-tile');
   await displayBitmap();
   expect(listDrawnIds(editor)).toEqual([]);
 
   await pressControl('play-button');
-  expect(listDrawnIds(editor)).toEqual(['snow']);
+  expect(listDrawnIds(editor)).toEqual(['gif']);
   expect(queryBitmap()).toBeNull();
   expect(screen.getByTestId('overlay-handle')).toBeOnTheScreen();
 });

@@ -11,6 +11,21 @@ const EDGE_MARGIN = 0.04;
 const QUARTER_TURN = Math.PI / 2;
 /** A rotation this close to a quarter turn becomes one, so that text is easy to level. */
 const ROTATION_SNAP_RADIANS = 0.05;
+/** A dragged overlay snaps to a centre line within this many pt. */
+const CENTER_SNAP_DISTANCE = 6;
+/** The handle is this many pt outside its corner on both axes, so that it covers no picture. */
+const HANDLE_OUTSET = 8;
+/** The corners that can hold the handle, in order of preference. */
+const HANDLE_CORNERS = [
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+  { x: 1, y: -1 },
+  { x: -1, y: -1 },
+];
+/** A corner is not used if the frame leaves its handle less of its distance from the centre. */
+const MIN_HANDLE_DISTANCE_FRACTION = 0.75;
+
+export const FRAME_CENTER = 0.5;
 
 export type OverlayTransform = Pick<Overlay, 'x' | 'y' | 'scale' | 'rotation'>;
 
@@ -43,6 +58,26 @@ export function constrainTransform({ x, y, scale, rotation }: OverlayTransform):
   };
 }
 
+/** Moves `transform` by `offset` from `origin`, and snaps it to the frame's centre lines. */
+export function applyMoveDrag(
+  transform: OverlayTransform,
+  origin: Point,
+  frame: FrameSize,
+  offset: Point,
+): OverlayTransform {
+  'worklet';
+  const moveAlongAxis = (axis: keyof Point, length: number): number => {
+    const position = origin[axis] + offset[axis] / length;
+    const distance = Math.abs(position - FRAME_CENTER) * length;
+    return distance < CENTER_SNAP_DISTANCE ? FRAME_CENTER : position;
+  };
+  return constrainTransform({
+    ...transform,
+    x: moveAlongAxis('x', frame.width),
+    y: moveAlongAxis('y', frame.height),
+  });
+}
+
 function rotatePoint({ x, y }: Point, radians: number): Point {
   'worklet';
   const cosine = Math.cos(radians);
@@ -72,17 +107,26 @@ function containsPoint(box: RotatedBox, point: Point): boolean {
   return Math.abs(x) <= box.width / 2 && Math.abs(y) <= box.height / 2;
 }
 
-/** Returns the bottom right corner of `box`, moved inside `frame` as far as a handle needs. */
+/** Returns a corner of `box`, moved inside `frame` as far as a handle needs. */
 export function getHandlePosition(box: RotatedBox, frame: FrameSize): Point {
   'worklet';
-  const corner = rotatePoint({ x: box.width / 2, y: box.height / 2 }, box.rotation);
+  const extent = { x: box.width / 2 + HANDLE_OUTSET, y: box.height / 2 + HANDLE_OUTSET };
   const margin = MIN_TARGET_SIZE / 2;
-  return {
-    x: clamp(box.x + corner.x, margin, frame.width - margin),
-    y: clamp(box.y + corner.y, margin, frame.height - margin),
-  };
+  const positions = HANDLE_CORNERS.map(({ x, y }) => {
+    const corner = rotatePoint({ x: x * extent.x, y: y * extent.y }, box.rotation);
+    return {
+      x: clamp(box.x + corner.x, margin, frame.width - margin),
+      y: clamp(box.y + corner.y, margin, frame.height - margin),
+    };
+  });
+  const sufficientDistance = MIN_HANDLE_DISTANCE_FRACTION * Math.hypot(extent.x, extent.y);
+  const distances = positions.map(({ x, y }) =>
+    Math.min(sufficientDistance, Math.hypot(x - box.x, y - box.y)),
+  );
+  return positions[distances.indexOf(Math.max(...distances))];
 }
 
+/** A touch target around the overlay's centre always belongs to its body. */
 export function isOnHandle(
   transform: OverlayTransform,
   size: OverlaySize,
@@ -90,10 +134,11 @@ export function isOnHandle(
   point: Point,
 ): boolean {
   'worklet';
-  const center = getHandlePosition(getTouchBox(transform, size, frame), frame);
-  return containsPoint(
-    { ...center, width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, rotation: 0 },
-    point,
+  const box = getTouchBox(transform, size, frame);
+  const target = { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE };
+  return (
+    containsPoint({ ...getHandlePosition(box, frame), ...target, rotation: 0 }, point) &&
+    !containsPoint({ ...box, ...target }, point)
   );
 }
 
@@ -129,7 +174,7 @@ export function isShownAtPlayhead(
   return startMs <= playheadMs && Math.min(playheadMs, durationMs - 1) < endMs;
 }
 
-/** Returns the front overlay at `point`. Animations fill the frame, so they are never hit. */
+/** Returns the front overlay at `point`. */
 export function findOverlayAtPoint(
   overlays: readonly Overlay[],
   sizes: OverlaySizes,
@@ -140,8 +185,7 @@ export function findOverlayAtPoint(
   return overlays
     .filter((overlay) => {
       const size = sizes[overlay.id];
-      if (!size || overlay.kind === 'animated') return false;
-      return containsPoint(getTouchBox(overlay, size, frame), point);
+      return size !== undefined && containsPoint(getTouchBox(overlay, size, frame), point);
     })
     .at(-1);
 }

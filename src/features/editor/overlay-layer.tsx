@@ -7,10 +7,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import type { Overlay } from '@/domain/edit';
 
+import { CenterGuide } from './center-guide';
 import { useEditorState } from './editor-store';
 import { OverlayBitmapView } from './overlay-bitmap-view';
 import {
   applyHandleDrag,
+  applyMoveDrag,
   constrainTransform,
   findOverlayAtPoint,
   type FrameSize,
@@ -34,7 +36,7 @@ interface OverlayLayerProps {
 /**
  * Takes the touches on the preview. A touch selects the overlay under it; elsewhere it acts on the
  * selected one, which can be too small for two fingers. A tap on the bare picture deselects, or
- * plays and pauses.
+ * plays and pauses. Animations fill the frame, and take no touches.
  */
 export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): ReactElement {
   const { frame, editing, playback, preview } = layerProps;
@@ -43,17 +45,20 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
   const { selectedToolId, selectedOverlayId, selectOverlay, editText } = useEditorState(
     (state) => state,
   );
-  const sizes = preview.overlaySizes;
-  const selectedOverlay = overlays.find(({ id }) => id === selectedOverlayId);
+  const { overlaySizes: sizes, setIsTouched } = preview;
+  const movableOverlays = overlays.filter(({ kind }) => kind !== 'animated');
+  const selectedOverlay = movableOverlays.find(({ id }) => id === selectedOverlayId);
   const selectedSize = selectedOverlay && sizes[selectedOverlay.id];
   /** The selection before the current touch. */
   const previousOverlayId = useSharedValue<string | null>(null);
   /** Where the current touch began, for as long as it is one finger on the corner handle. */
   const handleOrigin = useSharedValue<Point | null>(null);
+  const draggedPosition = useSharedValue<Point | null>(null);
 
   const handleOverlayTouch = (overlayId: string): void => {
     playback.setPlaying(false);
     selectOverlay(overlayId);
+    setIsTouched(true);
   };
 
   const handleTap = (overlayId: string | null, previousId: string | null): void => {
@@ -66,7 +71,7 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     'worklet';
     // The preview is scaled down while a tool is open, and only plays and pauses.
     if (selectedToolId !== null) return [];
-    return overlays
+    return movableOverlays
       .map((overlay) => liveOverlays.get()[overlay.id] ?? overlay)
       .filter((overlay) => isShownAtPlayhead(overlay, playheadMs.get(), durationMs));
   };
@@ -111,17 +116,23 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
     })
     .onUpdate(({ x, y, translationX, translationY }) => {
       const origin = handleOrigin.get();
-      updateGesture('pan', (initial, current) =>
-        origin && selectedSize
-          ? applyHandleDrag(initial, selectedSize, frame, { x: x - origin.x, y: y - origin.y })
-          : constrainTransform({
-              ...current,
-              x: initial.x + translationX / frame.width,
-              y: initial.y + translationY / frame.height,
-            }),
-      );
+      updateGesture('pan', (initial, current) => {
+        if (origin && selectedSize) {
+          return applyHandleDrag(initial, selectedSize, frame, {
+            x: x - origin.x,
+            y: y - origin.y,
+          });
+        }
+        const moved = applyMoveDrag(current, initial, frame, { x: translationX, y: translationY });
+        draggedPosition.set(moved);
+        return moved;
+      });
     })
-    .onFinalize(() => endGesture('pan'));
+    .onFinalize(() => {
+      endGesture('pan');
+      draggedPosition.set(null);
+      scheduleOnRN(setIsTouched, false);
+    });
   const pinch = Gesture.Pinch()
     .withTestId('overlay-pinch')
     .onStart(() => joinGesture('pinch'))
@@ -160,6 +171,8 @@ export function OverlayLayer({ overlays, ...layerProps }: OverlayLayerProps): Re
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch, rotate), tap)}>
         <View testID="preview" style={StyleSheet.absoluteFill} />
       </GestureDetector>
+      <CenterGuide axis="x" draggedPosition={draggedPosition} />
+      <CenterGuide axis="y" draggedPosition={draggedPosition} />
       {selectedOverlay && selectedSize && selectedToolId === null && (
         <SelectionFrame
           key={selectedOverlay.id}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { SPACING } from '@/constants/theme';
+import { FadeOutSwitch } from '@/features/music/fade-out-switch';
 import { MusicPanel } from '@/features/music/music-panel';
 import { AnimatedPanel } from '@/features/overlays/animated-panel';
 import { StickerPanel } from '@/features/overlays/sticker-panel';
@@ -12,7 +13,7 @@ import { getProjectOrDefault } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import { ClipsPanel } from './clips-panel';
-import { type PanelId, useEditorState } from './editor-store';
+import { type PanelId, useEditorState, useEditorStore } from './editor-store';
 import { EffectPanel } from './effect-panel';
 import { LayersPanel } from './layers-panel';
 import { isShownAtPlayhead } from './overlay-geometry';
@@ -32,6 +33,7 @@ export function ToolPanels({ canPlay, sheet, ...context }: ToolPanelsProps): Rea
   const { project, playback } = context;
   const { panelId, ...sheetProps } = sheet;
   const store = useRecordStore();
+  const editorStore = useEditorStore();
   const { selectedToolId, selectedOverlayId, selectOverlay, closeTool } = useEditorState(
     (state) => state,
   );
@@ -48,7 +50,8 @@ export function ToolPanels({ canPlay, sheet, ...context }: ToolPanelsProps): Rea
     const overlay = getProjectOrDefault(store, project.id).edit.overlays.find(
       ({ id }) => id === overlayId,
     );
-    if (!overlay) return;
+    // An import can end after the user has moved on to another tool.
+    if (!overlay || editorStore.getState().selectedToolId !== selectedToolId) return;
     selectOverlay(overlayId);
     playback.setPlaying(canPlay && isNew && dependsOnTime(overlay));
     if (!isShownAtPlayhead(overlay, playback.playheadMs.get(), playback.durationMs)) {
@@ -93,21 +96,29 @@ export function ToolPanels({ canPlay, sheet, ...context }: ToolPanelsProps): Rea
         <ToolSheet
           {...sheetProps}
           title={
-            <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
-              {TOOL_NAMES[panelId]}
-            </AppText>
+            <>
+              <AppText role="heading" isBold maxFontSizeMultiplier={1.3} style={styles.title}>
+                {TOOL_NAMES[panelId]}
+              </AppText>
+              {panelId === 'music' && <FadeOutSwitch project={project} />}
+            </>
           }
           onDismiss={closeTool}>
           {renderPanel(panelId)}
         </ToolSheet>
       )}
       {selectedToolId === 'text' && (
-        <TextComposer project={project} overlayId={selectedOverlayId} onClose={selectOverlay} />
+        <TextComposer
+          project={project}
+          overlayId={selectedOverlayId}
+          playheadMs={playback.playheadMs}
+          onClose={selectOverlay}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { marginLeft: SPACING.sm },
+  title: { flex: 1, marginLeft: SPACING.sm },
 });

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+
 import { useEditorState } from './editor-store';
 import { ToolButton, type ToolButtonProps } from './tool-button';
 
@@ -30,7 +32,7 @@ export function ToolRow({ buttons, minButtonWidth }: ToolRowProps): ReactElement
           key={button.label}
           {...button}
           disabled={isCovered || button.disabled}
-          style={{ minWidth }}
+          style={{ minWidth, paddingHorizontal: SPACING.xs }}
         />
       ))}
     </ScrollView>

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     height: SHEET_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: SPACING.md,
     marginHorizontal: SPACING.sm,
   },
   grabber: {

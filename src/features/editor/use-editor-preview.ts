@@ -12,6 +12,7 @@ export interface EditorPreviewState extends PreviewPlanState {
   bitmapOverlays: Overlay[];
   overlaySizes: OverlaySizes;
   reportBitmapDisplayed(overlayId: string): void;
+  setIsTouched(isTouched: boolean): void;
 }
 
 export function dependsOnTime({ kind }: Overlay): boolean {
@@ -22,7 +23,8 @@ export function dependsOnTime({ kind }: Overlay): boolean {
  * Previews `edit`, with `selectedOverlay` as a bitmap that gestures move without the bridge.
  * The two views cannot change in the same frame, so they overlap instead of leaving a gap: the
  * engine omits an overlay after its bitmap is displayed, and the bitmap goes after the engine has
- * drawn the overlay again. An overlay that moves by itself is a bitmap only on a paused frame.
+ * drawn the overlay again. An overlay that moves by itself is a bitmap only on a paused frame,
+ * and one that is behind others only while it is touched.
  */
 export function useEditorPreview(
   edit: Edit,
@@ -35,7 +37,12 @@ export function useEditorPreview(
     controller.stateStore,
     ({ playback }) => isAnimated && playback.phase !== 'paused',
   );
-  const bitmapId = isMoving ? undefined : selectedOverlay?.id;
+  const [isTouched, setIsTouched] = useState(false);
+  const isInFront = isTouched || selectedOverlay?.id === edit.overlays.at(-1)?.id;
+  const bitmapId =
+    isInFront && !isMoving && selectedOverlay?.kind !== 'animated'
+      ? selectedOverlay?.id
+      : undefined;
   const omittedId = displayedIds.find((id) => id === bitmapId);
 
   const engineEdit = useMemo(
@@ -56,5 +63,5 @@ export function useEditorPreview(
     [],
   );
   const bitmapOverlays = edit.overlays.filter(({ id }) => id === bitmapId || keptIds.includes(id));
-  return { ...plan, bitmapOverlays, overlaySizes, reportBitmapDisplayed };
+  return { ...plan, bitmapOverlays, overlaySizes, reportBitmapDisplayed, setIsTouched };
 }

@@ -34,7 +34,9 @@ function getContentHeight(panelId: PanelId | null, screenHeight: number): number
     case 'fit':
       return 100;
     case 'music':
-      return 200;
+      return clamp(screenHeight - RESERVED_HEIGHT, 180, 240);
+    case 'layers':
+      return 180;
     case 'stickers':
       return clamp(
         screenHeight - RESERVED_HEIGHT,

@@ -9,7 +9,8 @@ import type { Project } from '@/domain/records';
 import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { listAssets } from '@/pipeline/catalogue';
 
-import { type OverlayContent, useAddOverlay } from './use-add-overlay';
+import type { OverlayContent } from './plan-overlays';
+import { useAddOverlay } from './use-add-overlay';
 import { useOverlayBitmap } from './use-overlay-requests';
 
 const ANIMATIONS = listAssets('animated');
@@ -37,10 +38,11 @@ function AnimationPicture({ assetId }: { assetId: string }): ReactElement {
 
 interface AnimatedPanelProps {
   project: Project;
+  /** Also receives the overlay of an animation that is chosen again. */
   onAdded(overlayId: string): void;
 }
 
-/** One row of the animations, each drawn over the first clip. */
+/** One row of the animations, each drawn over the first segment. A video has each at most once. */
 export function AnimatedPanel({ project, onAdded }: AnimatedPanelProps): ReactElement {
   const addOverlay = useAddOverlay(project.id, onAdded);
   return (
@@ -48,16 +50,25 @@ export function AnimatedPanel({ project, onAdded }: AnimatedPanelProps): ReactEl
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.options}>
-      {ANIMATIONS.map(({ id, name }) => (
-        <OptionTile
-          key={id}
-          label={name}
-          testID={`animated-${id}`}
-          onPress={() => addOverlay({ kind: 'animated', assetId: id })}>
-          <StoredImage path={findFirstThumbnailUri(project)} style={StyleSheet.absoluteFill} />
-          <AnimationPicture assetId={id} />
-        </OptionTile>
-      ))}
+      {ANIMATIONS.map(({ id, name }) => {
+        const applied = project.edit.overlays.find(
+          ({ kind, assetId }) => kind === 'animated' && assetId === id,
+        );
+        return (
+          <OptionTile
+            key={id}
+            label={name}
+            aria-label={applied ? `${name}, applied` : name}
+            isSelected={applied !== undefined}
+            testID={`animated-${id}`}
+            onPress={() =>
+              applied ? onAdded(applied.id) : void addOverlay({ kind: 'animated', assetId: id })
+            }>
+            <StoredImage path={findFirstThumbnailUri(project)} style={StyleSheet.absoluteFill} />
+            <AnimationPicture assetId={id} />
+          </OptionTile>
+        );
+      })}
     </ScrollView>
   );
 }

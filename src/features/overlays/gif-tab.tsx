@@ -17,8 +17,8 @@ import { useRecords, useRecordStore } from '@/store/use-records';
 
 import { AssetTile, GifPicture, PictureTile } from './asset-tile';
 import { GIF_LIMITS_TEXT, importGif } from './import-gif';
+import type { OverlayContent } from './plan-overlays';
 import { TileGrid } from './tile-grid';
-import type { OverlayContent } from './use-add-overlay';
 
 const BUNDLED_GIFS = listAssets('gif');
 
@@ -55,8 +55,8 @@ export function GifTab({ onSelect }: { onSelect(content: OverlayContent): void }
   const isRemoving = mode === 'removing';
   if (isRemoving && items.length === 0) setMode('picking');
 
-  function selectItem({ fileUri }: MediaItem): void {
-    onSelect({ kind: 'gif', fileUri });
+  function selectItem({ fileUri, name }: MediaItem): void {
+    onSelect({ kind: 'gif', fileUri, fileName: name });
   }
 
   async function importItem(): Promise<void> {

@@ -1,8 +1,9 @@
+import type { Overlay } from '@/domain/edit';
 import { createOverlay } from '@/domain/record-factories';
 import type { FileTable, OverlayPlan } from '@/pipeline/plan';
 import { getFileId } from '@/render/create-plan';
 
-import type { OverlayContent } from './use-add-overlay';
+export type OverlayContent = Pick<Overlay, 'kind'> & Partial<Overlay>;
 
 /** Describes overlays for a request to the engine. They need not belong to a project yet. */
 export function planOverlays(contents: readonly OverlayContent[]): {

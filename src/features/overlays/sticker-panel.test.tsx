@@ -1,18 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
 import { openEditorTool } from '@dev/jest/open-editor-tool';
 import { pressByRole, pressElement } from '@dev/jest/press';
+import { advanceTime } from '@dev/jest/render-app';
 import { readStoredRows } from '@dev/jest/seed-records';
 
 const FRAME = { color: 'red', delayMs: 250 };
 const GIF_BYTES = createGifBytes(4, 4, [FRAME, FRAME]);
 
+/** `bytes` can be a promise, for a picker that takes time. */
 async function importFile(name, bytes) {
   const services = createFakeServices();
   services.mediaPicker.pickDocument = async () => ({
-    cacheUri: services.fileStorage.addCachedFile(name, bytes),
+    cacheUri: services.fileStorage.addCachedFile(name, await bytes),
     name,
     byteCount: null,
   });
@@ -64,6 +66,33 @@ it('lists an imported GIF in other projects, and keeps its file for a draft afte
   expect(screen.getByTestId('gif-laughing')).toBeOnTheScreen();
   expect(await readStoredRows(services)).toMatchObject({ mediaItems: [], overlays });
   expect(services.fileStorage.files.get(overlays[0].fileUri)).toEqual(GIF_BYTES);
+});
+
+it('lets typing go on when an import ends, and lists the GIF by name and range', async () => {
+  let finishPicking;
+  await importFile('cat.gif', new Promise((resolve) => (finishPicking = resolve)));
+  await pressElement(screen.getByTestId('close-panel-button'));
+  await pressElement(screen.getByTestId('tool-text'));
+  fireEvent.changeText(screen.getByTestId('text-input'), 'Hello');
+  finishPicking(GIF_BYTES);
+  await advanceTime(100);
+  expect(screen.getByTestId('text-input')).toHaveDisplayValue('Hello');
+
+  await pressElement(screen.getByTestId('text-done-button'));
+  await pressElement(screen.getByTestId('layers-button'));
+  expect(screen.getAllByTestId('layer-tile')[1]).toHaveTextContent('cat.gif0.0s – 2.0s');
+});
+
+it('refuses the GIF that would exceed the total limit', async () => {
+  const { services } = await importFile(
+    'big.gif',
+    createGifBytes(2048, 2048, [{ ...FRAME, width: 1 }]),
+  );
+  for (let count = 0; count < 5; count++)
+    await pressElement(screen.getByTestId('duplicate-overlay-button'));
+
+  expect(screen.getByTestId('notice')).toHaveTextContent(/“big.gif” is one large GIF too many/);
+  expect((await readStoredRows(services)).overlays).toHaveLength(5);
 });
 
 it.each([

@@ -35,7 +35,7 @@ export function StickerPanel({ project, onAdded }: StickerPanelProps): ReactElem
           renderTile={(entry) => (
             <AssetTile
               entry={entry}
-              onPress={() => addOverlay({ kind: 'sticker', assetId: entry.id })}
+              onPress={() => void addOverlay({ kind: 'sticker', assetId: entry.id })}
             />
           )}
         />
@@ -56,7 +56,7 @@ export function StickerPanel({ project, onAdded }: StickerPanelProps): ReactElem
             renderTile={(entry) => (
               <AssetTile
                 entry={entry}
-                onPress={() => addOverlay({ kind: 'emoji', assetId: entry.id })}
+                onPress={() => void addOverlay({ kind: 'emoji', assetId: entry.id })}
               />
             )}
           />

@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallow } from 'zustand/shallow';
 
@@ -7,7 +8,9 @@ import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
 import { ScreenHeader } from '@/components/screen-header';
 import { DARK_PALETTE } from '@/constants/theme';
+import type { Overlay } from '@/domain/edit';
 import { MAX_OVERLAY_COUNT } from '@/domain/limits';
+import { fitInFrame, getCaptionRange } from '@/domain/overlay-placement';
 import {
   MAX_TEXT_LENGTH,
   resolveTextAppearance,
@@ -15,12 +18,17 @@ import {
 } from '@/domain/overlay-rules';
 import type { Project } from '@/domain/records';
 import { findFirstThumbnailUri } from '@/domain/thumbnails';
+import { getDurationMs } from '@/domain/timeline';
+import { findSegmentRange } from '@/features/timeline/segment-ranges';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useServices } from '@/services/services';
 import { displayRejection } from '@/store/command-messages';
 import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 import { countCharacters } from '@/utils/text';
 
+import { measureText } from './measure-text';
+import { applySelectedFields, INITIAL_APPEARANCE } from './text-appearance';
 import { TextEntry } from './text-entry';
 import { TextOptions } from './text-options';
 import { TextPreview } from './text-preview';
@@ -30,52 +38,61 @@ interface TextComposerProps {
   project: Project;
   /** The text overlay to edit; null to add one. */
   overlayId: string | null;
+  playheadMs: SharedValue<number>;
   /** Receives the id of the added or edited overlay, or null if there is none. */
   onClose(overlayId: string | null): void;
 }
 
-/** Until a shadow is selected, text without a background gets one, to be legible on bright video. */
-function resolveNewAppearance(selectedFields: Partial<TextAppearance>): TextAppearance {
-  const needsShadow = !selectedFields.bgColor && selectedFields.textColor !== DARK_PALETTE.black;
-  const shadowColor = needsShadow ? DARK_PALETTE.black : null;
-  return resolveTextAppearance({ shadowColor, ...selectedFields });
-}
-
-function TextForm({ project, overlayId, onClose }: TextComposerProps): ReactElement {
+function TextForm({ project, overlayId, playheadMs, onClose }: TextComposerProps): ReactElement {
+  const { engineClient } = useServices();
   const store = useRecordStore();
   const insets = useSafeAreaInsets();
   const addOverlay = useAddOverlay(project.id, onClose);
-  const overlay = project.edit.overlays.find(({ id }) => id === overlayId);
-  const storedAppearance = resolveTextAppearance(overlay ?? {});
+  const { edit } = project;
+  const overlay = edit.overlays.find(({ id }) => id === overlayId);
+  /** A new text continues from the previous one. */
+  const template = overlay ?? edit.overlays.findLast(({ kind }) => kind === 'text');
+  const baseAppearance = template ? resolveTextAppearance(template) : INITIAL_APPEARANCE;
   const [typedText, setTypedText] = useState(overlay?.text ?? '');
   const [selectedFields, setSelectedFields] = useState<Partial<TextAppearance>>({});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const isSubmittedRef = useRef(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
 
-  const appearance = overlay
-    ? { ...storedAppearance, ...selectedFields }
-    : resolveNewAppearance(selectedFields);
+  const appearance = applySelectedFields(baseAppearance, selectedFields);
   const text = typedText.trim();
   const characterCount = countCharacters(text);
   const hasChanges = overlay
-    ? text !== overlay.text || !shallow(appearance, storedAppearance)
+    ? text !== overlay.text || !shallow(appearance, baseAppearance)
     : text !== '';
 
-  function submitText(): void {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
-    if (!overlay) return addOverlay({ kind: 'text', text, ...appearance });
-    if (hasChanges) {
-      dispatchCommand(store, project.id, {
-        type: 'updateOverlay',
-        overlayId: overlay.id,
-        changes: { text, ...appearance },
-      });
+  function addText(): Promise<void> {
+    const timeMs = playheadMs.get();
+    const segment = findSegmentRange(edit.segments, timeMs);
+    const range = getCaptionRange(template, segment, timeMs, getDurationMs(edit));
+    return addOverlay({ ...template, kind: 'text', text, ...appearance, ...range });
+  }
+
+  async function updateText(stored: Overlay): Promise<void> {
+    let changed: Overlay = { ...stored, text, ...appearance };
+    // A text that keeps its size stays where the user put it, even across the frame's edge.
+    if (text !== stored.text || appearance.fontId !== baseAppearance.fontId) {
+      changed = fitInFrame(changed, await measureText(engineClient, changed));
     }
-    onClose(overlay.id);
+    const { id, kind, ...changes } = changed;
+    if (hasChanges) {
+      dispatchCommand(store, project.id, { type: 'updateOverlay', overlayId: id, changes });
+    }
+    onClose(id);
+  }
+
+  async function submitText(): Promise<void> {
+    setIsSubmitting(true);
+    await (overlay ? updateText(overlay) : addText());
+    setIsSubmitting(false);
   }
 
   function requestClose(): void {
+    if (isSubmitting) return;
     Keyboard.dismiss();
     if (hasChanges) setIsConfirmingDiscard(true);
     else onClose(overlayId);
@@ -100,7 +117,8 @@ function TextForm({ project, overlayId, onClose }: TextComposerProps): ReactElem
             isCompact
             testID="text-done-button"
             disabled={characterCount === 0 || characterCount > MAX_TEXT_LENGTH}
-            onPress={submitText}
+            isBusy={isSubmitting}
+            onPress={() => void submitText()}
           />
         </ScreenHeader>
         <TextPreview

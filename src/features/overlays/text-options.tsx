@@ -2,13 +2,13 @@ import TextAlignCenter from 'lucide-react-native/icons/text-align-center';
 import TextAlignEnd from 'lucide-react-native/icons/text-align-end';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DARK_PALETTE, MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import type { TextAppearance } from '@/domain/overlay-rules';
 
 import { ColorList } from './color-list';
-import { FontList } from './font-list';
+import { FontGrid } from './font-grid';
 import { OptionChip } from './option-chip';
 import { TabBar } from './tab-bar';
 
@@ -25,14 +25,14 @@ interface TextOptionsProps {
   onChange(changes: Partial<TextAppearance>): void;
 }
 
-/** One property at a time, in two rows, so that the preview stays visible above the keyboard. */
+/** One property at a time, so that the preview stays visible above the keyboard. */
 export function TextOptions({ appearance, onChange }: TextOptionsProps): ReactElement {
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('Font');
 
   function renderOptions(): ReactElement {
     if (tabName === 'Font') {
       return (
-        <FontList selectedId={appearance.fontId} onSelect={(fontId) => onChange({ fontId })} />
+        <FontGrid selectedId={appearance.fontId} onSelect={(fontId) => onChange({ fontId })} />
       );
     }
     if (tabName === 'Align') {
@@ -63,16 +63,23 @@ export function TextOptions({ appearance, onChange }: TextOptionsProps): ReactEl
     );
   }
 
+  function selectTab(name: typeof tabName): void {
+    if (name === 'Font') Keyboard.dismiss();
+    setTabName(name);
+  }
+
+  // The tabs are below the options, so that they stay in place when the options' height changes.
   return (
     <>
-      <TabBar label="Text style" names={TAB_NAMES} selectedName={tabName} onSelect={setTabName} />
-      <View style={styles.options}>{renderOptions()}</View>
+      <View style={tabName === 'Font' ? styles.grid : styles.row}>{renderOptions()}</View>
+      <TabBar label="Text style" names={TAB_NAMES} selectedName={tabName} onSelect={selectTab} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { height: MIN_TARGET_SIZE },
+  grid: { flex: 1 },
+  row: { height: MIN_TARGET_SIZE, marginTop: SPACING.xs },
   alignments: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
   alignment: { flex: 1 },
 });

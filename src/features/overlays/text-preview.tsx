@@ -7,7 +7,7 @@ import { DARK_PALETTE, PRESSED_OPACITY, RADII, SPACING } from '@/constants/theme
 import { MAX_TEXT_LENGTH, type TextAppearance } from '@/domain/overlay-rules';
 import { truncateCharacters } from '@/utils/text';
 
-import type { OverlayContent } from './use-add-overlay';
+import type { OverlayContent } from './plan-overlays';
 import { useOverlayBitmap } from './use-overlay-requests';
 
 const SAMPLE_TEXT = 'Your text';

@@ -7,8 +7,7 @@ import { createErrorLogger } from '@/render/log-engine-error';
 import { useServices } from '@/services/services';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { planOverlays } from './plan-overlays';
-import type { OverlayContent } from './use-add-overlay';
+import { type OverlayContent, planOverlays } from './plan-overlays';
 
 export type OverlaySizes = Record<string, OverlaySize | undefined>;
 

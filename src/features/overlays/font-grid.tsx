@@ -1,8 +1,8 @@
 import { loadAsync } from 'expo-font';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, Text } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, Text, View } from 'react-native';
 
-import { DARK_PALETTE, SPACING, TEXT_STYLES } from '@/constants/theme';
+import { DARK_PALETTE, MIN_TARGET_SIZE, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { type CatalogueEntry, listAssets } from '@/pipeline/catalogue';
 import { resolveAssetUri } from '@/render/bundled-art';
 
@@ -10,8 +10,8 @@ import { OptionChip } from './option-chip';
 import { type AssetLoader, useBundledAsset } from './use-bundled-asset';
 
 const FONTS = listAssets('font');
-const CHIP_WIDTH = 104;
-const ITEM_LENGTH = CHIP_WIDTH + SPACING.sm;
+const COLUMN_COUNT = 3;
+const ROW_HEIGHT = MIN_TARGET_SIZE + SPACING.sm;
 
 /** Resolves with the `fontFamily`. */
 const loadFont: AssetLoader = async (bundledAssets, type, id) => {
@@ -29,49 +29,59 @@ function FontName({ id, name }: CatalogueEntry): ReactElement {
   );
 }
 
-interface FontListProps {
+interface FontGridProps {
   selectedId: string;
   onSelect(fontId: string): void;
 }
 
-/** Shows each font in its own face. The list is virtualized, so a font loads as it comes near. */
-export function FontList({ selectedId, onSelect }: FontListProps): ReactElement {
-  const [initialIndex] = useState(() =>
-    Math.max(0, FONTS.findIndex(({ id }) => id === selectedId) - 2),
+/**
+ * Shows each font in its own face, loaded as it comes near. Scrolling hides the keyboard, whose
+ * space the grid then shares with the preview.
+ */
+export function FontGrid({ selectedId, onSelect }: FontGridProps): ReactElement {
+  const [initialRowIndex] = useState(() =>
+    Math.floor(
+      Math.max(
+        0,
+        FONTS.findIndex(({ id }) => id === selectedId),
+      ) / COLUMN_COUNT,
+    ),
   );
   return (
     <FlatList
-      horizontal
       role="radiogroup"
       aria-label="Font"
       testID="font-list"
       data={FONTS}
-      initialNumToRender={5}
-      initialScrollIndex={initialIndex}
+      numColumns={COLUMN_COUNT}
+      initialNumToRender={4}
+      initialScrollIndex={initialRowIndex}
       windowSize={3}
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
       keyExtractor={({ id }) => id}
-      getItemLayout={(_, index) => ({ index, length: ITEM_LENGTH, offset: index * ITEM_LENGTH })}
+      getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
       renderItem={({ item }) => (
-        <OptionChip
-          label={item.name}
-          isSelected={item.id === selectedId}
-          style={styles.chip}
-          onPress={() => onSelect(item.id)}>
-          <FontName {...item} />
-        </OptionChip>
+        <View style={styles.cell}>
+          <OptionChip
+            label={item.name}
+            isSelected={item.id === selectedId}
+            onPress={() => onSelect(item.id)}>
+            <FontName {...item} />
+          </OptionChip>
+        </View>
       )}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
-  chip: { width: CHIP_WIDTH, marginRight: SPACING.sm },
+  content: { paddingHorizontal: SPACING.md - SPACING.xs },
+  cell: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
   name: {
-    ...TEXT_STYLES.detail,
+    ...TEXT_STYLES.footnote,
+    paddingHorizontal: SPACING.xxs,
     alignSelf: 'stretch',
     textAlign: 'center',
     color: DARK_PALETTE.text,
