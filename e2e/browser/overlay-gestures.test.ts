@@ -159,9 +159,15 @@ test('acceptance check 7: text overlay', async ({ page }) => {
   await waitForTapGuard(page);
 
   await expect(getControl(page, 'range-display')).toHaveText('Shown 0.0s – 20.0s');
-  await dragHandle(page, 'range-start-handle', 5000);
-  await scrubToTime(page, 15_000);
-  await dragHandle(page, 'range-end-handle', -10_000);
+  // Each drag ends at the playhead, because one that ends near an edge scrolls the timeline.
+  for (const [testId, timeMs, deltaMs] of [
+    ['range-start-handle', 5000, 5000],
+    ['range-end-handle', 15_000, -5000],
+    ['range-end-handle', 10_000, -5000],
+  ]) {
+    await scrubToTime(page, timeMs);
+    await dragHandle(page, testId, deltaMs);
+  }
   await expect(getControl(page, 'range-display')).toHaveText('Shown 5.0s – 10.0s');
 
   const frames = decodeFrames(await exportVideo(page), ANALYSIS_SIZE);
