@@ -23,6 +23,9 @@ const SUSTAIN_RATIO = 2.5;
 const MIN_NOISE_RATIO = 1e-5;
 const MAX_NOISE_RATIO = 0.01;
 const MIN_NOISE_POWER = 1e-10;
+/** Noise that is nearer than this to a word's peak hides its first and last consonants. */
+const UNMASKED_RATIO = 1000;
+const MAX_MASKED_LENGTH = 25;
 /** A shorter gap lies within a word, as before a final "t". */
 const MIN_GAP_LENGTH = 20;
 const MIN_VOICED_LENGTH = 4;
@@ -108,9 +111,13 @@ export function detectSounds(signal: Signal): SoundRange[] {
       end - start < MIN_UNVOICED_LENGTH ||
       getMaximum(powers.subarray(start, end)) < MIN_UNVOICED_RATIO * loudPower;
     if (voicedLength < MIN_VOICED_LENGTH && isIncidental) return [];
+    const peakRatio = getMaximum(ratios.subarray(start, end));
+    const maskedFraction = Math.max(0, 1 - Math.log(peakRatio) / Math.log(UNMASKED_RATIO));
+    const maskedLength = Math.round(MAX_MASKED_LENGTH * maskedFraction);
     return {
-      startMs: start * LEVEL_INTERVAL_MS,
-      endMs: end * LEVEL_INTERVAL_MS,
+      // A word starts more abruptly than it ends.
+      startMs: (start - maskedLength / 2) * LEVEL_INTERVAL_MS,
+      endMs: (end + maskedLength) * LEVEL_INTERVAL_MS,
       isSpeech: countGlidingPeriods(periods) > MIN_GLIDING_FRACTION * voicedLength,
     };
   });

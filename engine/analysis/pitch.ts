@@ -10,7 +10,7 @@ const MAX_APERIODICITY = 0.3;
 /** Between intervals, a voice changes its period by less than this, and a melody by more. */
 const MAX_GLIDE_STEP = 0.045;
 /** The least change of period, and number of intervals, that count as intonation. */
-const MIN_GLIDE_RATIO = 1.03;
+const MIN_GLIDE_RATIO = 1.02;
 const MIN_GLIDE_LENGTH = 6;
 
 /** Returns the period in samples at `start` by the YIN method; null if there is none. */

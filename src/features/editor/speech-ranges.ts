@@ -14,7 +14,8 @@ function joinRanges(ranges: readonly TimeRange[], maxGapMs: number): TimeRange[]
   const joined: TimeRange[] = [];
   for (const { startMs, endMs } of ranges) {
     const previous = joined.at(-1);
-    if (previous && startMs - previous.endMs <= maxGapMs) previous.endMs = endMs;
+    if (previous && startMs - previous.endMs <= maxGapMs)
+      previous.endMs = Math.max(previous.endMs, endMs);
     else joined.push({ startMs, endMs });
   }
   return joined;
@@ -38,9 +39,12 @@ export function selectSpeechRanges(segment: Segment, sounds: readonly SoundRange
     const marginMs = Math.max(MARGIN_MS * scale, (minLengthMs - (endMs - startMs)) / 2);
     const keptStartMs = Math.max(
       trimStartMs,
-      Math.min(roundToFrame(startMs - marginMs), trimEndMs - minLengthMs),
+      Math.min(Math.round(roundToFrame(startMs - marginMs)), trimEndMs - minLengthMs),
     );
-    const keptEndMs = Math.max(roundToFrame(endMs + marginMs), keptStartMs + minLengthMs);
+    const keptEndMs = Math.max(
+      Math.round(roundToFrame(endMs + marginMs)),
+      keptStartMs + minLengthMs,
+    );
     return {
       startMs: keptStartMs - trimStartMs < MIN_REMOVED_MS ? trimStartMs : keptStartMs,
       endMs: trimEndMs - keptEndMs < MIN_REMOVED_MS ? trimEndMs : keptEndMs,

@@ -7,10 +7,10 @@ import { describeOverlay } from '@/features/overlays/describe-overlay';
 import { dispatchCommand, previewCommand } from '@/store/edit-actions';
 import type { RecordStore } from '@/store/record-store';
 
-import type { RangeEdge, RangeLimits } from './range-snapping';
+import { clampToFrames, type RangeEdge, type RangeLimits } from './range-snapping';
 import { listSegmentRanges, type SegmentRange } from './segment-ranges';
 import { createTrimCommand, extendSegmentRange } from './segment-trim';
-import { FRAME_DURATION_MS, type Lane, OVERLAY_LANE, SEGMENT_LANE } from './timeline-metrics';
+import { type Lane, OVERLAY_LANE, SEGMENT_LANE } from './timeline-metrics';
 
 const MIN_OVERLAY_DURATION_MS = 100;
 
@@ -32,12 +32,6 @@ export interface EditableRange extends RangeLimits {
   commitRange(edge: RangeEdge, range: TimeRange): void;
 }
 
-/** Returns the time of the first or the last frame of `range`. */
-function getEdgeFrameMs({ startMs, endMs }: TimeRange, edge: RangeEdge): number {
-  'worklet';
-  return edge === 'startMs' ? startMs : Math.max(startMs, endMs - FRAME_DURATION_MS);
-}
-
 export function createOverlayRange(
   overlay: Overlay,
   { edit }: Project,
@@ -57,11 +51,11 @@ export function createOverlayRange(
     previewRange: (edge, range) => {
       'worklet';
       liveOverlays.set({ ...liveOverlays.get(), [id]: { ...liveOverlays.get()[id], ...range } });
-      scrubToTime(getEdgeFrameMs(range, edge));
+      scrubToTime(clampToFrames(range, range[edge]));
     },
     commitRange: (edge, range) => {
       commitChanges(id, range);
-      seekToTime(getEdgeFrameMs(range, edge));
+      seekToTime(clampToFrames(range, range[edge]));
     },
   };
 }
@@ -99,16 +93,16 @@ export function createTrimRange(
     },
     previewRange: (edge, range) => {
       'worklet';
-      scrubToTime(
-        getEdgeFrameMs(range, edge) + (edge === 'startMs' ? startMs - bounds.startMs : 0),
-      );
+      const shiftMs = edge === 'startMs' ? startMs - bounds.startMs : 0;
+      const previewed = { startMs: range.startMs + shiftMs, endMs: range.endMs + shiftMs };
+      scrubToTime(clampToFrames(previewed, previewed[edge]));
     },
     commitRange: (edge, range) => {
-      const lengthMs = range.endMs - range.startMs;
-      if (lengthMs === endMs - startMs) previewCommand(store, projectId, null);
-      else
-        dispatchCommand(store, projectId, createTrimCommand(extended[edge].segment, edge, range));
-      seekToTime(getEdgeFrameMs({ startMs, endMs: startMs + lengthMs }, edge));
+      const stored = { startMs, endMs: startMs + range.endMs - range.startMs };
+      const command = createTrimCommand(extended[edge].segment, edge, range);
+      if (stored.endMs === endMs) previewCommand(store, projectId, null);
+      else dispatchCommand(store, projectId, command);
+      seekToTime(clampToFrames(stored, stored[edge]));
     },
   };
 }

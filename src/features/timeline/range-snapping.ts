@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/domain/edit';
+import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 
 import { FRAME_DURATION_MS } from './timeline-metrics';
 
@@ -28,10 +29,17 @@ export function findSnapTarget(
   return nearestMs;
 }
 
-/** Returns the whole ms in which the frame nearest to `timeMs` starts. */
+/** Returns the nearest time at which a frame starts. */
 export function roundToFrame(timeMs: number): number {
   'worklet';
-  return Math.floor(Math.round(timeMs / FRAME_DURATION_MS) * FRAME_DURATION_MS + 1e-6);
+  return (Math.round((timeMs * OUTPUT_FRAME_RATE) / 1000) * 1000) / OUTPUT_FRAME_RATE;
+}
+
+/** Returns the time nearest to `timeMs` at which the preview shows a frame of the range. */
+export function clampToFrames({ startMs, endMs }: TimeRange, timeMs: number): number {
+  'worklet';
+  const lastMs = Math.min(endMs, roundToFrame(endMs)) - 1;
+  return Math.max(startMs, roundToFrame(startMs), Math.min(timeMs, lastMs));
 }
 
 /** Rounds `timeMs` to the finest step that a finger can choose at `pointsPerMs`. */

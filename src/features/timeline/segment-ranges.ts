@@ -22,16 +22,13 @@ export const listSegmentRanges = memoizeByIdentity(
 /** Returns the segment whose frame the preview shows at `timeMs`. `segments` must not be empty. */
 export function findSegmentRange(segments: readonly Segment[], timeMs: number): SegmentRange {
   const ranges = listSegmentRanges(segments);
-  const frameIndex = getFrameIndex(timeMs);
-  return ranges.find(({ endMs }) => frameIndex < getFrameIndex(endMs)) ?? ranges[ranges.length - 1];
+  // The next segment can start on a frame that precedes its time.
+  const isShown = ({ endMs }: TimeRange): boolean =>
+    timeMs < Math.min(endMs, getFrameTimeMs(getFrameIndex(endMs)));
+  return ranges.find(isShown) ?? ranges[ranges.length - 1];
 }
 
-/** Returns the time nearest to `timeMs` at which the preview shows a frame of `range`. */
-export function clampToFrames({ startMs, endMs }: TimeRange, timeMs: number): number {
-  return Math.max(startMs, Math.min(timeMs, getFrameTimeMs(getFrameIndex(endMs) - 1)));
-}
-
-/** Returns the offset of a cut in `range` whose second part starts with the frame at `timeMs`. */
+/** Returns the offset from a segment's start of its frame boundary nearest to `timeMs`. */
 export function getCutOffsetMs({ startMs }: TimeRange, timeMs: number): number {
   return Math.round(getFrameTimeMs(getFrameIndex(timeMs) - getFrameIndex(startMs)));
 }

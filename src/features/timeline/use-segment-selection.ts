@@ -10,12 +10,8 @@ import { dispatchCommand } from '@/store/edit-actions';
 import { getProjectOrDefault } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
-import {
-  clampToFrames,
-  findSegmentRange,
-  listSegmentRanges,
-  type SegmentRange,
-} from './segment-ranges';
+import { clampToFrames } from './range-snapping';
+import { findSegmentRange, listSegmentRanges, type SegmentRange } from './segment-ranges';
 import { FRAME_DURATION_MS } from './timeline-metrics';
 import type { Viewport } from './use-viewport';
 
