@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { InputVideoTrack } from 'mediabunny';
 
 import { readInput, requireVideoTrack } from '@/render/media-input';
@@ -14,18 +15,20 @@ async function encodeImage(
   format: 'jpeg' | 'png',
   { width, height }: { width: number; height: number },
   maxSize: number,
-  drawImage: (context: OffscreenCanvasRenderingContext2D) => void,
+  drawImage: (context: CanvasRenderingContext2D) => void,
 ): Promise<string> {
   const scale = Math.min(1, maxSize / Math.max(width, height));
-  const canvas = new OffscreenCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.ceil(width * scale);
+  canvas.height = Math.ceil(height * scale);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('Cannot create a 2D context');
   context.imageSmoothingQuality = 'high';
   drawImage(context);
-  return addCachedBlob(
-    await canvas.convertToBlob({ type: `image/${format}`, quality: 0.8 }),
-    `.${format}`,
-  );
+  // Chromium delays `toBlob` by a second while the page is busy.
+  const type = `image/${format}`;
+  const bytes = fromBase64(canvas.toDataURL(type, 0.8).split(',')[1]);
+  return addCachedBlob(new Blob([bytes], { type }), `.${format}`);
 }
 
 async function extractFrame(
@@ -33,7 +36,7 @@ async function extractFrame(
   seconds: number,
   maxSize: number,
 ): Promise<string> {
-  for await (const sample of await decodeSamples(track, seconds, Infinity)) {
+  for await (const sample of await decodeSamples(track, seconds, seconds + 0.001)) {
     const size = { width: sample.displayWidth, height: sample.displayHeight };
     return encodeImage('jpeg', size, maxSize, (context) =>
       sample.drawWithFit(context, { fit: 'fill' }),

@@ -7,6 +7,8 @@ import type { Viewport } from './use-viewport';
 
 /** In pt per second. A slower release stops on the frame that the user chose. */
 const MIN_FLING_VELOCITY = 300;
+/** A finger that rests sends no events, so the reported velocity can be that of an earlier move. */
+const MAX_VELOCITY_AGE_MS = 80;
 
 /** The methods are worklets. */
 export interface TimelineScroll {
@@ -23,6 +25,7 @@ export function useScroll(
 ): TimelineScroll {
   /** The playhead's time when the drag began; null without a drag. */
   const originMs = useSharedValue<number | null>(null);
+  const movedAtMs = useSharedValue(0);
   const isFlinging = useSharedValue(false);
 
   useAnimatedReaction(
@@ -48,13 +51,17 @@ export function useScroll(
       'worklet';
       const startMs = originMs.get();
       if (startMs === null) return;
+      movedAtMs.set(Date.now());
       scrubToTime(clamp(startMs - translationX / pointsPerMs.get(), 0, durationMs));
     },
     endDrag: (velocityX) => {
       'worklet';
       if (originMs.get() === null) return;
       originMs.set(null);
-      if (Math.abs(velocityX) < MIN_FLING_VELOCITY) return settleAtTime(playheadMs.get());
+      const isResting =
+        Date.now() - movedAtMs.get() > MAX_VELOCITY_AGE_MS ||
+        Math.abs(velocityX) < MIN_FLING_VELOCITY;
+      if (isResting) return settleAtTime(playheadMs.get());
       const maxOffset = durationMs * pointsPerMs.get();
       flingOffset.set(playheadMs.get() * pointsPerMs.get());
       isFlinging.set(true);
