@@ -1,5 +1,6 @@
 import pMap from 'p-map';
 
+import { MAX_PROJECT_DURATION_MS } from '@/domain/limits';
 import type { AudioPlan, AudioSegment } from '@/pipeline/plan';
 
 import { decodeAudioRange } from './decode-audio';
@@ -12,7 +13,6 @@ import {
   fadeEdges,
   fadeEnd,
   getPcmRange,
-  scalePcm,
   type StereoPcm,
 } from './pcm';
 import { stretchAudio } from './time-stretch';
@@ -60,16 +60,29 @@ export async function writeSegmentAudio(segment: AudioSegment, track: StereoPcm)
   if (segment.speedFactor === 1) copyPcm(decoded.pcm, target, -startIndex);
   else stretchAudio(decoded.pcm, startIndex, segment.speedFactor, target);
   fadeEdges(target);
-  if (segment.gain !== 1) scalePcm(target, segment.gain);
 }
 
-const buildVoiceTrack = memoizeLatest(async (segments: AudioSegment[], durationMs: number) => {
-  const track = createSilence(countSamples(durationMs));
-  await pMap(segments, (segment) => writeSegmentAudio(segment, track), {
-    concurrency: CONCURRENT_DECODE_COUNT,
-  });
-  return track;
-});
+/** The sound of recent segments, least recently used first. */
+const segmentSounds = new Map<string, StereoPcm>();
+
+/** Returns a segment's sound at full volume, so that an edit decodes only the segments it trims. */
+async function loadSegmentSound(segment: AudioSegment): Promise<StereoPcm> {
+  const outputEndMs = segment.outputEndMs - segment.outputStartMs;
+  const isolated = { ...segment, outputStartMs: 0, outputEndMs, gain: 1 };
+  const key = JSON.stringify(isolated);
+  const pcm = segmentSounds.get(key) ?? createSilence(countSamples(outputEndMs));
+  if (!segmentSounds.delete(key)) await writeSegmentAudio(isolated, pcm);
+  segmentSounds.set(key, pcm);
+  return pcm;
+}
+
+function evictSegmentSounds(): void {
+  let sampleCount = 0;
+  for (const [key, [samples]] of [...segmentSounds].reverse()) {
+    sampleCount += samples.length;
+    if (sampleCount > countSamples(MAX_PROJECT_DURATION_MS)) segmentSounds.delete(key);
+  }
+}
 
 /** Returns up to `durationMs` of a file from `startMs` on; less when the file ends first. */
 async function decodeMusic(
@@ -106,14 +119,20 @@ const buildMusicTrack = memoizeLatest(
 /** Returns the finished sound of `plan`. The preview plays it and the export encodes it. */
 export const mixAudio = memoizeLatest(
   async ({ segments, durationMs, voiceGain, music }: AudioPlan): Promise<StereoPcm> => {
-    const [voiceTrack, musicTrack] = await Promise.all([
-      voiceGain > 0 ? buildVoiceTrack(segments, durationMs) : null,
+    const [voiceSounds, musicTrack] = await Promise.all([
+      voiceGain > 0
+        ? pMap(segments, loadSegmentSound, { concurrency: CONCURRENT_DECODE_COUNT })
+        : [],
       music && buildMusicTrack(music.fileId, music.offsetMs, durationMs),
     ]);
     const mix = createSilence(countSamples(durationMs));
     if (music && musicTrack) addPcm(musicTrack, mix, 0, music.gain);
     if (music?.fadesOut) fadeEnd(mix, countSamples(Math.min(MUSIC_FADE_OUT_MS, durationMs / 2)));
-    if (voiceTrack) addPcm(voiceTrack, mix, 0, voiceGain);
+    voiceSounds.forEach((pcm, index) => {
+      const { outputStartMs, gain } = segments[index];
+      addPcm(pcm, mix, countSamples(outputStartMs), voiceGain * gain);
+    });
+    evictSegmentSounds();
     limitPeaks(mix, music ? MIX_CEILING : VOICE_CEILING);
     return mix;
   },

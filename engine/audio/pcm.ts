@@ -73,9 +73,3 @@ export function fadeEdges(pcm: StereoPcm): void {
   }
   fadeEnd(pcm, fadeCount);
 }
-
-export function scalePcm(pcm: StereoPcm, gain: number): void {
-  for (const channel of pcm) {
-    for (let index = 0; index < channel.length; index++) channel[index] *= gain;
-  }
-}

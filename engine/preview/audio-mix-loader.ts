@@ -25,7 +25,8 @@ export class AudioMixLoader {
     this.planKey = planKey;
     const isCurrent = (): boolean => planKey === this.planKey;
     // The previous mix plays on while volumes change, but not under a different picture.
-    const timelineKey = JSON.stringify([plan.durationMs, plan.segments]);
+    const timings = plan.segments.map(({ gain, ...timing }) => timing);
+    const timelineKey = JSON.stringify([plan.durationMs, timings]);
     const isNewTimeline = timelineKey !== this.timelineKey;
     this.timelineKey = timelineKey;
     if (isNewTimeline) this.clock.setBuffer(null);

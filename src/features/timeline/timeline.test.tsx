@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import * as viewportModule from '@/features/timeline/use-viewport';
 import { advanceTime } from '@dev/jest/render-app';
 import {
   fireAndSettle,
   performAction,
+  performGesture,
   performTap,
   pressControl,
   renderEditor,
@@ -98,15 +100,22 @@ it('cancels a trim when a second finger makes it a pinch', async () => {
   expect(getLastRequest('loadPreview').video.durationMs).toBe(8000);
 });
 
-it('moves the selection with the playhead, also in a fling', async () => {
+it('moves the selection in a fling, and does not render the screen for that or a pinch', async () => {
+  const useViewport = jest.spyOn(viewportModule, 'useViewport');
   await renderEditor({ segments: TWO_SEGMENTS });
   await tapTimeline(20);
+  const viewport = useViewport.mock.results.at(-1).value;
+  useViewport.mockClear();
   await (
     await startDrag(60, 20)
   )(-3000);
   await advanceTime(1000);
   expect(screen.getByTestId('time-display')).toHaveTextContent('0:08.0 / 0:08.0');
   expect(screen.getByTestId('selected-clip')).toHaveTextContent('Clip 2 of 2 · 4.0s');
+
+  await performGesture('timeline-pinch', [{ scale: 1 }, { scale: 1 }, { scale: 5 }]);
+  expect(viewport.pointsPerMs.get()).toBeCloseTo(0.2);
+  expect(useViewport).not.toHaveBeenCalled();
 });
 
 it('scrolls inside an overlay, and snaps its handles to the playhead and to a cut', async () => {

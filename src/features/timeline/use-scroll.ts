@@ -1,4 +1,10 @@
-import { clamp, useAnimatedReaction, useSharedValue, withDecay } from 'react-native-reanimated';
+import {
+  clamp,
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
 
 import type { PreviewPlayback } from '@/features/editor/use-preview-playback';
 
@@ -12,6 +18,7 @@ const MAX_VELOCITY_AGE_MS = 80;
 
 /** The methods are worklets. */
 export interface TimelineScroll {
+  isFlinging: SharedValue<boolean>;
   startDrag(): void;
   moveDrag(translationX: number): void;
   endDrag(velocityX: number): void;
@@ -43,6 +50,7 @@ export function useScroll(
   };
 
   return {
+    isFlinging,
     startDrag: () => {
       'worklet';
       originMs.set(playheadMs.get());

@@ -41,6 +41,7 @@ export function useTimelineGesture({
   const { playheadMs, durationMs, scrubToTime } = playback;
   const scroll = useScroll(viewport, playback, segmentEndTimesMs);
   const dragMode = useSharedValue<DragMode>(null);
+  const hasStoppedFling = useSharedValue(false);
   const originX = useSharedValue(0);
   const pinchOriginZoom = useSharedValue(0);
 
@@ -62,6 +63,7 @@ export function useTimelineGesture({
     .withTestId('timeline-pan')
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ x, y, numberOfPointers }) => {
+      hasStoppedFling.set(scroll.isFlinging.get());
       stopFling();
       originX.set(x);
       if (numberOfPointers > 1) return;
@@ -110,7 +112,9 @@ export function useTimelineGesture({
     .withTestId('timeline-tap')
     .maxDuration(LONG_PRESS_DURATION_MS)
     .maxDistance(MIN_DRAG_DISTANCE)
-    .onStart(({ x, y }) => scheduleOnRN(onTap, getTimeMs(x), y));
+    .onStart(({ x, y }) => {
+      if (!hasStoppedFling.get()) scheduleOnRN(onTap, getTimeMs(x), y);
+    });
 
   return Gesture.Race(Gesture.Simultaneous(pan, longPress, pinch), tap);
 }
