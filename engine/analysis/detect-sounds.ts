@@ -1,6 +1,6 @@
 import { LEVEL_INTERVAL_MS, type SoundRange } from '@/pipeline/audio-analysis';
 
-import { countGlidingPeriods, createPitchTracker } from './pitch';
+import { createPitchTracker, measureGlideFraction } from './pitch';
 import { downsampleSignal, filterBand, measurePowers, type Signal } from './signal';
 
 const SAMPLE_RATE = 16_000;
@@ -29,7 +29,7 @@ const MAX_MASKED_LENGTH = 25;
 /** A shorter gap lies within a word, as before a final "t". */
 const MIN_GAP_LENGTH = 20;
 const MIN_VOICED_LENGTH = 4;
-const MIN_GLIDING_FRACTION = 0.25;
+const MIN_GLIDE_FRACTION = 0.35;
 /** An unvoiced sound that is shorter is a click, and one that is quieter is a breath. */
 const MIN_UNVOICED_LENGTH = 15;
 const MIN_UNVOICED_RATIO = 0.003;
@@ -118,7 +118,7 @@ export function detectSounds(signal: Signal): SoundRange[] {
       // A word starts more abruptly than it ends.
       startMs: (start - maskedLength / 2) * LEVEL_INTERVAL_MS,
       endMs: (end + maskedLength) * LEVEL_INTERVAL_MS,
-      isSpeech: countGlidingPeriods(periods) > MIN_GLIDING_FRACTION * voicedLength,
+      isSpeech: measureGlideFraction(periods) > MIN_GLIDE_FRACTION,
     };
   });
 }

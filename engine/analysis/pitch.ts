@@ -7,11 +7,11 @@ const MIN_PERIOD = 8;
 const MAX_PERIOD = 64;
 /** The largest fraction of a window's power that may be aperiodic. */
 const MAX_APERIODICITY = 0.3;
-/** Between intervals, a voice changes its period by less than this, and a melody by more. */
-const MAX_GLIDE_STEP = 0.045;
-/** The least change of period, and number of intervals, that count as intonation. */
-const MIN_GLIDE_RATIO = 1.02;
-const MIN_GLIDE_LENGTH = 6;
+/** Between intervals, a voice changes its period by a smaller fraction than this. */
+const MAX_GLIDE_STEP = 0.05;
+/** Within this many intervals, a voice changes its period by this fraction, and a note does not. */
+const GLIDE_LENGTH = 5;
+const MIN_GLIDE_CHANGE = 0.007;
 
 /** Returns the period in samples at `start` by the YIN method; null if there is none. */
 function estimatePeriod(samples: Float32Array, start: number): number | null {
@@ -39,21 +39,15 @@ export function createPitchTracker(signal: Signal): (intervalIndex: number) => n
     estimatePeriod(lowBand.samples, intervalIndex * getIntervalLength(lowBand) - WINDOW_LENGTH / 2);
 }
 
-/** Counts the `periods` in runs whose pitch glides, as a voice's does and a note's does not. */
-export function countGlidingPeriods(periods: readonly (number | null)[]): number {
-  const runs: number[][] = [];
-  periods.forEach((period, index) => {
-    if (period === null) return;
-    const previous = periods[index - 1];
-    if (previous && Math.abs(period / previous - 1) < MAX_GLIDE_STEP) runs.at(-1)?.push(period);
-    else runs.push([period]);
-  });
-  return runs
-    .filter((run) => {
-      // The windows at the ends of a run overlap its neighbours.
-      const inner = run.slice(1, -1);
-      const ratio = Math.max(...inner) / Math.min(...inner);
-      return run.length >= MIN_GLIDE_LENGTH && ratio >= MIN_GLIDE_RATIO;
-    })
-    .flat().length;
+/** Returns the fraction of the continuous pitch in `periods` that glides; 0 if there is too little. */
+export function measureGlideFraction(periods: readonly (number | null)[]): number {
+  const getChange = (from: number, to: number): number =>
+    Math.abs((periods[to] ?? NaN) / (periods[from] ?? NaN) - 1);
+  const changes: number[] = [];
+  for (let index = 1, runLength = 1; index < periods.length; index++) {
+    runLength = getChange(index - 1, index) < MAX_GLIDE_STEP ? runLength + 1 : 1;
+    if (runLength >= GLIDE_LENGTH) changes.push(getChange(index + 1 - GLIDE_LENGTH, index));
+  }
+  if (changes.length < GLIDE_LENGTH) return 0;
+  return changes.filter((change) => change >= MIN_GLIDE_CHANGE).length / changes.length;
 }
