@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 
 import { test } from '@playwright/test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Logging, LogLevel } from 'mediabunny';
 
 import { createSegment, EMPTY_EDIT } from '@/domain/record-factories';
