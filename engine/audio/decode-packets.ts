@@ -23,7 +23,7 @@ import { SAMPLE_RATE, type StereoPcm } from './pcm';
 const CENTER_CHANNEL_INDEX = 2;
 const LOW_FREQUENCY_CHANNEL_INDEX = 3;
 
-/** Shared, because a context cannot be closed, and holds a decoder thread until it is collected. */
+/** Shared, because an offline context cannot be closed. */
 let decodingContext: OfflineAudioContext | undefined;
 
 function createAudioFormat(codec: AudioCodec): OutputFormat {

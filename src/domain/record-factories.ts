@@ -62,7 +62,7 @@ export function createSegment(
     unclampedTrimEndMs: null,
     speed: 1,
     interpolation: true,
-    volume: MAX_VOLUME,
+    volume: fields.isAudioOmitted ? 0 : MAX_VOLUME,
     isAudioOmitted: false,
     ...DEFAULT_APPEARANCE,
     ...fields,

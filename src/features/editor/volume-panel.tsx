@@ -2,6 +2,7 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { SPACING } from '@/constants/theme';
 import { MAX_VOLUME } from '@/domain/limits';
 import { MixerSlider } from '@/features/music/mixer-slider';
@@ -15,6 +16,13 @@ export function VolumePanel(target: SegmentTarget): ReactElement {
   const [unmutedVolume, setUnmutedVolume] = useState(MAX_VOLUME);
   const isMuted = volume === 0;
   if (!isMuted && volume !== unmutedVolume) setUnmutedVolume(volume);
+  if (target.segment.isAudioOmitted) {
+    return (
+      <AppText variant="detail" color="secondaryText" isCentered style={styles.message}>
+        This clip was added without its sound.
+      </AppText>
+    );
+  }
   return (
     <View style={styles.panel}>
       <View style={styles.slider}>
@@ -43,4 +51,5 @@ export function VolumePanel(target: SegmentTarget): ReactElement {
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   slider: { flex: 1 },
+  message: { padding: SPACING.md },
 });
