@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     height: MIN_TARGET_SIZE,
     justifyContent: 'center',
     marginHorizontal: SPACING.md,
+    marginBottom: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADII.thumbnail,
   },
