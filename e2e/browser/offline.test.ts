@@ -42,6 +42,7 @@ test('acceptance check 11: offline', async ({ page, context, baseURL }) => {
   await closePanel(page);
   await openPanel(page, 'tool-stickers');
   await getControl(page, 'sticker-fire').click();
+  await getControl(page, 'deselect-button').click();
   await getControl(page, 'tool-text').click();
   await getControl(page, 'text-input').fill('No signal');
   await page.getByRole('tab', { name: 'Colour' }).click();
