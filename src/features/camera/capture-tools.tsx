@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SpeedSelector } from '@/components/speed-selector';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/constants/theme';
 import {
@@ -11,11 +10,11 @@ import {
   MIN_EXPORT_FREE_BYTES,
   MIN_SEGMENT_DURATION_MS,
 } from '@/domain/limits';
-import { SPEED_FACTORS } from '@/domain/speeds';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { formatByteCount, formatSeconds, formatTimecode } from '@/utils/format';
 
 import { FilterStrip } from './filter-strip';
+import { SpeedSelector } from './speed-selector';
 import { StatusMessage } from './status-message';
 import { RAIL_WIDTH, ToolRail } from './tool-rail';
 import type { CaptureOptionsProps } from './use-capture-options';
@@ -73,9 +72,8 @@ export function CaptureTools({
                 />
               ) : (
                 <SpeedSelector
-                  label="Recording speed"
                   selectedSpeed={options.speed}
-                  onSelect={(speed) => onChangeOptions({ speed: SPEED_FACTORS[speed] })}
+                  onSelect={(speed) => onChangeOptions({ speed })}
                 />
               )}
             </>

@@ -1,47 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/app-text';
+import { Touchable } from '@/components/touchable';
 import { formatSpeed, SPEED_NAMES } from '@/constants/speeds';
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
-import {
-  classifySpeed,
-  RECORDING_SPEEDS,
-  type RecordingSpeed,
-  resolveSpeed,
-  type Speed,
-} from '@/domain/speeds';
+import { classifySpeed, RECORDING_SPEEDS, type Speed, SPEED_FACTORS } from '@/domain/speeds';
 import { useServices } from '@/services/services';
-
-import { AppText } from './app-text';
-import { Touchable } from './touchable';
 
 const MAX_FONT_SCALE = 1.25;
 
 interface SpeedSelectorProps {
-  label: string;
   /** Another factor, as in a retake, is shown on the chip that is on its side of 1. */
-  selectedSpeed: RecordingSpeed | Speed;
-  onSelect(speed: RecordingSpeed): void;
-  disabled?: boolean;
-  trackColor?: string;
-  /** Each chip's `testID` is this prefix, a hyphen and its speed. */
-  testIdPrefix?: string;
+  selectedSpeed: Speed;
+  onSelect(speed: Speed): void;
 }
 
-export function SpeedSelector({
-  label,
-  selectedSpeed,
-  onSelect,
-  disabled,
-  trackColor = DARK_PALETTE.backdrop,
-  testIdPrefix = 'speed',
-}: SpeedSelectorProps): ReactElement {
+export function SpeedSelector({ selectedSpeed, onSelect }: SpeedSelectorProps): ReactElement {
   const { haptics } = useServices();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      <View style={[styles.track, { backgroundColor: trackColor }]} />
+    <View role="radiogroup" aria-label="Recording speed" style={styles.group}>
+      <View style={styles.track} />
       {RECORDING_SPEEDS.map((speed) => {
-        const isSelected = speed === classifySpeed(resolveSpeed(selectedSpeed));
+        const isSelected = speed === classifySpeed(selectedSpeed);
         const factor = formatSpeed(isSelected ? selectedSpeed : speed);
         const color = isSelected ? 'black' : 'white';
         return (
@@ -50,13 +31,12 @@ export function SpeedSelector({
             role="radio"
             aria-label={`${SPEED_NAMES[speed]}, ${factor}`}
             aria-checked={isSelected}
-            disabled={disabled}
-            testID={`${testIdPrefix}-${speed}`}
+            testID={`speed-${speed}`}
             style={styles.target}
             onPress={() => {
-              if (resolveSpeed(speed) === resolveSpeed(selectedSpeed)) return;
+              if (SPEED_FACTORS[speed] === selectedSpeed) return;
               haptics.playPattern('selection');
-              onSelect(speed);
+              onSelect(SPEED_FACTORS[speed]);
             }}>
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               <AppText
@@ -83,7 +63,12 @@ export function SpeedSelector({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', alignSelf: 'center', paddingHorizontal: SPACING.xs },
-  track: { ...StyleSheet.absoluteFill, marginVertical: SPACING.xs, borderRadius: RADII.pill },
+  track: {
+    ...StyleSheet.absoluteFill,
+    marginVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: DARK_PALETTE.backdrop,
+  },
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
