@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   engine: { position: 'absolute', width: 1, height: 1, opacity: 0.01 },
   music: { marginTop: SPACING.xxs, marginHorizontal: -SPACING.md },
   // Two lines, so that the controls above do not move when the text changes.
-  summary: { minHeight: 36 },
+  summary: { minHeight: 36, marginTop: SPACING.sm },
 });
