@@ -17,7 +17,7 @@ import {
 } from '@/pipeline/spans';
 
 import { getFileSize, readFileRange } from '../bridge-files';
-import { convertLevelToLuma, convertRgbaToI420 } from './color-conversion';
+import { convertLevelToLuma, convertRgbaToI420, NEUTRAL_CHROMA } from './color-conversion';
 import { createEncoderConfig, type EncodedPictures, encodePictures } from './encode-pictures';
 import {
   getCellBounds,
@@ -33,9 +33,8 @@ import { createCanvasContext } from '../compositor/canvas';
 const STALL_TIMEOUT_MS = 3000;
 /** Of 255. The wrong range moves the pattern's darkest and lightest grey by 13 or more. */
 const MAX_LEVEL_ERROR = 7;
-const NEUTRAL_CHROMA = 128;
-/** A software encoder uses one core, and a hardware encoder gains nothing from a second instance. */
-const MAX_SOFTWARE_WORKER_COUNT = 4;
+/** With its software codecs, a worker keeps more than one core busy and takes about 170 MB. */
+const MAX_SOFTWARE_WORKER_COUNT = 3;
 const MEASURED_FORMAT: I420Format = {
   width: 16 * GRID_SIZE,
   height: 16 * GRID_SIZE,

@@ -11,6 +11,7 @@ const LUMA_WEIGHTS: Record<YuvMatrix, { red: number; green: number; blue: number
   bt709: { red: 0.2126, green: 0.7152, blue: 0.0722 },
   smpte170m: { red: 0.299, green: 0.587, blue: 0.114 },
 };
+export const NEUTRAL_CHROMA = 128;
 const OPAQUE_ALPHA = 0xff << 24;
 const OUTER_CHANNELS_MASK = 0x00ff00ff;
 
@@ -27,59 +28,83 @@ export function convertLevelToLuma(level: number, { fullRange }: YuvSpace): numb
   return Math.round(black + level * lumaScale);
 }
 
-/**
- * The clamped RGB level of each quarter step of luma: one table for limited range, and then one for
- * full range. Chroma moves the index by less than `TABLE_MARGIN`.
- */
-const TABLE_LENGTH = 4096;
+/** Chroma moves an index of a level table by less than this. */
 const TABLE_MARGIN = 1024;
-const TABLE_MASK = 2 * TABLE_LENGTH - 1;
-const LEVELS = Uint8ClampedArray.from({ length: 2 * TABLE_LENGTH }, (_, index) => {
-  const { black, lumaScale } = getRange(index >= TABLE_LENGTH);
-  return (((index % TABLE_LENGTH) - TABLE_MARGIN) / 4 - black) / lumaScale;
-});
 
-/** Writes one little-endian RGBA word per pixel of `picture` to `pixels`. */
-export function convertI420ToRgba(picture: I420Picture, pixels: Int32Array): void {
-  const { bytes, colorSpace } = picture;
-  const width = picture.width | 0;
-  const pixelCount = (width * picture.height) | 0;
+/** Returns the clamped RGB level of each quarter step of luma. */
+function createLevelTable(fullRange: boolean): Uint8ClampedArray {
+  const { black, lumaScale } = getRange(fullRange);
+  return Uint8ClampedArray.from(
+    { length: 4 * 256 + 2 * TABLE_MARGIN },
+    (_, index) => ((index - TABLE_MARGIN) / 4 - black) / lumaScale,
+  );
+}
+
+const [LIMITED_RANGE_LEVELS, FULL_RANGE_LEVELS] = [false, true].map(createLevelTable);
+
+/** Converts the two rows from pixel `start` on. `weights` are table steps per chroma step, in 16.16. */
+function convertRowsToRgba(
+  input: DataView,
+  output: DataView,
+  levels: Uint8ClampedArray,
+  weights: Int32Array,
+  start: number,
+  width: number,
+  pixelCount: number,
+): void {
+  const [redPerV, greenPerU, greenPerV, bluePerU] = [
+    weights[0],
+    weights[1],
+    weights[2],
+    weights[3],
+  ];
+  const origin = (TABLE_MARGIN << 16) | 0x8000;
+  const end = (start + width) | 0;
+  const vOffset = pixelCount >> 2;
+  let chromaIndex = (pixelCount + (start >> 2)) | 0;
+  for (let upper = start | 0; upper < end; upper = (upper + 2) | 0) {
+    const u = input.getUint8(chromaIndex) - 128;
+    const v = input.getUint8((chromaIndex + vOffset) | 0) - 128;
+    chromaIndex = (chromaIndex + 1) | 0;
+    const red = (origin + Math.imul(v, redPerV)) >> 16;
+    const green = (origin + Math.imul(u, greenPerU) + Math.imul(v, greenPerV)) >> 16;
+    const blue = (origin + Math.imul(u, bluePerU)) >> 16;
+    const lower = (upper + width) | 0;
+    convertPixel(input, output, levels, upper, red, green, blue);
+    convertPixel(input, output, levels, upper | 1, red, green, blue);
+    convertPixel(input, output, levels, lower, red, green, blue);
+    convertPixel(input, output, levels, lower | 1, red, green, blue);
+  }
+}
+
+/** `red`, `green` and `blue` are the indexes in `levels` for a luma of 0. */
+function convertPixel(
+  input: DataView,
+  output: DataView,
+  levels: Uint8ClampedArray,
+  index: number,
+  red: number,
+  green: number,
+  blue: number,
+): void {
+  const luma = input.getUint8(index) << 2;
+  const color = levels[luma + red] | (levels[luma + green] << 8) | (levels[luma + blue] << 16);
+  output.setInt32(index << 2, OPAQUE_ALPHA | color, true);
+}
+
+/** Writes the 4 RGBA bytes of each pixel of `picture` to `output`. */
+export function convertI420ToRgba(picture: I420Picture, output: DataView): void {
+  const { bytes, width, height, colorSpace } = picture;
+  const input = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const levels = colorSpace.fullRange ? FULL_RANGE_LEVELS : LIMITED_RANGE_LEVELS;
   const { red, green, blue } = LUMA_WEIGHTS[colorSpace.matrix];
   const { lumaScale, chromaScale } = getRange(colorSpace.fullRange);
-  // Table steps per chroma step, in 16.16 fixed point.
-  const scale = (2 * 4 * 0x10000 * lumaScale) / chromaScale;
-  const redPerV = (scale * (1 - red)) | 0;
-  const bluePerU = (scale * (1 - blue)) | 0;
-  const greenPerV = ((-redPerV * red) / green) | 0;
-  const greenPerU = ((-bluePerU * blue) / green) | 0;
-  const origin = ((TABLE_MARGIN + (colorSpace.fullRange ? TABLE_LENGTH : 0)) << 16) | 0x8000;
-  const levels = LEVELS;
-  const packPixel = (
-    luma: number,
-    redIndex: number,
-    greenIndex: number,
-    blueIndex: number,
-  ): number =>
-    OPAQUE_ALPHA |
-    levels[((luma << 2) + redIndex) & TABLE_MASK] |
-    (levels[((luma << 2) + greenIndex) & TABLE_MASK] << 8) |
-    (levels[((luma << 2) + blueIndex) & TABLE_MASK] << 16);
-
-  let chromaIndex = pixelCount;
-  for (let rowStart = 0; rowStart < pixelCount; rowStart += 2 * width) {
-    const rowEnd = rowStart + width;
-    for (let upper = rowStart; upper < rowEnd; upper += 2, chromaIndex++) {
-      const u = bytes[chromaIndex] - 128;
-      const v = bytes[(chromaIndex + (pixelCount >> 2)) | 0] - 128;
-      const redIndex = (origin + Math.imul(v, redPerV)) >> 16;
-      const greenIndex = (origin + Math.imul(u, greenPerU) + Math.imul(v, greenPerV)) >> 16;
-      const blueIndex = (origin + Math.imul(u, bluePerU)) >> 16;
-      const lower = (upper + width) | 0;
-      pixels[upper] = packPixel(bytes[upper], redIndex, greenIndex, blueIndex);
-      pixels[upper | 1] = packPixel(bytes[upper | 1], redIndex, greenIndex, blueIndex);
-      pixels[lower] = packPixel(bytes[lower], redIndex, greenIndex, blueIndex);
-      pixels[lower | 1] = packPixel(bytes[lower | 1], redIndex, greenIndex, blueIndex);
-    }
+  const weights = Int32Array.from(
+    [1 - red, ((blue - 1) * blue) / green, ((red - 1) * red) / green, 1 - blue],
+    (weight) => (2 * weight * 4 * 0x10000 * lumaScale) / chromaScale,
+  );
+  for (let y = 0; y < height; y += 2) {
+    convertRowsToRgba(input, output, levels, weights, y * width, width, width * height);
   }
 }
 

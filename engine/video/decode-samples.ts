@@ -20,6 +20,7 @@ import './guarded-decoder';
 
 const LENGTH_BYTE_COUNT = 4;
 const PREFIX_NAL_UNIT_TYPE = 14;
+const MAX_IN_MEMORY_SECONDS = 3.5;
 
 /**
  * Android slow-motion recordings with temporal layers can store each H.264 frame as one prefix
@@ -74,8 +75,9 @@ async function rewriteGroup(
   await output.start();
   const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
   // The next keyframe is included, because the last frames of an open group refer to it.
-  for await (const packet of new EncodedPacketSink(track).packets(keyPacket)) {
-    if (packet.timestamp > endSeconds) break;
+  const sink = new EncodedPacketSink(track);
+  let packet: EncodedPacket | null = keyPacket;
+  for (; packet && packet.timestamp <= endSeconds; packet = await sink.getNextPacket(packet)) {
     const timestamp = packet.timestamp - keyPacket.timestamp;
     const data = hasNestedNalUnits(packet, codec) ? flattenNalUnits(packet.data) : packet.data;
     if (timestamp >= 0) await source.add(packet.clone({ data, timestamp }), { decoderConfig });
@@ -85,6 +87,31 @@ async function rewriteGroup(
     formats: [MP4],
     source: new BufferSource(target.buffer ?? new ArrayBuffer(0)),
   });
+}
+
+/** Decodes a copy of the packets from `keyPacket` to the keyframe at `groupEndSeconds`. */
+async function* decodeFromMemory(
+  track: InputVideoTrack,
+  codec: VideoCodec,
+  keyPacket: EncodedPacket,
+  groupEndSeconds: number,
+  startSeconds: number,
+  endSeconds: number,
+): AsyncGenerator<VideoSample, void> {
+  const offsetSeconds = keyPacket.timestamp;
+  const input = await rewriteGroup(track, codec, keyPacket, groupEndSeconds);
+  try {
+    const samples = new VideoSampleSink((await input.getVideoTracks())[0]).samples(
+      startSeconds - offsetSeconds,
+      Math.min(endSeconds, groupEndSeconds - TIMESTAMP_TOLERANCE_MS / 1000) - offsetSeconds,
+    );
+    for await (const sample of samples) {
+      sample.setTimestamp(sample.timestamp + offsetSeconds);
+      yield sample;
+    }
+  } finally {
+    input.dispose();
+  }
 }
 
 /** Rewrites and decodes one group of pictures at a time, which bounds the memory used. */
@@ -97,22 +124,9 @@ async function* decodeRewrittenSamples(
 ): AsyncGenerator<VideoSample, void> {
   let keyPacket = firstKeyPacket;
   while (needsRewrite(keyPacket, codec)) {
-    const offsetSeconds = keyPacket.timestamp;
     const nextKeyPacket = await new EncodedPacketSink(track).getNextKeyPacket(keyPacket);
     const groupEndSeconds = nextKeyPacket?.timestamp ?? Infinity;
-    const input = await rewriteGroup(track, codec, keyPacket, groupEndSeconds);
-    try {
-      const samples = new VideoSampleSink((await input.getVideoTracks())[0]).samples(
-        startSeconds - offsetSeconds,
-        Math.min(endSeconds, groupEndSeconds - TIMESTAMP_TOLERANCE_MS / 1000) - offsetSeconds,
-      );
-      for await (const sample of samples) {
-        sample.setTimestamp(sample.timestamp + offsetSeconds);
-        yield sample;
-      }
-    } finally {
-      input.dispose();
-    }
+    yield* decodeFromMemory(track, codec, keyPacket, groupEndSeconds, startSeconds, endSeconds);
     if (!nextKeyPacket || groupEndSeconds >= endSeconds) return;
     keyPacket = nextKeyPacket;
   }
@@ -131,3 +145,24 @@ export async function decodeSamples(
     ? decodeRewrittenSamples(track, codec, keyPacket, startSeconds, endSeconds)
     : new VideoSampleSink(track).samples(startSeconds, endSeconds);
 }
+
+/**
+ * Is `decodeSamples` for a caller that needs the whole range. A short range is read first, because
+ * the sink would read another second of the file past its end.
+ */
+export const decodeWholeRange: typeof decodeSamples = async (track, startSeconds, endSeconds) => {
+  const sink = new EncodedPacketSink(track);
+  const keyPacket = await sink.getKeyPacket(startSeconds);
+  const lastKeyPacket = await sink.getKeyPacket(endSeconds, { metadataOnly: true });
+  const nextKeyPacket =
+    lastKeyPacket && (await sink.getNextKeyPacket(lastKeyPacket, { metadataOnly: true }));
+  const isShort =
+    keyPacket &&
+    nextKeyPacket &&
+    nextKeyPacket.timestamp - keyPacket.timestamp <= MAX_IN_MEMORY_SECONDS &&
+    (await track.getCodec()) === 'avc' &&
+    (await track.determinePacketType(keyPacket)) === 'key';
+  return isShort
+    ? decodeFromMemory(track, 'avc', keyPacket, nextKeyPacket.timestamp, startSeconds, endSeconds)
+    : decodeSamples(track, startSeconds, endSeconds);
+};

@@ -27,6 +27,7 @@ export class FrameReader {
   constructor(
     private readonly fileId: string,
     private readonly endMs: number,
+    private readonly decodeRange: typeof decodeSamples = decodeSamples,
   ) {
     this.input = openVideoInput(fileId);
   }
@@ -72,7 +73,7 @@ export class FrameReader {
           this.fileId,
         );
       }
-      this.samples = await decodeSamples(track, seconds, this.endMs / 1000);
+      this.samples = await this.decodeRange(track, seconds, this.endMs / 1000);
       this.currentSample = await this.readSample();
       this.nextSample = await this.readSample();
     }

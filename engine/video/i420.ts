@@ -32,9 +32,10 @@ interface Plane extends Size {
 export class ReusableBuffer {
   private buffer = new ArrayBuffer(0);
 
-  /** The result is valid until the next call. */
+  /** Returns the start of a buffer of whole words. It keeps its content unless it has to grow. */
   getBytes(byteCount: number): Uint8Array<ArrayBuffer> {
-    if (this.buffer.byteLength < byteCount) this.buffer = new ArrayBuffer(byteCount);
+    if (this.buffer.byteLength < byteCount)
+      this.buffer = new ArrayBuffer(4 * Math.ceil(byteCount / 4));
     return new Uint8Array(this.buffer, 0, byteCount);
   }
 
@@ -121,6 +122,22 @@ export function padPicture(picture: I420Picture, size: Size, buffer: ReusableBuf
       const end = Math.min(y + 1, source.height) * source.width;
       bytes.set(source.bytes.subarray(end - source.width, end), y * width);
       bytes.fill(source.bytes[end - 1], y * width + source.width, (y + 1) * width);
+    }
+  });
+  return result;
+}
+
+/** Returns a new picture of `size`, from the nearest samples of `picture`. */
+export function resamplePicture(picture: I420Picture, size: Size): I420Picture {
+  const result = new ReusableBuffer().getPicture({ ...picture, ...size });
+  const sources = listPlanes(picture);
+  listPlanes(result).forEach(({ bytes, width, height }, index) => {
+    const source = sources[index];
+    for (let y = 0; y < height; y++) {
+      const rowStart = Math.floor((y * source.height) / height) * source.width;
+      for (let x = 0; x < width; x++) {
+        bytes[y * width + x] = source.bytes[rowStart + Math.floor((x * source.width) / width)];
+      }
     }
   });
   return result;

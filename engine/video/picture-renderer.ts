@@ -1,9 +1,17 @@
 import { VideoSample } from 'mediabunny';
 
-import { type Drawing, needsDrawing } from '@/pipeline/scene';
+import { type Drawing, EMPTY_DRAWING, isMovingOverlay, needsDrawing } from '@/pipeline/scene';
+import type { YuvSpace } from '@/pipeline/spans';
 
 import { convertI420ToRgba, convertRgbaToI420 } from './color-conversion';
+import {
+  applyColorTable,
+  type ColorTable,
+  createColorLattice,
+  readColorTable,
+} from './color-table';
 import { type I420Format, type I420Picture, reorientPicture, ReusableBuffer } from './i420';
+import { StillLayer } from './still-layer';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import type { Compositor } from '../compositor/compositor';
 import type { Size } from '../effects/geometry';
@@ -19,14 +27,19 @@ function getUprightSize({ width, height, rotation }: I420Format): Size {
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
-function differsOnlyInRotation(first: I420Format, second: I420Format): boolean {
+function hasEqualSize(first: I420Format, second: I420Format): boolean {
   const [firstSize, secondSize] = [first, second].map(getUprightSize);
-  return (
-    firstSize.width === secondSize.width &&
-    firstSize.height === secondSize.height &&
-    first.colorSpace.matrix === second.colorSpace.matrix &&
-    first.colorSpace.fullRange === second.colorSpace.fullRange
-  );
+  return firstSize.width === secondSize.width && firstSize.height === secondSize.height;
+}
+
+/** Returns whether `drawing` is at most a colour filter under layers that do not move. */
+function keepsPixelsInPlace(drawing: Drawing): boolean {
+  return !needsDrawing({
+    ...drawing,
+    appearance: { ...drawing.appearance, vignette: false },
+    effects: { ...drawing.effects, colorFilterId: null, frameId: null },
+    overlays: drawing.overlays.filter(isMovingOverlay),
+  });
 }
 
 /** Takes an eighth of the time of `getImageData`, and allocates nothing. */
@@ -62,6 +75,9 @@ export class PictureRenderer {
   private readonly rotationBuffer = new ReusableBuffer();
   private readonly pixelBuffer = new ReusableBuffer();
   private readonly outputBuffer = new ReusableBuffer();
+  private readonly colorTables = new Map<string, ColorTable>();
+  private readonly layer = new StillLayer();
+  private layerKey: string | null = null;
   private usesSnapshots: boolean | undefined;
 
   constructor(private readonly compositor: Compositor) {}
@@ -72,10 +88,71 @@ export class PictureRenderer {
     drawing: Drawing,
     format: I420Format,
   ): Promise<I420Picture> {
-    const isSample = source instanceof VideoSample;
-    if (!isSample && !needsDrawing(drawing) && differsOnlyInRotation(source, format)) {
-      return reorientPicture(source, format.rotation, this.rotationBuffer);
+    if (
+      source instanceof VideoSample ||
+      !hasEqualSize(source, format) ||
+      !keepsPixelsInPlace(drawing)
+    ) {
+      return this.drawPicture(source, drawing, format);
     }
+    // The compositor draws a few samples, and what it does to them is applied to the planes. That
+    // takes a third of the time of converting each frame to RGB and back.
+    const { colorFilterId } = drawing.effects;
+    const table = await this.loadColorTable(colorFilterId, source.colorSpace, format.colorSpace);
+    const effects = { ...drawing.effects, colorFilterId: null };
+    const layer = await this.loadLayer({ ...drawing, effects, timeMs: 0 }, format);
+    const oriented = reorientPicture(source, format.rotation, this.rotationBuffer);
+    if (!table && !layer) return oriented;
+    const picture = this.outputBuffer.getPicture(format);
+    picture.bytes.set(oriented.bytes);
+    if (table) applyColorTable(picture, table);
+    layer?.applyLayer(picture);
+    return picture;
+  }
+
+  /** Returns null if no colour changes. */
+  private async loadColorTable(
+    colorFilterId: string | null,
+    from: YuvSpace,
+    to: YuvSpace,
+  ): Promise<ColorTable | null> {
+    if (colorFilterId === null && from.matrix === to.matrix && from.fullRange === to.fullRange) {
+      return null;
+    }
+    const key = JSON.stringify([colorFilterId, from, to]);
+    let table = this.colorTables.get(key);
+    if (!table) {
+      const lattice = createColorLattice(from);
+      const drawing = { ...EMPTY_DRAWING, effects: { ...EMPTY_DRAWING.effects, colorFilterId } };
+      table = readColorTable(
+        await this.drawPicture(lattice, drawing, { ...lattice, colorSpace: to }),
+      );
+      this.colorTables.set(key, table);
+    }
+    return table;
+  }
+
+  /** Returns null if `drawing` is empty. */
+  private async loadLayer(drawing: Drawing, format: I420Format): Promise<StillLayer | null> {
+    if (!needsDrawing(drawing)) return null;
+    const { width, height, rotation, colorSpace } = format;
+    const key = JSON.stringify([drawing, width, height, rotation, colorSpace]);
+    if (key !== this.layerKey) {
+      this.layerKey = null;
+      await this.layer.measureLayer(format, (picture) =>
+        this.drawPicture(picture, drawing, format),
+      );
+      this.layerKey = key;
+    }
+    return this.layer;
+  }
+
+  private async drawPicture(
+    source: I420Picture | VideoSample,
+    drawing: Drawing,
+    format: I420Format,
+  ): Promise<I420Picture> {
+    const isSample = source instanceof VideoSample;
     const { context } = this;
     const { width, height } = getUprightSize(format);
     resizeCanvas(context, width, height);
@@ -93,7 +170,7 @@ export class PictureRenderer {
   private getPixels(source: I420Picture): ImageData {
     const picture = reorientPicture(source, 0, this.rotationBuffer);
     const { buffer } = this.pixelBuffer.getBytes(4 * picture.width * picture.height);
-    convertI420ToRgba(picture, new Int32Array(buffer));
+    convertI420ToRgba(picture, new DataView(buffer));
     const bytes = new Uint8ClampedArray(buffer, 0, 4 * picture.width * picture.height);
     return new ImageData(bytes, picture.width);
   }

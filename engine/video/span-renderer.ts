@@ -14,6 +14,7 @@ import {
   type YuvMatrix,
 } from '@/pipeline/spans';
 
+import { decodeWholeRange } from './decode-samples';
 import { encodePictures } from './encode-pictures';
 import { FrameReader } from './frame-reader';
 import { type I420Picture, measureCellMeans, MIN_PICTURE_SIZE } from './i420';
@@ -132,7 +133,7 @@ export class SpanRenderer {
     if (this.source?.key !== key) {
       this.closeSource();
       const endMs = decodeEndMs + 2 * TIMESTAMP_TOLERANCE_MS;
-      this.source = { key, reader: new FrameReader(fileId, endMs) };
+      this.source = { key, reader: new FrameReader(fileId, endMs, decodeWholeRange) };
     }
     return this.source.reader;
   }

@@ -14,7 +14,7 @@ import { Compositor } from '../compositor/compositor';
 import { connectToSvgPort } from '../compositor/svg-rasterizer';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
-const DISPLAY_INTERVAL_MS = 400;
+const DISPLAY_INTERVAL_MS = 800;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
 
 /** The first message to a worker has its two ports; each later one has a request and a reply port. */

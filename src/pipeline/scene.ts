@@ -66,6 +66,11 @@ export function evaluateDrawing(
   return { timeMs, appearance, effects, overlays: visibleOverlays };
 }
 
+/** Returns whether the overlay's picture depends on the time since its start. */
+export function isMovingOverlay({ kind }: Pick<OverlayPlan, 'kind'>): boolean {
+  return kind !== 'text' && kind !== 'sticker' && kind !== 'emoji';
+}
+
 /** Returns whether `drawing` can change a 9:16 picture. */
 export function needsDrawing({ appearance, effects, overlays }: Drawing): boolean {
   return (

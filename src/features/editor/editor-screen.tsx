@@ -31,8 +31,8 @@ import { EmptyEditor } from './empty-editor';
 import { OverlayLayer } from './overlay-layer';
 import { ToolPanels } from './tool-panels';
 import { TransportRow } from './transport-row';
-import { useAudioPreparation } from './use-audio-preparation';
 import { useEditorPreview } from './use-editor-preview';
+import { useExportPreparation } from './use-export-preparation';
 import { useOverlayEditing } from './use-overlay-editing';
 import { usePreviewPlayback } from './use-preview-playback';
 import { useToolSheet } from './use-tool-sheet';
@@ -48,8 +48,9 @@ function ProjectEditor({ project }: { project: Project }): ReactElement {
   const sheet = useToolSheet(selectedToolId);
   const editing = useOverlayEditing(project.id, overlays);
   const playback = usePreviewPlayback(getDurationMs(project.edit));
-  const preview = useEditorPreview(usePreviewEdit(project), selectedOverlay, playback);
-  useAudioPreparation(project.edit, preview.isReady);
+  const previewEdit = usePreviewEdit(project);
+  const preview = useEditorPreview(previewEdit, selectedOverlay, playback);
+  const postponePreparation = useExportPreparation(previewEdit, preview.isReady, playback);
   useCoverRendering(project, preview.isReady);
   const viewport = useViewport(project.edit, playback.playheadMs);
   const context = { project, playback, viewport };
@@ -67,6 +68,7 @@ function ProjectEditor({ project }: { project: Project }): ReactElement {
       style={styles.content}
       onStartShouldSetResponderCapture={() => {
         viewport.stopFling();
+        postponePreparation();
         return false;
       }}>
       <View

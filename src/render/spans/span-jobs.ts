@@ -1,6 +1,6 @@
 import { isOverlayVisible } from '@/domain/overlay-rules';
 import { FULL_HD_SIZE, OUTPUT_FRAME_RATE, type OverlayPlan, type VideoPlan } from '@/pipeline/plan';
-import { getDrawingTimeMs } from '@/pipeline/scene';
+import { getDrawingTimeMs, isMovingOverlay } from '@/pipeline/scene';
 import {
   type EncoderCandidate,
   type EncoderSettings,
@@ -99,7 +99,7 @@ export function hashSpanJob(job: SpanJob, path: string): string {
   const { encoder, effects, overlays, frames } = job;
   const listElapsedTimes = (originMs: number): number[] =>
     frames.map(({ timeMs }) => roundToMicroseconds(timeMs - originMs));
-  const movingOverlays = overlays.filter(({ kind }) => kind === 'gif' || kind === 'animated');
+  const movingOverlays = overlays.filter(isMovingOverlay);
   return hashText(
     JSON.stringify({
       ...job,
