@@ -35,6 +35,8 @@ const STALL_TIMEOUT_MS = 3000;
 const MAX_LEVEL_ERROR = 7;
 /** With its software codecs, a worker keeps more than one core busy and takes about 170 MB. */
 const MAX_SOFTWARE_WORKER_COUNT = 3;
+/** Verification gives each of these a second decoder. */
+const MAX_SPLICING_WORKER_COUNT = 2;
 const MEASURED_FORMAT: I420Format = {
   width: 16 * GRID_SIZE,
   height: 16 * GRID_SIZE,
@@ -130,9 +132,11 @@ export function checkEncoder({
       return computeMaxDifference(expectedMeans, measureCellMeans(planes.value)) <= MAX_LEVEL_ERROR;
     });
     const description = toBase64(serializeAvcConfig(span.config));
-    const maxWorkerCount = encoder.isHardware
-      ? 1
-      : Math.min(MAX_SOFTWARE_WORKER_COUNT, navigator.hardwareConcurrency);
+    const softwareWorkerCount = Math.min(
+      encoder.baseDescription === null ? MAX_SOFTWARE_WORKER_COUNT : MAX_SPLICING_WORKER_COUNT,
+      navigator.hardwareConcurrency,
+    );
+    const maxWorkerCount = encoder.isHardware ? 1 : softwareWorkerCount;
     return {
       settings: { ...encoder, description, canReadPlanes, maxWorkerCount },
       base64: toBase64(bytes),

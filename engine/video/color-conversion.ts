@@ -5,7 +5,7 @@
  */
 import type { YuvMatrix, YuvSpace } from '@/pipeline/spans';
 
-import type { I420Picture } from './i420';
+import { createView, type I420Picture } from './i420';
 
 const LUMA_WEIGHTS: Record<YuvMatrix, { red: number; green: number; blue: number }> = {
   bt709: { red: 0.2126, green: 0.7152, blue: 0.0722 },
@@ -94,8 +94,8 @@ function convertPixel(
 
 /** Writes the 4 RGBA bytes of each pixel of `picture` to `output`. */
 export function convertI420ToRgba(picture: I420Picture, output: DataView): void {
-  const { bytes, width, height, colorSpace } = picture;
-  const input = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const { width, height, colorSpace } = picture;
+  const input = createView(picture);
   const levels = colorSpace.fullRange ? FULL_RANGE_LEVELS : LIMITED_RANGE_LEVELS;
   const { red, green, blue } = LUMA_WEIGHTS[colorSpace.matrix];
   const { lumaScale, chromaScale } = getRange(colorSpace.fullRange);

@@ -54,7 +54,7 @@ function listPlanes({ bytes, width, height }: I420Picture): Plane[] {
   ];
 }
 
-function createView({ bytes }: Plane): DataView {
+export function createView({ bytes }: Plane): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 

@@ -27,19 +27,24 @@ function getUprightSize({ width, height, rotation }: I420Format): Size {
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
-function hasEqualSize(first: I420Format, second: I420Format): boolean {
-  const [firstSize, secondSize] = [first, second].map(getUprightSize);
-  return firstSize.width === secondSize.width && firstSize.height === secondSize.height;
-}
-
-/** Returns whether `drawing` is at most a colour filter under layers that do not move. */
-function keepsPixelsInPlace(drawing: Drawing): boolean {
-  return !needsDrawing({
-    ...drawing,
-    appearance: { ...drawing.appearance, vignette: false },
-    effects: { ...drawing.effects, colorFilterId: null, frameId: null },
-    overlays: drawing.overlays.filter(isMovingOverlay),
-  });
+/** Returns whether the pixels stay in place, with at most a colour filter and still layers. */
+function canEditPlanes(source: I420Format, drawing: Drawing, format: I420Format): boolean {
+  const [sourceSize, size] = [source, format].map(getUprightSize);
+  const hasEqualColorSpace =
+    source.colorSpace.matrix === format.colorSpace.matrix &&
+    source.colorSpace.fullRange === format.colorSpace.fullRange;
+  return (
+    sourceSize.width === size.width &&
+    sourceSize.height === size.height &&
+    // A colour table also converts the colour space, but less exactly than unfiltered frames need.
+    (hasEqualColorSpace || drawing.effects.colorFilterId !== null) &&
+    !needsDrawing({
+      ...drawing,
+      appearance: { ...drawing.appearance, vignette: false },
+      effects: { ...drawing.effects, colorFilterId: null, frameId: null },
+      overlays: drawing.overlays.filter(isMovingOverlay),
+    })
+  );
 }
 
 /** Takes an eighth of the time of `getImageData`, and allocates nothing. */
@@ -88,37 +93,31 @@ export class PictureRenderer {
     drawing: Drawing,
     format: I420Format,
   ): Promise<I420Picture> {
-    if (
-      source instanceof VideoSample ||
-      !hasEqualSize(source, format) ||
-      !keepsPixelsInPlace(drawing)
-    ) {
+    if (source instanceof VideoSample || !canEditPlanes(source, drawing, format)) {
       return this.drawPicture(source, drawing, format);
     }
     // The compositor draws a few samples, and what it does to them is applied to the planes. That
     // takes a third of the time of converting each frame to RGB and back.
     const { colorFilterId } = drawing.effects;
-    const table = await this.loadColorTable(colorFilterId, source.colorSpace, format.colorSpace);
+    const table =
+      colorFilterId &&
+      (await this.loadColorTable(colorFilterId, source.colorSpace, format.colorSpace));
     const effects = { ...drawing.effects, colorFilterId: null };
     const layer = await this.loadLayer({ ...drawing, effects, timeMs: 0 }, format);
     const oriented = reorientPicture(source, format.rotation, this.rotationBuffer);
     if (!table && !layer) return oriented;
     const picture = this.outputBuffer.getPicture(format);
-    picture.bytes.set(oriented.bytes);
-    if (table) applyColorTable(picture, table);
+    if (table) applyColorTable(oriented, table, picture);
+    else picture.bytes.set(oriented.bytes);
     layer?.applyLayer(picture);
     return picture;
   }
 
-  /** Returns null if no colour changes. */
   private async loadColorTable(
-    colorFilterId: string | null,
+    colorFilterId: string,
     from: YuvSpace,
     to: YuvSpace,
-  ): Promise<ColorTable | null> {
-    if (colorFilterId === null && from.matrix === to.matrix && from.fullRange === to.fullRange) {
-      return null;
-    }
+  ): Promise<ColorTable> {
     const key = JSON.stringify([colorFilterId, from, to]);
     let table = this.colorTables.get(key);
     if (!table) {

@@ -36,10 +36,9 @@ function stopWorker({ worker, scriptUrl, relay }: WorkerEntry): void {
   URL.revokeObjectURL(scriptUrl);
 }
 
-function displayPicture(context: CanvasContext, bitmap: ImageBitmap): void {
-  resizeCanvas(context, bitmap.width, bitmap.height);
-  context.drawImage(bitmap, 0, 0);
-  bitmap.close();
+function displayPicture(context: CanvasContext, image: ImageData): void {
+  resizeCanvas(context, image.width, image.height);
+  context.putImageData(image, 0, 0);
   // Tells the Export screen that the canvas has a picture to show.
   void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
 }
@@ -62,7 +61,7 @@ export async function renderSpan(
       );
       pagePort.onmessage = ({ data: reply }: MessageEvent<WorkerReply>) => {
         if (reply.type === 'progress') onProgress(reply.fraction);
-        else if (reply.type === 'picture') displayPicture(displayContext, reply.bitmap);
+        else if (reply.type === 'picture') displayPicture(displayContext, reply.image);
         else if (reply.type === 'finished') resolve();
         else reject(new RenderError(reply.error.code, reply.error.message, reply.error.file));
       };

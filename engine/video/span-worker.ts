@@ -1,20 +1,18 @@
 /** The entry of a worker that renders spans. It is bundled apart from the page. */
-import { VideoSample } from 'mediabunny';
-
 import { serializeError } from '@/pipeline/rpc-peer';
 import type { SpanRequest } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { connectToRelay } from '../app-bridge';
 import { writeOutput } from '../bridge-files';
-import { createVideoFrame, type I420Picture } from './i420';
+import { convertI420ToRgba } from './color-conversion';
+import { type I420Picture, reorientPicture, resamplePicture, ReusableBuffer } from './i420';
 import { SpanRenderer } from './span-renderer';
-import { createCanvasContext } from '../compositor/canvas';
 import { Compositor } from '../compositor/compositor';
 import { connectToSvgPort } from '../compositor/svg-rasterizer';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
-const DISPLAY_INTERVAL_MS = 800;
+const DISPLAY_INTERVAL_MS = 400;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
 
 /** The first message to a worker has its two ports; each later one has a request and a reply port. */
@@ -22,7 +20,7 @@ export type WorkerMessage = { appPort: MessagePort; svgPort: MessagePort } | Spa
 
 export type WorkerReply =
   | { type: 'progress'; fraction: number }
-  | { type: 'picture'; bitmap: ImageBitmap }
+  | { type: 'picture'; image: ImageData }
   | { type: 'finished' }
   | { type: 'failed'; error: ReturnType<typeof serializeError> };
 
@@ -30,17 +28,18 @@ const enqueueSpan = createSerialQueue();
 let renderer: SpanRenderer;
 let displayedAtMs = -Infinity;
 
-function createDisplayBitmap(picture: I420Picture): ImageBitmap {
-  const context = createCanvasContext(DISPLAY_SIZE.width, DISPLAY_SIZE.height);
-  const sample = new VideoSample(createVideoFrame(picture), { rotation: picture.rotation });
-  sample.drawWithFit(context, { fit: 'fill' });
-  sample.close();
-  return context.canvas.transferToImageBitmap();
+/** Drawing a whole frame instead would take 25 ms, and fill the browser's image cache. */
+function createDisplayImage(picture: I420Picture): ImageData {
+  const { width, height } = DISPLAY_SIZE;
+  const size = picture.rotation % 180 === 0 ? DISPLAY_SIZE : { width: height, height: width };
+  const upright = reorientPicture(resamplePicture(picture, size), 0, new ReusableBuffer());
+  const image = new ImageData(width, height);
+  convertI420ToRgba(upright, new DataView(image.data.buffer));
+  return image;
 }
 
 async function handleRequest(request: SpanRequest, replyPort: MessagePort): Promise<void> {
-  const sendReply = (reply: WorkerReply, ...transfer: Transferable[]): void =>
-    replyPort.postMessage(reply, transfer);
+  const sendReply = (reply: WorkerReply): void => replyPort.postMessage(reply);
 
   function reportPicture(picture: I420Picture, frameIndex: number): void {
     if (frameIndex % PROGRESS_INTERVAL_FRAME_COUNT === 0) {
@@ -49,8 +48,7 @@ async function handleRequest(request: SpanRequest, replyPort: MessagePort): Prom
     const isDisplayed = request.workerIndex === 0 && !request.isBackground;
     if (!isDisplayed || performance.now() - displayedAtMs < DISPLAY_INTERVAL_MS) return;
     displayedAtMs = performance.now();
-    const bitmap = createDisplayBitmap(picture);
-    sendReply({ type: 'picture', bitmap }, bitmap);
+    sendReply({ type: 'picture', image: createDisplayImage(picture) });
   }
 
   try {

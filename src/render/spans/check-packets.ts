@@ -64,12 +64,27 @@ export function hasForeignParameterSet(
   );
 }
 
-/** Returns the NAL units of `packet`. Throws `fileDamaged`, with `path` and the packet's time. */
-export function requireNalUnits(packet: EncodedPacket, path: string): Uint8Array[] {
-  const nalUnits = splitNalUnits(packet.data);
-  if (!isDamaged(nalUnits)) return nalUnits;
-  const timeMs = Math.max(0, Math.round(packet.timestamp * 1000));
-  throw new RenderError('fileDamaged', `The video packet at ${timeMs} ms is invalid`, path, timeMs);
+/** Returns the error for the damaged `packet`, with the first time that it can affect. */
+export async function createDamageError(
+  track: InputVideoTrack,
+  path: string,
+  packet: EncodedPacket,
+): Promise<RenderError> {
+  const sink = new EncodedPacketSink(track);
+  let seconds = packet.timestamp;
+  let next: EncodedPacket | null = packet;
+  // B-frames that follow it are shown before it.
+  while (next && next.timestamp <= packet.timestamp) {
+    seconds = Math.min(seconds, next.timestamp);
+    next = await sink.getNextPacket(next, { metadataOnly: true });
+  }
+  const timeMs = Math.max(0, Math.round(seconds * 1000));
+  return new RenderError(
+    'fileDamaged',
+    `The video packet at ${timeMs} ms is invalid`,
+    path,
+    timeMs,
+  );
 }
 
 /** Checks the packets that decoding `range` needs, because a decoder can conceal their damage. */
@@ -83,7 +98,9 @@ export async function checkPacketRange(
   let packet = await sink.getKeyPacket(range.startMs / 1000);
   const lastPacket = await sink.getPacket(range.endMs / 1000, { metadataOnly: true });
   while (packet && lastPacket && packet.sequenceNumber <= lastPacket.sequenceNumber) {
-    if (packet.byteLength > 0) requireNalUnits(packet, path);
+    if (packet.byteLength > 0 && isDamaged(splitNalUnits(packet.data))) {
+      throw await createDamageError(track, path, packet);
+    }
     await yieldIfDue();
     packet = await sink.getNextPacket(packet);
   }

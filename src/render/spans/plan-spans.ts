@@ -18,6 +18,8 @@ import { readSourceFrames, type SourceFrame } from './source-frames';
 
 /** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. Not every player accepts `avc3`. */
 const COPYABLE_AVC_CODEC_PATTERN = /^avc1\.(42|4d|64)/i;
+/** Overlays are drawn at the track's size, and text is illegible below this. */
+const MIN_OVERLAY_HEIGHT = 320;
 /** One differs from any two neighbours, and encoders start their own count far below them. */
 const EXPLICIT_IDR_PICTURE_IDS = [100, 101, 102];
 
@@ -56,6 +58,7 @@ function canSpliceInto(
     config !== null &&
     parseOnlySps(config) !== null &&
     getYuvSpace(base.decoderConfig) !== null &&
+    (base.height >= MIN_OVERLAY_HEIGHT || plan.overlays.length === 0) &&
     (base.height >= plan.height ||
       sources.every(({ width, height }) => width <= base.width && height <= base.height))
   );
@@ -107,7 +110,7 @@ export async function readPlanFrames(
         const track = await requireVideoTrack(input, path);
         const config = getCopyableConfig(getSource(sourceTable, path));
         for (const [index, segment] of fileEntries) {
-          frameLists[index] = await readSourceFrames(track, config, segment, yieldIfDue);
+          frameLists[index] = await readSourceFrames(track, path, config, segment, yieldIfDue);
         }
       }),
     { concurrency: CONCURRENT_READ_COUNT },

@@ -6,7 +6,7 @@ import { readIdrPictureId } from '@/pipeline/h264/slice-header';
 import { type SegmentTiming, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 
 import type { YieldPoint } from '../yield-point';
-import { hasForeignParameterSet, isDamaged } from './check-packets';
+import { checkPacketRange, hasForeignParameterSet, isDamaged } from './check-packets';
 
 /** The H.264 limit on frames that precede a frame in decode order and follow it in display order. */
 const MAX_REORDERED_FRAME_COUNT = 16;
@@ -28,10 +28,9 @@ export interface PictureGroup {
   idrPictureId: number | null;
 }
 
-function findIdrPictureId(keyPacket: Uint8Array, config: AvcConfig): number | null {
-  const nalUnits = splitNalUnits(keyPacket);
+function findIdrPictureId(nalUnits: Uint8Array[], config: AvcConfig): number | null {
   const slice = nalUnits.find(isIdrSlice);
-  if (!slice || isDamaged(nalUnits) || hasForeignParameterSet(nalUnits, config)) return null;
+  if (!slice || hasForeignParameterSet(nalUnits, config)) return null;
   const sps = parseOnlySps(config);
   return sps ? readIdrPictureId(slice, sps) : 0;
 }
@@ -42,6 +41,7 @@ function findIdrPictureId(keyPacket: Uint8Array, config: AvcConfig): number | nu
  */
 export async function readSourceFrames(
   track: InputVideoTrack,
+  path: string,
   config: AvcConfig | null,
   segment: SegmentTiming,
   yieldIfDue: YieldPoint,
@@ -60,7 +60,13 @@ export async function readSourceFrames(
     if (packet.type === 'key') {
       await yieldIfDue();
       const keyPacket = config && timeMs < endMs ? await sink.getKeyPacket(packet.timestamp) : null;
-      const idrPictureId = config && keyPacket && findIdrPictureId(keyPacket.data, config);
+      const nalUnits = keyPacket && splitNalUnits(keyPacket.data);
+      if (nalUnits && isDamaged(nalUnits)) {
+        // The damage can start earlier, and the error names its start.
+        const range = { startMs, endMs: timeMs + TIMESTAMP_TOLERANCE_MS };
+        await checkPacketRange(track, path, range, yieldIfDue);
+      }
+      const idrPictureId = config && nalUnits && findIdrPictureId(nalUnits, config);
       group = { frames: [], idrPictureId };
     }
     const { duration, byteLength } = packet;

@@ -2,7 +2,7 @@ import { EncodedPacketSink, type Input, type Rotation } from 'mediabunny';
 
 import { getDescriptionBytes } from '@/pipeline/decoder-config';
 import { type AvcConfig, parseAvcConfig } from '@/pipeline/h264/avc-config';
-import { isParameterSet, joinNalUnits } from '@/pipeline/h264/nal-units';
+import { isParameterSet, joinNalUnits, splitNalUnits } from '@/pipeline/h264/nal-units';
 import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 import { RenderError } from '@/pipeline/render-error';
 import { getFrameIndex } from '@/pipeline/scene';
@@ -11,7 +11,12 @@ import { groupByKey } from '@/utils/collections';
 import type { PacketStream } from '../copy-packets';
 import type { InputPool } from '../input-pool';
 import { requireVideoTrack } from '../media-input';
-import { endsWithZeroRun, hasForeignParameterSet, requireNalUnits } from './check-packets';
+import {
+  createDamageError,
+  endsWithZeroRun,
+  hasForeignParameterSet,
+  isDamaged,
+} from './check-packets';
 import type { Span } from './segment-spans';
 
 /** `path` is the source of a copied span, and the cached file of an encoded one. */
@@ -56,7 +61,10 @@ async function* readSpanPackets(
   const keyframeMs = reason === null ? keyframe.timeMs : 0;
   let decodeIndex = 0;
   for await (const packet of readGroupPackets(input, path, keyframeMs, frames.length)) {
-    const nalUnits = requireNalUnits(packet, path);
+    const nalUnits = splitNalUnits(packet.data);
+    if (isDamaged(nalUnits)) {
+      throw await createDamageError(await requireVideoTrack(input, path), path, packet);
+    }
     if (reason === null && (hasForeignParameterSet(nalUnits, config) || endsWithZeroRun(packet))) {
       throw new RenderError('spliceFailed', `The packet at ${packet.timestamp} s needs decoding`);
     }

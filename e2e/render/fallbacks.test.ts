@@ -1,0 +1,157 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createVideoRenderer } from '@/render/video-renderer';
+import { createMemoryKeyValueStore } from '@dev/fakes/memory-key-value-store';
+import { openInChromium } from '@dev/node/chromium';
+import { startNodeRenderer } from '@dev/node/node-renderer';
+
+import { generateSegment } from '../support/generate-media';
+import { createRange, recordSpanRequests } from '../support/inspect-spans';
+import { decodeFrames, getDecodeErrors, probeFile, readFrameIndex } from '../support/inspect-video';
+import { createRenderHelpers } from '../support/render-fixture';
+
+/**
+ * Makes the encoders of the page and of its workers hardware encoders, with the fault that
+ * `top.selectFault(config, isWorker)` names. Only the encoder's check runs on the page.
+ */
+const PHONE_ENCODER_SCRIPT = `
+  function installEncoder(selectFault) {
+    const Encoder = VideoEncoder;
+    const useSoftware = (config) => ({ ...config, hardwareAcceleration: 'no-preference' });
+    self.VideoEncoder = class extends Encoder {
+      frameCount = 0;
+      static isConfigSupported(config) {
+        return Encoder.isConfigSupported(useSoftware(config));
+      }
+      constructor({ output, error }) {
+        super({ error, output: (chunk, metadata) => {
+          if (this.fault !== 'corruption') return output(chunk, metadata);
+          const data = new Uint8Array(chunk.byteLength);
+          chunk.copyTo(data);
+          const { type, timestamp } = chunk;
+          output(new EncodedVideoChunk({ type, timestamp, data: data.fill(0x55, 24) }), metadata);
+        } });
+      }
+      configure(config) {
+        this.fault = selectFault(config);
+        const width = this.fault === 'crop' ? config.width & ~15 : config.width;
+        super.configure({ ...useSoftware(config), width });
+      }
+      get encodeQueueSize() {
+        return this.fault === 'stall' && this.frameCount >= 8 ? 4 : super.encodeQueueSize;
+      }
+      encode(frame, options) {
+        if (++this.frameCount !== 8 || this.fault !== 'drop') super.encode(frame, options);
+      }
+    };
+  }
+  installEncoder((config) => top.selectFault(config, false));
+  window.Blob = class extends Blob {
+    constructor(parts, options) {
+      const setup = '(' + installEncoder + ')((config) => (' + top.selectFault + ')(config, true));';
+      super(options?.type === 'text/javascript' ? [setup, ...parts] : parts, options);
+    }
+  };
+`;
+
+const test = baseTest.extend({
+  host: [
+    async ({}, provideFixture) => {
+      const host = await startNodeRenderer((url) => openInChromium(url, PHONE_ENCODER_SCRIPT));
+      await provideFixture(host);
+      await host.close();
+    },
+    { scope: 'worker' },
+  ],
+  /** Returns a renderer as after a launch of the app, on a phone that has stored nothing yet. */
+  launchApp: async ({ host }, provideFixture) => {
+    const keyValueStore = createMemoryKeyValueStore();
+    await provideFixture(async (selectFault, services) => {
+      await host.videoRenderer.clearCache();
+      await host.session.page.evaluate(`void (window.selectFault = ${selectFault})`);
+      const videoRenderer = createVideoRenderer({ ...host, keyValueStore, ...services });
+      return createRenderHelpers({ ...host, videoRenderer });
+    });
+  },
+});
+
+const NO_FAULT = () => null;
+
+/** Exports frames 18 to 32 of a source with a keyframe at 30, and checks the file. */
+async function exportTrim(renderer, size = '72x128', overlays = []) {
+  const fileUri = generateSegment({ size, seconds: 1.1, outputArgs: ['-sc_threshold', '0'] });
+  const input = { segments: [{ fileUri, trimStartMs: 600 }], overlays };
+  const result = await recordSpanRequests(renderer, () => renderer.renderProject(input));
+  expect(getDecodeErrors(result.outputPath)).toBe('');
+  expect(decodeFrames(result.outputPath).map(readFrameIndex)).toEqual(createRange(18, 15));
+  return { ...result, encoder: result.requests.at(-1).job.encoder };
+}
+
+test('prefers hardware, and moves to the next profile when an encoder stalls at frame 8', async ({
+  launchApp,
+}) => {
+  const renderer = await launchApp(({ codec }) => codec.startsWith('avc1.64') && 'stall');
+  expect(await exportTrim(renderer)).toMatchObject({
+    videoMode: 'mixed',
+    encoder: { codec: 'avc1.4d0028', isHardware: true, maxWorkerCount: 1 },
+  });
+});
+
+test('moves to the next profile when an encoder drops a frame after its check', async ({
+  launchApp,
+}) => {
+  const renderer = await launchApp(
+    ({ codec }, isWorker) => isWorker && codec.startsWith('avc1.64') && 'drop',
+  );
+  expect((await exportTrim(renderer)).encoder.codec).toBe('avc1.4d0028');
+});
+
+test('an encoder that crops to multiples of 16 splices at 1080x1920, and else gives 1008x1792', async ({
+  launchApp,
+}) => {
+  const renderer = await launchApp(() => 'crop');
+  const spliced = await exportTrim(renderer, '1080x1920');
+  const encoded = await exportTrim(renderer, '1080x1920', [{ kind: 'text', text: 'Hello' }]);
+
+  expect(probeFile(spliced.outputPath).video).toMatchObject({ width: 1080, height: 1920 });
+  expect(probeFile(encoded.outputPath).video).toMatchObject({ width: 1008, height: 1792 });
+});
+
+test("encodes every span when no encoder works at the source's size", async ({ launchApp }) => {
+  const renderer = await launchApp(({ height }) => height < 1280 && 'drop');
+  expect((await exportTrim(renderer)).videoMode).toBe('transcode');
+});
+
+for (const [name, selectFault, createExtractor] of [
+  [
+    'a rewritten span does not decode to its pictures',
+    ({ height }, isWorker) => isWorker && height < 1280 && 'corruption',
+    (extractor) => extractor,
+  ],
+  [
+    "the platform's decoder fails",
+    NO_FAULT,
+    () => ({ extractFrames: () => Promise.reject(new Error('Simulated decoder failure')) }),
+  ],
+  [
+    "the platform's decoder freezes at the splice",
+    NO_FAULT,
+    (extractor) => ({
+      extractFrames: (path, timesMs, maxSize) =>
+        extractor.extractFrames(
+          path,
+          timesMs.map((_, index) => timesMs[0] + index),
+          maxSize,
+        ),
+    }),
+  ],
+]) {
+  test(`encodes every span, also after a restart, when ${name}`, async ({ host, launchApp }) => {
+    const thumbnailExtractor = createExtractor(host.thumbnailExtractor);
+    const first = await exportTrim(await launchApp(selectFault, { thumbnailExtractor }));
+    expect(first).toMatchObject({ videoMode: 'transcode', encodedFrameCount: 15 });
+
+    const { requests } = await exportTrim(await launchApp(NO_FAULT));
+    expect(requests.map(({ job }) => job.encoder.baseDescription)).toEqual([null]);
+  });
+}
