@@ -29,7 +29,7 @@ it('prepares spans only while the Editor is paused and untouched, until they are
   await advanceTime(1500);
   expect(listAbortedFlags()).toEqual([true, true]);
 
-  prepareVideo.mockResolvedValue([]);
+  prepareVideo.mockResolvedValue();
   await pressControl('play-button');
   await advanceTime(1500);
   await touchScreen();

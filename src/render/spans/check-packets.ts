@@ -97,10 +97,13 @@ export async function checkPacketRange(
   const sink = new EncodedPacketSink(track);
   let packet = await sink.getKeyPacket(range.startMs / 1000);
   const lastPacket = await sink.getPacket(range.endMs / 1000, { metadataOnly: true });
+  let previous: EncodedPacket | null = null;
   while (packet && lastPacket && packet.sequenceNumber <= lastPacket.sequenceNumber) {
     if (packet.byteLength > 0 && isDamaged(splitNalUnits(packet.data))) {
-      throw await createDamageError(track, path, packet);
+      const first = previous && endsWithZeroRun(previous) ? previous : packet;
+      throw await createDamageError(track, path, first);
     }
+    previous = packet;
     await yieldIfDue();
     packet = await sink.getNextPacket(packet);
   }
