@@ -11,9 +11,17 @@ import { readDevOptions } from './browser/dev-options';
 import { PhoneViewport } from './browser/phone-viewport';
 import { addSampleData } from './browser/sample-data';
 
+/** On the web, expo-video drops the promise of `play()`, which rejects if a pause comes first. */
+function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
+  if (!String(event.reason).startsWith('AbortError: The play() request was interrupted')) return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
 async function startApp(): Promise<void> {
   // On a phone, a double tap or a drag selects no text.
   document.body.style.userSelect = 'none';
+  addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
   const options = readDevOptions(location.search);
   const services = createBrowserServices(options);
   if (options.sampleData) {

@@ -16,7 +16,9 @@ export const test = baseTest.extend({
   consoleErrors: [
     async ({ context }, provideFixture) => {
       const errors = [];
-      context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
+      context.on('weberror', (webError) =>
+        errors.push(String(webError.error().stack || webError.error())),
+      );
       context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
       await provideFixture(errors);
       expect(errors).toEqual([]);

@@ -27,7 +27,7 @@ export function getCurrentOutputUri({ outputUri, renderHash, edit }: Project): s
   return outputUri !== null && renderHash === hashEdit(edit) ? outputUri : null;
 }
 
-function isOutputOnly(project: Project): boolean {
+export function isOutputOnly(project: Project): boolean {
   return isFinished(project) && !hasSegments(project);
 }
 

@@ -48,7 +48,9 @@ export function PostHeader({
           <AppText variant="footnote" isBold isNumeric numberOfLines={1} style={styles.titleText}>
             {title}
           </AppText>
-          <TextCursorInput size={14} color={DARK_PALETTE.white} />
+          <View>
+            <TextCursorInput size={14} color={DARK_PALETTE.white} />
+          </View>
         </View>
       </Touchable>
       <IconButton

@@ -81,3 +81,15 @@ it('reattaches a post to its edit when only the posts are lost', async () => {
   expect(segments).toHaveLength(1);
   expect(posts).toMatchObject([{ videoUri, projectId: segments[0].projectId }]);
 });
+
+it('keeps a finished video beside its recovered clips when only the segments are lost', async () => {
+  const services = createFakeServices();
+  const { outputUri } = await seedRenderedProject(services, { segments: [{}, {}] });
+  services.keyValueStore.values.delete('takelet.segments');
+  await startApp(services);
+
+  expect(selectUnpostedProjects(await readStoredRecords(services))).toMatchObject({
+    finished: [{ outputUri }],
+    drafts: [{ edit: { segments: [{}, {}] } }],
+  });
+});
