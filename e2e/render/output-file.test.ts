@@ -12,10 +12,10 @@ const MAX_CHANNEL_ERROR = 4;
 /** On Android the browser converts decoded frames, which is less exact in blue without a GPU. */
 const MAX_ANDROID_BLUE_ERROR = 12;
 const CAPTION = { kind: 'text', text: 'i', x: 0.1, scale: 0.3 };
-/** Overlays that give a clip of 700 ms each video mode. */
+/** Overlays that give a clip of 500 ms each video mode. */
 const MODE_OVERLAYS = {
   copy: [],
-  mixed: [{ ...CAPTION, startMs: 300, endMs: 500 }],
+  mixed: [{ ...CAPTION, startMs: 300, endMs: 400 }],
   transcode: [CAPTION],
 };
 const COLOR_FORMATS = [
@@ -38,10 +38,12 @@ const BAR_COLORS = [
 ];
 
 function generateColorBars({ matrix, range }) {
-  const bars = BAR_COLORS.map((color, index) => `drawbox=y=${64 * index}:h=64:c=0x${color}:t=fill`);
+  const bars = BAR_COLORS.map(
+    (color, index) => `drawbox=y=${128 * index}:h=128:c=0x${color}:t=fill`,
+  );
   return generateSegment({
-    seconds: 0.7,
-    video: `color=s=360x640:r=30,format=rgb24,${bars},scale=out_color_matrix=${matrix}:out_range=${range},format=yuv420p`,
+    seconds: 0.5,
+    video: `color=s=720x1280:r=30,format=rgb24,${bars},scale=out_color_matrix=${matrix}:out_range=${range},format=yuv420p`,
     outputArgs: [
       '-colorspace',
       matrix,
@@ -127,7 +129,12 @@ for (const [videoMode, overlays] of Object.entries(MODE_OVERLAYS)) {
       '-metadata:s',
       'handler_name=PrivateHandler',
     ];
-    const fileUri = generateSegment({ seconds: 0.7, outputArgs, extension: '.mov' });
+    const fileUri = generateSegment({
+      seconds: 0.5,
+      size: '720x1280',
+      outputArgs,
+      extension: '.mov',
+    });
     const result = await renderer.renderProject({ segments: [{ fileUri }], overlays });
 
     expect(result.videoMode).toBe(videoMode);

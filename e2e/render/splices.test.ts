@@ -27,6 +27,8 @@ import { findEnergyCenterMs } from '../support/measure-audio';
 import { test } from '../support/render-fixture';
 
 const SIZE = '180x320';
+/** The smallest size into which drawn spans are spliced. */
+const DRAWN_SIZE = '720x1280';
 const FRAME_MS = 1000 / 30;
 const FIXED_GROUP_ARGS = ['-sc_threshold', '0'];
 /** Like a phone's camera: one reference frame, picture order type 2, and stored sideways. */
@@ -46,8 +48,9 @@ function readFrameIndexes(filePath) {
 }
 
 for (const [name, generateFile] of Object.entries({
-  'a source with B-frames': () => generateSource(),
-  'a rotated camera file': () => setRotation(generateSource({ outputArgs: CAMERA_ARGS }), 90),
+  'a source with B-frames': () => generateSource({ size: DRAWN_SIZE }),
+  'a rotated camera file': () =>
+    setRotation(generateSource({ size: DRAWN_SIZE, outputArgs: CAMERA_ARGS }), 90),
 })) {
   test(`a trim and a caption in ${name} copy the rest, and every span plays after a seek @webkit`, async ({
     renderer,
@@ -207,7 +210,7 @@ test('a preparation resumes, and an edit encodes only the spans that it touches'
 }) => {
   const { videoRenderer, fileStorage } = renderer;
   await videoRenderer.clearCache();
-  const fileUri = generateSource();
+  const fileUri = generateSource({ size: DRAWN_SIZE });
   const createInput = (offsetMs, secondText) => ({
     segments: [...(offsetMs > 0 ? [{ fileUri, trimEndMs: offsetMs }] : []), { fileUri }],
     overlays: ['One', secondText, 'Three'].map((text, index) =>

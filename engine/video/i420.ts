@@ -177,7 +177,7 @@ export function getCellBounds(
 /** The caller closes the result, which is a copy. */
 export function createVideoFrame(
   { bytes, width, height, colorSpace }: I420Picture,
-  timing: Pick<VideoFrameBufferInit, 'timestamp' | 'duration'> = { timestamp: 0 },
+  timing: Pick<VideoFrameBufferInit, 'timestamp' | 'duration'>,
 ): VideoFrame {
   return new VideoFrame(bytes, {
     format: 'I420',

@@ -5,9 +5,10 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Overlay } from '@/domain/edit';
 import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
+import { isMovingOverlay } from '@/pipeline/scene';
 
 import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
-import { dependsOnTime, type EditorPreviewState } from './use-editor-preview';
+import type { EditorPreviewState } from './use-editor-preview';
 import type { OverlayEditing } from './use-overlay-editing';
 import { type PreviewPlayback, usePausedTimeMs } from './use-preview-playback';
 
@@ -29,7 +30,7 @@ export function OverlayBitmapView({
 }: OverlayBitmapViewProps): ReactElement {
   const { playheadMs, durationMs } = playback;
   const pausedTimeMs = usePausedTimeMs(playback);
-  const bitmap = useOverlayBitmap(overlay, dependsOnTime(overlay) ? pausedTimeMs : 0);
+  const bitmap = useOverlayBitmap(overlay, isMovingOverlay(overlay) ? pausedTimeMs : 0);
   const drawnOverlay = drawnEdit?.overlays.find(({ id }) => id === overlay.id);
 
   const animatedStyle = useAnimatedStyle(() => {

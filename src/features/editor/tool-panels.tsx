@@ -9,6 +9,7 @@ import { AnimatedPanel } from '@/features/overlays/animated-panel';
 import { StickerPanel } from '@/features/overlays/sticker-panel';
 import { TextComposer } from '@/features/overlays/text-composer';
 import type { TimelineContext } from '@/features/timeline/use-segment-selection';
+import { isMovingOverlay } from '@/pipeline/scene';
 import { getProjectOrDefault } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
 
@@ -20,7 +21,6 @@ import { isShownAtPlayhead } from './overlay-geometry';
 import { SegmentPanel } from './segment-panel';
 import { ToolSheet } from './tool-sheet';
 import { TOOL_NAMES } from './tools';
-import { dependsOnTime } from './use-editor-preview';
 import type { ToolSheetState } from './use-tool-sheet';
 
 interface ToolPanelsProps extends TimelineContext {
@@ -53,7 +53,7 @@ export function ToolPanels({ canPlay, sheet, ...context }: ToolPanelsProps): Rea
     // An import can end after the user has moved on to another tool.
     if (!overlay || editorStore.getState().selectedToolId !== selectedToolId) return;
     selectOverlay(overlayId);
-    playback.setPlaying(canPlay && isNew && dependsOnTime(overlay));
+    playback.setPlaying(canPlay && isNew && isMovingOverlay(overlay));
     if (!isShownAtPlayhead(overlay, playback.playheadMs.get(), playback.durationMs)) {
       playback.seekToTime(overlay.startMs);
     }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Edit, Overlay } from '@/domain/edit';
 import { type OverlaySizes, useOverlaySizes } from '@/features/overlays/use-overlay-requests';
+import { isMovingOverlay } from '@/pipeline/scene';
 
 import { type PreviewPlanState, usePreviewPlan } from './use-preview-plan';
 import type { PreviewPlayback } from './use-preview-playback';
@@ -13,10 +14,6 @@ export interface EditorPreviewState extends PreviewPlanState {
   overlaySizes: OverlaySizes;
   reportBitmapDisplayed(overlayId: string): void;
   setIsTouched(isTouched: boolean): void;
-}
-
-export function dependsOnTime({ kind }: Overlay): boolean {
-  return kind === 'gif' || kind === 'animated';
 }
 
 /**
@@ -32,7 +29,7 @@ export function useEditorPreview(
   { controller }: PreviewPlayback,
 ): EditorPreviewState {
   const [displayedIds, setDisplayedIds] = useState<readonly string[]>([]);
-  const isAnimated = selectedOverlay !== undefined && dependsOnTime(selectedOverlay);
+  const isAnimated = selectedOverlay !== undefined && isMovingOverlay(selectedOverlay);
   const isMoving = useStore(
     controller.stateStore,
     ({ playback }) => isAnimated && playback.phase !== 'paused',

@@ -1,7 +1,7 @@
 import { Bitstream, encodeBits, encodeExpGolomb } from './bitstream';
 
 /** `profile_idc` values. Each profile's decoders also accept the Constrained Baseline below it. */
-export const PROFILES = { baseline: 66, main: 77, high: 100 } as const;
+const PROFILES = { baseline: 66, main: 77, high: 100 } as const;
 
 export const MACROBLOCK_SIZE = 16;
 const EXTENDED_ASPECT_RATIO = 255;

@@ -2,8 +2,8 @@ import pMap from 'p-map';
 
 import { getDescriptionBytes, serializeDecoderConfig } from '@/pipeline/decoder-config';
 import { type AvcConfig, parseAvcConfig, parseOnlySps } from '@/pipeline/h264/avc-config';
-import { FULL_HD_SIZE, type RenderPlan, type VideoPlan } from '@/pipeline/plan';
-import { getFrameTimeMs } from '@/pipeline/scene';
+import { FULL_HD_SIZE, HD_SIZE, type RenderPlan, type VideoPlan } from '@/pipeline/plan';
+import { getFrameTimeMs, needsDrawing } from '@/pipeline/scene';
 import { getYuvSpace } from '@/pipeline/spans';
 import type { FileStorage } from '@/services/storage';
 import { groupByKey } from '@/utils/collections';
@@ -18,8 +18,6 @@ import { readSourceFrames, type SourceFrame } from './source-frames';
 
 /** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. Not every player accepts `avc3`. */
 const COPYABLE_AVC_CODEC_PATTERN = /^avc1\.(42|4d|64)/i;
-/** Overlays are drawn at the track's size, and text is illegible below this. */
-const MIN_OVERLAY_HEIGHT = 320;
 /** One differs from any two neighbours, and encoders start their own count far below them. */
 const EXPLICIT_IDR_PICTURE_IDS = [100, 101, 102];
 
@@ -47,18 +45,21 @@ function getFormatKey({ rotation, decoderConfig }: VideoSourceInfo): string {
   return `${rotation} ${serializeDecoderConfig(decoderConfig)}`;
 }
 
-/** Splicing must not make any source smaller than encoding everything would. */
+/** Splicing must not make a source or a drawing less sharp than encoding everything would. */
 function canSpliceInto(
   base: VideoSourceInfo,
   plan: VideoPlan,
   sources: readonly VideoSourceInfo[],
 ): boolean {
   const config = getCopyableConfig(base);
+  const hasDrawing = plan.segments.some(({ appearance }) =>
+    needsDrawing({ ...plan, appearance, timeMs: 0 }),
+  );
   return (
     config !== null &&
     parseOnlySps(config) !== null &&
     getYuvSpace(base.decoderConfig) !== null &&
-    (base.height >= MIN_OVERLAY_HEIGHT || plan.overlays.length === 0) &&
+    (base.height >= HD_SIZE.height || !hasDrawing) &&
     (base.height >= plan.height ||
       sources.every(({ width, height }) => width <= base.width && height <= base.height))
   );

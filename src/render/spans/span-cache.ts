@@ -9,7 +9,7 @@ import { BYTES_PER_MB } from '@/utils/units';
 import { createTemporaryPath } from '../track-cache';
 
 /** Holds about four whole videos. */
-export const MAX_SPAN_CACHE_BYTE_COUNT = 256 * BYTES_PER_MB;
+const MAX_SPAN_CACHE_BYTE_COUNT = 256 * BYTES_PER_MB;
 /** The cache shrinks to leave this much free, so that it never blocks an export. */
 export const RESERVED_BYTE_COUNT = 2 * MIN_EXPORT_FREE_BYTES;
 
