@@ -94,7 +94,7 @@ test('each panel leaves the preview and its controls usable on a small screen', 
     expect(boxes[1].height).toBeGreaterThanOrEqual(240);
     await expectAccessible(page);
 
-    await dragFinger(page, { x: 280, y: boxes[3].y + 4 }, 0, 634 - boxes[3].y);
+    await dragFinger(page, { x: 280, y: boxes[3].y + 20 }, 0, 618 - boxes[3].y);
     await expect(getControl(page, 'tool-panel')).toHaveCount(0);
   }
 
