@@ -68,13 +68,18 @@ export class PreviewPlayer {
   /** Resolves once the picture is drawn; the sound loads in the background. */
   async loadPlan(video: VideoPlan, audio: AudioPlan, timeMs?: number): Promise<void> {
     this.requestedPlan = video;
-    this.audioMixLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
+    const loadAudio = (): void =>
+      void this.audioMixLoader.loadPlan(audio).catch((error: unknown) => this.reportError(error));
+    // The first picture does not compete with the sound for the bridge.
+    const isFirstPlan = this.loadedPlan === null;
+    if (!isFirstPlan) loadAudio();
     if (timeMs !== undefined) this.clock.seekToTime(timeMs);
     if (this.clock.timeMs > video.durationMs) this.clock.seekToTime(video.durationMs);
     await (this.planLoad = this.compositor.loadPlan(video));
     if (this.requestedPlan !== video) return;
     this.loadedPlan = video;
     await this.requestDraw();
+    if (isFirstPlan && this.requestedPlan === video) loadAudio();
   }
 
   loadSmoothSpans(list: SmoothSpanList): void {
