@@ -33,7 +33,7 @@ import { createCanvasContext } from '../compositor/canvas';
 const STALL_TIMEOUT_MS = 3000;
 /** Of 255. The wrong range moves the pattern's darkest and lightest grey by 13 or more. */
 const MAX_LEVEL_ERROR = 7;
-/** With its software codecs, a worker keeps more than one core busy and takes about 170 MB. */
+/** With its software codecs, a worker keeps more than one core busy and takes about 200 MB. */
 const MAX_SOFTWARE_WORKER_COUNT = 3;
 /** Verification gives each of these a second decoder. */
 const MAX_SPLICING_WORKER_COUNT = 2;

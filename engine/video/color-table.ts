@@ -1,8 +1,8 @@
 import type { YuvSpace } from '@/pipeline/spans';
 
-import { createView, type I420Picture, ReusableBuffer } from './i420';
+import { type I420Picture, ReusableBuffer } from './i420';
 
-/** The lattice has every luma value, and every 8th value of U and of V. */
+/** The table has every luma value, and every 8th value of U and of V. */
 const CHROMA_STEP = 8;
 const NODE_COUNT = 256 / CHROMA_STEP + 1;
 const V_STRIDE = 256;
@@ -11,12 +11,10 @@ const ENTRY_COUNT = NODE_COUNT * U_STRIDE;
 /** Each entry is a square of 2x2 pixels, which share their chroma. */
 const LATTICE_SIZE = { width: 32 * NODE_COUNT, height: 32 * NODE_COUNT };
 
-/** A function from colour to colour. */
+/** A function from colour to colour. `chromas` has U in the lower half of a word, and V in the upper. */
 export interface ColorTable {
-  /** By the nearest U and V of the lattice, and then by luma. */
   lumas: Uint8Array;
-  /** U in the lower byte and V in the upper, by U, then V, and then the upper 6 bits of luma. */
-  chromas: Uint16Array;
+  chromas: Int32Array;
 }
 
 function getLumaIndex(entryIndex: number): number {
@@ -41,63 +39,61 @@ export function createColorLattice(colorSpace: YuvSpace): I420Picture {
 
 /** Returns the function that turned `createColorLattice` into `picture`. */
 export function readColorTable({ bytes }: I420Picture): ColorTable {
-  const lumas = new Uint8Array(ENTRY_COUNT);
-  const pairs = new Int32Array(ENTRY_COUNT);
+  const table = { lumas: new Uint8Array(ENTRY_COUNT), chromas: new Int32Array(ENTRY_COUNT) };
   for (let index = 0; index < ENTRY_COUNT; index++) {
-    lumas[index] = bytes[getLumaIndex(index)];
-    pairs[index] = bytes[4 * ENTRY_COUNT + index] | (bytes[5 * ENTRY_COUNT + index] << 16);
+    table.lumas[index] = bytes[getLumaIndex(index)];
+    table.chromas[index] = bytes[4 * ENTRY_COUNT + index] | (bytes[5 * ENTRY_COUNT + index] << 16);
   }
-  const chromas = new Uint16Array(2 ** 22);
-  for (let row = 0; row < 2 ** 16; row++) interpolateChromas(pairs, chromas, row >> 8, row & 0xff);
-  return { lumas, chromas };
+  return table;
 }
 
-/** Fills the entries of `chromas` for `u` and `v`, bilinearly between the lattice's `pairs`. */
-function interpolateChromas(pairs: Int32Array, chromas: Uint16Array, u: number, v: number): void {
-  const corner = Math.floor(u / CHROMA_STEP) * U_STRIDE + Math.floor(v / CHROMA_STEP) * V_STRIDE;
-  const uWeight = u % CHROMA_STEP;
-  const vWeight = v % CHROMA_STEP;
-  for (let level = 0; level < 64; level++) {
-    const near = corner + 4 * level + 1;
-    const far = near + U_STRIDE;
-    const nearSum = pairs[near] * (CHROMA_STEP - vWeight) + pairs[near + V_STRIDE] * vWeight;
-    const farSum = pairs[far] * (CHROMA_STEP - vWeight) + pairs[far + V_STRIDE] * vWeight;
-    const pair = (nearSum * (CHROMA_STEP - uWeight) + farSum * uWeight + 0x00200020) >> 6;
-    chromas[(u << 14) | (v << 6) | level] = (pair & 0xff) | ((pair >> 8) & 0xff00);
-  }
+interface PictureViews {
+  bytes: Uint8Array;
+  lumaPairs: Uint16Array;
 }
 
 /** Maps the two rows from pixel `start` on. V8 folds literals, but not a bundle's constants. */
 function mapRows(
-  input: DataView,
-  output: DataView,
+  { bytes: input, lumaPairs: inputPairs }: PictureViews,
+  { bytes: output, lumaPairs: outputPairs }: PictureViews,
   { lumas, chromas }: ColorTable,
   start: number,
   width: number,
   pixelCount: number,
 ): void {
-  const end = (start + width) | 0;
+  const end = (start + width) >> 1;
+  const pairsPerRow = width >> 1;
+  const vOffset = pixelCount >> 2;
   let uIndex = (pixelCount + (start >> 2)) | 0;
-  for (let upper = start | 0; upper < end; upper = (upper + 2) | 0, uIndex = (uIndex + 1) | 0) {
-    const lower = (upper + width) | 0;
-    const vIndex = (uIndex + (pixelCount >> 2)) | 0;
-    const u = input.getUint8(uIndex);
-    const v = input.getUint8(vIndex);
-    const top = input.getUint16(upper, true);
-    const bottom = input.getUint16(lower, true);
-    const chroma = chromas[(u << 14) | (v << 6) | (((top & 0xff) + (bottom >> 8)) >> 3)];
-    output.setUint8(uIndex, chroma);
-    output.setUint8(vIndex, chroma >> 8);
+  for (let upper = start >> 1; upper < end; upper = (upper + 1) | 0, uIndex = (uIndex + 1) | 0) {
+    const lower = (upper + pairsPerRow) | 0;
+    const vIndex = (uIndex + vOffset) | 0;
+    const u = input[uIndex];
+    const v = input[vIndex];
+    const top = inputPairs[upper];
+    const bottom = inputPairs[lower];
+    // Chroma is bilinear, and luma takes the nearest entry.
+    const entry = (((u >> 3) * 33 + (v >> 3)) << 8) | (((top & 0xff) + (bottom >> 8)) >> 1);
+    const near = chromas[entry];
+    const far = chromas[entry + 33 * 256];
+    const nearSum = ((near << 3) + Math.imul((chromas[entry + 256] - near) | 0, v & 7)) | 0;
+    const farSum = ((far << 3) + Math.imul((chromas[entry + 34 * 256] - far) | 0, v & 7)) | 0;
+    const chroma = ((nearSum << 3) + Math.imul((farSum - nearSum) | 0, u & 7) + 0x00200020) >> 6;
+    output[uIndex] = chroma;
+    output[vIndex] = chroma >> 16;
     const row = (((u + 4) >> 3) * 33 + ((v + 4) >> 3)) << 8;
-    output.setUint16(upper, lumas[row | (top & 0xff)] | (lumas[row | (top >> 8)] << 8), true);
-    output.setUint16(lower, lumas[row | (bottom & 0xff)] | (lumas[row | (bottom >> 8)] << 8), true);
+    outputPairs[upper] = lumas[row | (top & 0xff)] | (lumas[row | (top >> 8)] << 8);
+    outputPairs[lower] = lumas[row | (bottom & 0xff)] | (lumas[row | (bottom >> 8)] << 8);
   }
 }
 
 /** Writes to `target` the value in `table` of each colour of `source`, which has the same size. */
 export function applyColorTable(source: I420Picture, table: ColorTable, target: I420Picture): void {
   const { width, height } = source;
-  const [input, output] = [source, target].map(createView);
+  const [input, output] = [source, target].map(({ bytes }) => ({
+    bytes,
+    lumaPairs: new Uint16Array(bytes.buffer, bytes.byteOffset, (width * height) / 2),
+  }));
   for (let y = 0; y < height; y += 2) {
     mapRows(input, output, table, y * width, width, width * height);
   }

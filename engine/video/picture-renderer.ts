@@ -97,7 +97,7 @@ export class PictureRenderer {
       return this.drawPicture(source, drawing, format);
     }
     // The compositor draws a few samples, and what it does to them is applied to the planes. That
-    // takes a third of the time of converting each frame to RGB and back.
+    // takes about half the time of converting each frame to RGB and back.
     const { colorFilterId } = drawing.effects;
     const table =
       colorFilterId &&

@@ -162,7 +162,6 @@ export class TrackBuilder {
     spanPlan: SpanPlan,
     encoder: EncoderSettings,
   ): Promise<VideoTrack> {
-    const { fileStorage } = this.services;
     const { video, files } = request.plan;
     const yieldIfDue = createYieldPoint(request.signal);
     const tasks = new Map<string, SpanTask>();
