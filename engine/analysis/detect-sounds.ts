@@ -105,7 +105,10 @@ export function detectSounds(signal: Signal): SoundRange[] {
   const getPeriod = createPitchTracker(speechBand);
 
   return findRuns(ratios).flatMap(({ start, end }) => {
-    const periods = Array.from({ length: end - start }, (_, index) => getPeriod(start + index));
+    // Where the lowest band is at the level of the noise, any pitch is that of a hum.
+    const periods = Array.from(bandRatios[0].subarray(start, end), (ratio, index) =>
+      ratio > ONSET_RATIO ? getPeriod(start + index) : null,
+    );
     const voicedLength = periods.filter((period) => period !== null).length;
     const isIncidental =
       end - start < MIN_UNVOICED_LENGTH ||
