@@ -25,6 +25,8 @@ import { createYieldPoint } from './yield-point';
 
 const INPUT_FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS];
 const CACHE_BYTE_COUNT = 4 * 2 ** 20;
+/** The demuxer's first reads hold the headers, which `readTrackHeaders` then reads again. */
+const HEADER_BLOCK_COUNT = 3;
 /** Just under the 4 KiB that mediabunny searches for an MP3 frame. */
 const MP3_SEARCH_BYTE_COUNT = 4000;
 /** Leaves room for a tag with a cover picture before the padding. */
@@ -49,10 +51,18 @@ export async function requireByteCount(fileStorage: FileStorage, path: string): 
 async function openReader(fileStorage: FileStorage, path: string): Promise<ByteReader> {
   await requireByteCount(fileStorage, path);
   const reader = await classifyErrors('readFailed', path, () => fileStorage.openReader(path));
+  const headerBlocks: { start: number; bytes: Uint8Array }[] = [];
   return {
     byteCount: reader.byteCount,
-    readBytes: (start, end) =>
-      classifyErrors('readFailed', path, () => reader.readBytes(start, end)),
+    async readBytes(start, end) {
+      const block = headerBlocks.find(
+        (each) => each.start <= start && end <= each.start + each.bytes.length,
+      );
+      if (block) return block.bytes.slice(start - block.start, end - block.start);
+      const bytes = await classifyErrors('readFailed', path, () => reader.readBytes(start, end));
+      if (headerBlocks.length < HEADER_BLOCK_COUNT) headerBlocks.push({ start, bytes });
+      return bytes;
+    },
     close: () => reader.close(),
   };
 }
