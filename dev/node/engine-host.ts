@@ -16,18 +16,24 @@ import { HOSTED_ENGINE_HTML } from '../hosted-engine-html';
 
 /** Relays strings between a WebSocket and the engine's iframe, as react-native-webview does. */
 function createHostHtml(socketUrl: string): string {
+  // Playwright has the browser copy every frame of a page's own socket to it, but not a shared worker's.
+  const socketScript = `onconnect = ({ ports: [port] }) => {
+    const socket = new WebSocket('${socketUrl}');
+    socket.onopen = () => (port.onmessage = ({ data }) => socket.send(data));
+    socket.onmessage = ({ data }) => port.postMessage(data);
+  };`;
   return `<!doctype html>
 <body style="margin: 0">
 <iframe style="display: block; border: 0; width: 360px; height: 640px" allow="autoplay"></iframe>
 <script>
   const frame = document.querySelector('iframe');
-  const socket = new WebSocket('${socketUrl}');
-  socket.onopen = () => (frame.src = 'engine.html');
-  socket.onmessage = ({ data }) => {
+  const { port } = new SharedWorker(URL.createObjectURL(new Blob([${JSON.stringify(socketScript)}], { type: 'text/javascript' })));
+  port.onmessage = ({ data }) => {
     const target = /Android/.test(navigator.userAgent) ? frame.contentDocument : frame.contentWindow;
     target.dispatchEvent(new MessageEvent('message', { data }));
   };
-  addEventListener('message', ({ data }) => socket.send(data));
+  addEventListener('message', ({ data }) => port.postMessage(data));
+  frame.src = 'engine.html';
 </script>`;
 }
 
