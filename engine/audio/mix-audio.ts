@@ -76,11 +76,13 @@ async function loadSegmentSound(segment: AudioSegment): Promise<StereoPcm> {
   return pcm;
 }
 
-function evictSegmentSounds(): void {
+/** Keeps up to twice `durationMs`, the length of the latest plan. */
+function evictSegmentSounds(durationMs: number): void {
+  const maxSampleCount = countSamples(Math.min(MAX_PROJECT_DURATION_MS, 2 * durationMs));
   let sampleCount = 0;
   for (const [key, [samples]] of [...segmentSounds].reverse()) {
     sampleCount += samples.length;
-    if (sampleCount > countSamples(MAX_PROJECT_DURATION_MS)) segmentSounds.delete(key);
+    if (sampleCount > maxSampleCount) segmentSounds.delete(key);
   }
 }
 
@@ -132,7 +134,7 @@ export const mixAudio = memoizeLatest(
       const { outputStartMs, gain } = segments[index];
       addPcm(pcm, mix, countSamples(outputStartMs), voiceGain * gain);
     });
-    evictSegmentSounds();
+    evictSegmentSounds(durationMs);
     limitPeaks(mix, music ? MIX_CEILING : VOICE_CEILING);
     return mix;
   },
