@@ -71,9 +71,11 @@ export function createSpanJob(
     frameRate,
     idrPictureId,
     fileId: segment.fileId,
-    sourceMatrix: source.isHighDynamicRange
-      ? null
-      : (getYuvSpace(source.decoderConfig)?.matrix ?? null),
+    // WebKit reports the displayed size of a frame with non-square pixels as its stored size.
+    sourceMatrix:
+      source.isHighDynamicRange || !source.hasSquarePixels
+        ? null
+        : (getYuvSpace(source.decoderConfig)?.matrix ?? null),
     appearance: segment.appearance,
     effects,
     overlays: overlays.filter((overlay) =>
