@@ -16,8 +16,8 @@ const MIN_DISPLAY_MS = 3500;
 const READING_MS_PER_CHARACTER = 55;
 const ICONS = { info: Info, success: CircleCheck, warning: TriangleAlert };
 
-/** The toast. It sits below the header row, where screens keep no controls. */
-export function NoticeBanner(): ReactElement | null {
+/** The toast. It sits below the header row, or `bottom` pt above the bottom inset. */
+export function NoticeBanner({ bottom }: { bottom?: number }): ReactElement | null {
   const notice = useNoticeStore((state) => state.notice);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -38,8 +38,10 @@ export function NoticeBanner(): ReactElement | null {
       testID="notice"
       style={[
         styles.banner,
+        bottom === undefined
+          ? { top: insets.top + HEADER_HEIGHT + SPACING.md }
+          : { bottom: insets.bottom + bottom },
         {
-          top: insets.top + HEADER_HEIGHT + SPACING.md,
           backgroundColor: palette.surface,
           borderColor: palette.hairline,
           boxShadow: `0 6px 20px -4px ${palette.videoControl}`,

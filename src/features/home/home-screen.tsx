@@ -16,6 +16,8 @@ import { HomeList } from './home-list';
 import { RowMenu } from './row-menu';
 
 const CAMERA_BUTTON_SIZE = 60;
+/** The toast's distance from the bottom inset on Home, where its usual position covers the profile. */
+export const HOME_NOTICE_BOTTOM = CAMERA_BUTTON_SIZE + 2 * SPACING.md;
 
 export function HomeScreen(): ReactElement {
   const { openScreen } = useScreenNavigation();

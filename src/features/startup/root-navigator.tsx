@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/notice-banner';
 import { type ColorScheme, PALETTES } from '@/constants/theme';
+import { HOME_NOTICE_BOTTOM } from '@/features/home/home-screen';
 import { ColorSchemeContext, useActiveColorScheme } from '@/hooks/use-palette';
 
 const DARK_PATHNAMES = ['/camera', '/editor', '/import', '/post'];
@@ -38,7 +39,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="editor" options={{ gestureEnabled: false }} />
       </Stack>
       <ColorSchemeContext value={DARK_PATHNAMES.includes(pathname) ? 'dark' : null}>
-        <NoticeBanner />
+        <NoticeBanner bottom={pathname === '/' ? HOME_NOTICE_BOTTOM : undefined} />
       </ColorSchemeContext>
     </ThemeProvider>
   );
