@@ -35,6 +35,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With a cold cache, the first test that renders the app also waits for its transpilation.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   // Every test runs under the iOS preset. A `*.platform.test` file also runs under Android's.
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
