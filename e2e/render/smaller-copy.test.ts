@@ -35,7 +35,7 @@ test('fits a copy to its limit, with the same frames and sound, at any bitrate e
   const fractions = [];
 
   function createCopy(maxByteCount, bitrateFactor = 1) {
-    const render = (edit, onProgress, signal, target) =>
+    const renderAtScaledBitrate = (edit, onProgress, signal, target) =>
       renderer.videoRenderer.render(edit, onProgress, signal, {
         ...target,
         bitrate: bitrateFactor * target.bitrate,
@@ -44,7 +44,7 @@ test('fits a copy to its limit, with the same frames and sound, at any bitrate e
     const onProgress = (fraction) => fractions.push(fraction);
     fractions.length = 0;
     return obtainSmallerCopy(
-      { fileStorage, videoRenderer: { render } },
+      { fileStorage, videoRenderer: { render: renderAtScaledBitrate } },
       { videoUri: original.outputUri, maxByteCount, onProgress, signal },
     );
   }

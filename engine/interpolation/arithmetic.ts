@@ -1,8 +1,8 @@
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-/** Separate from `clamp`, so that the JIT compiler sees only integers here and keeps them so. */
+/** Separate from `clampValue`, so that the JIT compiler sees only integers here and keeps them so. */
 export function clampInteger(value: number, min: number, max: number): number {
   return value < min ? min : value > max ? max : value;
 }
@@ -14,5 +14,5 @@ export function roundToInteger(value: number): number {
 
 /** Returns 0 up to `start`, 1 from `end`, and the linear value between them. */
 export function computeRamp(value: number, start: number, end: number): number {
-  return clamp((value - start) / (end - start), 0, 1);
+  return clampValue((value - start) / (end - start), 0, 1);
 }

@@ -1,4 +1,4 @@
-import { clamp, roundToInteger } from './arithmetic';
+import { clampValue, roundToInteger } from './arithmetic';
 import { measureMismatch, MISMATCH_PER_LEVEL } from './block-matching';
 import {
   getBlockCenter,
@@ -34,7 +34,7 @@ const CACHE_CAPACITY = 32;
 function fitMinimum(before: number, middle: number, after: number): number {
   const slope = Math.max(before, after) - middle;
   if (middle === 0 || slope <= 0) return 0;
-  return clamp((before - after) / (2 * slope + FIT_DAMPING), -0.5, 0.5);
+  return clampValue((before - after) / (2 * slope + FIT_DAMPING), -0.5, 0.5);
 }
 
 /** Finds the motion field of one pyramid level. */

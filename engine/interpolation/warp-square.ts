@@ -1,4 +1,4 @@
-import { clamp, roundToInteger } from './arithmetic';
+import { clampValue, roundToInteger } from './arithmetic';
 import { blendSquare, locateSquare } from './blend-square';
 import { LANE_WEIGHT_SUM, SAMPLES_PER_WORD, VERTICAL_WEIGHT_SUM } from './packed-samples';
 import { type Plane, samplePlane } from './plane';
@@ -83,15 +83,15 @@ function warpEdgeCell(planes: PlaneSet, left: number, top: number, warp: Warp): 
   const { dx, dy, fraction, secondWeight, opacity } = warp;
   for (let y = top; y < Math.min(top + CELL_SIZE, height); y++) {
     const startY = y - fraction * dy;
-    const firstY = clamp(startY, 0, height - 1);
-    const secondY = clamp(startY + dy, 0, height - 1);
+    const firstY = clampValue(startY, 0, height - 1);
+    const secondY = clampValue(startY + dy, 0, height - 1);
     for (let x = left; x < Math.min(left + CELL_SIZE, width); x++) {
       const startX = x - fraction * dx;
-      const firstX = clamp(startX, 0, width - 1);
-      const secondX = clamp(startX + dx, 0, width - 1);
+      const firstX = clampValue(startX, 0, width - 1);
+      const secondX = clampValue(startX + dx, 0, width - 1);
       const firstOvershoot = Math.abs(startX - firstX) + Math.abs(startY - firstY);
       const secondOvershoot = Math.abs(startX + dx - secondX) + Math.abs(startY + dy - secondY);
-      const weight = clamp(secondWeight + firstOvershoot - secondOvershoot, 0, 1);
+      const weight = clampValue(secondWeight + firstOvershoot - secondOvershoot, 0, 1);
       const value =
         (1 - weight) * samplePlane(planes.first, firstX, firstY) +
         weight * samplePlane(planes.second, secondX, secondY);

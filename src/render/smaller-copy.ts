@@ -1,13 +1,12 @@
 import { EncodedPacketSink } from 'mediabunny';
 
 import { createSegment, EMPTY_EDIT } from '@/domain/record-factories';
-import { RenderError } from '@/pipeline/render-error';
 import { hasFile, tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES, getFileName } from '@/services/file-paths';
 import type { RenderResult, VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
 
-import { readInput, requireVideoTrack } from './media-input';
+import { readInput, requireByteCount, requireVideoTrack } from './media-input';
 import { probeVideo } from './probe';
 import { type Attempt, getNextTarget } from './size-search';
 
@@ -25,12 +24,6 @@ interface CopyRequest {
   maxByteCount: number;
   onProgress(fraction: number): void;
   signal: AbortSignal;
-}
-
-async function requireByteCount(fileStorage: FileStorage, path: string): Promise<number> {
-  const byteCount = await fileStorage.getByteCount(path);
-  if (byteCount === null) throw new RenderError('fileMissing', `${path} does not exist`, path);
-  return byteCount;
 }
 
 /** Returns the bytes of the file's video track, and those that `maxByteCount` leaves for it. */

@@ -50,9 +50,9 @@ async function writeRecording(
 
   async function encodeFrames(): Promise<void> {
     await output.start();
-    const write = (frame: VideoSample): Promise<void> =>
+    const writeFrame = (frame: VideoSample): Promise<void> =>
       videoSource.add(frame).finally(() => frame.close());
-    await frames.pipeTo(new WritableStream({ write }));
+    await frames.pipeTo(new WritableStream({ write: writeFrame }));
     await output.finalize();
   }
 

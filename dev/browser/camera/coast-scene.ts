@@ -7,12 +7,12 @@ const CLOUDS = [
   { x: 300, y: 236, scale: 0.5, speed: 3.5 },
   { x: 120, y: 300, scale: 0.4, speed: 2.5 },
 ];
-/** Envelope stripes, outermost first, with their share of the full width. */
+/** Envelope stripes, outermost first, with their fraction of the full width. */
 const BALLOON_STRIPES = [
-  { color: '#F2464B', share: 1 },
-  { color: '#FFF6E5', share: 0.76 },
-  { color: '#FF7A45', share: 0.5 },
-  { color: '#FFD24A', share: 0.2 },
+  { color: '#F2464B', fraction: 1 },
+  { color: '#FFF6E5', fraction: 0.76 },
+  { color: '#FF7A45', fraction: 0.5 },
+  { color: '#FFD24A', fraction: 0.2 },
 ];
 const SWELLS = [
   { y: 512, color: '#1787D0', crestColor: '#6FD0F2', speed: 9 },
@@ -51,8 +51,8 @@ function drawBalloon(painter: ScenePainter, seconds: number): void {
   painter.drawGroup({ x, y, rotation: 0.04 * sampleWave(seconds, 3.5) }, () => {
     painter.strokePath('#5B3A29', 1.2, 'M-13 62L-9 82M13 62L9 82');
     painter.fillEllipse('#FFD24A', 0, 72, 3, 6 + 1.5 * sampleWave(seconds, 0.25));
-    for (const { color, share } of BALLOON_STRIPES) {
-      const [neck, flank, radius] = [15, 34, 52].map((distance) => distance * share);
+    for (const { color, fraction } of BALLOON_STRIPES) {
+      const [neck, flank, radius] = [15, 34, 52].map((distance) => distance * fraction);
       painter.fillPath(
         color,
         `M${-neck} 60C${-flank} 40 ${-radius} 22 ${-radius} -6A${radius} 52 0 0 1 ${radius} -6` +

@@ -16,9 +16,9 @@ function drawRoom(painter: ScenePainter, seconds: number): void {
   painter.fillEllipse('rgba(255, 226, 190, 0.2)', 196, 300, 152);
   painter.strokePath('#8E2444', 1.6, 'M-10 64Q170 168 370 40');
   for (let index = 1; index < 9; index++) {
-    const share = index / 9;
-    const x = -10 + share * (360 + 20 * share);
-    const y = 64 + share * (208 - 232 * share);
+    const fraction = index / 9;
+    const x = -10 + fraction * (360 + 20 * fraction);
+    const y = 64 + fraction * (208 - 232 * fraction);
     const glowOpacity = 0.24 + 0.16 * sampleWave(seconds, 1.8, 2 * index);
     painter.fillEllipse(`rgba(255, 236, 170, ${glowOpacity})`, x, y + 12, 15);
     painter.fillEllipse('#FFF1BF', x, y + 12, 6, 7.5);

@@ -56,7 +56,7 @@ export function EffectPanel({
   const selectedIndex = options.findIndex(({ id }) => id === project.edit.effects[field]);
 
   const [thumbnailUris, setThumbnailUris] = useState<Record<number, string | undefined>>({});
-  // The requests leave together, so that all options show one frame also during playback.
+  // All requests are sent concurrently, so that they use the same source frame during playback.
   const requestThumbnails = useEffectEvent(() =>
     Promise.all(
       options.map(async ({ id }, index) => {

@@ -35,14 +35,14 @@ export function OverlayBitmapView({
 
   const animatedStyle = useAnimatedStyle(() => {
     // While the engine draws the overlay too, the bitmap covers that copy exactly.
-    const shown = drawnOverlay ?? liveOverlays.get()[overlay.id] ?? overlay;
+    const visibleOverlay = drawnOverlay ?? liveOverlays.get()[overlay.id] ?? overlay;
     return {
-      opacity: isShownAtPlayhead(shown, playheadMs.get(), durationMs) ? 1 : 0,
+      opacity: isShownAtPlayhead(visibleOverlay, playheadMs.get(), durationMs) ? 1 : 0,
       transform: [
-        { translateX: (shown.x - 0.5) * frame.width },
-        { translateY: (shown.y - 0.5) * frame.height },
-        { rotate: `${shown.rotation}rad` },
-        { scale: shown.scale },
+        { translateX: (visibleOverlay.x - 0.5) * frame.width },
+        { translateY: (visibleOverlay.y - 0.5) * frame.height },
+        { rotate: `${visibleOverlay.rotation}rad` },
+        { scale: visibleOverlay.scale },
       ],
     };
   });

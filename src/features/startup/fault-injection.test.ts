@@ -3,7 +3,7 @@ import { createCaptureController } from '@/features/camera/capture-controller';
 import { exportProject } from '@/features/export/export-project';
 import { importVideos } from '@/features/import/import-videos';
 import { createPost, deletePost } from '@/features/posts/post-actions';
-import { deleteOriginalClips } from '@/features/storage/storage-actions';
+import { deleteOriginalSegments } from '@/features/storage/storage-actions';
 import { probeVideo } from '@/render/probe';
 import { dispatchCommand } from '@/store/edit-actions';
 import { collectReferencedPaths } from '@/store/file-references';
@@ -111,7 +111,7 @@ const SCENARIOS = {
     isTarget: (record) => 'videoUri' in record,
   },
   'delete original clips': {
-    runAction: ({ fileStorage }, store) => deleteOriginalClips(fileStorage, store, 'rendered'),
+    runAction: ({ fileStorage }, store) => deleteOriginalSegments(fileStorage, store, 'rendered'),
     isApplied: (records) =>
       listSegments(records, 'rendered').length === 0 &&
       records.projects.some((project) => project.id === 'rendered' && isFinished(project)),

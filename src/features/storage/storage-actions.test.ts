@@ -7,7 +7,7 @@ import { executeCommand, stepHistory } from '@/store/edit-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { seedRenderedProject } from '@dev/jest/seed-posts';
 
-import { clearCache, deleteOriginalClips, listProjectIdsWithUndoFiles } from './storage-actions';
+import { clearCache, deleteOriginalSegments, listProjectIdsWithUndoFiles } from './storage-actions';
 import { measureStorage } from './storage-usage';
 
 const PROJECT_ID = 'project';
@@ -77,7 +77,7 @@ it('frees what it reports for the clips of a post, and keeps the video across a 
   expect(totalByteCount).toBe(await countStoredBytes());
   expect(projects).toMatchObject([{ byteCount: totalByteCount, sharedSourceByteCount: 0 }]);
 
-  await deleteOriginalClips(services.fileStorage, store, projects[0].project.id);
+  await deleteOriginalSegments(services.fileStorage, store, projects[0].project.id);
   expect(await countStoredBytes()).toBe(totalByteCount - projects[0].exclusiveSourceByteCount);
   store = await openRecordStore(services);
   expect(await services.fileStorage.listFiles('recordings')).toEqual([]);
@@ -93,13 +93,15 @@ it('counts the clips of a duplicate once, and reports that they are not freed', 
   const { totalByteCount, projects } = await measureUsage();
   expect(projects[0]).toMatchObject({ project: { id: PROJECT_ID }, exclusiveSourceByteCount: 0 });
 
-  await deleteOriginalClips(services.fileStorage, store, PROJECT_ID);
+  await deleteOriginalSegments(services.fileStorage, store, PROJECT_ID);
   expect(await countStoredBytes()).toBe(totalByteCount);
 });
 
 it('keeps the clips of a video whose file is missing', async () => {
   services.fileStorage.files.delete(project.outputUri);
-  await expect(deleteOriginalClips(services.fileStorage, store, PROJECT_ID)).rejects.toMatchObject({
+  await expect(
+    deleteOriginalSegments(services.fileStorage, store, PROJECT_ID),
+  ).rejects.toMatchObject({
     code: 'fileMissing',
   });
   expect(findProject(store.getState(), PROJECT_ID)).toEqual(project);

@@ -55,7 +55,7 @@ export async function clearCache(services: CacheServices, store: RecordStore): P
  * refers to. Resolves with whether that was saved. Rejects, having changed nothing, unless the
  * project's video exists.
  */
-export async function deleteOriginalClips(
+export async function deleteOriginalSegments(
   fileStorage: FileStorage,
   store: RecordStore,
   projectId: string,

@@ -19,7 +19,7 @@ import { useRecordStore } from '@/store/use-records';
 import { formatByteCount, formatMinutesSeconds } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 
-import { deleteOriginalClips } from './storage-actions';
+import { deleteOriginalSegments } from './storage-actions';
 import type { ProjectUsage } from './storage-usage';
 
 function describeKind({ project, post }: ProjectUsage): string {
@@ -33,7 +33,7 @@ function getSharingStatus({ sharedSourceByteCount }: ProjectUsage): CardStatus |
   return { icon: Link2, label, iconColor: 'secondaryText', textColor: 'secondaryText' };
 }
 
-function describeClipDeletion({
+function describeSegmentDeletion({
   exclusiveSourceByteCount,
   sharedSourceByteCount,
 }: ProjectUsage): string {
@@ -57,11 +57,11 @@ export function StorageRow({ usage, onChange }: StorageRowProps): ReactElement {
   const [dialog, setDialog] = useState<'project' | 'clips' | null>(null);
   const { project, post, byteCount, exclusiveSourceByteCount } = usage;
   const title = getProjectTitle(project);
-  const hasOriginalClips = hasSegments(project) && (post !== undefined || isFinished(project));
+  const hasOriginalSegments = hasSegments(project) && (post !== undefined || isFinished(project));
 
-  async function deleteClips(): Promise<void> {
+  async function deleteSegments(): Promise<void> {
     const hasVideo = await tryOperation('Deleting original clips', () =>
-      deleteOriginalClips(fileStorage, store, project.id),
+      deleteOriginalSegments(fileStorage, store, project.id),
     );
     if (!hasVideo)
       displayNotice(
@@ -87,7 +87,7 @@ export function StorageRow({ usage, onChange }: StorageRowProps): ReactElement {
           <IconButton icon={Trash} label={`Delete ${title}`} onPress={() => setDialog('project')} />
         }
         footer={
-          hasOriginalClips && (
+          hasOriginalSegments && (
             <Touchable
               aria-label={`Delete original clips of ${title}`}
               testID="delete-clips-button"
@@ -109,9 +109,9 @@ export function StorageRow({ usage, onChange }: StorageRowProps): ReactElement {
       {dialog === 'clips' && (
         <ConfirmDialog
           title="Delete original clips?"
-          message={describeClipDeletion(usage)}
+          message={describeSegmentDeletion(usage)}
           confirmLabel="Delete"
-          onConfirm={() => void deleteClips()}
+          onConfirm={() => void deleteSegments()}
           onDismiss={() => setDialog(null)}
         />
       )}
