@@ -27,7 +27,7 @@ function createHostHtml(socketUrl: string): string {
 <iframe style="display: block; border: 0; width: 360px; height: 640px" allow="autoplay"></iframe>
 <script>
   const frame = document.querySelector('iframe');
-  const { port } = new SharedWorker(URL.createObjectURL(new Blob([${JSON.stringify(socketScript)}], { type: 'text/javascript' })));
+  const { port } = new SharedWorker(URL.createObjectURL(new Blob([${JSON.stringify(socketScript)}])));
   port.onmessage = ({ data }) => {
     const target = /Android/.test(navigator.userAgent) ? frame.contentDocument : frame.contentWindow;
     target.dispatchEvent(new MessageEvent('message', { data }));
