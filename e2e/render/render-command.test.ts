@@ -6,6 +6,7 @@ import { expect, test } from '@playwright/test';
 import { generateSegment } from '../support/generate-media';
 import { decodeFrames, readFrameIndex } from '../support/inspect-video';
 
+/** Runs the script of `npm run render`, without rebuilding the engine that other tests are using. */
 function runRenderCommand(input) {
   const [inputPath, outputPath] = ['input.json', 'output.mp4'].map((name) =>
     test.info().outputPath(name),
@@ -14,9 +15,13 @@ function runRenderCommand(input) {
   writeFileSync(test.info().outputPath('notes.mp4'), 'This is not a video.');
   // Windows editors write a byte order mark.
   writeFileSync(inputPath, `\uFEFF${JSON.stringify(input)}`);
-  const result = spawnSync('npm', ['run', '--silent', 'render', '--', inputPath, outputPath], {
-    encoding: 'utf8',
-  });
+  const result = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', 'dev/node/render-command.ts', inputPath, outputPath],
+    {
+      encoding: 'utf8',
+    },
+  );
   return { ...result, outputPath };
 }
 
