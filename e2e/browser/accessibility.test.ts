@@ -12,7 +12,9 @@ test.beforeEach(async ({ page }) => {
   await openEditor(page, await seedProject(page, { segments }));
 });
 
-test('the effect panels, the GIF tab and the Text Composer are accessible', async ({ page }) => {
+test('the effect panels, the GIF tab and the Text Composer are accessible @slow', async ({
+  page,
+}) => {
   for (const toolId of ['frames', 'styles', 'split', 'motion', 'animated', 'stickers']) {
     await openPanel(page, `tool-${toolId}`);
     if (toolId === 'stickers') await page.getByRole('tab', { name: 'GIF' }).click();

@@ -66,7 +66,7 @@ function computeMedian(values) {
   return values.sort((first, second) => first - second)[values.length >> 1];
 }
 
-test('records a series at each speed, with clips of exactly the chosen length', async ({
+test('records a series at each speed, with clips of exactly the chosen length @slow', async ({
   page,
 }) => {
   await drawClockInScene(page, CLOCK_MS_PER_PIXEL);
@@ -99,7 +99,7 @@ test('records a series at each speed, with clips of exactly the chosen length', 
   });
 });
 
-test('retakes a middle clip with Align on, and reorders by a drag', async ({ page }) => {
+test('retakes a middle clip with Align on, and reorders by a drag @slow', async ({ page }) => {
   const segments = ['green', 'gray', 'red'].map((color) => ({
     sourcePath: generateSegment({ seconds: 1, video: `color=c=${color}:s=360x640:r=30` }),
   }));
@@ -134,7 +134,7 @@ test('retakes a middle clip with Align on, and reorders by a drag', async ({ pag
   expect(getPixel(frames[0], 0.05, 0.02)[2]).toBeGreaterThan(200);
 });
 
-test('films to a song at slow and fast speed, within 50 ms of the beat', async ({ page }) => {
+test('films to a song at slow and fast speed, within 50 ms of the beat @slow', async ({ page }) => {
   const beats = 'aevalsrc=0.8*sin(2*PI*1000*t)*lt(abs(mod(t\\,1)-0.5)\\,0.01):s=48000:d=4';
   await drawClockInScene(page, SONG_MS_PER_PIXEL);
   await page.goto('/camera?camera=synthetic');

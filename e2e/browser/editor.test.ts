@@ -68,7 +68,7 @@ test('changes the speed of a tapped clip, and Back keeps the draft', async ({ pa
   await expect(getControl(page, 'time-display')).toHaveText('0:00.0 / 0:06.0');
 });
 
-test('each panel leaves the preview and its controls usable on a small screen', async ({
+test('each panel leaves the preview and its controls usable on a small screen @slow', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });

@@ -142,7 +142,9 @@ test('ignores a tap on Cancel that lands just after the export ends', async ({ p
   expect((await readStoredRows(page)).posts).toEqual([]);
 });
 
-test('takes a double tap on Save, a row’s menu and Delete as one action each', async ({ page }) => {
+test('takes a double tap on Save, a row’s menu and Delete as one action each @slow', async ({
+  page,
+}) => {
   async function tapTwice(locator) {
     await locator.dblclick({ delay: 30 });
     await waitForTapGuard(page);
@@ -178,7 +180,7 @@ test('takes a double tap on Save, a row’s menu and Delete as one action each',
   await expectAccessible(page);
 });
 
-test('saves a smaller copy beside full quality, also of a post without its clips', async ({
+test('saves a smaller copy beside full quality, also of a post without its clips @slow', async ({
   page,
 }) => {
   // Constant bitrate pads the 2 s to 12 MB.

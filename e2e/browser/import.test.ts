@@ -72,7 +72,7 @@ test('acceptance check 6: import and trim', async ({ page }) => {
   await expect(getControl(page, 'clip-card').last()).toContainText('0:20.00–0:40.00');
 });
 
-test('chooses 3:00 to 3:10 of a 2-hour file by touch, and exports those frames', async ({
+test('chooses 3:00 to 3:10 of a 2-hour file by touch, and exports those frames @slow', async ({
   page,
 }) => {
   await importFromHome(page, {
@@ -126,7 +126,7 @@ test('chooses 3:00 to 3:10 of a 2-hour file by touch, and exports those frames',
   expect(measurePeak(sliceSamples(samples, 600, 10_000))).toBeLessThan(0.01);
 });
 
-test('imports from the Camera, asks about partly usable files, and names the unusable', async ({
+test('imports from the Camera, asks about partly usable files, and names the unusable @slow', async ({
   page,
 }) => {
   const bytes = readFileSync(generateSegment({ outputArgs: ['-movflags', '+faststart'] }));

@@ -68,7 +68,7 @@ test('acceptance check 8: mixer', async ({ page }) => {
   });
 });
 
-test('the selected song is in view, starts where its waveform is dragged, and fades out', async ({
+test('the selected song is in view, starts where its waveform is dragged, and fades out @slow', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });

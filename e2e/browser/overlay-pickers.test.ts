@@ -21,7 +21,7 @@ async function importFile(page, name, bytes) {
   await chooser.setFiles({ name, mimeType: 'image/gif', buffer: Buffer.from(bytes) });
 }
 
-test('a picked emoji and an imported GIF are in the exported video', async ({ page }) => {
+test('a picked emoji and an imported GIF are in the exported video @slow', async ({ page }) => {
   const sourcePath = generateSegment({ seconds: 1, color: 'green' });
   await openEditor(page, await seedProject(page, { segments: [{ sourcePath }] }));
 
@@ -58,7 +58,7 @@ test('a picked emoji and an imported GIF are in the exported video', async ({ pa
   expect(readColors(0.32)).toEqual(Array(30).fill('red'));
 });
 
-test('six styled step captions take 15 taps and 6 drags', async ({ page }) => {
+test('six styled step captions take 15 taps and 6 drags @slow', async ({ page }) => {
   const sourcePath = generateSegment({ seconds: 0.5, video: 'color=c=blue:s=90x160:r=30' });
   await openEditor(page, await seedProject(page, { segments: Array(6).fill({ sourcePath }) }));
 

@@ -47,7 +47,7 @@ function listSyncErrorsMs(outputPath) {
 }
 
 for (const [audioMode, voiceVolume] of Object.entries(VOICE_VOLUMES)) {
-  test(`120 segments keep duration and sync with audio mode ${audioMode} @webkit`, async ({
+  test(`120 segments keep duration and sync with audio mode ${audioMode} @webkit @slow`, async ({
     renderer,
   }) => {
     const segments = repeatSegments([
@@ -65,7 +65,7 @@ for (const [audioMode, voiceVolume] of Object.entries(VOICE_VOLUMES)) {
     expect(Math.max(...syncErrorsMs)).toBeLessThan(MAX_SYNC_ERROR_MS);
   });
 
-  test(`120 segments have no click or gap with audio mode ${audioMode} @webkit`, async ({
+  test(`120 segments have no click or gap with audio mode ${audioMode} @webkit @slow`, async ({
     renderer,
   }) => {
     // Each tone is cut at its peak.

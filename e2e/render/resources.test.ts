@@ -64,7 +64,7 @@ function createInput(variant) {
   };
 }
 
-test(`${ROUND_COUNT} rounds of export and cancel leave memory, codecs and disk use flat`, async () => {
+test(`${ROUND_COUNT} rounds of export and cancel leave memory, codecs and disk use flat @slow`, async () => {
   const { page } = renderer.session;
   const devTools = await page.context().newCDPSession(page);
   const handles = countOpenHandles(renderer.fileStorage);
