@@ -9,7 +9,10 @@ import { tryOperation } from '@/utils/log-error';
 import { createBrowserServices } from './browser/browser-services';
 import { readDevOptions } from './browser/dev-options';
 import { PhoneViewport } from './browser/phone-viewport';
+import { handlePlaybackRejections } from './browser/playback-rejections';
 import { addSampleData } from './browser/sample-data';
+
+handlePlaybackRejections();
 
 /** On the web, expo-video drops the promise of `play()`, which rejects if a pause comes first. */
 function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
