@@ -25,7 +25,7 @@ test.use({
   },
 });
 
-test('records from two webcams, cropped to 9:16', async ({ page, context }) => {
+test('records from two webcams, cropped to 9:16 @slow', async ({ page, context }) => {
   await context.grantPermissions(['camera', 'microphone']);
   await page.goto('/camera');
   await recordSegment(page, 1500);

@@ -112,7 +112,7 @@ test('keeps the video and Saved across a restart, and shares the same file', asy
   expect(readFileSync(sharedPath).equals(savedContent)).toBe(true);
 });
 
-test('shows the frames of a transcode, and leaves no file after Cancel', async ({ page }) => {
+test('shows the frames of a transcode, and leaves no file after Cancel @slow', async ({ page }) => {
   const segment = { sourcePath: generateSegment({ seconds: 10 }), speed: 'slow' };
   const projectId = await seedProject(page, { splitId: 'nine', segments: Array(3).fill(segment) });
   await page.goto(`/export?projectId=${projectId}`);

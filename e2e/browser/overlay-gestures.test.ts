@@ -58,7 +58,7 @@ for (const viewport of [
   { width: 360, height: 640 },
   { width: 440, height: 956 },
 ]) {
-  test(`the export matches the preview after a two-finger gesture at ${viewport.width}x${viewport.height}`, async ({
+  test(`the export matches the preview after a two-finger gesture at ${viewport.width}x${viewport.height} @slow`, async ({
     page,
   }) => {
     await page.setViewportSize(viewport);

@@ -52,7 +52,7 @@ function listFrames(color, startIndex, endIndex) {
   );
 }
 
-test('cuts out a stumble, trims to the frame, reorders and mutes', async ({ page }) => {
+test('cuts out a stumble, trims to the frame, reorders and mutes @slow', async ({ page }) => {
   await openSources(page, [
     generateSegment({ color: 'red', seconds: 2, size: SIZE, toneHz: 437 }),
     generateSegment({ color: 'blue', seconds: 1, size: SIZE, toneHz: 880 }),

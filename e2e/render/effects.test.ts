@@ -106,7 +106,7 @@ function countBrightPixels({ data }) {
 }
 
 for (const [type, field] of Object.entries(EFFECT_FIELDS)) {
-  test(`every ${type} is distinct, and the same in preview and thumbnail @webkit`, async ({
+  test(`every ${type} is distinct, and the same in preview and thumbnail @webkit @slow`, async ({
     renderer,
   }) => {
     const fileUri = generatePatternSegment();

@@ -86,7 +86,9 @@ for (const [audioMode, voiceVolume] of Object.entries(VOICE_VOLUMES)) {
   });
 }
 
-test('clips with short or absent audio do not shift later sound @webkit', async ({ renderer }) => {
+test('clips with short or absent audio do not shift later sound @webkit @slow', async ({
+  renderer,
+}) => {
   const clips = [BEEP, `${BEEP}:d=0.3`, null].map((audio) =>
     generateSegment({ seconds: 0.5, size: '72x128', audio }),
   );

@@ -76,7 +76,7 @@ function expectSourceColors(outputPath, sourcePaths) {
 }
 
 for (const format of COLOR_FORMATS) {
-  test(`drawn, undrawn and converted frames make no colour step in ${format.matrix} ${format.range} @webkit`, async ({
+  test(`drawn, undrawn and converted frames make no colour step in ${format.matrix} ${format.range} @webkit @slow`, async ({
     renderer,
   }) => {
     const otherFormat = COLOR_FORMATS.at(-1 - COLOR_FORMATS.indexOf(format));

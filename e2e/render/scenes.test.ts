@@ -9,7 +9,7 @@ import { test } from '../support/render-fixture';
 
 const OVERLAYS = [{ kind: 'text', text: 'Hello' }];
 
-test('the preview shows the exported frame of segments that are not frame-aligned', async ({
+test('the preview shows the exported frame of segments that are not frame-aligned @slow', async ({
   renderer,
 }) => {
   const fileUri = generateSegment({ seconds: 4 });

@@ -61,7 +61,9 @@ function listPacketHashes(filePath) {
 }
 
 for (const [name, sound] of Object.entries(SOUNDS)) {
-  test(`${name} keeps pitch, loudness and sync at every speed @webkit`, async ({ renderer }) => {
+  test(`${name} keeps pitch, loudness and sync at every speed @webkit @slow`, async ({
+    renderer,
+  }) => {
     const fileUri = generateSegment({ seconds: 3, size: SIZE, frameRate: 15, ...sound });
     const { outputPath, project } = await renderer.renderProject({
       segments: createSegments(fileUri, SPEEDS),

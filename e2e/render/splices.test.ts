@@ -52,7 +52,7 @@ for (const [name, generateFile] of Object.entries({
   'a rotated camera file': () =>
     setRotation(generateSource({ size: DRAWN_SIZE, outputArgs: CAMERA_ARGS }), 90),
 })) {
-  test(`a trim and a caption in ${name} copy the rest, and every span plays after a seek @webkit`, async ({
+  test(`a trim and a caption in ${name} copy the rest, and every span plays after a seek @webkit @slow`, async ({
     renderer,
   }) => {
     const fileUri = generateFile();
