@@ -36,8 +36,9 @@ function installFaults() {
       this.close();
       this.reportError(new DOMException('Decoder failure', 'EncodingError'));
     }
-    flush() {
-      return this.fault ? new Promise(() => undefined) : super.flush();
+    async flush() {
+      await (this.fault ? new Promise(() => undefined) : super.flush());
+      await new Promise((resolve) => setTimeout(resolve, faults.flushDelayMs));
     }
     close() {
       faults.decoders.delete(this);
@@ -179,4 +180,16 @@ test('the next clip is decoded ahead only up to 1080p', async () => {
 
   await playPastJoin('360x640');
   await expect.poll(() => runInPage('faults.maxDecoderCount')).toBe(2);
+});
+
+test('a seek opens its decoder only after the previous one has closed', async () => {
+  const fileUri = generateSegment({ seconds: 1.1 });
+  await renderer.loadPreview({ segments: [{ fileUri }, { fileUri, trimStartMs: 100 }] });
+  await runInPage('faults.maxDecoderCount = 0; faults.flushDelayMs = 500');
+  // A decoder flushes near the end of its file, and cannot be closed until that is over.
+  for (const timeMs of [1000, 0, 1000]) {
+    await renderer.engineClient.sendRequest('seekPreview', { timeMs });
+  }
+  expect(readFrameIndex(await renderer.capturePreview(1200))).toBe(6);
+  expect(await runInPage('faults.maxDecoderCount')).toBe(1);
 });

@@ -16,11 +16,31 @@ import {
 
 import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 
-import './guarded-decoder';
+import { waitForDecoderCount } from './guarded-decoder';
 
 const LENGTH_BYTE_COUNT = 4;
 const PREFIX_NAL_UNIT_TYPE = 14;
 const MAX_IN_MEMORY_SECONDS = 3.5;
+
+let iterationCount = 0;
+
+/**
+ * Iterates a sink once no ended iteration has a decoder. A sink keeps its decoder until a pending
+ * read or flush is over, and a phone has few of them.
+ */
+async function* iterateSink(
+  track: InputVideoTrack,
+  startSeconds: number,
+  endSeconds: number,
+): AsyncGenerator<VideoSample, void> {
+  await waitForDecoderCount(() => iterationCount);
+  iterationCount++;
+  try {
+    yield* new VideoSampleSink(track).samples(startSeconds, endSeconds);
+  } finally {
+    iterationCount--;
+  }
+}
 
 /**
  * Android slow-motion recordings with temporal layers can store each H.264 frame as one prefix
@@ -101,7 +121,8 @@ async function* decodeFromMemory(
   const offsetSeconds = keyPacket.timestamp;
   const input = await rewriteGroup(track, codec, keyPacket, groupEndSeconds);
   try {
-    const samples = new VideoSampleSink((await input.getVideoTracks())[0]).samples(
+    const samples = iterateSink(
+      (await input.getVideoTracks())[0],
       startSeconds - offsetSeconds,
       Math.min(endSeconds, groupEndSeconds - TIMESTAMP_TOLERANCE_MS / 1000) - offsetSeconds,
     );
@@ -130,7 +151,7 @@ async function* decodeRewrittenSamples(
     if (!nextKeyPacket || groupEndSeconds >= endSeconds) return;
     keyPacket = nextKeyPacket;
   }
-  yield* new VideoSampleSink(track).samples(keyPacket.timestamp, endSeconds);
+  yield* iterateSink(track, keyPacket.timestamp, endSeconds);
 }
 
 /** Returns the frames of `track`, from the one shown at `startSeconds` until `endSeconds`. */
@@ -143,7 +164,7 @@ export async function decodeSamples(
   const keyPacket = await new EncodedPacketSink(track).getKeyPacket(startSeconds);
   return codec && keyPacket && needsRewrite(keyPacket, codec)
     ? decodeRewrittenSamples(track, codec, keyPacket, startSeconds, endSeconds)
-    : new VideoSampleSink(track).samples(startSeconds, endSeconds);
+    : iterateSink(track, startSeconds, endSeconds);
 }
 
 /**

@@ -11,6 +11,13 @@ const STALL_TIMEOUT_MS = 4000;
 const TIMEOUT_STEP_MS = 500;
 
 let hasReportedQueue = false;
+/** One for each configured decoder. It resolves when that decoder closes. */
+const pendingCloses = new Set<Promise<void>>();
+
+/** Resolves once at most `getMaxCount()` decoders are open in this page or worker. */
+export async function waitForDecoderCount(getMaxCount: () => number): Promise<void> {
+  while (pendingCloses.size > getMaxCount()) await Promise.race(pendingCloses);
+}
 
 /** Whether decoders are known to limit their input. If not, each can hold about 20 frames. */
 export function hasDecoderBackpressure(): boolean {
@@ -25,6 +32,8 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
     private hasOutput = false;
     private idleMs = 0;
     private readonly intervalId: ReturnType<typeof setInterval>;
+    private resolveClose: (() => void) | undefined;
+    private readonly pendingClose = new Promise<void>((resolve) => (this.resolveClose = resolve));
 
     constructor({ output, error }: VideoDecoderInit) {
       super({
@@ -32,13 +41,21 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
           this.recordOutput(frame.timestamp);
           output(frame);
         },
-        error,
+        error: (cause) => {
+          this.recordClose();
+          error(cause);
+        },
       });
       this.intervalId = setInterval(() => this.checkProgress(error), TIMEOUT_STEP_MS);
     }
 
     override get decodeQueueSize(): number {
       return Math.max(this.getNativeQueueSize(), this.pendingTimestamps.length - MAX_REORDER_COUNT);
+    }
+
+    override configure(config: VideoDecoderConfig): void {
+      super.configure(config);
+      pendingCloses.add(this.pendingClose);
     }
 
     override decode(chunk: EncodedVideoChunk): void {
@@ -52,6 +69,17 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
         this.pendingFlushCount--;
         this.pendingTimestamps = [];
       });
+    }
+
+    override close(): void {
+      super.close();
+      this.recordClose();
+    }
+
+    private recordClose(): void {
+      clearInterval(this.intervalId);
+      pendingCloses.delete(this.pendingClose);
+      this.resolveClose?.();
     }
 
     private getNativeQueueSize(): number {
@@ -71,7 +99,6 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
     }
 
     private checkProgress(reportError: VideoDecoderInit['error']): void {
-      if (this.state === 'closed') return clearInterval(this.intervalId);
       const expectsOutput = this.decodeQueueSize > 0 || this.pendingFlushCount > 0;
       this.idleMs = expectsOutput ? this.idleMs + TIMEOUT_STEP_MS : 0;
       if (this.idleMs < STALL_TIMEOUT_MS) return;
