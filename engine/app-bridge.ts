@@ -13,6 +13,7 @@ import {
   RpcPeer,
   type SendRequest,
 } from '@/pipeline/rpc-peer';
+import { createSerialQueue, type SerialQueue } from '@/utils/serial-queue';
 
 import { postToHost } from './post-to-host';
 
@@ -57,14 +58,18 @@ export interface AppRelay {
   close(): void;
 }
 
-/** In the page: forwards one worker's `callApp` requests to the app. */
-export function createAppRelay(): AppRelay {
+/**
+ * In the page: forwards one worker's `callApp` requests to the app. With `isBackground` it forwards
+ * one at a time, so that a request of the preview waits for at most one block.
+ */
+export function createAppRelay(isBackground: boolean): AppRelay {
+  const scheduleCall: SerialQueue = isBackground ? createSerialQueue() : (task) => task();
   const { port1: pagePort, port2: workerPort } = new MessageChannel();
   const handlers = Object.fromEntries(
     Object.keys(APP_METHODS).map((method) => [
       method,
       (params: never, context: RequestContext) =>
-        callApp(method as keyof AppMethods, params, context),
+        scheduleCall(() => callApp(method as keyof AppMethods, params, context)),
     ]),
   ) as MethodHandlers<AppMethods>;
   const peer = createPortPeer(pagePort, APP_METHODS, {}, handlers);

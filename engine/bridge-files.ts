@@ -90,11 +90,11 @@ export function openVideoInput(fileId: string): Input {
   });
 }
 
-/** Writes `bytes` to an output of the app, with up to `concurrency` messages in flight. */
+/** Writes `bytes` to an output of the app, with several messages in flight. */
 export async function writeOutput(
   outputId: number,
   bytes: Uint8Array,
-  { position = 0, concurrency = MAX_PENDING_WRITE_COUNT } = {},
+  position = 0,
 ): Promise<void> {
   await pMap(
     Array.from({ length: Math.ceil(bytes.length / WRITE_BYTE_COUNT) }),
@@ -103,7 +103,7 @@ export async function writeOutput(
       const base64 = toBase64(bytes.subarray(offset, offset + WRITE_BYTE_COUNT));
       return callApp('writeOutput', { outputId, position: position + offset, base64 });
     },
-    { concurrency },
+    { concurrency: MAX_PENDING_WRITE_COUNT },
   );
 }
 
@@ -132,7 +132,7 @@ export function writeMp4Output(
   feedSource: () => Promise<void>,
 ): Promise<void> {
   const stream = new WritableStream<StreamTargetChunk>({
-    write: ({ position, data }) => writeOutput(outputId, data, { position }),
+    write: ({ position, data }) => writeOutput(outputId, data, position),
   });
   const target = new StreamTarget(stream, { chunked: true, chunkSize: 3 * WRITE_BYTE_COUNT });
   return runEncoder(source, feedSource, target);

@@ -27,16 +27,15 @@ import {
   ReusableBuffer,
 } from './i420';
 import { PlaneReader } from './plane-reader';
+import { preloadWorkers } from './render-span';
 import { inspectLastFrame, writeSpanFile } from './span-file';
 import { createCanvasContext } from '../compositor/canvas';
 
 const STALL_TIMEOUT_MS = 3000;
 /** Of 255. The wrong range moves the pattern's darkest and lightest grey by 13 or more. */
 const MAX_LEVEL_ERROR = 7;
-/** With its software codecs, a worker keeps more than one core busy and takes about 200 MB. */
-const MAX_SOFTWARE_WORKER_COUNT = 3;
-/** Verification gives each of these a second decoder. */
-const MAX_SPLICING_WORKER_COUNT = 2;
+/** With its software codecs, a worker keeps about two cores busy and takes about 200 MB. */
+const MAX_SOFTWARE_WORKER_COUNT = 2;
 const MEASURED_FORMAT: I420Format = {
   width: 16 * GRID_SIZE,
   height: 16 * GRID_SIZE,
@@ -107,6 +106,10 @@ export function checkEncoder({
     const encoding = { encoder, bitrate, frameRate: OUTPUT_FRAME_RATE };
     const { supported } = await VideoEncoder.isConfigSupported(createEncoderConfig(encoding));
     if (!supported) throw new Error(`${encoder.codec} is not supported at this size`);
+    const maxWorkerCount = encoder.isHardware
+      ? 1
+      : Math.min(MAX_SOFTWARE_WORKER_COUNT, navigator.hardwareConcurrency);
+    preloadWorkers(maxWorkerCount);
 
     const format: I420Format = { ...encoder, rotation: 0 };
     const picture = new ReusableBuffer().getPicture(format);
@@ -132,11 +135,6 @@ export function checkEncoder({
       return computeMaxDifference(expectedMeans, measureCellMeans(planes.value)) <= MAX_LEVEL_ERROR;
     });
     const description = toBase64(serializeAvcConfig(span.config));
-    const softwareWorkerCount = Math.min(
-      encoder.baseDescription === null ? MAX_SOFTWARE_WORKER_COUNT : MAX_SPLICING_WORKER_COUNT,
-      navigator.hardwareConcurrency,
-    );
-    const maxWorkerCount = encoder.isHardware ? 1 : softwareWorkerCount;
     return {
       settings: { ...encoder, description, canReadPlanes, maxWorkerCount },
       base64: toBase64(bytes),

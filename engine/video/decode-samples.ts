@@ -78,6 +78,24 @@ function needsRewrite(keyPacket: EncodedPacket, codec: VideoCodec): boolean {
   return keyPacket.timestamp < 0 || hasNestedNalUnits(keyPacket, codec);
 }
 
+/** Requests all packets at once, so that their bytes cross the bridge in a few round trips. */
+async function readPackets(
+  track: InputVideoTrack,
+  keyPacket: EncodedPacket,
+  endSeconds: number,
+): Promise<EncodedPacket[]> {
+  const sink = new EncodedPacketSink(track);
+  const predecessors: EncodedPacket[] = [];
+  for (let packet = keyPacket; ;) {
+    const next: EncodedPacket | null = await sink.getNextPacket(packet, { metadataOnly: true });
+    if (!next || next.timestamp > endSeconds) break;
+    predecessors.push(packet);
+    packet = next;
+  }
+  const packets = await Promise.all(predecessors.map((packet) => sink.getNextPacket(packet)));
+  return [keyPacket, ...packets.filter((packet) => packet !== null)];
+}
+
 /** Returns an in-memory file of the frames from `keyPacket` until `endSeconds`, starting at 0. */
 async function rewriteGroup(
   track: InputVideoTrack,
@@ -95,9 +113,7 @@ async function rewriteGroup(
   await output.start();
   const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
   // The next keyframe is included, because the last frames of an open group refer to it.
-  const sink = new EncodedPacketSink(track);
-  let packet: EncodedPacket | null = keyPacket;
-  for (; packet && packet.timestamp <= endSeconds; packet = await sink.getNextPacket(packet)) {
+  for (const packet of await readPackets(track, keyPacket, endSeconds)) {
     const timestamp = packet.timestamp - keyPacket.timestamp;
     const data = hasNestedNalUnits(packet, codec) ? flattenNalUnits(packet.data) : packet.data;
     if (timestamp >= 0) await source.add(packet.clone({ data, timestamp }), { decoderConfig });

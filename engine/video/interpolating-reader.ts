@@ -25,18 +25,25 @@ export class InterpolatingReader {
     readPicture: ReadPicture,
   ): Promise<I420Picture> {
     const { sourceTimeMs, interpolation } = frame;
-    if (!interpolation) return readPicture(sourceTimeMs);
-
     const first = { fileId, sourceTimeMs };
+    if (!interpolation) {
+      // Reading it again would repeat its conversion, if its planes cannot be read.
+      return (this.hasPicture(first, -1) && this.computePicture(1)) || readPicture(sourceTimeMs);
+    }
+
     const second = { fileId, sourceTimeMs: interpolation.nextSourceTimeMs };
     if (!this.hasPicture(first, -2) || !this.hasPicture(second, -1)) {
       if (!this.hasPicture(first, -1)) this.addPicture(first, await readPicture(sourceTimeMs));
       this.addPicture(second, await readPicture(second.sourceTimeMs));
     }
-    // Two pictures of different sizes have no motion between them.
-    if (this.pair?.keys.length !== 2) return readPicture(second.sourceTimeMs);
+    return this.computePicture(interpolation.fraction) ?? readPicture(second.sourceTimeMs);
+  }
+
+  /** Returns null unless the last two pictures have the same size. */
+  private computePicture(fraction: number): I420Picture | null {
+    if (this.pair?.keys.length !== 2) return null;
     const picture = this.outputBuffer.getPicture(this.pair.format);
-    this.pair.interpolator.writePicture(interpolation.fraction, picture.bytes);
+    this.pair.interpolator.writePicture(fraction, picture.bytes);
     return picture;
   }
 

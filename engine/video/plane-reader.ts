@@ -1,6 +1,6 @@
 import type { VideoSample } from 'mediabunny';
 
-import type { YuvMatrix } from '@/pipeline/spans';
+import type { EncoderSettings, YuvMatrix } from '@/pipeline/spans';
 
 import { type I420Picture, MIN_PICTURE_SIZE, ReusableBuffer } from './i420';
 
@@ -8,6 +8,16 @@ import { type I420Picture, MIN_PICTURE_SIZE, ReusableBuffer } from './i420';
 export class PlaneReader {
   private readonly pictureBuffer = new ReusableBuffer();
   private readonly chromaBuffer = new ReusableBuffer();
+
+  /** Returns the planes of `sample`, or `sample` itself if the browser must convert its colours. */
+  async readPicture(
+    sample: VideoSample,
+    matrix: YuvMatrix | null,
+    { canReadPlanes }: EncoderSettings,
+  ): Promise<I420Picture | VideoSample> {
+    if (!canReadPlanes || matrix === null) return sample;
+    return (await this.readPlanes(sample, matrix)) ?? sample;
+  }
 
   /**
    * Returns the stored planes of `sample`, which are valid until the next call. Returns null if

@@ -12,28 +12,43 @@ declare const SPAN_WORKER_SCRIPT: string;
 
 interface WorkerEntry {
   worker: Worker;
-  scriptUrl: string;
   relay: AppRelay;
   requestCount: number;
 }
 
-/** By worker index. A worker lives only while it has requests, so an idle engine holds no codec. */
+/** By worker index. A worker ends with its last request, so an idle engine holds no codec. */
 const workers = new Map<number, WorkerEntry>();
+/** Have loaded their script, and nothing else. */
+const unusedWorkers = new Set<Worker>();
+let scriptUrl: string | undefined;
 
-function startWorker(): WorkerEntry {
-  const script = new Blob([SPAN_WORKER_SCRIPT], { type: 'text/javascript' });
-  const scriptUrl = URL.createObjectURL(script);
-  const worker = new Worker(scriptUrl);
-  const relay = createAppRelay();
-  const ports = { appPort: relay.port, svgPort: openSvgPort() } satisfies WorkerMessage;
-  worker.postMessage(ports, Object.values(ports));
-  return { worker, scriptUrl, relay, requestCount: 0 };
+function createWorker(): Worker {
+  scriptUrl ??= URL.createObjectURL(new Blob([SPAN_WORKER_SCRIPT], { type: 'text/javascript' }));
+  return new Worker(scriptUrl);
 }
 
-function stopWorker({ worker, scriptUrl, relay }: WorkerEntry): void {
+/** Starts the workers of the next spans now, because each takes over 100 ms to load. */
+export function preloadWorkers(workerCount: number): void {
+  while (unusedWorkers.size < workerCount) {
+    const worker = createWorker();
+    // The failure recurs in the worker that replaces it, whose request reports it.
+    worker.addEventListener('error', () => unusedWorkers.delete(worker));
+    unusedWorkers.add(worker);
+  }
+}
+
+function startWorker(isBackground: boolean): WorkerEntry {
+  const [worker = createWorker()] = unusedWorkers;
+  unusedWorkers.delete(worker);
+  const relay = createAppRelay(isBackground);
+  const ports = { appPort: relay.port, svgPort: openSvgPort() } satisfies WorkerMessage;
+  worker.postMessage(ports, Object.values(ports));
+  return { worker, relay, requestCount: 0 };
+}
+
+function stopWorker({ worker, relay }: WorkerEntry): void {
   worker.terminate();
   relay.close();
-  URL.revokeObjectURL(scriptUrl);
 }
 
 function displayPicture(context: CanvasContext, image: ImageData): void {
@@ -49,7 +64,7 @@ export async function renderSpan(
   request: SpanRequest,
   { signal, onProgress }: RequestContext,
 ): Promise<void> {
-  const entry = workers.get(request.workerIndex) ?? startWorker();
+  const entry = workers.get(request.workerIndex) ?? startWorker(request.isBackground);
   workers.set(request.workerIndex, entry);
   entry.requestCount++;
   const { port1: pagePort, port2: replyPort } = new MessageChannel();

@@ -3,92 +3,100 @@ import { VideoSample } from 'mediabunny';
 
 import { parseAvcConfig } from '@/pipeline/h264/avc-config';
 import { rewriteSpan } from '@/pipeline/h264/rewrite-span';
-import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 import { classifyErrors } from '@/pipeline/render-error';
 import { EMPTY_DRAWING, evaluateDrawing } from '@/pipeline/scene';
-import {
-  computeMaxDifference,
-  getLastSourceTimeMs,
-  type SpanJob,
-  type SpanRequest,
-  type YuvMatrix,
-} from '@/pipeline/spans';
+import type { SpanJob, SpanRequest } from '@/pipeline/spans';
+import { createSerialQueue } from '@/utils/serial-queue';
 
 import { decodeWholeRange } from './decode-samples';
-import { encodePictures } from './encode-pictures';
-import { FrameReader } from './frame-reader';
+import { type EncodedPictures, encodePictures } from './encode-pictures';
 import { type I420Picture, measureCellMeans, MIN_PICTURE_SIZE } from './i420';
 import { InterpolatingReader } from './interpolating-reader';
 import { PictureRenderer } from './picture-renderer';
 import { PlaneReader } from './plane-reader';
-import { inspectLastFrame, writeSpanFile } from './span-file';
+import { writeSpanFile } from './span-file';
+import { SpanVerifier } from './span-verifier';
+import { TimelineReader } from './timeline-reader';
 import type { Compositor } from '../compositor/compositor';
 
 const STALL_TIMEOUT_MS = 8000;
-/** Of 255, in any plane of any grid cell. Compression moves such a mean by less than 2. */
-const MAX_MEAN_ERROR = 5;
 
-/** Decodes, draws and encodes spans, one at a time. */
+type PictureListener = (picture: I420Picture, frameIndex: number) => void;
+
+/**
+ * Decodes, draws and encodes spans, in the order of their requests. While one is encoded, the
+ * previous one is verified and the source of the next one is opened.
+ */
 export class SpanRenderer {
+  private readonly timelineReader = new TimelineReader(decodeWholeRange);
   private readonly planeReader = new PlaneReader();
   private readonly interpolatingReader = new InterpolatingReader();
   private readonly pictureRenderer: PictureRenderer;
-  private source: { key: string; reader: FrameReader } | null = null;
+  private readonly verifier: SpanVerifier;
+  private readonly enqueueEncoding = createSerialQueue();
+  /** The requests whose encoding has not started, oldest first. */
+  private readonly queuedRequests: SpanRequest[] = [];
 
   constructor(compositor: Compositor) {
     this.pictureRenderer = new PictureRenderer(compositor);
+    this.verifier = new SpanVerifier(compositor);
   }
 
   /**
    * Returns the span as an MP4 under the track's SPS. Rejects with `encoderFailed`, with
    * `spliceFailed`, or with the error of a source file.
    */
-  async renderSpan(
-    request: SpanRequest,
-    onPicture: (picture: I420Picture, frameIndex: number) => void,
-  ): Promise<Uint8Array> {
-    const { job, decodeEndMs } = request;
+  async renderSpan(request: SpanRequest, onPicture: PictureListener): Promise<Uint8Array> {
+    const { job } = request;
     const { encoder, frames, idrPictureId } = job;
-    const lastIndex = frames.length - 1;
     let expectedMeans: number[] = [];
-    const renderPicture = async (frameIndex: number): Promise<I420Picture> => {
-      const source = await this.readSourcePicture(request, frameIndex);
-      const drawing = evaluateDrawing(job, job.appearance, frames[frameIndex].timeMs);
-      const picture = await this.pictureRenderer.renderPicture(source, drawing, encoder);
-      if (frameIndex === lastIndex) expectedMeans = measureCellMeans(picture);
+    const encoded = await this.encodeSpan(request, (picture, frameIndex) => {
+      if (frameIndex === frames.length - 1) expectedMeans = measureCellMeans(picture);
       onPicture(picture, frameIndex);
-      return picture;
-    };
-    const encoded = await classifyErrors('encoderFailed', null, () =>
-      encodePictures(job, frames.length, STALL_TIMEOUT_MS, (frameIndex) =>
-        classifyErrors('engineFailed', null, () => renderPicture(frameIndex)),
-      ),
-    );
-    if (getLastSourceTimeMs(frames) >= decodeEndMs) this.closeSource();
+    });
 
     const isSpliced = encoder.baseDescription !== null;
     return classifyErrors(isSpliced ? 'spliceFailed' : 'encoderFailed', null, async () => {
       const trackConfig = parseAvcConfig(fromBase64(encoder.description));
       const span = rewriteSpan(encoded, trackConfig, { idrPictureId, newPpsId: 'derived' });
       const bytes = await writeSpanFile({ ...encoded, ...span }, encoder);
-      if (isSpliced || span.hasNewHeaders) await this.verifySpan(job, bytes, expectedMeans);
+      if (isSpliced || span.hasNewHeaders)
+        await this.verifier.verifySpan(job, bytes, expectedMeans);
       return bytes;
+    });
+  }
+
+  private encodeSpan(request: SpanRequest, onPicture: PictureListener): Promise<EncodedPictures> {
+    const { job } = request;
+    const renderPicture = async (frameIndex: number): Promise<I420Picture> => {
+      const source = await this.readSourcePicture(request, frameIndex);
+      const drawing = evaluateDrawing(job, job.appearance, job.frames[frameIndex].timeMs);
+      const picture = await this.pictureRenderer.renderPicture(source, drawing, job.encoder);
+      onPicture(picture, frameIndex);
+      return picture;
+    };
+    this.queuedRequests.push(request);
+    return this.enqueueEncoding(() => {
+      this.queuedRequests.shift();
+      return classifyErrors('encoderFailed', null, () =>
+        encodePictures(job, job.frames.length, STALL_TIMEOUT_MS, (frameIndex) =>
+          classifyErrors('engineFailed', null, () => renderPicture(frameIndex)),
+        ),
+      );
     });
   }
 
   /** Returns what a frame of the span shows before it is drawn on. It is valid until the next call. */
   private async readSourcePicture(
-    request: SpanRequest,
+    { job, sourceRange }: SpanRequest,
     frameIndex: number,
   ): Promise<I420Picture | VideoSample> {
-    const { job } = request;
     const frame = job.frames[frameIndex];
-    const readAtTime = async (sourceTimeMs: number): Promise<I420Picture | VideoSample> =>
-      this.readPicture(
-        job,
-        await this.openSource(request).getFrame(sourceTimeMs),
-        job.sourceMatrix,
-      );
+    const readAtTime = async (sourceTimeMs: number): Promise<I420Picture | VideoSample> => {
+      const nextRange = this.queuedRequests.at(0)?.sourceRange;
+      const sample = await this.timelineReader.getFrame(sourceRange, sourceTimeMs, nextRange);
+      return this.planeReader.readPicture(sample, job.sourceMatrix, job.encoder);
+    };
     if (!job.frames.some(({ interpolation }) => interpolation))
       return readAtTime(frame.sourceTimeMs);
     return this.interpolatingReader.getPicture(job.fileId, frame, async (sourceTimeMs) =>
@@ -116,46 +124,6 @@ export class SpanRenderer {
       height,
       rotation: 0,
       colorSpace: encoder.colorSpace,
-    });
-  }
-
-  private async readPicture(
-    { encoder }: SpanJob,
-    sample: VideoSample,
-    matrix: YuvMatrix | null,
-  ): Promise<I420Picture | VideoSample> {
-    if (!encoder.canReadPlanes || matrix === null) return sample;
-    return (await this.planeReader.readPlanes(sample, matrix)) ?? sample;
-  }
-
-  private openSource({ job: { fileId }, decodeEndMs }: SpanRequest): FrameReader {
-    const key = `${fileId} ${decodeEndMs}`;
-    if (this.source?.key !== key) {
-      this.closeSource();
-      const endMs = decodeEndMs + 2 * TIMESTAMP_TOLERANCE_MS;
-      this.source = { key, reader: new FrameReader(fileId, endMs, decodeWholeRange) };
-    }
-    return this.source.reader;
-  }
-
-  private closeSource(): void {
-    this.source?.reader.close();
-    this.source = null;
-  }
-
-  /**
-   * Decodes the span, and passes its last frame through the same conversions as an undrawn source
-   * frame. A wrong header, or a conversion that changes colours, then changes the cell means.
-   */
-  private verifySpan(job: SpanJob, bytes: Uint8Array, expectedMeans: number[]): Promise<void> {
-    const { encoder, frames } = job;
-    return inspectLastFrame(bytes, frames.length, async (sample) => {
-      const source = await this.readPicture(job, sample, encoder.colorSpace.matrix);
-      const picture = await this.pictureRenderer.renderPicture(source, EMPTY_DRAWING, encoder);
-      const meanError = computeMaxDifference(expectedMeans, measureCellMeans(picture));
-      if (meanError > MAX_MEAN_ERROR) {
-        throw new Error(`The span's last frame decodes ${meanError} of 255 off its input`);
-      }
     });
   }
 }

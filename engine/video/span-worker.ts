@@ -1,7 +1,6 @@
 /** The entry of a worker that renders spans. It is bundled apart from the page. */
 import { serializeError } from '@/pipeline/rpc-peer';
 import type { SpanRequest } from '@/pipeline/spans';
-import { createSerialQueue } from '@/utils/serial-queue';
 
 import { connectToRelay } from '../app-bridge';
 import { writeOutput } from '../bridge-files';
@@ -24,7 +23,6 @@ export type WorkerReply =
   | { type: 'finished' }
   | { type: 'failed'; error: ReturnType<typeof serializeError> };
 
-const enqueueSpan = createSerialQueue();
 let renderer: SpanRenderer;
 let displayedAtMs = -Infinity;
 
@@ -52,9 +50,7 @@ async function handleRequest(request: SpanRequest, replyPort: MessagePort): Prom
   }
 
   try {
-    // The next span starts while this one crosses the bridge.
-    const bytes = await enqueueSpan(() => renderer.renderSpan(request, reportPicture));
-    await writeOutput(request.outputId, bytes, request.isBackground ? { concurrency: 1 } : {});
+    await writeOutput(request.outputId, await renderer.renderSpan(request, reportPicture));
     sendReply({ type: 'finished' });
   } catch (error) {
     sendReply({ type: 'failed', error: serializeError(error) });

@@ -1,13 +1,14 @@
 import type { VideoSample } from 'mediabunny';
 
-import type { SegmentTiming } from '@/pipeline/plan';
+import type { SourceRange } from '@/pipeline/plan';
 
+import type { decodeSamples } from './decode-samples';
 import { FrameReader } from './frame-reader';
 
 /** The following segment's decoder opens this long before the join. */
 const PRELOAD_MS = 600;
 
-function getRangeKey({ fileId, sourceStartMs, sourceEndMs }: SegmentTiming): string {
+function getRangeKey({ fileId, sourceStartMs, sourceEndMs }: SourceRange): string {
   return `${fileId} ${sourceStartMs} ${sourceEndMs}`;
 }
 
@@ -15,14 +16,16 @@ function getRangeKey({ fileId, sourceStartMs, sourceEndMs }: SegmentTiming): str
 export class TimelineReader {
   private readonly readers = new Map<string, FrameReader>();
 
+  constructor(private readonly decodeRange?: typeof decodeSamples) {}
+
   /**
    * Returns the frame of `segment` at `sourceTimeMs`; it stays open until the next call.
    * `nextSegment` is preloaded near the end of `segment`.
    */
   getFrame(
-    segment: SegmentTiming,
+    segment: SourceRange,
     sourceTimeMs: number,
-    nextSegment?: SegmentTiming,
+    nextSegment?: SourceRange,
   ): Promise<VideoSample> {
     const isNearEnd = (segment.sourceEndMs - sourceTimeMs) / segment.speedFactor <= PRELOAD_MS;
     const preloadedSegment = isNearEnd ? nextSegment : undefined;
@@ -47,9 +50,11 @@ export class TimelineReader {
     }
   }
 
-  private openReader(segment: SegmentTiming): FrameReader {
+  private openReader(segment: SourceRange): FrameReader {
     const key = getRangeKey(segment);
-    const reader = this.readers.get(key) ?? new FrameReader(segment.fileId, segment.sourceEndMs);
+    const reader =
+      this.readers.get(key) ??
+      new FrameReader(segment.fileId, segment.sourceEndMs, this.decodeRange);
     this.readers.set(key, reader);
     return reader;
   }

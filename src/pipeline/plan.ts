@@ -19,13 +19,17 @@ export const TIMESTAMP_TOLERANCE_MS = 1;
  * Source times are packet timestamps for video, and playback times, after the file's edit list, for
  * audio. Output times are after trim and speed.
  */
-export const segmentTimingSchema = z.object({
+/** A part of a file, on the file's own clock. */
+export const sourceRangeSchema = z.object({
   fileId: z.string(),
   sourceStartMs: z.number(),
   sourceEndMs: z.number(),
+  speedFactor: z.number(),
+});
+
+export const segmentTimingSchema = z.extend(sourceRangeSchema, {
   outputStartMs: z.number(),
   outputEndMs: z.number(),
-  speedFactor: z.number(),
 });
 
 const videoSegmentSchema = z.extend(segmentTimingSchema, {
@@ -63,6 +67,7 @@ export const audioPlanSchema = z.object({
   ),
 });
 
+export type SourceRange = z.infer<typeof sourceRangeSchema>;
 export type SegmentTiming = z.infer<typeof segmentTimingSchema>;
 export type VideoSegment = z.infer<typeof videoSegmentSchema>;
 export type AudioSegment = z.infer<typeof audioSegmentSchema>;

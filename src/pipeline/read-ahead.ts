@@ -65,7 +65,10 @@ export function addReadAhead(readRange: RangeReader, byteCount: number): RangeRe
     if (missingStart < end) {
       const minByteCount = Math.min(BLOCK_BYTE_COUNT, READ_AHEAD_FRACTION * (end - sequence.start));
       const minEnd = Math.min(missingStart + Math.floor(minByteCount), byteCount);
-      requestBlock(missingStart, Math.max(end, minEnd));
+      const missingEnd = Math.max(end, minEnd);
+      for (let offset = missingStart; offset < missingEnd; offset += BLOCK_BYTE_COUNT) {
+        requestBlock(offset, Math.min(offset + BLOCK_BYTE_COUNT, missingEnd));
+      }
     }
     const neededBlocks = blocks.filter((block) => block.start < end);
     requestBlocksAhead();

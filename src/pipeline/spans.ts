@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { appearanceSchema, effectSelectionSchema } from '@/domain/edit';
 
-import { overlayPlanSchema, segmentTimingSchema } from './plan';
+import { overlayPlanSchema, segmentTimingSchema, sourceRangeSchema } from './plan';
 
 const STANDARD_PRIMARIES: readonly string[] = ['bt709', 'bt470bg', 'smpte170m'];
 const YUV_MATRICES: Partial<Record<string, YuvMatrix>> = {
@@ -74,8 +74,8 @@ export const spanRequestSchema = z.object({
   outputId: z.int(),
   /** Requests with the same index run on one worker, in order. */
   workerIndex: z.int(),
-  /** The source time until which that worker's next requests continue this one's decoding. */
-  decodeEndMs: z.number(),
+  /** Contains the job's source frames. Consecutive requests with one range share a decoder. */
+  sourceRange: sourceRangeSchema,
   /** Background work leaves the page's canvas, and most of the bridge, to the preview. */
   isBackground: z.boolean(),
 });

@@ -27,3 +27,16 @@ export function groupByKey<T, Key>(items: readonly T[], getKey: (item: T) => Key
   }
   return groups;
 }
+
+/** Splits `items` between each two neighbours for which `isSameRun` is false. */
+export function splitIntoRuns<T>(
+  items: readonly T[],
+  isSameRun: (previous: T, item: T) => boolean,
+): T[][] {
+  const runs: T[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && isSameRun(items[index - 1], item)) runs[runs.length - 1].push(item);
+    else runs.push([item]);
+  });
+  return runs;
+}

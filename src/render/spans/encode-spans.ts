@@ -1,11 +1,11 @@
-import { type FileTable, FULL_HD_SIZE, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
+import { type FileTable, type SourceRange, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 import { hasErrorCode, RenderError } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
 import { runTasks } from '@/pipeline/run-tasks';
 import { getLastSourceTimeMs, type SpanJob } from '@/pipeline/spans';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
-import { groupByKey } from '@/utils/collections';
+import { groupByKey, splitIntoRuns } from '@/utils/collections';
 
 import { readInput, requireVideoTrack } from '../media-input';
 import type { VideoSourceInfo } from '../probe';
@@ -13,10 +13,8 @@ import { createYieldPoint } from '../yield-point';
 import { checkPacketRange, hasLengthPrefixes } from './check-packets';
 import { evictSpans, listCachedSpans, storeSpan } from './span-cache';
 
-/** A worker encodes one span while its previous one crosses the bridge. */
+/** Two keep a worker's encoder busy. Each has at most one decoder open. */
 const REQUESTS_PER_WORKER = 2;
-/** Each worker holds its own decoded frames and GIFs. */
-const LARGE_INPUT_WORKER_COUNT = 2;
 /** A new decoder costs less than reading through a longer gap between two spans. */
 const MAX_GAP_MS = 500;
 
@@ -48,26 +46,21 @@ function estimateByteCount(tasks: readonly SpanTask[]): number {
   );
 }
 
-function hasLargeInput({ job, source }: SpanTask): boolean {
-  return (
-    source.width * source.height > FULL_HD_SIZE.width * FULL_HD_SIZE.height ||
-    job.overlays.some(({ fileId }) => fileId !== null)
+function canShareDecoder(previous: SpanTask, task: SpanTask): boolean {
+  const gapMs = getFirstSourceMs(task) - getLastSourceMs(previous);
+  return task.job.fileId === previous.job.fileId && gapMs >= 0 && gapMs <= MAX_GAP_MS;
+}
+
+/** Returns for each of `tasks` the range that one decoder reads for it and for its neighbours. */
+function listSourceRanges(tasks: readonly SpanTask[]): SourceRange[] {
+  return splitIntoRuns(tasks, canShareDecoder).flatMap((run) =>
+    run.map(({ job }) => ({
+      fileId: job.fileId,
+      sourceStartMs: getFirstSourceMs(run[0]),
+      sourceEndMs: getLastSourceMs(run[run.length - 1]) + 2 * TIMESTAMP_TOLERANCE_MS,
+      speedFactor: 1,
+    })),
   );
-}
-
-/** Background work has one worker, which leaves the other cores to the preview. */
-function selectWorkerCount(tasks: readonly SpanTask[], isBackground: boolean): number {
-  const { maxWorkerCount } = tasks[0].job.encoder;
-  if (isBackground) return 1;
-  return Math.min(maxWorkerCount, tasks.some(hasLargeInput) ? LARGE_INPUT_WORKER_COUNT : Infinity);
-}
-
-/** Returns the last source time that one decoder reaches by going on from `tasks[index]`. */
-function findDecodeEndMs(tasks: readonly SpanTask[], index: number): number {
-  const [task, next] = [tasks[index], tasks.at(index + 1)];
-  const gapMs = next ? getFirstSourceMs(next) - getLastSourceMs(task) : NaN;
-  const isContinued = next?.job.fileId === task.job.fileId && gapMs >= 0 && gapMs <= MAX_GAP_MS;
-  return isContinued ? findDecodeEndMs(tasks, index + 1) : getLastSourceMs(task);
 }
 
 async function checkSources(
@@ -108,7 +101,8 @@ export async function encodeSpans(
   await evictSpans(fileStorage, keys, estimateByteCount(tasks));
 
   const frameCount = tasks.reduce((count, { job }) => count + job.frames.length, 0);
-  const workerCount = selectWorkerCount(tasks, isBackground);
+  // Background work leaves the other cores to the preview.
+  const workerCount = isBackground ? 1 : tasks[0].job.encoder.maxWorkerCount;
   let assignedCount = 0;
   const queues = groupByKey(tasks, ({ job: { frames } }) => {
     assignedCount += frames.length;
@@ -119,7 +113,7 @@ export async function encodeSpans(
   async function encodeSpan(
     task: SpanTask,
     workerIndex: number,
-    decodeEndMs: number,
+    sourceRange: SourceRange,
     signal: AbortSignal,
   ): Promise<void> {
     const { key, job } = task;
@@ -129,7 +123,7 @@ export async function encodeSpans(
       reportedFraction = fraction;
       context.onProgress(encodedCount / frameCount);
     }
-    const params = { job, workerIndex, decodeEndMs, isBackground };
+    const params = { job, workerIndex, sourceRange, isBackground };
     const requestSpan = (): Promise<string> =>
       storeSpan(fileStorage, key, (writer) =>
         engineClient.requestOutput('renderSpan', params, writer, { files, signal, onProgress }),
@@ -150,11 +144,12 @@ export async function encodeSpans(
   await runTasks(
     context.signal,
     [...queues.values()].flatMap((queue, workerIndex) => {
+      const sourceRanges = listSourceRanges(queue);
       let nextIndex = 0;
       const drainQueue = async (signal: AbortSignal): Promise<void> => {
         while (nextIndex < queue.length) {
           const index = nextIndex++;
-          await encodeSpan(queue[index], workerIndex, findDecodeEndMs(queue, index), signal);
+          await encodeSpan(queue[index], workerIndex, sourceRanges[index], signal);
         }
       };
       return new Array<typeof drainQueue>(REQUESTS_PER_WORKER).fill(drainQueue);

@@ -6,7 +6,7 @@ import { isParameterSet, joinNalUnits, splitNalUnits } from '@/pipeline/h264/nal
 import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 import { RenderError } from '@/pipeline/render-error';
 import { getFrameIndex } from '@/pipeline/scene';
-import { groupByKey } from '@/utils/collections';
+import { splitIntoRuns } from '@/utils/collections';
 
 import type { PacketStream } from '../copy-packets';
 import type { InputPool } from '../input-pool';
@@ -93,11 +93,11 @@ export async function* readTrackPackets(
 ): PacketStream {
   const config = parseAvcConfig(getDescriptionBytes(decoderConfig));
   // Consecutive spans of one file share its demuxer.
-  let runIndex = 0;
-  const runs = groupByKey([...spans.entries()], ([index, { path }]) =>
-    path === spans[index - 1]?.path ? runIndex : ++runIndex,
+  const runs = splitIntoRuns(
+    [...spans.entries()],
+    ([, previous], [, span]) => previous.path === span.path,
   );
-  for (const run of runs.values()) {
+  for (const run of runs) {
     yield* pool.streamInput(run[0][1].path, async function* (input) {
       for (const [index, span] of run) {
         const endMs = spans[index + 1]?.frames[0].timeMs ?? durationMs;
