@@ -77,19 +77,21 @@ test('real frames are copied: 60 fps at 0.5x, and any segment without interpolat
   }
 });
 
-test('a source whose planes cannot be read is smooth too, under its overlay', async ({
-  renderer,
-}) => {
-  const { outputPath } = await renderer.renderProject({
-    segments: [
-      { fileUri: generateMovingSquare(30, ['-pix_fmt', 'yuv444p']), speed: 0.5, trimEndMs: 300 },
-    ],
-    overlays: [{ kind: 'emoji', assetId: 'blue-square', y: 0.2, scale: 0.4 }],
+// At the output's own size, the overlay is applied to the planes instead of being drawn.
+for (const size of ['360x640', '720x1280']) {
+  test(`a ${size} source whose planes cannot be read is smooth too, under its overlay`, async ({
+    renderer,
+  }) => {
+    const fileUri = generateMovingSquare(30, ['-pix_fmt', 'yuv444p', '-s', size]);
+    const { outputPath } = await renderer.renderProject({
+      segments: [{ fileUri, speed: 0.5, trimEndMs: 300 }],
+      overlays: [{ kind: 'emoji', assetId: 'blue-square', y: 0.2, scale: 0.4 }],
+    });
+    const frames = decodeFrames(outputPath, SIZE);
+    expectEvenMotion(frames, 0.5);
+    expect(Math.min(...frames.map((frame) => getPixel(frame, 0.5, 0.2)[2]))).toBeGreaterThan(180);
   });
-  const frames = decodeFrames(outputPath, SIZE);
-  expectEvenMotion(frames, 0.5);
-  expect(Math.min(...frames.map((frame) => getPixel(frame, 0.5, 0.2)[2]))).toBeGreaterThan(180);
-});
+}
 
 test('the preview is smooth once the spans are prepared, and only for their edit', async ({
   renderer,

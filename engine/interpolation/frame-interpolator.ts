@@ -45,6 +45,10 @@ export class FrameInterpolator {
     this.estimator = new MotionEstimator(this.first.pyramid);
   }
 
+  get lastPicture(): Uint8Array {
+    return this.second.bytes;
+  }
+
   /** Copies `picture` as the second of the pair. The previous second becomes the first. */
   addPicture(picture: Uint8Array): void {
     this.checkLength('picture', picture);

@@ -18,32 +18,32 @@ export class InterpolatingReader {
   private pair: { interpolator: FrameInterpolator; format: I420Format; keys: PictureKey[] } | null =
     null;
 
-  /** Returns the picture of `frame`, which is valid until the next call. */
+  /** Returns the picture of `frame` in this reader's own buffer. It is valid until the next call. */
   async getPicture(
     fileId: string,
     frame: SpanFrame,
     readPicture: ReadPicture,
   ): Promise<I420Picture> {
-    const { sourceTimeMs, interpolation } = frame;
-    const first = { fileId, sourceTimeMs };
-    if (!interpolation) {
-      // Reading it again would repeat its conversion, if its planes cannot be read.
-      return (this.hasPicture(first, -1) && this.computePicture(1)) || readPicture(sourceTimeMs);
+    const { interpolation } = frame;
+    const keys = [
+      frame.sourceTimeMs,
+      ...(interpolation ? [interpolation.nextSourceTimeMs] : []),
+    ].map((sourceTimeMs) => ({ fileId, sourceTimeMs }));
+    if (!keys.every((key, index) => this.hasPicture(key, index - keys.length))) {
+      for (const key of keys) {
+        if (!this.hasPicture(key, -1)) this.addPicture(key, await readPicture(key.sourceTimeMs));
+      }
     }
+    if (!this.pair) throw new Error(`No picture was read for sourceTimeMs ${frame.sourceTimeMs}`);
 
-    const second = { fileId, sourceTimeMs: interpolation.nextSourceTimeMs };
-    if (!this.hasPicture(first, -2) || !this.hasPicture(second, -1)) {
-      if (!this.hasPicture(first, -1)) this.addPicture(first, await readPicture(sourceTimeMs));
-      this.addPicture(second, await readPicture(second.sourceTimeMs));
+    const { interpolator, format } = this.pair;
+    const picture = this.outputBuffer.getPicture(format);
+    // Two pictures of different sizes have no motion between them.
+    if (interpolation && this.pair.keys.length === 2) {
+      interpolator.writePicture(interpolation.fraction, picture.bytes);
+    } else {
+      picture.bytes.set(interpolator.lastPicture);
     }
-    return this.computePicture(interpolation.fraction) ?? readPicture(second.sourceTimeMs);
-  }
-
-  /** Returns null unless the last two pictures have the same size. */
-  private computePicture(fraction: number): I420Picture | null {
-    if (this.pair?.keys.length !== 2) return null;
-    const picture = this.outputBuffer.getPicture(this.pair.format);
-    this.pair.interpolator.writePicture(fraction, picture.bytes);
     return picture;
   }
 
