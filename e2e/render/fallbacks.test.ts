@@ -68,6 +68,15 @@ const test = baseTest.extend({
     const keyValueStore = createMemoryKeyValueStore();
     await provideFixture(async (selectFault, services) => {
       await host.videoRenderer.clearCache();
+      // Any request waits for the previous page, whose handshake must not count for the new one.
+      await host.engineClient.sendRequest('setPreviewPlaying', { isPlaying: false });
+      const connection = new Promise((resolve) => {
+        const removeListener = host.engineClient.addListener(({ type }) => {
+          if (type === 'ready') resolve(removeListener());
+        });
+      });
+      await host.session.page.reload();
+      await connection;
       await host.session.page.evaluate(`void (window.selectFault = ${selectFault})`);
       const videoRenderer = createVideoRenderer({ ...host, keyValueStore, ...services });
       return createRenderHelpers({ ...host, videoRenderer });
