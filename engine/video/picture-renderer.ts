@@ -87,7 +87,10 @@ export class PictureRenderer {
 
   constructor(private readonly compositor: Compositor) {}
 
-  /** Returns `source` with `drawing` applied, in `format`. It is valid until the next call. */
+  /**
+   * Returns `source` with `drawing` applied, in `format`. It is valid until the next call, and can
+   * replace the samples of `source`.
+   */
   async renderPicture(
     source: I420Picture | VideoSample,
     drawing: Drawing,
@@ -104,11 +107,9 @@ export class PictureRenderer {
       (await this.loadColorTable(colorFilterId, source.colorSpace, format.colorSpace));
     const effects = { ...drawing.effects, colorFilterId: null };
     const layer = await this.loadLayer({ ...drawing, effects, timeMs: 0 }, format);
-    const oriented = reorientPicture(source, format.rotation, this.rotationBuffer);
-    if (!table && !layer) return oriented;
-    const picture = this.outputBuffer.getPicture(format);
-    if (table) applyColorTable(oriented, table, picture);
-    else picture.bytes.set(oriented.bytes);
+    const { bytes } = reorientPicture(source, format.rotation, this.rotationBuffer);
+    const picture = { ...format, bytes };
+    if (table) applyColorTable(picture, table);
     layer?.applyLayer(picture);
     return picture;
   }

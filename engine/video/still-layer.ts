@@ -1,29 +1,115 @@
 import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-conversion';
 import { type I420Format, type I420Picture, ReusableBuffer } from './i420';
+import { clampInteger } from '../interpolation/arithmetic';
 
-/** `gain` is from 0 to 255, which leaves `sample` as it is. */
-function scaleSample(sample: number, gain: number): number {
-  return (sample * (gain + (gain >> 7)) + 128) >> 8;
+/** Four samples share their mean gain if that moves none by more than this many levels. */
+const MAX_SHARED_GAIN_ERROR = 1.5;
+
+/** What the layer does to a word of 4 samples: nothing, the same to all, or something else to each. */
+type WordType = 'transparent' | 'uniform' | 'varying';
+
+/** Consecutive words of one type, as byte offsets. */
+interface Run {
+  type: WordType;
+  start: number;
+  end: number;
 }
 
-/** Gives 4 samples of a smooth gradient one gain, which moves none by more than one level. */
-function equalizeGains(gains: Uint8Array): void {
-  const words = viewWords(gains);
-  for (let index = 0; index + 4 <= gains.length; index += 4) {
-    const min = Math.min(gains[index], gains[index + 1], gains[index + 2], gains[index + 3]);
-    const max = Math.max(gains[index], gains[index + 1], gains[index + 2], gains[index + 3]);
-    if (max - min <= 2) words[index >> 2] = Math.imul((min + max) >> 1, 0x01010101);
+/** `gain` is from 0 to 255, which leaves a sample as it is. The result is in 8.8 fixed point. */
+function getFactor(gain: number): number {
+  return gain + (gain >> 7);
+}
+
+function scaleSample(sample: number, gain: number): number {
+  return (sample * getFactor(gain) + 128) >> 8;
+}
+
+/**
+ * Turns the gains and the samples over black of the word at `start` into its terms or its offsets.
+ * An offset is limited so that every result fits in a byte.
+ */
+function convertWord(
+  gains: Uint8Array,
+  samples: Uint8Array,
+  start: number,
+  getBackground: (index: number) => number,
+): WordType {
+  const end = Math.min(start + 4, gains.length);
+  let min = 255;
+  let max = 0;
+  let isFlat = end === start + 4 && getBackground(start) === getBackground(end - 1);
+  for (let index = start; index < end; index++) {
+    min = Math.min(min, gains[index]);
+    max = Math.max(max, gains[index]);
+    isFlat &&= samples[index] === samples[start];
+  }
+  if (min === 255) return 'transparent';
+
+  const maxError = ((max - min) * (255 - getBackground(start))) / (2 * 255);
+  if (isFlat && maxError <= MAX_SHARED_GAIN_ERROR) {
+    const factor = getFactor((min + max) >> 1);
+    const offset = clampInteger(
+      256 * samples[start] + 128 - getBackground(start) * factor,
+      0,
+      0xffff - 255 * factor,
+    );
+    const term = factor | (offset << 16);
+    for (let index = 0; index < 4; index++) gains[start + index] = term >> (8 * index);
+    return 'uniform';
+  }
+  for (let index = start; index < end; index++) {
+    const offset = samples[index] - scaleSample(getBackground(index), gains[index]);
+    samples[index] = clampInteger(offset, 0, 255 - scaleSample(255, gains[index]));
+  }
+  return 'varying';
+}
+
+function convertToRuns(
+  gains: Uint8Array,
+  samples: Uint8Array,
+  getBackground: (index: number) => number,
+): Run[] {
+  const runs: Run[] = [];
+  for (let start = 0; start < gains.length; start += 4) {
+    const type = convertWord(gains, samples, start, getBackground);
+    const end = Math.min(start + 4, gains.length);
+    const run = runs.at(-1);
+    if (run?.type === type) run.end = end;
+    else runs.push({ type, start, end });
+  }
+  return runs;
+}
+
+/** Each word of `terms` has a factor in its lower half, and an offset in its upper. */
+function applyUniformRun(samples: DataView, terms: DataView, { start, end }: Run): void {
+  for (let index = start | 0; index < end; index = (index + 4) | 0) {
+    const word = samples.getInt32(index, true);
+    const term = terms.getInt32(index, true);
+    // One multiplication scales two samples.
+    const offsets = Math.imul(term >>> 16, 0x00010001);
+    const even = (Math.imul(word & 0x00ff00ff, term & 0xffff) + offsets) | 0;
+    const odd = (Math.imul((word >> 8) & 0x00ff00ff, term & 0xffff) + offsets) | 0;
+    samples.setInt32(index, ((even >> 8) & 0x00ff00ff) | (odd & ~0x00ff00ff), true);
   }
 }
 
-function viewWords({ buffer, length }: Uint8Array): Int32Array {
-  return new Int32Array(buffer, 0, Math.ceil(length / 4));
+function applyVaryingRun(
+  samples: Uint8Array,
+  gains: Uint8Array,
+  offsets: Uint8Array,
+  { start, end }: Run,
+): void {
+  for (let index = start | 0; index < end; index++) {
+    samples[index] = scaleSample(samples[index], gains[index]) + offsets[index];
+  }
 }
 
 /** A translucent picture that lies over every frame, as a gain and an offset for each sample. */
 export class StillLayer {
+  /** Has the terms of a uniform word in place of its gains. */
   private readonly gainBuffer = new ReusableBuffer();
   private readonly offsetBuffer = new ReusableBuffer();
+  private runs: Run[] = [];
 
   /** Derives the layer from what `drawLayer` makes of a black and a white picture in `format`. */
   async measureLayer(
@@ -52,37 +138,21 @@ export class StillLayer {
         gains[index] = gains[index + pixelCount / 4] = (sum + 2) >> 2;
       }
     }
-    equalizeGains(gains);
-    for (let index = 0; index < offsets.length; index++) {
-      const background = scaleSample(index < pixelCount ? black : NEUTRAL_CHROMA, gains[index]);
-      // The limit keeps each sum within its byte.
-      const maxOffset = 255 - scaleSample(255, gains[index]);
-      offsets[index] = Math.max(0, Math.min(maxOffset, offsets[index] - background));
-    }
+    this.runs = convertToRuns(gains, offsets, (index) =>
+      index < pixelCount ? black : NEUTRAL_CHROMA,
+    );
   }
 
-  /** Puts the layer over `picture`, which is in the measured format and in a `ReusableBuffer`. */
+  /** Puts the layer over `picture`, which is in the measured format. */
   applyLayer({ bytes }: I420Picture): void {
-    const words = viewWords(bytes);
-    const gainWords = viewWords(this.gainBuffer.getBytes(bytes.length));
-    const offsetWords = viewWords(this.offsetBuffer.getBytes(bytes.length));
-    for (let index = 0; index < words.length; index++) {
-      const gains = gainWords[index];
-      if (gains === -1) continue;
-      const samples = words[index];
-      let scaled = 0;
-      if (gains === Math.imul(gains & 0xff, 0x01010101)) {
-        // One multiplication scales two samples.
-        const factor = (gains & 0xff) + ((gains >> 7) & 1);
-        const even = Math.imul(samples & 0x00ff00ff, factor) + 0x00800080;
-        const odd = Math.imul((samples >> 8) & 0x00ff00ff, factor) + 0x00800080;
-        scaled = ((even >> 8) & 0x00ff00ff) | (odd & ~0x00ff00ff);
-      } else {
-        for (let shift = 0; shift < 32; shift += 8) {
-          scaled |= scaleSample((samples >> shift) & 0xff, (gains >> shift) & 0xff) << shift;
-        }
-      }
-      words[index] = scaled + offsetWords[index];
+    const gains = this.gainBuffer.getBytes(bytes.length);
+    const offsets = this.offsetBuffer.getBytes(bytes.length);
+    const [samples, terms] = [bytes, gains].map(
+      (each) => new DataView(each.buffer, each.byteOffset),
+    );
+    for (const run of this.runs) {
+      if (run.type === 'uniform') applyUniformRun(samples, terms, run);
+      else if (run.type === 'varying') applyVaryingRun(bytes, gains, offsets, run);
     }
   }
 }
