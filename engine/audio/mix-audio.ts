@@ -17,7 +17,8 @@ import {
 } from './pcm';
 import { stretchAudio } from './time-stretch';
 
-const CONCURRENT_DECODE_COUNT = 4;
+/** Below this mean duration, a segment takes longer to request than to read and decode. */
+const SHORT_SEGMENT_MS = 2000;
 const VOICE_CEILING = 0.99;
 /** Leaves headroom for the overshoot that AAC encoding adds to a dense mix. */
 const MIX_CEILING = 0.8;
@@ -76,6 +77,12 @@ async function loadSegmentSound(segment: AudioSegment): Promise<StereoPcm> {
   return pcm;
 }
 
+/** Reading more long segments at once is no faster, and delays the app's other reads. */
+function loadSegmentSounds(segments: AudioSegment[], durationMs: number): Promise<StereoPcm[]> {
+  const concurrency = durationMs < SHORT_SEGMENT_MS * segments.length ? 4 : 2;
+  return pMap(segments, loadSegmentSound, { concurrency });
+}
+
 /** Keeps up to twice `durationMs`, the length of the latest plan. */
 function evictSegmentSounds(durationMs: number): void {
   const maxSampleCount = countSamples(Math.min(MAX_PROJECT_DURATION_MS, 2 * durationMs));
@@ -122,9 +129,7 @@ const buildMusicTrack = memoizeLatest(
 export const mixAudio = memoizeLatest(
   async ({ segments, durationMs, voiceGain, music }: AudioPlan): Promise<StereoPcm> => {
     const [voiceSounds, musicTrack] = await Promise.all([
-      voiceGain > 0
-        ? pMap(segments, loadSegmentSound, { concurrency: CONCURRENT_DECODE_COUNT })
-        : [],
+      voiceGain > 0 ? loadSegmentSounds(segments, durationMs) : [],
       music && buildMusicTrack(music.fileId, music.offsetMs, durationMs),
     ]);
     const mix = createSilence(countSamples(durationMs));

@@ -3,10 +3,16 @@ import { useEffect, useId } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { isCancellationError } from '@/pipeline/render-error';
+import { groupByKey } from '@/utils/collections';
 import { logError } from '@/utils/log-error';
 
 /** Loading starts when the demand has been the same for this long, so a fling loads nothing. */
 const LOAD_DELAY_MS = 80;
+
+export interface Urgency {
+  /** Such a request waits for all others, because a batch shows nothing until it ends. */
+  isOffScreen?: boolean;
+}
 
 export interface CacheEntry<Request, Value> {
   request: Request;
@@ -26,7 +32,7 @@ interface DemandCacheOptions<Request, Value> {
 }
 
 /** Loads what mounted views ask for, one batch at a time and in their order of priority. */
-export class DemandCache<Request, Value> {
+export class DemandCache<Request extends Urgency, Value> {
   readonly store: StoreApi<CacheEntries<Request, Value>> = createStore<
     CacheEntries<Request, Value>
   >(() => new Map());
@@ -40,7 +46,8 @@ export class DemandCache<Request, Value> {
 
   /** Replaces the requests of a consumer. The most urgent is first. */
   setDemand(consumerId: string, requests: readonly Request[]): void {
-    const demand = new Map(requests.map((request) => [this.options.getKey(request), request]));
+    const groups = groupByKey(requests, this.options.getKey);
+    const demand = new Map([...groups].map(([key, [request]]) => [key, request]));
     const previous = this.demands.get(consumerId);
     this.demands.set(consumerId, demand);
     for (const key of demand.keys()) {
@@ -68,10 +75,13 @@ export class DemandCache<Request, Value> {
   }
 
   private async loadMissing(): Promise<void> {
-    const missing = [...this.getDemand()].filter(([key]) => !this.entries.has(key));
+    const missing = [...this.getDemand()].flatMap(([key, request]) =>
+      this.entries.has(key) ? [] : [request],
+    );
     if (this.isLoading || this.timeoutId !== undefined || missing.length === 0) return;
     this.isLoading = true;
-    const batch = this.options.loadBatch(missing.map(([, request]) => request));
+    const visible = missing.filter(({ isOffScreen }) => !isOffScreen);
+    const batch = this.options.loadBatch(visible.length > 0 ? visible : missing);
     const results = await Promise.all(batch.map((load) => this.storeResult(...load)));
     this.isLoading = false;
     this.publishEntries();
@@ -108,7 +118,7 @@ export class DemandCache<Request, Value> {
 }
 
 /** Returns all entries of `cache`, and has it load `requests` while the screen is in focus. */
-export function useDemand<Request, Value>(
+export function useDemand<Request extends Urgency, Value>(
   cache: DemandCache<Request, Value>,
   requests: readonly Request[],
 ): CacheEntries<Request, Value> {

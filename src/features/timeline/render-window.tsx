@@ -7,11 +7,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { RenderWindow } from './timeline-layout';
+import { type RenderWindow, WINDOW_WIDTH_FACTOR } from './timeline-layout';
 import type { Viewport } from './use-viewport';
 
-/** In widths of the timeline: the rendered width, and the scroll that renders it again. */
-const WINDOW_WIDTH_FACTOR = 2.6;
+/** A scroll of this many widths of the timeline renders the window again. */
 const MAX_SCROLL_FACTOR = 0.4;
 /** A pinch stretches the rendered window by up to this factor before it is rendered again. */
 const MAX_STRETCH_FACTOR = 1.6;

@@ -3,9 +3,12 @@ import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 import { getFrameTimeMs } from '@/pipeline/scene';
 import { formatMinutesSeconds } from '@/utils/format';
 
+import type { Urgency } from './demand-cache';
 import type { SegmentRange } from './segment-ranges';
 import { FRAME_DURATION_MS, TILE_SIZE } from './timeline-metrics';
 
+/** The width of a `RenderWindow`, in widths of the timeline. */
+export const WINDOW_WIDTH_FACTOR = 2.6;
 /** Narrower segments share a tile, so the number of images does not grow with theirs. */
 const MIN_TILE_WIDTH = TILE_SIZE / 2;
 const MIN_LABEL_DISTANCE = 56;
@@ -115,14 +118,17 @@ export function layOutFilmstrip(
   return tiles;
 }
 
-/** Returns a copy of `extents` in order of their distance from the middle of `renderWindow`. */
+/** Returns `extents` in loading order, which is that of their distance from the middle of `renderWindow`. */
 export function sortFromCenter<T extends Extent>(
   extents: readonly T[],
   renderWindow: RenderWindow,
-): T[] {
+): (T & Urgency)[] {
   const getDistance = ({ left, width }: Extent): number =>
     Math.abs(left + width / 2 - renderWindow.width / 2) - width / 2;
-  return [...extents].sort((first, second) => getDistance(first) - getDistance(second));
+  const maxVisibleDistance = renderWindow.width / WINDOW_WIDTH_FACTOR / 2;
+  return extents
+    .map((extent) => ({ ...extent, isOffScreen: getDistance(extent) > maxVisibleDistance }))
+    .sort((first, second) => getDistance(first) - getDistance(second));
 }
 
 export interface RulerMark {

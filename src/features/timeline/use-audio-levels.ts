@@ -4,7 +4,7 @@ import { type AudioSource, readAudioLevels } from '@/render/analyze-audio';
 import { type Services, useServices } from '@/services/services';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { DemandCache, useDemand } from './demand-cache';
+import { DemandCache, type Urgency, useDemand } from './demand-cache';
 
 /** Levels are cached in blocks of source time, so that a cut or a trim decodes nothing again. */
 const BLOCK_DURATION_MS = 10_000;
@@ -13,11 +13,11 @@ const MAX_BLOCK_COUNT = 500;
 const BATCH_BLOCK_COUNT = 6;
 
 /** A range in source time. */
-export interface AudioRange extends TimeRange {
+export interface AudioRange extends TimeRange, Urgency {
   source: AudioSource;
 }
 
-interface Block {
+interface Block extends Urgency {
   source: AudioSource;
   blockIndex: number;
 }
@@ -41,10 +41,14 @@ const getLevelCache = memoizeByIdentity(
     }),
 );
 
-function listBlocks({ source, startMs, endMs }: AudioRange): Block[] {
+function listBlocks({ source, startMs, endMs, isOffScreen }: AudioRange): Block[] {
   const firstIndex = Math.floor(startMs / BLOCK_DURATION_MS);
   const length = Math.ceil(endMs / BLOCK_DURATION_MS) - firstIndex;
-  return Array.from({ length }, (_, index) => ({ source, blockIndex: firstIndex + index }));
+  return Array.from({ length }, (_, index) => ({
+    source,
+    isOffScreen,
+    blockIndex: firstIndex + index,
+  }));
 }
 
 /**

@@ -4,7 +4,7 @@ import { type Services, useServices } from '@/services/services';
 import { groupByKey } from '@/utils/collections';
 import { memoizeByIdentity } from '@/utils/memoize';
 
-import { type CacheEntries, DemandCache, useDemand } from './demand-cache';
+import { type CacheEntries, DemandCache, type Urgency, useDemand } from './demand-cache';
 
 const FRAME_SIZE = 192;
 const MAX_FRAME_COUNT = 240;
@@ -17,11 +17,11 @@ const MIN_STEP_MS = 1000 / 2 ** 5;
 type FrameSource = Pick<Segment, 'fileUri' | 'timeOrigin'>;
 
 /** The range of a segment's source that one tile of a filmstrip stands for. */
-export interface FilmstripRange extends TimeRange {
+export interface FilmstripRange extends TimeRange, Urgency {
   segment: FrameSource;
 }
 
-interface FrameRequest extends FrameSource {
+interface FrameRequest extends FrameSource, Urgency {
   timeMs: number;
 }
 
@@ -69,9 +69,10 @@ export function useFilmstripFrames(
   ranges: readonly FilmstripRange[],
   canLoad = true,
 ): (string | null)[] {
-  const requests = ranges.map(({ segment: { fileUri, timeOrigin }, ...range }) => ({
+  const requests = ranges.map(({ segment: { fileUri, timeOrigin }, isOffScreen, ...range }) => ({
     fileUri,
     timeOrigin,
+    isOffScreen,
     timeMs: selectFrameTimeMs(range),
   }));
   const entries = useDemand(getFrameCache(useServices()), canLoad ? requests : []);
