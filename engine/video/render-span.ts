@@ -10,6 +10,9 @@ import { openSvgPort } from '../compositor/svg-rasterizer';
 /** The bundle of span-worker.ts, which the engine's build defines. */
 declare const SPAN_WORKER_SCRIPT: string;
 
+/** Exceeds the time from an encoder's check to its first span. */
+const UNUSED_WORKER_TIMEOUT_MS = 5000;
+
 interface WorkerEntry {
   worker: Worker;
   relay: AppRelay;
@@ -31,8 +34,12 @@ function createWorker(): Worker {
 export function preloadWorkers(workerCount: number): void {
   while (unusedWorkers.size < workerCount) {
     const worker = createWorker();
-    // The failure recurs in the worker that replaces it, whose request reports it.
-    worker.addEventListener('error', () => unusedWorkers.delete(worker));
+    const discardIfUnused = (): void => {
+      if (unusedWorkers.delete(worker)) worker.terminate();
+    };
+    // A failure recurs in the worker that replaces it, whose request reports it.
+    worker.addEventListener('error', discardIfUnused);
+    setTimeout(discardIfUnused, UNUSED_WORKER_TIMEOUT_MS);
     unusedWorkers.add(worker);
   }
 }
