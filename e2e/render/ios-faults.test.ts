@@ -177,6 +177,7 @@ test('the next clip is decoded ahead only up to 1080p', async () => {
   await setPlaying(false);
   expect(readFrameIndex(await renderer.capturePreview(1100))).toBe(3);
   expect(await runInPage('faults.maxDecoderCount')).toBe(1);
+  expect(await runInPage('faults.frames.size')).toBeLessThanOrEqual(5);
 
   await playPastJoin('360x640');
   await expect.poll(() => runInPage('faults.maxDecoderCount')).toBe(2);

@@ -1,6 +1,6 @@
 import { EncodedPacketSink, type Input, type InputVideoTrack, type VideoSample } from 'mediabunny';
 
-import { FULL_HD_SIZE, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
+import { exceedsFullHd, TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
 import { createCancellationError, RenderError } from '@/pipeline/render-error';
 import { findVideoTrack } from '@/pipeline/tracks';
 import { createSerialQueue } from '@/utils/serial-queue';
@@ -51,7 +51,7 @@ export class FrameReader {
 
   /** Reads the file's index, and the frame at `timeMs` if a decoder fits beside that of `other`. */
   async preload(timeMs: number, other: FrameReader): Promise<void> {
-    const isOversized = (await this.exceedsFullHd()) || (await other.exceedsFullHd());
+    const isOversized = (await this.isOversized()) || (await other.isOversized());
     if (isOversized || !hasDecoderBackpressure() || this.hasStarted) return;
     await this.getFrame(timeMs);
   }
@@ -96,10 +96,9 @@ export class FrameReader {
     return keyPacket !== null && keyPacket.timestamp > this.positionSeconds;
   }
 
-  private async exceedsFullHd(): Promise<boolean> {
+  private async isOversized(): Promise<boolean> {
     const track = await this.getTrack();
-    const pixelCount = (await track.getDisplayWidth()) * (await track.getDisplayHeight());
-    return pixelCount > FULL_HD_SIZE.width * FULL_HD_SIZE.height;
+    return exceedsFullHd(await track.getCodedWidth(), await track.getCodedHeight());
   }
 
   private async getTrack(): Promise<InputVideoTrack> {

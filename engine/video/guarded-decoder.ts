@@ -1,11 +1,15 @@
 /**
- * Replaces the global `VideoDecoder` of this page or worker with one that corrects two faults of
- * iOS: before 18.4 it reports no queue, and after the background it may never answer.
+ * Replaces the global `VideoDecoder` of this page or worker with one that bounds its open frames,
+ * and corrects two faults of iOS: before 18.4 it reports no queue, and after the background it may
+ * never answer.
  */
+import { exceedsFullHd } from '@/pipeline/plan';
 import { convertToRenderError, type RenderError } from '@/pipeline/render-error';
 
 /** H.264 and HEVC decoders can take this many packets before they return a frame. */
 const MAX_REORDER_COUNT = 16;
+/** A sink decodes while it has fewer than 4 packets and frames queued. This leaves it one. */
+const OVERSIZED_QUEUE_PADDING = 3;
 const STALL_TIMEOUT_MS = 4000;
 /** The timeout elapses in steps, so that a suspension of the page counts as one step. */
 const TIMEOUT_STEP_MS = 500;
@@ -29,6 +33,7 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
     /** Of the packets that have no frame yet, in decoding order. */
     private pendingTimestamps: number[] = [];
     private pendingFlushCount = 0;
+    private queuePadding = 0;
     private hasOutput = false;
     private idleMs = 0;
     private readonly intervalId: ReturnType<typeof setInterval>;
@@ -50,12 +55,14 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
     }
 
     override get decodeQueueSize(): number {
-      return Math.max(this.getNativeQueueSize(), this.pendingTimestamps.length - MAX_REORDER_COUNT);
+      return this.getQueueSize() + this.queuePadding;
     }
 
     override configure(config: VideoDecoderConfig): void {
       super.configure(config);
       pendingCloses.add(this.pendingClose);
+      const { codedWidth = 0, codedHeight = 0 } = config;
+      this.queuePadding = exceedsFullHd(codedWidth, codedHeight) ? OVERSIZED_QUEUE_PADDING : 0;
     }
 
     override decode(chunk: EncodedVideoChunk): void {
@@ -82,6 +89,10 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
       this.resolveClose?.();
     }
 
+    private getQueueSize(): number {
+      return Math.max(this.getNativeQueueSize(), this.pendingTimestamps.length - MAX_REORDER_COUNT);
+    }
+
     private getNativeQueueSize(): number {
       return super.decodeQueueSize;
     }
@@ -99,7 +110,7 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
     }
 
     private checkProgress(reportError: VideoDecoderInit['error']): void {
-      const expectsOutput = this.decodeQueueSize > 0 || this.pendingFlushCount > 0;
+      const expectsOutput = this.getQueueSize() > 0 || this.pendingFlushCount > 0;
       this.idleMs = expectsOutput ? this.idleMs + TIMEOUT_STEP_MS : 0;
       if (this.idleMs < STALL_TIMEOUT_MS) return;
       const message = `The video decoder returned no frame for ${STALL_TIMEOUT_MS} ms`;

@@ -88,3 +88,7 @@ export function isDefaultAppearance(appearance: Appearance): boolean {
   const fields = Object.keys(DEFAULT_APPEARANCE) as (keyof Appearance)[];
   return fields.every((field) => appearance[field] === DEFAULT_APPEARANCE[field]);
 }
+
+export function exceedsFullHd(width: number, height: number): boolean {
+  return width * height > FULL_HD_SIZE.width * FULL_HD_SIZE.height;
+}
