@@ -16,7 +16,7 @@ import { hasFile, tryDeleteFile } from '@/services/file-operations';
 import { requireFreeSpace } from '@/services/free-space';
 import type { Services } from '@/services/services';
 import { dispatchCommand } from '@/store/edit-actions';
-import { applyStatusEvent } from '@/store/project-actions';
+import { applyStatusEvent, getProjectOrDefault } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
 import { patchById } from '@/utils/collections';
 
@@ -52,12 +52,13 @@ function storeOutput(store: RecordStore, project: Project, outputUri: string): P
  * project to draft at once. Rejects with a `RenderError`.
  */
 export async function exportProject(
-  { fileStorage, videoRenderer }: Pick<Services, 'fileStorage' | 'videoRenderer'>,
+  services: Pick<Services, 'fileStorage' | 'videoRenderer'>,
   store: RecordStore,
   projectId: string,
   onProgress: (fraction: number) => void,
   signal: AbortSignal,
 ): Promise<string> {
+  const { fileStorage, videoRenderer } = services;
   throwIfAborted(signal);
   if (findProject(store.getState(), projectId)?.edit.pendingSegments.length) {
     dispatchCommand(store, projectId, { type: 'clearPendingSegments' });
@@ -89,8 +90,11 @@ export async function exportProject(
     throwIfAborted(signal);
     onProgress(0);
     const { outputUri } = await videoRenderer.render(project.edit, onProgress, signal);
-    if (signal.aborted) await tryDeleteFile(fileStorage, outputUri);
+    // A task that the Editor started, such as Trim Silence, can change the edit during the render.
+    const isStale = hashEdit(getProjectOrDefault(store, projectId).edit) !== hashEdit(project.edit);
+    if (signal.aborted || isStale) await tryDeleteFile(fileStorage, outputUri);
     throwIfAborted(signal);
+    if (isStale) return exportProject(services, store, projectId, onProgress, signal);
     await storeOutput(store, project, outputUri);
     return outputUri;
   } catch (cause) {

@@ -120,6 +120,18 @@ it('is blocked below 200 MB of free space, and runs on return from Storage with 
   expect(await readStoredStatus(services)).toBe('rendered');
 });
 
+it('renders again when a late command changes the edit during the export', async () => {
+  const services = createServices();
+  const { store, projectId, getProject } = await openExport(services, { waitMs: 4000 });
+  const command = { type: 'updateEffects', changes: { splitId: 'two' } };
+  await act(() => dispatchCommand(store, projectId, command).isSaved);
+  await advanceTime(2 * RENDER_DURATION_MS);
+
+  expect(services.videoRenderer.render.mock.lastCall[0].effects.splitId).toBe('two');
+  expect(await readStoredStatus(services)).toBe('rendered');
+  expect(listRenders(services)).toEqual([getProject().outputUri]);
+});
+
 describe('leaving the app', () => {
   it('cancels the export, which restarts on return', async () => {
     const services = createServices();
