@@ -55,3 +55,22 @@ it('sends two videos of one name at once, each with its own content', async () =
   expect(sentFiles).toEqual({ 'outgoing/Beach.mp4': 1, 'outgoing/Beach 2.mp4': 2 });
   expect(await fileStorage.listFiles('outgoing')).toEqual([]);
 });
+
+it.each([
+  ['a save', async () => undefined, false],
+  ['a failed share', () => Promise.reject(new Error('Simulated share failure')), true],
+])('keeps the copy of an earlier share through %s of that name', async (_, sendFile, keepsCopy) => {
+  const fileStorage = createMemoryFileStorage();
+  const [first, second] = [1, 2].map((byte) => {
+    fileStorage.files.set(`renders/${byte}.mp4`, Uint8Array.of(byte));
+    return { videoUri: `renders/${byte}.mp4`, name: 'Beach', copy: null };
+  });
+  const listCopies = () => [...fileStorage.files].filter(([path]) => path.startsWith('outgoing/'));
+  await sendVideoFile(fileStorage, first, jest.fn(), { keepsCopy: true });
+
+  await Promise.allSettled([sendVideoFile(fileStorage, second, sendFile, { keepsCopy })]);
+  expect(listCopies()).toEqual([['outgoing/Beach.mp4', Uint8Array.of(1)]]);
+
+  await sendVideoFile(fileStorage, second, jest.fn(), { keepsCopy: true });
+  expect(listCopies()).toEqual([['outgoing/Beach.mp4', Uint8Array.of(2)]]);
+});

@@ -1,9 +1,10 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { CopySize } from '@/domain/copy-sizes';
-import { tryDeleteFile } from '@/services/file-operations';
+import { hasFile, tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES, getFileName } from '@/services/file-paths';
 import type { FileStorage } from '@/services/storage';
+import { tryOperation } from '@/utils/log-error';
 import { memoizeByIdentity } from '@/utils/memoize';
 import { countCharacters, truncateCharacters } from '@/utils/text';
 import { hasVisibleCharacter } from '@/utils/text-schema';
@@ -59,7 +60,8 @@ const getActivePaths = memoizeByIdentity<FileStorage, Set<string>>(() => new Set
 
 /**
  * Calls `sendFile` with a file that has the video's outgoing filename. With `keepsCopy`, a copy made
- * for that stays in the cache, for a receiver that reads it after `sendFile` resolves.
+ * for that stays in the cache, for a receiver that reads it after `sendFile` resolves. Only another
+ * kept copy replaces it; any other call with that filename restores it afterwards.
  */
 export async function sendVideoFile(
   fileStorage: FileStorage,
@@ -76,14 +78,18 @@ export async function sendVideoFile(
     path = `${DIRECTORIES.outgoing}/${stem} ${copyNumber}${EXTENSION}`;
   }
   activePaths.add(path);
+  const backupPath = `${path}.bak`;
   let isKept = false;
   try {
-    await fileStorage.deleteFile(path);
+    if (await hasFile(fileStorage, path)) await fileStorage.moveFile(path, backupPath);
     await fileStorage.copyFile(getSourcePath(video), path);
     await sendFile(path);
     isKept = keepsCopy;
   } finally {
-    if (!isKept) await tryDeleteFile(fileStorage, path);
+    await tryOperation(`Releasing ${path}`, async () => {
+      await fileStorage.deleteFile(isKept ? backupPath : path);
+      if (await hasFile(fileStorage, backupPath)) await fileStorage.moveFile(backupPath, path);
+    });
     activePaths.delete(path);
   }
 }
