@@ -1,10 +1,14 @@
 import { EncodedPacketSink } from 'mediabunny';
 
+import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import { createSegment, EMPTY_EDIT } from '@/domain/record-factories';
+import { throwIfAborted } from '@/pipeline/render-error';
 import { hasFile, tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES, getFileName } from '@/services/file-paths';
+import { requireFreeSpace } from '@/services/free-space';
 import type { RenderResult, VideoRenderer } from '@/services/renderer';
 import type { FileStorage } from '@/services/storage';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 import { readInput, requireByteCount, requireVideoTrack } from './media-input';
 import { probeVideo } from './probe';
@@ -80,6 +84,7 @@ export async function renderWithinLimit(
       const result = await videoRenderer.render(edit, reportProgress, signal, target);
       discardedPaths.add(result.outputUri);
       const track = await measureVideoTrack(fileStorage, result.outputUri, maxByteCount);
+      throwIfAborted(signal);
       attempts.push({ target, result, fillFraction: track.trackByteCount / track.budgetByteCount });
       target = getNextTarget(source, budgetBitrate, attempts);
     }
@@ -100,23 +105,35 @@ export async function renderWithinLimit(
   }
 }
 
-/** Returns the path of a cached copy within `maxByteCount`; `videoUri` itself if that fits. */
+/** Returns the spans that copies have cached. Those of an interrupted copy let it resume. */
+const getCopySpanPaths = memoizeByIdentity<FileStorage, Set<string>>(() => new Set());
+
+/**
+ * Returns the path of a cached copy within `maxByteCount`; `videoUri` itself if that fits. Unless
+ * the copy exists, it requires the free space of an export, and first calls `onProgress` with 0.
+ */
 export async function obtainSmallerCopy(
   services: CopyServices,
   request: CopyRequest,
 ): Promise<string> {
   const { fileStorage } = services;
-  const { videoUri, maxByteCount } = request;
+  const { videoUri, maxByteCount, onProgress } = request;
   const copyPath = `${DIRECTORIES.temporary}/${maxByteCount}-${getFileName(videoUri)}`;
   if (await hasFile(fileStorage, copyPath)) return copyPath;
+  await requireFreeSpace(fileStorage, MIN_EXPORT_FREE_BYTES);
+  onProgress(0);
 
+  const copySpanPaths = getCopySpanPaths(fileStorage);
   const earlierSpanPaths = new Set(await fileStorage.listFiles(DIRECTORIES.spans));
-  const result = await renderWithinLimit(services, request);
+  const result = await renderWithinLimit(services, request).finally(async () => {
+    for (const path of await fileStorage.listFiles(DIRECTORIES.spans)) {
+      if (!earlierSpanPaths.has(path)) copySpanPaths.add(path);
+    }
+  });
   if (!result) return videoUri;
   await fileStorage.moveFile(result.outputUri, copyPath);
   // No edit can reuse the spans of a copy.
-  for (const path of await fileStorage.listFiles(DIRECTORIES.spans)) {
-    if (!earlierSpanPaths.has(path)) await tryDeleteFile(fileStorage, path);
-  }
+  for (const path of copySpanPaths) await tryDeleteFile(fileStorage, path);
+  copySpanPaths.clear();
   return copyPath;
 }

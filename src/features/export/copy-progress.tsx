@@ -6,12 +6,10 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { EngineSurface } from '@/components/engine-surface';
 import { DARK_PALETTE, RADII, SPACING } from '@/constants/theme';
-import { MIN_EXPORT_FREE_BYTES } from '@/domain/limits';
 import { EMPTY_EDIT } from '@/domain/record-factories';
 import { StorageButton } from '@/features/storage/storage-button';
 import { describeFileError, describeRenderError } from '@/render/error-messages';
 import { obtainSmallerCopy } from '@/render/smaller-copy';
-import { requireFreeSpace } from '@/services/free-space';
 import { useServices } from '@/services/services';
 
 import { describeRemainingTime } from './export-job';
@@ -31,11 +29,11 @@ export function CopyProgress({
   onFinished,
 }: CopyProgressProps): ReactElement | null {
   const services = useServices();
-  const { job, retryExport } = useExportJob(async (onProgress, signal) => {
-    await requireFreeSpace(services.fileStorage, MIN_EXPORT_FREE_BYTES);
-    onProgress(0);
-    return obtainSmallerCopy(services, { videoUri, maxByteCount, onProgress, signal });
-  }, null);
+  const { job, retryExport } = useExportJob(
+    (onProgress, signal) =>
+      obtainSmallerCopy(services, { videoUri, maxByteCount, onProgress, signal }),
+    null,
+  );
 
   const reportFinished = useEffectEvent(onFinished);
   useEffect(() => {
