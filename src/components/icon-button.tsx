@@ -15,8 +15,6 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** Shown below the circle, over video. */
   caption?: string;
   captionTestId?: string;
-  /** A short value shown on the circle's lower edge. */
-  badge?: string;
   variant?: 'plain' | 'surface' | 'video' | 'accent';
   /** Diameter of the circle. The touch target is never below 44 pt. */
   size?: number;
@@ -28,7 +26,6 @@ export function IconButton({
   label,
   caption,
   captionTestId,
-  badge,
   variant = 'plain',
   size = MIN_TARGET_SIZE,
   isIconFilled = false,
@@ -47,11 +44,6 @@ export function IconButton({
     <Touchable aria-label={label} {...touchableProps} style={[styles.target, style]}>
       <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
         <Icon size={size > 48 ? 28 : 22} color={color} fill={isIconFilled ? color : 'none'} />
-        {badge !== undefined && (
-          <ControlCaption isHighlighted style={styles.badge}>
-            {badge}
-          </ControlCaption>
-        )}
       </View>
       {caption !== undefined && <ControlCaption testID={captionTestId}>{caption}</ControlCaption>}
     </Touchable>
@@ -67,5 +59,4 @@ const styles = StyleSheet.create({
     gap: SPACING.xxs,
   },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-  badge: { position: 'absolute', bottom: -SPACING.xs },
 });

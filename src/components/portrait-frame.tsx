@@ -6,17 +6,12 @@ import { DARK_PALETTE, RADII, VIDEO_ASPECT_RATIO } from '@/constants/theme';
 interface PortraitFrameProps {
   /** Applied to the outer view, which must have no padding. */
   style?: StyleProp<ViewStyle>;
-  borderRadius?: number;
   /** A function receives the size of the box in pt. */
   children: ReactNode | ((size: { width: number; height: number }) => ReactNode);
 }
 
 /** The largest 9:16 box that fits the available space. */
-export function PortraitFrame({
-  style,
-  borderRadius = RADII.card,
-  children,
-}: PortraitFrameProps): ReactElement {
+export function PortraitFrame({ style, children }: PortraitFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
   const size = useMemo(() => ({ width, height: width / VIDEO_ASPECT_RATIO }), [width]);
   return (
@@ -26,7 +21,7 @@ export function PortraitFrame({
         // A covered screen reports an empty layout.
         if (layout.width > 0) setWidth(Math.min(layout.width, layout.height * VIDEO_ASPECT_RATIO));
       }}>
-      <View style={[styles.frame, size, { borderRadius }]}>
+      <View style={[styles.frame, size]}>
         {typeof children === 'function' ? children(size) : children}
       </View>
     </View>
@@ -35,5 +30,10 @@ export function PortraitFrame({
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  frame: { position: 'absolute', overflow: 'hidden', backgroundColor: DARK_PALETTE.black },
+  frame: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    backgroundColor: DARK_PALETTE.black,
+  },
 });

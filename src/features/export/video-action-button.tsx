@@ -6,7 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { useTapGuardRestart } from '@/components/screen';
 import { SheetItem } from '@/components/sheet';
 
-export interface VideoActionLayout extends Pick<ButtonProps, 'style'> {
+export interface VideoActionLayout {
   /** `rail` is a round button with a caption, for use over video; `item` is a row of a sheet. */
   variant: 'primary' | 'secondary' | 'rail' | 'item';
 }
@@ -26,7 +26,6 @@ export function VideoActionButton({
   variant,
   caption,
   isBusy,
-  style,
   onPress,
   ...buttonProps
 }: VideoActionButtonProps): ReactElement {
@@ -41,17 +40,10 @@ export function VideoActionButton({
   };
   switch (variant) {
     case 'rail':
-      return (
-        <IconButton
-          {...sharedProps}
-          variant="video"
-          caption={caption ?? buttonProps.label}
-          style={style}
-        />
-      );
+      return <IconButton {...sharedProps} variant="video" caption={caption ?? buttonProps.label} />;
     case 'item':
       return <SheetItem {...sharedProps} />;
     default:
-      return <Button {...sharedProps} variant={variant} isBusy={isBusy} style={style} />;
+      return <Button {...sharedProps} variant={variant} isBusy={isBusy} />;
   }
 }
