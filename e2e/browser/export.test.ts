@@ -8,6 +8,7 @@ import { listStoredFiles, readStoredRows } from '@dev/node/browser-storage';
 
 import { downloadVideo, getControl, seedProject, waitForTapGuard } from '../support/app-actions';
 import { test } from '../support/browser-fixture';
+import { tapTwice } from '../support/double-tap';
 import { expectAccessible } from '../support/expect-accessible';
 import { generateSegment } from '../support/generate-media';
 import {
@@ -41,6 +42,23 @@ function expectStatus(page, expectedStatus) {
     .toBe(expectedStatus);
 }
 
+/** A toast lasts a few seconds, so this checks all that the page has shown. */
+function expectNotice(page, expectedText) {
+  return expect
+    .poll(() => page.evaluate(() => [...window.noticeTexts]))
+    .toContainEqual(expectedText);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.addInitScript(() => {
+    window.noticeTexts = new Set();
+    new MutationObserver(() => {
+      const notice = document.querySelector('[data-testid="notice"]');
+      if (notice?.checkVisibility()) window.noticeTexts.add(notice.textContent);
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  });
+});
+
 test('acceptance check 9: permission refused', async ({ page }) => {
   const downloads = await openExport(page, { photoLibrary: 'denied' });
   await getControl(page, 'save-to-library-button').click();
@@ -51,7 +69,7 @@ test('acceptance check 9: permission refused', async ({ page }) => {
   await expectAccessible(page);
   await getControl(page, 'open-settings-button').click();
 
-  await expect(getControl(page, 'notice')).toContainText('system settings');
+  await expectNotice(page, expect.stringContaining('system settings'));
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Save to Library');
   expect(downloads).toEqual([]);
   expect((await readStoredRows(page)).projects[0].savedToLibraryAt).toBeNull();
@@ -129,13 +147,23 @@ test('shows the frames of a transcode, and leaves no file after Cancel @slow', a
 });
 
 test('ignores a tap on Cancel that lands just after the export ends', async ({ page }) => {
+  // An observer cannot miss the progress state, and taps before any timer can end the tap guard.
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      const cancelButton = document.querySelector('[data-testid="cancel-export-button"]');
+      if (cancelButton) {
+        const { x, y, width, height } = cancelButton.getBoundingClientRect();
+        window.cancelBox = { x, y, width, height };
+      }
+      if (!document.querySelector('[data-testid="post-button"]')) return;
+      observer.disconnect();
+      const { x, y, width, height } = window.cancelBox;
+      document.elementFromPoint(x + width / 2, y + height / 2).click();
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  });
   await openExport(page, { renderer: 'fake' });
-  const cancelBox = await getControl(page, 'cancel-export-button').boundingBox();
-  await page.waitForFunction(({ x, y, width, height }) => {
-    if (!document.querySelector('[data-testid="post-button"]')) return false;
-    document.elementFromPoint(x + width / 2, y + height / 2).click();
-    return true;
-  }, cancelBox);
+  await expect(getControl(page, 'post-button')).toBeVisible();
+  const cancelBox = await page.evaluate(() => window.cancelBox);
   await waitForTapGuard(page);
 
   expect(await getControl(page, 'done-button').boundingBox()).toEqual(cancelBox);
@@ -145,10 +173,6 @@ test('ignores a tap on Cancel that lands just after the export ends', async ({ p
 test('takes a double tap on Save, a row’s menu and Delete as one action each @slow', async ({
   page,
 }) => {
-  async function tapTwice(locator) {
-    await locator.dblclick({ delay: 30 });
-    await waitForTapGuard(page);
-  }
   await page.setViewportSize({ width: 360, height: 640 });
   for (let index = 0; index < 4; index++) {
     await seedProject(page, { segments: [{ sourcePath: generateSegment({ seconds: 1 }) }] });
@@ -200,6 +224,7 @@ test('saves a smaller copy beside full quality, also of a post without its clips
     await getControl(page, 'smaller-copy-button').click();
     await expect(page.getByRole('radio', { name: /^Email/ })).toContainText('already fits');
     await page.getByRole('radio', { name }).click();
+    await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 150_000 });
     const videoPath = await downloadVideo(page, testId);
     expect(path.basename(videoPath)).toBe('Beach.mp4');
     expect(readFrameIndex(decodeFrames(videoPath).at(-1))).toBe(59);
@@ -237,7 +262,7 @@ test('finishes a failed export on Retry', async ({ page }) => {
   await expectStatus(page, 'failed');
   await expectAccessible(page);
 
-  await getControl(page, 'retry-button').dblclick();
+  await tapTwice(getControl(page, 'retry-button'));
   await expect(getControl(page, 'save-to-library-button')).toBeVisible();
   await expectStatus(page, 'rendered');
 });
@@ -245,7 +270,7 @@ test('finishes a failed export on Retry', async ({ page }) => {
 test('explains unavailable sharing and a failing library', async ({ page }) => {
   const downloads = await openExport(page, { sharing: 'unavailable', photoLibrary: 'failing' });
   await getControl(page, 'share-button').click();
-  await expect(getControl(page, 'notice')).toHaveText('Sharing is not available on this device.');
+  await expectNotice(page, 'Sharing is not available on this device.');
 
   await getControl(page, 'save-to-library-button').click();
   await expect(page.getByRole('dialog')).toContainText('It is still safe in Takelet.');
@@ -254,9 +279,9 @@ test('explains unavailable sharing and a failing library', async ({ page }) => {
 
 test('exports and saves a video while records cannot be written', async ({ page }) => {
   await openExport(page, { storage: 'failing' });
-  await expect(getControl(page, 'notice')).toHaveText('Could not save');
+  await expectNotice(page, 'Could not save');
   const videoPath = await downloadVideo(page);
-  await expect(getControl(page, 'notice')).toContainText('The video is in your library');
+  await expectNotice(page, expect.stringContaining('The video is in your library'));
   expect(getDecodeErrors(videoPath)).toBe('');
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
   await expectStatus(page, 'draft');

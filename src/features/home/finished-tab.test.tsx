@@ -26,8 +26,9 @@ function getPrimaryLabel() {
 
 it('opens first without posts, lists the latest export first, and plays it without a render', async () => {
   await seedProject(services);
-  await seedRenderedProject(services, { name: 'Older' });
-  const { outputUri } = await seedRenderedProject(services, { name: 'Newer' });
+  const updatedAt = new Date(2020, 0, 1).toISOString();
+  await seedRenderedProject(services, { name: 'Older', updatedAt });
+  const { outputUri } = await seedRenderedProject(services, { name: 'Newer', updatedAt });
   const renderVideo = jest.spyOn(services.videoRenderer, 'render');
   await renderApp(services);
   expect(screen.getByRole('tab', { name: 'Finished, 2' })).toBeSelected();
@@ -47,8 +48,8 @@ it('opens first without posts, lists the latest export first, and plays it witho
   expect(getPrimaryLabel()).toBe('Done');
   await pressButton('Done');
   const cards = screen.getAllByTestId('finished-card');
-  expect(cards[0]).toHaveAccessibleName('Newer, 0:02 · Today, Saved to library');
-  expect(cards[1]).toHaveAccessibleName('Older, 0:02 · Today, Not saved yet');
+  expect(cards[0]).toHaveAccessibleName('Newer, 0:02 · Jan 1, 2020, Saved to library');
+  expect(cards[1]).toHaveAccessibleName('Older, 0:02 · Jan 1, 2020, Not saved yet');
 });
 
 it('renames, saves, shares and posts from the menu', async () => {

@@ -9,6 +9,8 @@ import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 import { seedPost } from '@dev/jest/seed-posts';
 import { getRows, readStoredRows, seedProject, writeStoredRecords } from '@dev/jest/seed-records';
 
+const UPDATED_AT = new Date(2020, 0, 1, 12).toISOString();
+
 let services;
 beforeEach(() => {
   services = createFakeServices();
@@ -79,7 +81,7 @@ it.each([
     cacheUri: fileStorage.addCachedFile('photo.heic', new Uint8Array(8)),
   });
   const post = await seedPost(services);
-  await seedProject(services, { segments: [{}, {}] });
+  await seedProject(services, { segments: [{}, {}], updatedAt: UPDATED_AT });
   const { view, store } = await renderApp(services);
   await pressButton('Edit Profile');
   await pressButton('Add Photo');
@@ -104,7 +106,7 @@ it.each([
     [profiles[0].avatarUri, post.thumbnailUri].map((path) => `${documentUri}/${path}`),
   );
   await selectTab('Drafts, 1');
-  expect(screen.getByTestId('draft-card')).toHaveTextContent(/2 clips · 0:04 · Today$/);
+  expect(screen.getByTestId('draft-card')).toHaveTextContent(/2 clips · 0:04 · Jan 1, 2020$/);
   expect(listImageUris()).toContain(`${documentUri}/${segments.at(-2).thumbnailUri}`);
 });
 
@@ -127,12 +129,14 @@ describe('Drafts', () => {
   });
 
   it('updates a draft’s day when the app resumes after midnight', async () => {
-    await seedProject(services);
-    const { store } = await renderApp(services, '/?tab=drafts');
-    await changeAppState('background');
-    jest.setSystemTime(addDays(getRows(store).projects[0].updatedAt, 1));
-    await changeAppState('active');
-    expect(screen.getByTestId('draft-card')).toHaveTextContent(/Yesterday$/);
+    await seedProject(services, { updatedAt: UPDATED_AT });
+    await renderApp(services, '/?tab=drafts');
+    for (const [dayCount, expectedText] of [/Today$/, /Yesterday$/].entries()) {
+      await changeAppState('background');
+      jest.setSystemTime(addDays(UPDATED_AT, dayCount));
+      await changeAppState('active');
+      expect(screen.getByTestId('draft-card')).toHaveTextContent(expectedText);
+    }
     jest.setSystemTime(jest.getRealSystemTime());
   });
 

@@ -3,6 +3,7 @@ import { exportProject } from '@/features/export/export-project';
 import { createPost, deletePost } from '@/features/posts/post-actions';
 import { duplicateProject } from '@/features/projects/duplicate-project';
 import { openRecordStore } from '@/features/startup/open-record-store';
+import { parseVideoDate } from '@/services/file-paths';
 import { executeCommand, stepHistory } from '@/store/edit-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { seedRenderedProject } from '@dev/jest/seed-posts';
@@ -61,7 +62,7 @@ it('stores each video once through export, post, edit, export, post, undo and ex
 
 it('keeps at a restart only the spans that are newer than the last export', async () => {
   const [exportedPath, pendingPath] = [-5000, 5000].map(
-    (offsetMs) => `spans/${Date.now() + offsetMs}-key.mp4`,
+    (offsetMs) => `spans/${parseVideoDate(project.outputUri).getTime() + offsetMs}-key.mp4`,
   );
   for (const path of [exportedPath, pendingPath])
     services.fileStorage.files.set(path, new Uint8Array(50));
