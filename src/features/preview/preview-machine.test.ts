@@ -74,6 +74,13 @@ it('keeps the playhead within an edit that became shorter', () => {
   expect([machine.playheadMs, machine.state.playback.timeMs]).toEqual([3000, 3000]);
 });
 
+it('does not start playing outside the foreground', () => {
+  const { dispatchEvent } = createMachine();
+  dispatchEvent('appInterrupted');
+
+  expect(dispatchEvent('playRequested')).toEqual([]);
+});
+
 it('resets the decoders once on return to the foreground', () => {
   const { dispatchEvent } = createMachine();
   dispatchEvent('appInterrupted');

@@ -157,6 +157,8 @@ export function reducePreview(
     case 'appActivated':
       return activateApp(state, context);
     case 'playRequested':
+      // An import that finishes outside the foreground requests playback too.
+      if (state.activatedAtMs === null) return unchanged;
       if (state.engine.status !== 'ready' || isPreviewPlaying(state)) return unchanged;
       return createTransition(
         { ...state, playback: { phase: 'playing', reportedTimeMs: context.playheadMs } },
