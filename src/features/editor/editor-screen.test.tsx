@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getDurationMs } from '@/domain/timeline';
 import { listAssets } from '@/pipeline/catalogue';
@@ -179,6 +181,27 @@ describe('clips', () => {
     expect(view.getSearchParams()).toEqual({ projectId: (await readProject()).id, ...params });
   });
 });
+
+it.each([[['tool-music']], [['tool-clips', 'edit-clip-button', 'clip-volume-button']]])(
+  'discards a slider drag when the panel of %s closes during it',
+  async (testIds) => {
+    const { getLastRequest } = await renderEditor();
+    const storedAudio = getLastRequest('loadPreview').audio;
+    for (const testId of testIds) await pressControl(testId);
+    const [slider] = screen.UNSAFE_getAllByType(Slider);
+    fireEvent(slider, 'valueChange', 40);
+    await advanceTime(200);
+    await advanceTime(50);
+    expect(getLastRequest('loadPreview').audio).not.toEqual(storedAudio);
+
+    fireEvent(slider, 'valueChange', 20);
+    await fireAndSettle(screen.UNSAFE_getByType(BottomSheet), 'close');
+    await advanceTime(200);
+    await advanceTime(50);
+
+    expect(getLastRequest('loadPreview').audio).toEqual(storedAudio);
+  },
+);
 
 describe('Trim Silence', () => {
   const SPEECH = { ranges: [{ startMs: 650, endMs: 1350, isSpeech: true }] };

@@ -5,11 +5,14 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Overlay } from '@/domain/edit';
 import type { OverlayChanges } from '@/domain/overlay-commands';
 import { dispatchCommand } from '@/store/edit-actions';
+import { getProjectOrDefault } from '@/store/project-actions';
 import { useRecordStore } from '@/store/use-records';
+
+import type { OverlayTransform } from './overlay-geometry';
 
 export type GestureName = 'pan' | 'pinch' | 'rotation';
 
-/** The methods are worklets. Gestures can overlap; the store is written when the last one ends. */
+/** The gesture methods are worklets. Gestures can overlap; the last one to end writes the store. */
 export interface OverlayEditing {
   /** The overlays by id, with the changes of the running gestures. */
   liveOverlays: SharedValue<Record<string, Overlay>>;
@@ -23,8 +26,15 @@ export interface OverlayEditing {
     getChanges: (initial: Overlay, current: Overlay) => OverlayChanges,
   ): void;
   endGesture(name: GestureName): void;
-  /** Stores `changes` as one step. Unlike the other methods, it is not a worklet. */
+  /** Stores `changes` as one step. */
   commitChanges(overlayId: string, changes: OverlayChanges): void;
+  /** Resets `liveOverlays` to the stored ones, except for the transform of a running gesture. */
+  syncLiveOverlays(): void;
+}
+
+function getTransform({ x, y, scale, rotation }: Overlay): OverlayTransform {
+  'worklet';
+  return { x, y, scale, rotation };
 }
 
 /** Mirrors `overlays` on the UI thread, where gestures change them. */
@@ -34,14 +44,21 @@ export function useOverlayEditing(projectId: string, overlays: readonly Overlay[
   /** The edited overlay as it was when each running gesture began. */
   const initialOverlays = useSharedValue<Partial<Record<GestureName, Overlay>>>({});
 
-  useEffect(() => {
-    const storedOverlays = Object.fromEntries(overlays.map((overlay) => [overlay.id, overlay]));
+  const syncLiveOverlays = useCallback(() => {
+    const { edit } = getProjectOrDefault(store, projectId);
+    const storedOverlays = Object.fromEntries(
+      edit.overlays.map((overlay) => [overlay.id, overlay]),
+    );
     scheduleOnUI(() => {
       const id = Object.values(initialOverlays.get()).at(0)?.id;
-      const editedOverlays = id && storedOverlays[id] ? { [id]: liveOverlays.get()[id] } : {};
+      const edited = id && storedOverlays[id] && liveOverlays.get()[id];
+      const editedOverlays = edited
+        ? { [id]: { ...storedOverlays[id], ...getTransform(edited) } }
+        : {};
       liveOverlays.set({ ...storedOverlays, ...editedOverlays });
     });
-  }, [initialOverlays, liveOverlays, overlays]);
+  }, [initialOverlays, liveOverlays, projectId, store]);
+  useEffect(() => syncLiveOverlays(), [overlays, syncLiveOverlays]);
 
   const commitChanges = useCallback(
     (overlayId: string, changes: OverlayChanges) => {
@@ -54,6 +71,7 @@ export function useOverlayEditing(projectId: string, overlays: readonly Overlay[
     () => ({
       liveOverlays,
       commitChanges,
+      syncLiveOverlays,
       beginGesture: (name, overlayId) => {
         'worklet';
         const overlay = liveOverlays.get()[overlayId];
@@ -80,10 +98,9 @@ export function useOverlayEditing(projectId: string, overlays: readonly Overlay[
         delete running[name];
         initialOverlays.set(running);
         if (!current || Object.keys(running).length > 0) return;
-        const { id, x, y, scale, rotation, startMs, endMs } = current;
-        scheduleOnRN(commitChanges, id, { x, y, scale, rotation, startMs, endMs });
+        scheduleOnRN(commitChanges, current.id, getTransform(current));
       },
     }),
-    [commitChanges, initialOverlays, liveOverlays],
+    [commitChanges, initialOverlays, liveOverlays, syncLiveOverlays],
   );
 }

@@ -1,7 +1,8 @@
 import type { Command } from '@/domain/commands';
 import type { Segment } from '@/domain/edit';
 import type { SegmentChanges } from '@/domain/segment-commands';
-import { dispatchCommand, previewCommand } from '@/store/edit-actions';
+import { useCommandPreview } from '@/features/preview/use-command-preview';
+import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
 export interface SegmentTarget {
@@ -15,13 +16,14 @@ export function useSegmentChanges({
   segment,
 }: SegmentTarget): Record<'previewChanges' | 'commitChanges', (changes: SegmentChanges) => void> {
   const store = useRecordStore();
+  const previewCommand = useCommandPreview(projectId);
   const createCommand = (changes: SegmentChanges): Command => ({
     type: 'updateSegment',
     segmentId: segment.id,
     changes,
   });
   return {
-    previewChanges: (changes) => previewCommand(store, projectId, createCommand(changes)),
+    previewChanges: (changes) => previewCommand(createCommand(changes)),
     commitChanges: (changes) => void dispatchCommand(store, projectId, createCommand(changes)),
   };
 }

@@ -5,8 +5,9 @@ import { ConfirmDialog } from '@/components/dialog';
 import type { AudioMix } from '@/domain/edit';
 import { MAX_VOLUME } from '@/domain/limits';
 import type { MediaItem, Project } from '@/domain/records';
+import { useCommandPreview } from '@/features/preview/use-command-preview';
 import { useServices } from '@/services/services';
-import { dispatchCommand, previewCommand } from '@/store/edit-actions';
+import { dispatchCommand } from '@/store/edit-actions';
 import { removeMediaItem } from '@/store/media-item-actions';
 import { useHistory, useRecords, useRecordStore } from '@/store/use-records';
 
@@ -25,6 +26,7 @@ interface MusicPanelProps {
 export function MusicPanel({ project, hasMixer = true }: MusicPanelProps): ReactElement {
   const services = useServices();
   const store = useRecordStore();
+  const previewCommand = useCommandPreview(project.id);
   const history = useHistory(project.id);
   const items = useRecords((records) => records.mediaItems).filter(({ kind }) => kind === 'music');
   const [isImporting, setIsImporting] = useState(false);
@@ -36,7 +38,7 @@ export function MusicPanel({ project, hasMixer = true }: MusicPanelProps): React
   }
 
   function previewChanges(changes: Partial<AudioMix>): void {
-    previewCommand(store, project.id, { type: 'updateAudio', changes });
+    previewCommand({ type: 'updateAudio', changes });
   }
 
   /** A song starts where it did when this video last had it. */

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { ADJUST_ACTIONS } from '@/constants/interaction';
@@ -40,6 +40,9 @@ export function useSliderValue({
   const unreportedValueRef = useRef<number | null>(null);
   const value = pendingValue ?? options.value;
   const text = formatValue(value);
+
+  // The last timer of a drag can outlast the slider.
+  useEffect(() => () => void (unreportedValueRef.current = null), []);
 
   function clampValue(requestedValue: number): number {
     return Math.min(maxValue, Math.max(0, Math.round(requestedValue)));

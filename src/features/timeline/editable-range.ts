@@ -4,7 +4,8 @@ import type { Project } from '@/domain/records';
 import type { OverlayEditing } from '@/features/editor/use-overlay-editing';
 import type { PreviewPlayback } from '@/features/editor/use-preview-playback';
 import { describeOverlay } from '@/features/overlays/describe-overlay';
-import { dispatchCommand, previewCommand } from '@/store/edit-actions';
+import type { CommandPreview } from '@/features/preview/use-command-preview';
+import { dispatchCommand } from '@/store/edit-actions';
 import type { RecordStore } from '@/store/record-store';
 
 import { clampToFrames, type RangeEdge, type RangeLimits } from './range-snapping';
@@ -66,6 +67,7 @@ export function createTrimRange(
   { id: projectId, edit }: Project,
   { durationMs, scrubToTime, seekToTime }: PreviewPlayback,
   store: RecordStore,
+  previewCommand: CommandPreview,
 ): EditableRange {
   const { segment, index, startMs, endMs } = selected;
   const extended = {
@@ -87,10 +89,8 @@ export function createTrimRange(
       .filter(({ fileUri }) => fileUri === segment.fileUri)
       .flatMap(({ trimStartMs, trimEndMs }) => [trimStartMs, trimEndMs])
       .map((sourceMs) => originMs + sourceMs / segment.speed),
-    beginDrag: (edge) => {
-      const command = createTrimCommand(extended[edge].segment, edge, extended[edge]);
-      previewCommand(store, projectId, command);
-    },
+    beginDrag: (edge) =>
+      previewCommand(createTrimCommand(extended[edge].segment, edge, extended[edge])),
     previewRange: (edge, range) => {
       'worklet';
       const shiftMs = edge === 'startMs' ? startMs - bounds.startMs : 0;
@@ -100,8 +100,7 @@ export function createTrimRange(
     commitRange: (edge, range) => {
       const stored = { startMs, endMs: startMs + range.endMs - range.startMs };
       const command = createTrimCommand(extended[edge].segment, edge, range);
-      if (stored.endMs === endMs) previewCommand(store, projectId, null);
-      else dispatchCommand(store, projectId, command);
+      if (stored.endMs !== endMs) dispatchCommand(store, projectId, command);
       seekToTime(clampToFrames(stored, stored[edge]));
     },
   };

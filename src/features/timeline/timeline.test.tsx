@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as viewportModule from '@/features/timeline/use-viewport';
+import { getSessionStore } from '@/store/edit-sessions';
 import { advanceTime } from '@dev/jest/render-app';
 import {
   fireAndSettle,
@@ -98,6 +99,54 @@ it('cancels a trim when a second finger makes it a pinch', async () => {
   await releaseFinger();
   expect(screen.getByTestId('edit-undo-button')).toBeDisabled();
   expect(getLastRequest('loadPreview').video.durationMs).toBe(8000);
+});
+
+it.each(['Deselect', 'Next clip', 'Back'])(
+  'cancels a trim when %s is pressed during it',
+  async (label) => {
+    const { store, readProject } = await renderEditor({ segments: TWO_SEGMENTS });
+    await tapTimeline(20);
+    const releaseFinger = await startDrag(-10, 30);
+
+    await fireAndSettle(screen.getByLabelText(label), 'press');
+    if (label !== 'Back') await releaseFinger();
+
+    const { id, totalDurationMs } = await readProject();
+    expect(totalDurationMs).toBe(8000);
+    expect(getSessionStore(store).getState()[id].previewEdit).toBeNull();
+  },
+);
+
+it('restores the range of an overlay that is deselected during a drag of its handle', async () => {
+  const { readProject } = await renderEditor({ segments: TWO_SEGMENTS, overlays: [STICKER] });
+  await tapTimeline(40, OVERLAY_LANE);
+  const releaseFinger = await startDrag(-10, 30, OVERLAY_LANE);
+  await pressControl('deselect-button');
+  await releaseFinger();
+
+  await performAction('timeline', 'decrement');
+  await performGesture('overlay-pan', [{ x: 135, y: 240 }]);
+
+  expect(screen.getByTestId('range-display')).toHaveTextContent('Shown 0.0s – 2.0s');
+  expect((await readProject()).overlays).toMatchObject([{ startMs: 0, endMs: 2000 }]);
+});
+
+it('cancels a reorder when Undo removes the lifted clip', async () => {
+  const { readProject } = await renderEditor({ segments: [{ sourceDurationMs: 8000 }] });
+  await tapTimeline(20);
+  await pressControl('duplicate-clip-button');
+  await advanceTime(300);
+  await firePan('onBegin', getPoint(60));
+  act(() => getByGestureTestId('timeline-long-press').handlers.onStart(getPoint(60)));
+  await firePan('onUpdate', getPoint(0));
+  const queryRow = () => screen.queryByTestId('reorder-row', { includeHiddenElements: true });
+  expect(queryRow()).not.toBeNull();
+
+  await pressControl('edit-undo-button');
+  await firePan('onFinalize', {}, true);
+
+  expect(queryRow()).toBeNull();
+  expect((await readProject()).segments).toHaveLength(1);
 });
 
 it('moves the selection in a fling, and does not render the screen for that or a pinch', async () => {

@@ -6,6 +6,7 @@ import { DARK_PALETTE, MIN_TARGET_SIZE } from '@/constants/theme';
 import type { Overlay } from '@/domain/edit';
 import { useEditorStore } from '@/features/editor/editor-store';
 import type { OverlayEditing } from '@/features/editor/use-overlay-editing';
+import { useCommandPreview } from '@/features/preview/use-command-preview';
 import { useRecordStore } from '@/store/use-records';
 
 import { createOverlayRange, createTrimRange } from './editable-range';
@@ -43,6 +44,7 @@ export const Timeline = memo(function Timeline({
 }: TimelineProps): ReactElement {
   const { project, playback, viewport } = context;
   const store = useRecordStore();
+  const previewCommand = useCommandPreview(project.id);
   const editorStore = useEditorStore();
   const [timelineWidth, setTimelineWidth] = useState(0);
   const { musicLane, totalHeight } = layOutLanes(project.edit);
@@ -51,10 +53,13 @@ export const Timeline = memo(function Timeline({
   useSelectionTracking(context, selected);
 
   const editable =
-    (selected && createTrimRange(selected, project, playback, store)) ??
+    (selected && createTrimRange(selected, project, playback, store, previewCommand)) ??
     (selectedOverlay && createOverlayRange(selectedOverlay, project, playback, editing)) ??
     null;
-  const rangeDrag = useRangeDrag(editable, viewport, timelineWidth);
+  const rangeDrag = useRangeDrag(editable, viewport, timelineWidth, () => {
+    previewCommand(null);
+    editing.syncLiveOverlays();
+  });
   const reorder = useReorder(ranges.length, timelineWidth, selection.moveSegment);
 
   function selectOverlayAtTime(timeMs: number): void {
@@ -80,6 +85,8 @@ export const Timeline = memo(function Timeline({
   }
 
   const gesture = useTimelineGesture({
+    edit: project.edit,
+    selectedId: selected?.segment.id ?? selectedOverlay?.id,
     viewport,
     playback,
     timelineWidth,

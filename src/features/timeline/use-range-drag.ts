@@ -28,11 +28,15 @@ export interface RangeDrag {
   endDrag(isCommitted: boolean): void;
 }
 
-/** Drags a handle of `editable` over a timeline that is held still, while the preview follows it. */
+/**
+ * Drags a handle of `editable` over a timeline that is held still, while the preview follows it.
+ * `discardPreview` runs after every drag, also one whose range is no longer `editable`.
+ */
 export function useRangeDrag(
   editable: EditableRange | null,
   { centerMs, heldCenterMs, pointsPerMs, draggedRange, holdCenter, releaseCenter }: Viewport,
   timelineWidth: number,
+  discardPreview: () => void,
 ): RangeDrag {
   const { haptics } = useServices();
   const [draggedEdge, setDraggedEdge] = useState<RangeEdge | null>(null);
@@ -46,6 +50,7 @@ export function useRangeDrag(
   };
   const handleEnd = (edge: RangeEdge, range: TimeRange | null): void => {
     if (range) editable?.commitRange(edge, range);
+    discardPreview();
     setDraggedEdge(null);
     setEndCount((count) => count + 1);
   };

@@ -63,7 +63,8 @@ export function useReorder(
     setLiftedIndex(index);
   };
   const handleDrop = (index: number, nextIndex: number): void => {
-    onDrop(index, nextIndex);
+    // Undo can remove segments during the drag.
+    if (index < segmentCount) onDrop(index, nextIndex);
     setLiftedIndex(null);
   };
 

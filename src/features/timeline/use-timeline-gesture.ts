@@ -1,7 +1,9 @@
+import { useEffect, useEffectEvent } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
+import type { Edit } from '@/domain/edit';
 import type { PreviewPlayback } from '@/features/editor/use-preview-playback';
 
 import type { RangeEdge } from './range-snapping';
@@ -18,6 +20,9 @@ const LONG_PRESS_DURATION_MS = 450;
 type DragMode = 'scroll' | 'reorder' | RangeEdge | null;
 
 interface TimelineGestureOptions {
+  /** A change of `edit` or `selectedId` cancels a drag of a handle or a segment. */
+  edit: Edit;
+  selectedId: string | undefined;
   viewport: Viewport;
   playback: PreviewPlayback;
   timelineWidth: number;
@@ -29,6 +34,8 @@ interface TimelineGestureOptions {
 
 /** One gesture takes every touch on the timeline, so a second finger turns any drag into a pinch. */
 export function useTimelineGesture({
+  edit,
+  selectedId,
   viewport,
   playback,
   timelineWidth,
@@ -58,6 +65,13 @@ export function useTimelineGesture({
     else if (mode === 'reorder') reorder.endDrag(isCommitted);
     else if (mode !== null) rangeDrag.endDrag(isCommitted);
   };
+
+  const cancelEditingDrag = useEffectEvent(() =>
+    scheduleOnUI(() => {
+      if (dragMode.get() !== 'scroll') endDrag(false, 0);
+    }),
+  );
+  useEffect(() => cancelEditingDrag(), [edit, selectedId]);
 
   const pan = Gesture.Pan()
     .withTestId('timeline-pan')
