@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -60,6 +60,11 @@ function ProjectEditor({ project }: { project: Project }): ReactElement {
     else if (selectedOverlay || selectedSegmentId) clearSelection();
     else closeScreen();
   });
+  const isOverlayGone = selectedOverlayId !== null && selectedToolId === null && !selectedOverlay;
+  useEffect(() => {
+    if (isOverlayGone) editorStore.getState().clearSelection();
+  }, [editorStore, isOverlayGone]);
+
   // Another screen can remove the selected segment or overlay.
   useFocusEffect(useCallback(() => editorStore.getState().clearSelection, [editorStore]));
 

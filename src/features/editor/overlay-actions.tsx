@@ -18,7 +18,7 @@ import { dispatchCommand } from '@/store/edit-actions';
 import { useRecordStore } from '@/store/use-records';
 
 import { ActionBar } from './action-bar';
-import { useEditorState } from './editor-store';
+import { useEditorStore } from './editor-store';
 
 const ORDER_ACTIONS = [
   { direction: 1, icon: BringToFront, label: 'Bring Forward', testID: 'bring-forward-button' },
@@ -31,9 +31,14 @@ export function OverlayActions({
   overlay,
 }: TimelineContext & { overlay: Overlay }): ReactElement {
   const store = useRecordStore();
-  const { selectTool, selectOverlay, editText, clearSelection } = useEditorState((state) => state);
-  const addOverlay = useAddOverlay(project.id, selectOverlay);
+  const editorStore = useEditorStore();
+  const { selectTool, selectOverlay, editText, clearSelection } = editorStore.getState();
   const { id: overlayId, kind } = overlay;
+  const addOverlay = useAddOverlay(project.id, (copyId) => {
+    // A copy is measured first, and the user can open a tool or change the selection meanwhile.
+    const { selectedToolId, selectedOverlayId } = editorStore.getState();
+    if (selectedToolId === null && selectedOverlayId === overlayId) selectOverlay(copyId);
+  });
 
   function setRange({ startMs, endMs }: TimeRange): void {
     const changes = { startMs, endMs };

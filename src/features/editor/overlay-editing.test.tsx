@@ -67,6 +67,56 @@ it('writes a drag to the store only when it ends, and keeps the overlay on scree
   expect((await readProject()).overlays).toMatchObject([{ x: 0.96, y: 0.25 }]);
 });
 
+it('keeps a range that Undo restores during a drag', async () => {
+  const { readProject } = await renderEditor({ segments: [{}, {}], overlays: [STICKER] });
+  const getHandlers = () => getByGestureTestId('overlay-pan').handlers;
+  await tapPreview(CENTER);
+  await pressControl('this-clip-button');
+
+  act(() => getHandlers().onBegin(CENTER));
+  act(() => getHandlers().onUpdate({ translationX: 0, translationY: -120 }));
+  await pressControl('edit-undo-button');
+  act(() => getHandlers().onFinalize({}));
+  await advanceTime(50);
+
+  expect((await readProject()).overlays).toMatchObject([{ y: 0.25, endMs: 4000 }]);
+});
+
+it('plays on the first tap after Undo has removed the selected overlay', async () => {
+  await renderEditor();
+  for (const testId of ['tool-stickers', 'sticker-wow', 'edit-undo-button']) {
+    await pressControl(testId);
+  }
+
+  await tapPreview(CENTER);
+
+  expect(screen.getByTestId('play-button')).toHaveAccessibleName('Pause');
+});
+
+it('keeps the composer open when an earlier Duplicate finishes', async () => {
+  let finishMeasuring;
+  const measurement = new Promise((resolve) => (finishMeasuring = resolve));
+  const { readProject } = await renderEditor(
+    { overlays: [TEXT] },
+    { measureOverlays: () => measurement },
+  );
+  for (const testId of [
+    'layers-button',
+    'layer-tile',
+    'duplicate-overlay-button',
+    'add-text-button',
+  ]) {
+    await pressControl(testId);
+  }
+  await fireAndSettle(screen.getByTestId('text-input'), 'changeText', 'Next step');
+
+  finishMeasuring({ sizes: [{ width: 0.4, height: 0.1 }] });
+  await advanceTime(50);
+
+  expect((await readProject()).overlays).toHaveLength(2);
+  expect(screen.getByTestId('text-input')).toHaveDisplayValue('Next step');
+});
+
 it('scales and rotates with the corner handle', async () => {
   const { readProject } = await renderEditor({ overlays: [STICKER] });
   await tapPreview(CENTER);
