@@ -17,6 +17,7 @@ import {
   sliceSamples,
 } from '../support/inspect-audio';
 import { decodeFrames, readFrameIndex } from '../support/inspect-video';
+import { expectLastNotice, recordNotices } from '../support/notices';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 
@@ -27,6 +28,7 @@ function generateLongVideo(repeatCount) {
 }
 
 async function importFromHome(page, files) {
+  await recordNotices(page);
   await page.goto('/');
   await pickVideos(page, getControl(page, 'open-import-button'), files);
 }
@@ -53,9 +55,7 @@ test('acceptance check 6: import and trim', async ({ page }) => {
   const clipPath = generateSegment({ seconds: 40, size: '72x128', audio: null });
   await importFromHome(page, { 'first.mp4': clipPath, 'second.MP4': clipPath });
 
-  await expect(getControl(page, 'notice')).toHaveText(
-    '“second.MP4” was trimmed to 20.0s to fit the 60-second limit.',
-  );
+  await expectLastNotice(page, '“second.MP4” was trimmed to 20.0s to fit the 60-second limit.');
   await expect(getControl(page, 'running-total')).toHaveText('1:00.0 of 1:00 · 2 clips');
   await expectStoredTrims(page, [
     [0, 40_000],
@@ -93,7 +93,7 @@ test('chooses 3:00 to 3:10 of a 2-hour file by touch, and exports those frames @
     [180_000, 190_000],
     [0, 500],
   ]);
-  await expect(getControl(page, 'notice')).toHaveText('“short.mp4” joined your video.');
+  await expectLastNotice(page, '“short.mp4” joined your video.');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
 
   // 3:00 is frame 2400 of the second repeat.

@@ -34,6 +34,7 @@ import {
   readFrameIndex,
 } from '../support/inspect-video';
 import { measureLargestStep } from '../support/measure-audio';
+import { expectLastNotice, readLastNotice, recordNotices } from '../support/notices';
 import { dragFinger, getCenter, moveFingers } from '../support/touch';
 
 const SIZE = '144x256';
@@ -112,11 +113,12 @@ test('Trim Silence keeps every word over noise, and a clip without speech', asyn
   const noise = 'anoisesrc=c=pink:a=0.05:seed=1';
   const audio = `${speech}[speech];${noise}[noise];[speech][noise]amix=normalize=0`;
   const sourcePath = generateSegment({ seconds: 6, size: SIZE, audio });
+  await recordNotices(page);
   await openSources(page, [sourcePath, generateSegment({ seconds: 1, size: SIZE, audio: noise })]);
   await openPanel(page, 'tool-clips');
   await getControl(page, 'trim-silence-button').tap();
-  await expect(getControl(page, 'notice')).toHaveText(/^Removed \d\.\ds of silence\.$/);
-  const freedSeconds = Number((await getControl(page, 'notice').textContent()).match(/[\d.]+/));
+  await expectLastNotice(page, /^Removed \d\.\ds of silence\.$/);
+  const freedSeconds = Number((await readLastNotice(page)).match(/[\d.]+/));
 
   const { segments } = await readStoredRows(page);
   expect(segments).toHaveLength(3);
@@ -133,7 +135,7 @@ test('Trim Silence keeps every word over noise, and a clip without speech', asyn
   }
 
   await getControl(page, 'trim-silence-button').tap();
-  await expect(getControl(page, 'notice')).toHaveText(/no silence/);
+  await expectLastNotice(page, /no silence/);
   await getControl(page, 'edit-undo-button').tap();
   await expect(getControl(page, 'time-display')).toHaveText(/0:07\.0$/);
   await getControl(page, 'edit-redo-button').tap();

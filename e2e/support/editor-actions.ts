@@ -2,7 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { getControl, waitForTapGuard } from './app-actions';
 import { decodeFrames } from './inspect-video';
-import { dragFinger, getCenter } from './touch';
+import { dragFinger, getCenter, moveFingers } from './touch';
+
+/** A shorter drag overshoots by this many pt, so that the timeline does not take it for a tap. */
+const MIN_SCRUB_DISTANCE = 24;
 
 /** Returns a screenshot of the Editor's preview, in the format of `decodeFrames`. */
 export async function captureEditorPreview(page, size) {
@@ -43,7 +46,14 @@ export async function scrubToTime(page, timeMs) {
   const centerX = x + width / 2;
   const distance = centerX - (await locateTime(page, timeMs)).x;
   const deltaX = Math.abs(distance) < 0.9 * width ? distance : (Math.sign(distance) * width) / 2;
-  await dragFinger(page, { x: centerX - deltaX / 2, y: y + 8 }, deltaX);
+  const overshootX = Math.abs(deltaX) < MIN_SCRUB_DISTANCE ? MIN_SCRUB_DISTANCE : 0;
+  const liftFinger = await moveFingers(page, (progress) => [
+    {
+      x: centerX + (progress - 0.5) * deltaX + overshootX * Math.sin(Math.PI * progress),
+      y: y + 8,
+    },
+  ]);
+  await liftFinger();
   if (deltaX !== distance) await scrubToTime(page, timeMs);
 }
 
