@@ -14,5 +14,10 @@ export function TapGuard(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
   if (!isActive) return null;
-  return <View testID="tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />;
+  return <View testID="tap-guard" collapsable={false} style={styles.guard} />;
 }
+
+const styles = StyleSheet.create({
+  // Android's gesture handlers look through a view without a background, and `transparent` sets none.
+  guard: { ...StyleSheet.absoluteFill, backgroundColor: '#FFFFFF00' },
+});
