@@ -18,6 +18,7 @@ import {
   probeFile,
   readFrameIndex,
 } from '../support/inspect-video';
+import { expectNotice, recordNotices } from '../support/notices';
 
 const SOURCE_METADATA = { location: '+48.8577+002.2950/', make: 'Acme Phones', title: 'Private' };
 
@@ -42,22 +43,7 @@ function expectStatus(page, expectedStatus) {
     .toBe(expectedStatus);
 }
 
-/** A toast lasts a few seconds, so this checks all that the page has shown. */
-function expectNotice(page, expectedText) {
-  return expect
-    .poll(() => page.evaluate(() => [...window.noticeTexts]))
-    .toContainEqual(expectedText);
-}
-
-test.beforeEach(async ({ page }) => {
-  await page.addInitScript(() => {
-    window.noticeTexts = new Set();
-    new MutationObserver(() => {
-      const notice = document.querySelector('[data-testid="notice"]');
-      if (notice?.checkVisibility()) window.noticeTexts.add(notice.textContent);
-    }).observe(document, { subtree: true, childList: true, characterData: true });
-  });
-});
+test.beforeEach(({ page }) => recordNotices(page));
 
 test('acceptance check 9: permission refused', async ({ page }) => {
   const downloads = await openExport(page, { photoLibrary: 'denied' });

@@ -17,7 +17,7 @@ import {
   sliceSamples,
 } from '../support/inspect-audio';
 import { decodeFrames, readFrameIndex } from '../support/inspect-video';
-import { expectLastNotice, recordNotices } from '../support/notices';
+import { expectNotice, recordNotices } from '../support/notices';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 
@@ -55,7 +55,7 @@ test('acceptance check 6: import and trim', async ({ page }) => {
   const clipPath = generateSegment({ seconds: 40, size: '72x128', audio: null });
   await importFromHome(page, { 'first.mp4': clipPath, 'second.MP4': clipPath });
 
-  await expectLastNotice(page, '“second.MP4” was trimmed to 20.0s to fit the 60-second limit.');
+  await expectNotice(page, '“second.MP4” was trimmed to 20.0s to fit the 60-second limit.');
   await expect(getControl(page, 'running-total')).toHaveText('1:00.0 of 1:00 · 2 clips');
   await expectStoredTrims(page, [
     [0, 40_000],
@@ -93,7 +93,7 @@ test('chooses 3:00 to 3:10 of a 2-hour file by touch, and exports those frames @
     [180_000, 190_000],
     [0, 500],
   ]);
-  await expectLastNotice(page, '“short.mp4” joined your video.');
+  await expectNotice(page, '“short.mp4” joined your video.');
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
 
   // 3:00 is frame 2400 of the second repeat.

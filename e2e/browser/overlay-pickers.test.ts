@@ -9,7 +9,7 @@ import { scrubToTime } from '../support/editor-actions';
 import { expectAccessible } from '../support/expect-accessible';
 import { generateSegment } from '../support/generate-media';
 import { decodeFrames, getDominantChannel, getPixel } from '../support/inspect-video';
-import { expectLastNotice, recordNotices } from '../support/notices';
+import { expectNotice, recordNotices } from '../support/notices';
 import { dragFinger, getCenter } from '../support/touch';
 
 test.use({ hasTouch: true });
@@ -30,14 +30,14 @@ test('a picked emoji and an imported GIF are in the exported video @slow', async
   await getControl(page, 'tool-stickers').click();
   await page.getByRole('tab', { name: 'GIF' }).click();
   await importFile(page, 'notes.gif', 'plain text');
-  await expectLastNotice(page, '“notes.gif” is not a GIF or WebP file.');
+  await expectNotice(page, '“notes.gif” is not a GIF or WebP file.');
   // A valid container around pixel data that only the engine's decoder can reject.
   await importFile(
     page,
     'corrupt.webp',
     'RIFF\x14\0\0\0WEBPVP8L\x08\0\0\0\x2f\x0f\0\0\0\x7f\x7f\x7f',
   );
-  await expectLastNotice(page, /“corrupt\.webp” is damaged/);
+  await expectNotice(page, /“corrupt\.webp” is damaged/);
   const frames = [
     { color: 'red', delayMs: 100 },
     { color: 'blue', delayMs: 400 },

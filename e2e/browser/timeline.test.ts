@@ -34,7 +34,7 @@ import {
   readFrameIndex,
 } from '../support/inspect-video';
 import { measureLargestStep } from '../support/measure-audio';
-import { expectLastNotice, readLastNotice, recordNotices } from '../support/notices';
+import { expectNotice, listNotices, recordNotices } from '../support/notices';
 import { dragFinger, getCenter, moveFingers } from '../support/touch';
 
 const SIZE = '144x256';
@@ -117,8 +117,8 @@ test('Trim Silence keeps every word over noise, and a clip without speech', asyn
   await openSources(page, [sourcePath, generateSegment({ seconds: 1, size: SIZE, audio: noise })]);
   await openPanel(page, 'tool-clips');
   await getControl(page, 'trim-silence-button').tap();
-  await expectLastNotice(page, /^Removed \d\.\ds of silence\.$/);
-  const freedSeconds = Number((await readLastNotice(page)).match(/[\d.]+/));
+  await expectNotice(page, /^Removed \d\.\ds of silence\.$/);
+  const freedSeconds = Number((await listNotices(page)).at(-1).match(/[\d.]+/));
 
   const { segments } = await readStoredRows(page);
   expect(segments).toHaveLength(3);
@@ -135,7 +135,7 @@ test('Trim Silence keeps every word over noise, and a clip without speech', asyn
   }
 
   await getControl(page, 'trim-silence-button').tap();
-  await expectLastNotice(page, /no silence/);
+  await expectNotice(page, /no silence/);
   await getControl(page, 'edit-undo-button').tap();
   await expect(getControl(page, 'time-display')).toHaveText(/0:07\.0$/);
   await getControl(page, 'edit-redo-button').tap();

@@ -7,19 +7,20 @@ export async function recordNotices(page: Page): Promise<void> {
   await page.addInitScript(() => {
     const texts: string[] = ((window as RecordingWindow).noticeTexts = []);
     new MutationObserver(() => {
-      const text = document.querySelector('[data-testid="notice"]')?.textContent;
+      const notice = document.querySelector('[data-testid="notice"]');
+      const text = notice?.checkVisibility() && notice.textContent;
       if (text && text !== texts.at(-1)) texts.push(text);
     }).observe(document, { childList: true, characterData: true, subtree: true });
   });
 }
 
-export function readLastNotice(page: Page): Promise<string | undefined> {
-  return page.evaluate(() => (window as RecordingWindow).noticeTexts?.at(-1));
+export function listNotices(page: Page): Promise<string[]> {
+  return page.evaluate(() => (window as RecordingWindow).noticeTexts ?? []);
 }
 
-/** Waits until the latest toast equals or matches `expected`. Requires `recordNotices`. */
-export function expectLastNotice(page: Page, expected: string | RegExp): Promise<void> {
+/** Waits until a toast has equalled or matched `expected`. Requires `recordNotices`. */
+export function expectNotice(page: Page, expected: string | RegExp): Promise<void> {
   return expect
-    .poll(() => readLastNotice(page))
-    .toEqual(typeof expected === 'string' ? expected : expect.stringMatching(expected));
+    .poll(() => listNotices(page))
+    .toContainEqual(typeof expected === 'string' ? expected : expect.stringMatching(expected));
 }
