@@ -153,6 +153,11 @@ describe('clips', () => {
     expect(screen.getByText('No sound')).toBeOnTheScreen();
   });
 
+  it('says that a clip imported without its sound is silent', async () => {
+    await renderEditor({ segments: [{ isAudioOmitted: true }] });
+    expect(screen.getByText('No sound')).toBeOnTheScreen();
+  });
+
   it('selects a duplicate, and stays open for Undo after the last clip is deleted', async () => {
     const { readProject } = await renderEditor();
     for (const testId of ['tool-clips', 'edit-clip-button', 'duplicate-clip-button']) {

@@ -15,7 +15,9 @@ import { formatSeconds, formatTimecode } from '@/utils/format';
 const TEXT_PROPS = { isNumeric: true, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 function isSilent({ segments, audio }: Edit): boolean {
-  const hasVoice = audio.voiceVolume > 0 && segments.some(({ volume }) => volume > 0);
+  const hasVoice =
+    audio.voiceVolume > 0 &&
+    segments.some(({ volume, isAudioOmitted }) => volume > 0 && !isAudioOmitted);
   return !hasVoice && (audio.musicUri === null || audio.musicVolume === 0);
 }
 
