@@ -1,3 +1,5 @@
+import { getEffectiveMs } from '@/domain/timeline';
+import { openRecordStore } from '@/features/startup/open-record-store';
 import { createCaptureFixture, getNoticeMessage } from '@dev/jest/camera-controller';
 
 import { MIN_STOP_DELAY_MS, READY_TIMEOUT_MS } from './capture-machine';
@@ -236,6 +238,43 @@ describe('a series', () => {
     await advanceTime(30_000);
     expect(listDurations(getProjectRows())).toEqual([800]);
   });
+});
+
+describe('a retake of 2,000 ms', () => {
+  const INTERRUPTION = { type: 'appStateChanged', appState: 'inactive' };
+  const STOP = { type: 'stopRequested' };
+
+  it.each([
+    ['an interruption', INTERRUPTION, {}, 1000, [[2000, 800, 1000]], /Both takes were kept/],
+    ['the camera', STOP, { selfStopMs: 700 }, 1000, [[2000, 700, 1000]], /Both takes were kept/],
+    [
+      'an interruption, with no room',
+      INTERRUPTION,
+      {},
+      58_000,
+      [[2000, 58_000], [800]],
+      /new draft/,
+    ],
+    ['the user', STOP, {}, 1000, [[800, 1000]], /Clip replaced/],
+  ])(
+    'that is ended early by %s leaves the expected takes after a restart',
+    async (_, event, faults, otherMs, durationsMs, message) => {
+      const { services, controller, startRecording } = await createCaptureFixture({
+        segments: [{ id: 'old' }, { sourceDurationMs: otherMs }],
+        faults,
+      });
+      startRecording({ retakeSegmentId: 'old', lengthMs: 2000 });
+      await advanceTime(800);
+      controller.dispatchEvent(event);
+      await advanceTime(1000);
+      controller.dispatchEvent({ type: 'appStateChanged', appState: 'active' });
+      const noticeMessage = getNoticeMessage();
+
+      const { projects } = (await openRecordStore(services)).getState();
+      expect(projects.map(({ edit }) => edit.segments.map(getEffectiveMs))).toEqual(durationsMs);
+      expect(noticeMessage).toMatch(message);
+    },
+  );
 });
 
 describe('a song', () => {

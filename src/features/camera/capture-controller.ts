@@ -28,6 +28,7 @@ import {
   type CaptureState,
   INITIAL_CAPTURE_STATE,
   isCaptureBusy,
+  isInterruption,
   type StopCause,
 } from './capture-state';
 
@@ -151,7 +152,9 @@ export function createCaptureController(
     let outcome: RecordingOutcome | undefined;
     try {
       const path = await moveRecording(fileStorage, cacheUri, descriptor);
-      outcome = await addRecordedSegment(services, store, path, descriptor);
+      outcome = await addRecordedSegment(services, store, path, descriptor, {
+        isInterrupted: isInterruption(cause),
+      });
     } catch (error) {
       reportNotice(CAPTURE_NOTICES.storageFailed);
       throw error;

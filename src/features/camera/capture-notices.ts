@@ -4,7 +4,7 @@ import type { FileStorage } from '@/services/storage';
 import type { Notice } from '@/store/notice-store';
 
 import { MAX_START_DELAY_MS } from './capture-schedule';
-import type { CaptureAttempt, StopCause } from './capture-state';
+import { type CaptureAttempt, isInterruption, type StopCause } from './capture-state';
 
 export const CAPTURE_NOTICES = {
   tooShort: { kind: 'info', message: 'That clip was too short to keep.' },
@@ -15,6 +15,10 @@ export const CAPTURE_NOTICES = {
   },
   failed: { kind: 'warning', message: 'The camera could not record that clip. Try again.' },
   interrupted: { kind: 'warning', message: 'Recording was interrupted. The clip was kept.' },
+  retakeInterrupted: {
+    kind: 'warning',
+    message: 'The retake was interrupted. Both takes were kept.',
+  },
   timerInterrupted: {
     kind: 'warning',
     message: 'The timer was interrupted. Finished clips were kept.',
@@ -49,7 +53,8 @@ export async function describeOutcome(
     return isStoppedEarly ? CAPTURE_NOTICES.tooShort : describeFault(CAPTURE_NOTICES.failed);
   }
   if (outcome === 'tooShort' || outcome === 'addedToNewDraft') return CAPTURE_NOTICES[outcome];
-  if (cause === 'camera') return describeFault(CAPTURE_NOTICES.interrupted);
-  if (cause === 'interruption') return CAPTURE_NOTICES.interrupted;
-  return outcome === 'replaced' ? CAPTURE_NOTICES.replaced : null;
+  if (!isInterruption(cause)) return outcome === 'replaced' ? CAPTURE_NOTICES.replaced : null;
+  const hasBothTakes = outcome === 'added' && descriptor.retakeSegmentId !== undefined;
+  const notice = CAPTURE_NOTICES[hasBothTakes ? 'retakeInterrupted' : 'interrupted'];
+  return cause === 'camera' ? describeFault(notice) : notice;
 }

@@ -107,6 +107,11 @@ export const INITIAL_CAPTURE_STATE: CaptureState = {
   mountCount: 0,
 };
 
+/** Whether neither the user nor the timer ended the recording. */
+export function isInterruption(cause: StopCause): boolean {
+  return cause === 'interruption' || cause === 'camera';
+}
+
 export function isCameraOpen({ camera, needsRemount }: CaptureState): boolean {
   return camera.status === 'ready' && !needsRemount;
 }

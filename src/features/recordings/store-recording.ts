@@ -24,6 +24,13 @@ import {
 
 export type RecordingOutcome = 'added' | 'replaced' | 'addedToNewDraft' | 'tooShort' | 'unplayable';
 
+interface RecordingOptions {
+  /** It was found at start-up, and goes before the recordings that followed it. */
+  isRecovered?: boolean;
+  /** Neither the user nor the timer is known to have ended it. The default is `isRecovered`. */
+  isInterrupted?: boolean;
+}
+
 /** A song that seems to have started later than this after its lead-in was paused on the way. */
 const MAX_SONG_LATENCY_MS = 500;
 
@@ -91,12 +98,12 @@ function findInsertionIndex({ segments }: Edit, startedAtMs: number): number {
   return index === -1 ? segments.length : index;
 }
 
-/** A recovered retake that is incomplete may have been cut off, so it follows the old take. */
+/** An interrupted retake that is incomplete follows the old take instead of replacing it. */
 function createCommand(
   edit: Edit,
   segment: Segment,
   { startedAtMs, retakeSegmentId, lengthMs, speed }: RecordingDescriptor,
-  isRecovered: boolean,
+  { isRecovered = false, isInterrupted = isRecovered }: RecordingOptions,
 ): Command<'addSegment' | 'replaceSegment'> {
   const retakeIndex = edit.segments.findIndex(({ id }) => id === retakeSegmentId);
   if (retakeIndex === -1) {
@@ -105,22 +112,21 @@ function createCommand(
   }
   const replaced = edit.segments[retakeIndex];
   const expectedLengthMs = getSourceLengthMs(lengthMs ?? getEffectiveMs(replaced), speed);
-  return isRecovered && segment.trimEndMs - segment.trimStartMs < expectedLengthMs
+  return isInterrupted && segment.trimEndMs - segment.trimStartMs < expectedLengthMs
     ? { type: 'addSegment', segment, index: retakeIndex + 1 }
     : { type: 'replaceSegment', segment, segmentId: replaced.id };
 }
 
 /**
  * Adds the recording at `path` to its project, clamped to the limit; if that project is full or
- * posted, it starts a new draft. With `isRecovered`, it goes before the recordings that followed it.
- * Only a file that is unplayable or below the minimum is deleted.
+ * posted, it starts a new draft. Only a file that is unplayable or below the minimum is deleted.
  */
 export async function addRecordedSegment(
   { fileStorage, createId }: Pick<Services, 'fileStorage' | 'createId'>,
   store: RecordStore,
   path: string,
   descriptor: RecordingDescriptor,
-  { isRecovered = false } = {},
+  options: RecordingOptions,
 ): Promise<RecordingOutcome> {
   const sourceDurationMs = await probeDurationMs(fileStorage, path);
   if (sourceDurationMs === null) {
@@ -143,7 +149,7 @@ export async function addRecordedSegment(
     volume: descriptor.isMuted ? 0 : MAX_VOLUME,
   });
   const { edit } = getProjectOrDefault(store, projectId);
-  const command = createCommand(edit, segment, descriptor, isRecovered);
+  const command = createCommand(edit, segment, descriptor, options);
   const result = applyCommand(edit, command);
   if ('rejection' in result && result.rejection === 'tooShort') {
     await tryDeleteFile(fileStorage, path);
