@@ -13,7 +13,7 @@ import {
   reviewSegment,
   setTimer,
 } from '@dev/jest/camera-screen';
-import { pressByRole } from '@dev/jest/press';
+import { pressByRole, pressElement } from '@dev/jest/press';
 import { advanceTime, changeAppState, renderApp } from '@dev/jest/render-app';
 
 import * as cameraLayout from './camera-layout';
@@ -145,6 +145,19 @@ it('warns of low space before filming, until space is freed', async () => {
   services.fileStorage.freeByteCount = 500 * BYTES_PER_MB;
   await changeAppState('active');
   expect(screen.queryByText(/Low on space/)).toBeNull();
+});
+
+it('reads the free space again on return from the Storage screen', async () => {
+  const services = createFakeServices();
+  services.fileStorage.freeByteCount = 5 * BYTES_PER_MB;
+  const { view } = await renderCamera(null, services);
+  await pressElement(screen.getByText(/Tap to free some/));
+  expect(view.getPathname()).toBe('/storage');
+
+  services.fileStorage.freeByteCount = 500 * BYTES_PER_MB;
+  await pressButton('back-button');
+  expect(view.getPathname()).toBe('/camera');
+  expect(screen.queryAllByText(/Low on space/).length).toBe(0);
 });
 
 it('lights the torch on the back camera only', async () => {

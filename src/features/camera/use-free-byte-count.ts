@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { useAppStateListener } from '@/hooks/use-app-state';
 import { useServices } from '@/services/services';
 import { tryOperation } from '@/utils/log-error';
 
-/** Reads the free space on mount and on return to the app. Infinity until the first answer. */
+/** Reads the free space on mount, and on return to the screen or the app. Infinity until then. */
 export function useFreeByteCount(): number {
   const { fileStorage } = useServices();
   const [freeByteCount, setFreeByteCount] = useState(Infinity);
@@ -13,7 +14,7 @@ export function useFreeByteCount(): number {
       fileStorage.getFreeByteCount().then(setFreeByteCount),
     );
   }, [fileStorage]);
-  useEffect(readFreeSpace, [readFreeSpace]);
+  useFocusEffect(readFreeSpace);
   useAppStateListener((state) => {
     if (state === 'active') readFreeSpace();
   });
