@@ -3,6 +3,8 @@ import { videoPlayers } from '@dev/jest/native-video';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { createOverlay } from '@/domain/record-factories';
+import { dispatchCommand } from '@/store/edit-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton, recordSegment, renderCamera, reviewSegment } from '@dev/jest/camera-screen';
 import { pressByRole } from '@dev/jest/press';
@@ -85,6 +87,26 @@ it('undoes a recording, a deletion and a move in turn, and keeps the filter', as
   expect(await readIds(app)).toEqual(finalIds);
   expect(screen.getByTestId('redo-button')).toBeDisabled();
 });
+
+// The Camera stays open below an Editor that was reached through Import.
+it.each(['undo-button', 'redo-button'])(
+  'keeps a text that the Editor added since the last step, on %s',
+  async (testId) => {
+    const { store, readProject } = await renderCamera({ id: 'project', segments: [{}, {}, {}] });
+    await reviewSegment(2);
+    await pressButton('delete-button');
+    if (testId === 'redo-button') {
+      await pressButton('undo-button');
+      await pressButton('undo-button');
+    }
+    const overlay = createOverlay({ id: 'text', kind: 'text', text: 'Hello', endMs: 1000 });
+    await act(() => dispatchCommand(store, 'project', { type: 'addOverlay', overlay }).isSaved);
+
+    expect(screen.getByTestId(testId)).toBeEnabled();
+    await pressButton(testId);
+    expect((await readProject()).overlays).toMatchObject([overlay]);
+  },
+);
 
 it('scrubs, swipes, plays all segments in order, and opens Trim', async () => {
   const { view } = await renderCamera({

@@ -47,6 +47,9 @@ export function useTimelineUndo({ id, edit }: Project): TimelineUndo {
     edit.pendingSegments !== stacks.edit.pendingSegments
   ) {
     setStacks({ edit, earlier: pushEarlier(stacks.edit, edit), later: [] });
+  } else if (edit.overlays !== stacks.edit.overlays) {
+    // An Editor above this screen changed them, and restoring a stacked edit would discard that.
+    setStacks({ edit, earlier: [], later: [] });
   }
 
   function findUndoCommand(): Command | undefined {
