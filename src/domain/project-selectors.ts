@@ -66,10 +66,14 @@ export function createPostFinder({
     return frozenProject && postsByProjectId.get(frozenProject.id);
   }
 
+  /** `status` alone is not enough: a kill can come between the writes of segments and projects. */
+  function findByVideo(project: Project): Post | undefined {
+    const post = isFinished(project) ? postsByVideoUri.get(project.outputUri) : undefined;
+    return post && getVideoUri(project) === post.videoUri ? post : undefined;
+  }
+
   return (project) =>
-    postsByProjectId.get(project.id) ??
-    (isFinished(project) ? postsByVideoUri.get(project.outputUri) : undefined) ??
-    findByEdit(project);
+    postsByProjectId.get(project.id) ?? findByVideo(project) ?? findByEdit(project);
 }
 
 export function findProjectPost(records: ProjectRecords, project: Project): Post | undefined {

@@ -1,4 +1,9 @@
-import { isFinished } from '@/domain/project-selectors';
+import {
+  findProject,
+  getVideoUri,
+  isFinished,
+  selectUnpostedProjects,
+} from '@/domain/project-selectors';
 import { createCaptureController } from '@/features/camera/capture-controller';
 import { exportProject } from '@/features/export/export-project';
 import { importVideos } from '@/features/import/import-videos';
@@ -8,7 +13,7 @@ import { probeVideo } from '@/render/probe';
 import { dispatchCommand } from '@/store/edit-actions';
 import { collectReferencedPaths } from '@/store/file-references';
 import { dismissNotice, useNoticeStore } from '@/store/notice-store';
-import { deleteProject } from '@/store/project-actions';
+import { deleteProject, obtainEditableProjectId } from '@/store/project-actions';
 import { createFakeEnginePeer } from '@dev/fakes/fake-engine';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createVideoBytes } from '@dev/fakes/video-bytes';
@@ -55,12 +60,12 @@ async function createUsedDevice() {
   return { services, records: getRows(store) };
 }
 
-/** `runAction` resolves with false, or rejects, when its caller has a failure to show. */
-const SCENARIOS = {
-  record: {
+function createRecordScenario(getProjectId) {
+  return {
     async runAction(services, store) {
+      const projectId = getProjectId(services, store);
       const bytes = await createVideoBytes(1000);
-      const controller = createCaptureController(services, store, 'edited');
+      const controller = createCaptureController(services, store, projectId);
       const stopped = new Promise((stopRecording) => {
         const startRecording = () =>
           stopped.then(() => services.fileStorage.addCachedFile(`Camera/${Date.now()}.mp4`, bytes));
@@ -68,14 +73,27 @@ const SCENARIOS = {
       });
       controller.dispatchEvent({ type: 'cameraMounted' });
       controller.dispatchEvent({ type: 'cameraReady' });
-      controller.startRecording(createCaptureRequest({ projectId: 'edited', speed: 'slow' }));
+      controller.startRecording(createCaptureRequest({ projectId, speed: 'slow' }));
       await new Promise((resolve) => setTimeout(resolve, 1000));
       services.isRecordingFinished = true;
       await controller.finishRecording();
     },
     isApplied: ({ segments }) =>
       segments.filter(({ sourceDurationMs }) => sourceDurationMs === 1000).length === 1,
-  },
+  };
+}
+
+/** `runAction` resolves with false, or rejects, when its caller has a failure to show. */
+const SCENARIOS = {
+  record: createRecordScenario(() => 'edited'),
+  'record into the editable copy of a post': createRecordScenario(({ createId }, store) => {
+    const records = store.getState();
+    return obtainEditableProjectId(
+      store,
+      findProject(records, records.posts[0].projectId),
+      createId,
+    );
+  }),
   import: {
     async runAction(services, store) {
       const connection = services.engineClient.connectEngine((message) =>
@@ -214,5 +232,23 @@ it('survives a kill at every storage call of the recovery itself', async () => {
       `Kill at ${call}`,
       expectIntactAfterRestart(device, initial.records, SCENARIOS.record, true),
     );
+  }
+});
+
+it('keeps a video whose original clips were deleted when a recording is recovered into its project', async () => {
+  const services = cloneDevice(initial.services);
+  const store = await startApp(services);
+  await settleWithTimers(deleteOriginalSegments(services.fileStorage, store, 'rendered'));
+  const { outputUri } = findProject(store.getState(), 'rendered');
+  const recordingPath = 'recordings/5000_rendered_medium_back.mp4';
+  services.fileStorage.files.set(recordingPath, await createVideoBytes(1000));
+  const killedDevices = [];
+  interceptStorageCalls(services, () => killedDevices.push(cloneDevice(services)));
+  await startApp(services);
+
+  for (const device of [cloneDevice(services), ...killedDevices]) {
+    const { finished, drafts } = selectUnpostedProjects((await startApp(device)).getState());
+    expect(finished.map(getVideoUri)).toEqual([outputUri]);
+    expect(collectReferencedPaths(drafts)).toContain(recordingPath);
   }
 });

@@ -1,6 +1,6 @@
 import { applyCommand } from '@/domain/commands';
-import { findProjectPost, isFinished, isOutputOnly } from '@/domain/project-selectors';
-import { createProject, createSegment, EMPTY_EDIT, NO_OUTPUT } from '@/domain/record-factories';
+import { isFinished } from '@/domain/project-selectors';
+import { createProject, createSegment, EMPTY_EDIT } from '@/domain/record-factories';
 import type { MediaItem, Post, Project, Records } from '@/domain/records';
 import { readLoopDurationMs } from '@/features/overlays/import-gif';
 import { selectProfile } from '@/features/profile/profile-actions';
@@ -108,22 +108,6 @@ function addPostProjects(records: Records): Records {
   return { ...records, projects: [...records.projects, ...postProjects] };
 }
 
-/**
- * Moves each unposted video without segments to a new project. Recordings are recovered into the
- * project that their filename holds, which would make its video obsolete.
- */
-function detachFinishedVideos(records: Records, createId: () => string): Records {
-  const projects = records.projects.flatMap((project): Project[] =>
-    isOutputOnly(project) && !findProjectPost(records, project)
-      ? [
-          { ...project, ...NO_OUTPUT, status: 'draft' },
-          { ...project, id: createId(), edit: EMPTY_EDIT },
-        ]
-      : [project],
-  );
-  return { ...records, projects };
-}
-
 const rebuildMediaItem: RebuildRecord = async (services, { mediaItems }, fileUri) => {
   const kind = STICKER_EXTENSIONS.includes(getExtension(fileUri)) ? 'gif' : 'music';
   const readDurationMs = kind === 'gif' ? readLoopDurationMs : probeAudioDurationMs;
@@ -163,7 +147,6 @@ export async function rebuildRecords(
   { rows, missingTypes, invalidContentPaths }: LoadedRows,
 ): Promise<{ records: Records; rebuiltCount: number }> {
   let records = mapRowsToRecords(rows);
-  if (missingTypes.includes('segments')) records = detachFinishedVideos(records, services.createId);
   let rebuiltCount = 0;
   const unusablePaths: string[] = [];
   for (const { directory, type, rebuildRecord } of SOURCES) {
