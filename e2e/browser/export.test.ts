@@ -55,7 +55,7 @@ test('acceptance check 9: permission refused', async ({ page }) => {
   await expectAccessible(page);
   await getControl(page, 'open-settings-button').click();
 
-  await expectNotice(page, expect.stringContaining('system settings'));
+  await expectNotice(page, /system settings/);
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Save to Library');
   expect(downloads).toEqual([]);
   expect((await readStoredRows(page)).projects[0].savedToLibraryAt).toBeNull();
@@ -267,7 +267,7 @@ test('exports and saves a video while records cannot be written', async ({ page 
   await openExport(page, { storage: 'failing' });
   await expectNotice(page, 'Could not save');
   const videoPath = await downloadVideo(page);
-  await expectNotice(page, expect.stringContaining('The video is in your library'));
+  await expectNotice(page, /The video is in your library/);
   expect(getDecodeErrors(videoPath)).toBe('');
   await expect(getControl(page, 'save-to-library-button')).toHaveText('Saved');
   await expectStatus(page, 'draft');
