@@ -17,6 +17,11 @@ const EXTRACT_FRAMES_SCRIPT = `async (base64, timesMs, maxSize) => {
     video.onerror = () => reject(new Error(video.error.message));
     setTimeout(() => reject(new Error('The video element sent no ' + type + ' event')), 10000);
   });
+  // Each event can precede its frame, and a detached element does not always announce that frame.
+  const waitForFrame = (type) => Promise.all([waitForEvent(type), new Promise((resolve) => {
+    video.requestVideoFrameCallback(resolve);
+    setTimeout(resolve, 1000);
+  })]);
   const showsTime = (timeMs) => {
     const frame = new VideoFrame(video);
     const offsetMs = timeMs - frame.timestamp / 1000;
@@ -27,15 +32,15 @@ const EXTRACT_FRAMES_SCRIPT = `async (base64, timesMs, maxSize) => {
   const url = (video.src = URL.createObjectURL(blob));
   const dataUrls = [];
   try {
-    await waitForEvent('loadeddata');
+    await waitForFrame('loadeddata');
     const scale = Math.min(1, maxSize / Math.max(video.videoWidth, video.videoHeight));
     const [width, height] = [scale * video.videoWidth, scale * video.videoHeight].map(Math.ceil);
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     for (const timeMs of timesMs) {
       video.currentTime = timeMs / 1000;
-      await waitForEvent('seeked');
-      // The event can precede the frame, and a detached element does not always announce that.
-      for (let count = 0; count < 50 && !showsTime(timeMs); count++) {
+      await waitForFrame('seeked');
+      // Chromium can announce the previous frame. In WebKit, every frame has the current time.
+      for (let count = 0; count < 500 && !showsTime(timeMs); count++) {
         await new Promise((resolve) => setTimeout(resolve, 10));
       }
       canvas.getContext('2d').drawImage(video, 0, 0, width, height);
