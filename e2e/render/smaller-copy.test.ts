@@ -10,7 +10,7 @@ import { setRotation } from '@dev/node/rotation';
 import { compareFrames, decodeFrames, getDecodeErrors } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
-const MAX_BYTE_COUNT = 150_000;
+const MAX_BYTE_COUNT = 135_000;
 /** Of 255. It allows for the loss of encoding at a fifth of the source's bitrate. */
 const MAX_FRAME_DIFFERENCE = 6;
 
