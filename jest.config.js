@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@exodus/bytes',
   '@noble/hashes',
-  'mediabunny',
   'p-map',
 ];
 
@@ -26,6 +25,8 @@ function createProject(platform, testMatch) {
       '^@/assets/(.*)$': '<rootDir>/assets/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
+      // Its CommonJS build, which needs no transpilation.
+      '^mediabunny$': require.resolve('mediabunny'),
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
