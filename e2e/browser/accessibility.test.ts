@@ -28,7 +28,9 @@ test('the effect panels, the GIF tab and the Text Composer are accessible @slow'
   }
 });
 
-test('the Camera, the clip review, the draft menu and About are accessible', async ({ page }) => {
+test('the Camera, the clip review, the draft menu and About are accessible @slow', async ({
+  page,
+}) => {
   await getControl(page, 'add-clip-button').click();
   for (const testId of ['filters-button', 'clip-thumbnail']) {
     await getControl(page, testId).click();

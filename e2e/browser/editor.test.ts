@@ -52,7 +52,7 @@ test('plays, pauses on the frame at the playhead, and scrubs', async ({ page }) 
   await expect.poll(() => readPreviewFrame(page)).toEqual({ color: 'blue', index: 31 });
 });
 
-test('changes the speed of a tapped clip, and Back keeps the draft', async ({ page }) => {
+test('changes the speed of a tapped clip, and Back keeps the draft @slow', async ({ page }) => {
   const projectId = await openTwoSegments(page);
   await tapSegment(page, 2200);
   await expect(getControl(page, 'selected-clip')).toHaveText('Clip 2 of 2 · 2.0s');

@@ -25,7 +25,7 @@ test('the second tap of a double tap does not reach the next screen', async ({ p
   await expect(page).toHaveURL(/\/editor/);
 });
 
-test('leaves one Home after a fully undone draft is closed', async ({ page }) => {
+test('leaves one Home after a fully undone draft is closed @slow', async ({ page }) => {
   await getControl(page, 'undo-button').click();
   await getControl(page, 'redo-button').click();
   await expect(getControl(page, 'clip-thumbnail')).toHaveCount(1);

@@ -19,7 +19,7 @@ function setVisibility(page, visibilityState) {
   }, visibilityState);
 }
 
-test('the Editor resumes at the same frame after its engine page was replaced in the background', async ({
+test('the Editor resumes at the same frame after its engine page was replaced in the background @slow', async ({
   page,
 }) => {
   const readPreviewIndex = async () => readFrameIndex(await captureEditorPreview(page));

@@ -100,7 +100,7 @@ test('shows a draft’s effects on its cover, also after a restart', async ({ pa
   expect(await readRedness()).toBeLessThan(10);
 });
 
-test('sample data is added once, and keeps a draft and a profile with a transparent avatar', async ({
+test('sample data is added once, and keeps a draft and a profile with a transparent avatar @slow', async ({
   page,
 }) => {
   const projectId = await seedProject(page, {

@@ -203,7 +203,7 @@ test('plays the same sound as the export', async ({ renderer }) => {
   expect(measureRms(differences)).toBeLessThan(0.05 * measureRms(previewSamples));
 });
 
-test('starts a video of many clips on a partial mix, and continues on the full mix', async ({
+test('starts a video of many clips on a partial mix, and continues on the full mix @slow', async ({
   renderer,
 }) => {
   const segments = Array.from({ length: 30 }, () => ({ fileUri: generateSegment() }));

@@ -41,7 +41,7 @@ test('renders paths relative to the input, and prints the modes last', () => {
   );
 });
 
-test('keeps the output within maxByteCount', () => {
+test('keeps the output within maxByteCount @slow', () => {
   const fileUri = generateSegment({
     seconds: 1,
     video: 'testsrc2=s=144x256:r=30',

@@ -151,7 +151,7 @@ test('a 60 fps source at fast speed becomes evenly spaced 30 fps @webkit', async
   );
 });
 
-test('one fast segment of over 120 s is clamped to exactly 60 s and copied', async ({
+test('one fast segment of over 120 s is clamped to exactly 60 s and copied @slow', async ({
   renderer,
 }) => {
   const fileUri = generateSegment({
