@@ -78,20 +78,25 @@ function needsRewrite(keyPacket: EncodedPacket, codec: VideoCodec): boolean {
   return keyPacket.timestamp < 0 || hasNestedNalUnits(keyPacket, codec);
 }
 
-/** Requests all packets at once, so that their bytes cross the bridge in a few round trips. */
+/**
+ * Returns the packets from `keyPacket` to the keyframe at `endSeconds`. It requests all at once, so
+ * that their bytes cross the bridge in a few round trips.
+ */
 async function readPackets(
   track: InputVideoTrack,
   keyPacket: EncodedPacket,
   endSeconds: number,
 ): Promise<EncodedPacket[]> {
   const sink = new EncodedPacketSink(track);
-  const predecessors: EncodedPacket[] = [];
-  for (let packet = keyPacket; ;) {
-    const next: EncodedPacket | null = await sink.getNextPacket(packet, { metadataOnly: true });
-    if (!next || next.timestamp > endSeconds) break;
-    predecessors.push(packet);
-    packet = next;
+  const listed: EncodedPacket[] = [];
+  let next: EncodedPacket | null = keyPacket;
+  while (next && next.timestamp <= endSeconds) {
+    listed.push(next);
+    next = await sink.getNextPacket(next, { metadataOnly: true });
   }
+  // That keyframe is needed only in an open group, whose last frames follow it and refer to it.
+  if (listed.at(-1)?.timestamp === endSeconds) listed.pop();
+  const predecessors = listed.slice(0, -1);
   const packets = await Promise.all(predecessors.map((packet) => sink.getNextPacket(packet)));
   return [keyPacket, ...packets.filter((packet) => packet !== null)];
 }
@@ -112,7 +117,6 @@ async function rewriteGroup(
   });
   await output.start();
   const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
-  // The next keyframe is included, because the last frames of an open group refer to it.
   for (const packet of await readPackets(track, keyPacket, endSeconds)) {
     const timestamp = packet.timestamp - keyPacket.timestamp;
     const data = hasNestedNalUnits(packet, codec) ? flattenNalUnits(packet.data) : packet.data;

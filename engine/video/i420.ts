@@ -92,6 +92,17 @@ function turnPlane(source: Plane, target: Plane, isClockwise: boolean): void {
   }
 }
 
+/** Reverses 4 samples at a time, which is faster than `reverse`. The last word can overlap. */
+function reversePlane(source: Plane, target: Plane): void {
+  const input = createView(source);
+  const output = createView(target);
+  const lastOffset = (source.bytes.length - 4) | 0;
+  for (let offset = 0; offset < lastOffset; offset = (offset + 4) | 0) {
+    output.setInt32(offset, input.getInt32((lastOffset - offset) | 0, false), true);
+  }
+  output.setInt32(lastOffset, input.getInt32(0, false), true);
+}
+
 /** Returns `picture` as it is stored under `rotation`: itself, or a copy in `buffer`. */
 export function reorientPicture(
   picture: I420Picture,
@@ -104,9 +115,8 @@ export function reorientPicture(
   const result = buffer.getPicture({ ...picture, ...size, rotation });
   const sources = listPlanes(picture);
   listPlanes(result).forEach((target, index) => {
-    if (degrees !== 180) return turnPlane(sources[index], target, degrees === 90);
-    target.bytes.set(sources[index].bytes);
-    target.bytes.reverse();
+    if (degrees === 180) reversePlane(sources[index], target);
+    else turnPlane(sources[index], target, degrees === 90);
   });
   return result;
 }
@@ -118,7 +128,9 @@ export function padPicture(picture: I420Picture, size: Size, buffer: ReusableBuf
   const sources = listPlanes(picture);
   listPlanes(result).forEach(({ bytes, width, height }, index) => {
     const source = sources[index];
-    for (let y = 0; y < height; y++) {
+    const copiedRowCount = width === source.width ? source.height : 0;
+    bytes.set(source.bytes.subarray(0, copiedRowCount * width));
+    for (let y = copiedRowCount; y < height; y++) {
       const end = Math.min(y + 1, source.height) * source.width;
       bytes.set(source.bytes.subarray(end - source.width, end), y * width);
       bytes.fill(source.bytes[end - 1], y * width + source.width, (y + 1) * width);
@@ -133,11 +145,10 @@ export function resamplePicture(picture: I420Picture, size: Size): I420Picture {
   const sources = listPlanes(picture);
   listPlanes(result).forEach(({ bytes, width, height }, index) => {
     const source = sources[index];
+    const columns = Int32Array.from({ length: width }, (_, x) => (x * source.width) / width);
     for (let y = 0; y < height; y++) {
-      const rowStart = Math.floor((y * source.height) / height) * source.width;
-      for (let x = 0; x < width; x++) {
-        bytes[y * width + x] = source.bytes[rowStart + Math.floor((x * source.width) / width)];
-      }
+      const row = source.bytes.subarray(Math.floor((y * source.height) / height) * source.width);
+      for (let x = 0; x < width; x++) bytes[y * width + x] = row[columns[x]];
     }
   });
   return result;
