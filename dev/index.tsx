@@ -12,19 +12,10 @@ import { PhoneViewport } from './browser/phone-viewport';
 import { handlePlaybackRejections } from './browser/playback-rejections';
 import { addSampleData } from './browser/sample-data';
 
-handlePlaybackRejections();
-
-/** On the web, expo-video drops the promise of `play()`, which rejects if a pause comes first. */
-function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
-  if (!String(event.reason).startsWith('AbortError: The play() request was interrupted')) return;
-  event.preventDefault();
-  event.stopImmediatePropagation();
-}
-
 async function startApp(): Promise<void> {
   // On a phone, a double tap or a drag selects no text.
   document.body.style.userSelect = 'none';
-  addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
+  handlePlaybackRejections();
   const options = readDevOptions(location.search);
   const services = createBrowserServices(options);
   if (options.sampleData) {

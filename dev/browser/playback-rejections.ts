@@ -5,9 +5,11 @@ import { logError } from '@/utils/log-error';
  * touch after a reload, and when a pause follows at once. Neither is a failure of the app.
  */
 export function handlePlaybackRejections(): void {
-  window.addEventListener('unhandledrejection', (event) => {
+  function handleRejection(event: PromiseRejectionEvent): void {
     if (!(event.reason instanceof DOMException) || !event.reason.message.includes('play()')) return;
     event.preventDefault();
-    logError('Starting playback', event.reason);
-  });
+    if (event.reason.name === 'AbortError') event.stopImmediatePropagation();
+    else logError('Starting playback', event.reason);
+  }
+  addEventListener('unhandledrejection', handleRejection, { capture: true });
 }
