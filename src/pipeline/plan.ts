@@ -17,9 +17,8 @@ export const TIMESTAMP_TOLERANCE_MS = 1;
 
 /**
  * Source times are packet timestamps for video, and playback times, after the file's edit list, for
- * audio. Output times are after trim and speed.
+ * audio.
  */
-/** A part of a file, on the file's own clock. */
 export const sourceRangeSchema = z.object({
   fileId: z.string(),
   sourceStartMs: z.number(),
@@ -27,6 +26,7 @@ export const sourceRangeSchema = z.object({
   speedFactor: z.number(),
 });
 
+/** Output times are after trim and speed. */
 export const segmentTimingSchema = z.extend(sourceRangeSchema, {
   outputStartMs: z.number(),
   outputEndMs: z.number(),
