@@ -1,33 +1,53 @@
 /** Calls to the app, from the engine's page or from one of its workers. */
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
 import {
   APP_METHODS,
   type AppMethods,
   ENGINE_METHODS,
   type EngineMethods,
 } from '@/pipeline/protocol';
-import { createCancellationError } from '@/pipeline/render-error';
 import {
   type MethodHandlers,
-  type MethodTable,
-  type RequestContext,
+  type MethodParams,
   RpcPeer,
   type SendRequest,
 } from '@/pipeline/rpc-peer';
-import { createSerialQueue, type SerialQueue } from '@/utils/serial-queue';
 
 import { postToHost } from './post-to-host';
 
-let sendAppRequest: SendRequest<AppMethods> | null = null;
+export interface AppLink {
+  callApp: SendRequest<AppMethods>;
+  /** Is the `readFile` method with its result decoded, so that a worker holds no base64 strings. */
+  readFile(range: MethodParams<AppMethods, 'readFile'>): Promise<Uint8Array<ArrayBuffer>>;
+}
 
-export const callApp: SendRequest<AppMethods> = (method, params, options) => {
-  if (!sendAppRequest) throw new Error('connectToApp or connectToRelay must run before callApp');
-  return sendAppRequest(method, params, options);
-};
+let appLink: AppLink | null = null;
 
-/** In the page: answers the app's requests with `handlers`, and enables `callApp`. */
+function requireAppLink(): AppLink {
+  if (!appLink) throw new Error('connectToApp or setAppLink must run before a call to the app');
+  return appLink;
+}
+
+export const callApp: AppLink['callApp'] = (...args) => requireAppLink().callApp(...args);
+export const readAppFile: AppLink['readFile'] = (range) => requireAppLink().readFile(range);
+
+export function createAppLink(sendRequest: AppLink['callApp']): AppLink {
+  return {
+    callApp: sendRequest,
+    readFile: async (range) => fromBase64((await sendRequest('readFile', range)).base64),
+  };
+}
+
+/** In a worker: enables calls to the app, through the page's `link`. */
+export function setAppLink(link: AppLink): void {
+  appLink = link;
+}
+
+/** In the page: answers the app's requests with `handlers`, and enables calls to the app. */
 export function connectToApp(handlers: MethodHandlers<EngineMethods>): void {
   const peer = new RpcPeer(ENGINE_METHODS, APP_METHODS, handlers, postToHost);
-  sendAppRequest = peer.sendRequest;
+  setAppLink(createAppLink(peer.sendRequest));
   // Android dispatches on `document` without bubbling; the capture phase receives that too.
   self.addEventListener(
     'message',
@@ -36,53 +56,4 @@ export function connectToApp(handlers: MethodHandlers<EngineMethods>): void {
     },
     { capture: true },
   );
-}
-
-function createPortPeer<Local extends MethodTable, Remote extends MethodTable>(
-  port: MessagePort,
-  localMethods: Local,
-  remoteMethods: Remote,
-  handlers: MethodHandlers<Local>,
-): RpcPeer<Local, Remote> {
-  const peer = new RpcPeer(localMethods, remoteMethods, handlers, (message) =>
-    port.postMessage(message),
-  );
-  port.onmessage = ({ data }: MessageEvent<string>) => peer.receiveMessage(data);
-  return peer;
-}
-
-export interface AppRelay {
-  /** Transfer it to one worker, which passes it to `connectToRelay`. */
-  port: MessagePort;
-  /** Cancels the worker's pending calls. Call it when the worker is terminated. */
-  close(): void;
-}
-
-/**
- * In the page: forwards one worker's `callApp` requests to the app. With `isBackground` it forwards
- * one at a time, so that a request of the preview waits for at most one block.
- */
-export function createAppRelay(isBackground: boolean): AppRelay {
-  const scheduleCall: SerialQueue = isBackground ? createSerialQueue() : (task) => task();
-  const { port1: pagePort, port2: workerPort } = new MessageChannel();
-  const handlers = Object.fromEntries(
-    Object.keys(APP_METHODS).map((method) => [
-      method,
-      (params: never, context: RequestContext) =>
-        scheduleCall(() => callApp(method as keyof AppMethods, params, context)),
-    ]),
-  ) as MethodHandlers<AppMethods>;
-  const peer = createPortPeer(pagePort, APP_METHODS, {}, handlers);
-  return {
-    port: workerPort,
-    close() {
-      peer.close(createCancellationError());
-      pagePort.close();
-    },
-  };
-}
-
-/** In a worker: enables `callApp`, through the `port` of an `AppRelay`. */
-export function connectToRelay(port: MessagePort): void {
-  sendAppRequest = createPortPeer(port, {}, APP_METHODS, {}).sendRequest;
 }

@@ -1,4 +1,4 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import {
   type AudioSource,
   CustomSource,
@@ -19,14 +19,14 @@ import pMap from 'p-map';
 import { addReadAhead, type RangeReader } from '@/pipeline/read-ahead';
 import { isCancellationError } from '@/pipeline/render-error';
 
-import { callApp } from './app-bridge';
+import { type AppLink, callApp, readAppFile } from './app-bridge';
 import { readUrlRange } from './direct-read';
 
 /** Crosses a bridge of 3 MB/s in 60 ms, which is as long as it can delay the preview. */
 const WRITE_BYTE_COUNT = 128 * 1024;
 const MAX_PENDING_WRITE_COUNT = 8;
 /** Starts after the first byte, so that it differs from what a reader that ignores `start` returns. */
-const PROBE_RANGE = [1, 17] as const;
+const PROBE_RANGE = { start: 1, end: 17 };
 
 /** By file id, for the files that the app lets this engine read without the bridge. */
 const directUrls = new Map<string, string | undefined>();
@@ -34,20 +34,16 @@ let canReadDirectly: Promise<boolean> | undefined;
 
 export async function getFileSize(fileId: string): Promise<number> {
   const { byteCount, directUrl } = await callApp('getFileSize', { fileId });
-  if (byteCount >= PROBE_RANGE[1]) directUrls.set(fileId, directUrl);
+  if (byteCount >= PROBE_RANGE.end) directUrls.set(fileId, directUrl);
   return byteCount;
-}
-
-async function readBridgeRange(fileId: string, start: number, end: number): Promise<Uint8Array> {
-  return fromBase64((await callApp('readFile', { fileId, start, end })).base64);
 }
 
 /** Returns whether this page or worker reads the same bytes from `url` as over the bridge. */
 async function probeDirectReads(fileId: string, url: string): Promise<boolean> {
   try {
     const [bytes, expectedBytes] = await Promise.all([
-      readUrlRange(url, ...PROBE_RANGE),
-      readBridgeRange(fileId, ...PROBE_RANGE),
+      readUrlRange(url, PROBE_RANGE.start, PROBE_RANGE.end),
+      readAppFile({ fileId, ...PROBE_RANGE }),
     ]);
     return bytes?.join() === expectedBytes.join();
   } catch (error) {
@@ -67,7 +63,7 @@ export async function readFileRange(
   const isDirect = url && (await (canReadDirectly ??= probeDirectReads(fileId, url)));
   const bytes = isDirect ? await readUrlRange(url, start, end) : null;
   // Only the bridge can tell why a read fails.
-  return bytes ?? readBridgeRange(fileId, start, end);
+  return bytes ?? readAppFile({ fileId, start, end });
 }
 
 /** Opens a demuxer on a video file of the app. The caller disposes it. */
@@ -92,6 +88,7 @@ export function openVideoInput(fileId: string): Input {
 
 /** Writes `bytes` to an output of the app, with several messages in flight. */
 export async function writeOutput(
+  sendRequest: AppLink['callApp'],
   outputId: number,
   bytes: Uint8Array,
   position = 0,
@@ -101,7 +98,7 @@ export async function writeOutput(
     (_, index) => {
       const offset = index * WRITE_BYTE_COUNT;
       const base64 = toBase64(bytes.subarray(offset, offset + WRITE_BYTE_COUNT));
-      return callApp('writeOutput', { outputId, position: position + offset, base64 });
+      return sendRequest('writeOutput', { outputId, position: position + offset, base64 });
     },
     { concurrency: MAX_PENDING_WRITE_COUNT },
   );
@@ -132,7 +129,7 @@ export function writeMp4Output(
   feedSource: () => Promise<void>,
 ): Promise<void> {
   const stream = new WritableStream<StreamTargetChunk>({
-    write: ({ position, data }) => writeOutput(outputId, data, position),
+    write: ({ position, data }) => writeOutput(callApp, outputId, data, position),
   });
   const target = new StreamTarget(stream, { chunked: true, chunkSize: 3 * WRITE_BYTE_COUNT });
   return runEncoder(source, feedSource, target);

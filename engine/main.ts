@@ -10,8 +10,8 @@ import { rasterizeSvg } from './compositor/svg-rasterizer';
 import { measureOverlays, renderOverlayBitmap } from './overlays/overlay-requests';
 import { PreviewPlayer } from './preview/preview-player';
 import { renderCover } from './render-cover';
-import { checkEncoder, measureImage } from './video/check-encoder';
-import { renderSpan } from './video/render-span';
+import { measureImage } from './video/measure-image';
+import { SpanWorkerPool } from './video/span-worker-pool';
 
 const REQUIRED_GLOBALS = ['VideoDecoder', 'VideoEncoder', 'OfflineAudioContext', 'WebAssembly'];
 
@@ -20,12 +20,13 @@ const displayContext = createElementContext(9, 16, { alpha: false });
 document.body.append(displayContext.canvas);
 const compositor = new Compositor(rasterizeSvg);
 const previewPlayer = new PreviewPlayer(displayContext, compositor);
+const workerPool = new SpanWorkerPool(displayContext);
 
 connectToApp({
   checkDecoders,
-  checkEncoder,
+  checkEncoder: (params, request) => workerPool.checkEncoder(params, request),
   measureImage: ({ fileId }) => measureImage(fileId),
-  renderSpan: (params, request) => renderSpan(displayContext, params, request),
+  renderSpan: (params, request) => workerPool.renderSpan(params, request),
   renderAudio: ({ plan, outputId }, request) => renderAudio(plan, outputId, request),
   loadPreview: ({ video, audio, timeMs }) => previewPlayer.loadPlan(video, audio, timeMs),
   seekPreview: ({ timeMs }) => previewPlayer.seekToTime(timeMs),

@@ -12,11 +12,13 @@ import { createRenderHelpers } from '../support/render-fixture';
 
 /**
  * Makes the encoders of the page and of its workers hardware encoders, with the fault that
- * `top.selectFault(config, isWorker)` names. Only the encoder's check runs on the page.
+ * `top.selectFault(config, isSpan)` names. `isSpan` is false during the encoder's check.
  */
 const PHONE_ENCODER_SCRIPT = `
   function installEncoder(selectFault) {
     const Encoder = VideoEncoder;
+    let isSpan = false;
+    addEventListener('message', ({ data }) => (isSpan ||= String(data.path) === 'renderSpan'));
     const useSoftware = (config) => ({ ...config, hardwareAcceleration: 'no-preference' });
     self.VideoEncoder = class extends Encoder {
       frameCount = 0;
@@ -33,7 +35,8 @@ const PHONE_ENCODER_SCRIPT = `
         } });
       }
       configure(config) {
-        this.fault = selectFault(config);
+        if (this.frameCount > 0) throw new Error('A hardware encoder must encode only one span');
+        this.fault = selectFault(config, isSpan);
         const width = this.fault === 'crop' ? config.width & ~15 : config.width;
         super.configure({ ...useSoftware(config), width });
       }
@@ -45,10 +48,10 @@ const PHONE_ENCODER_SCRIPT = `
       }
     };
   }
-  installEncoder((config) => top.selectFault(config, false));
+  installEncoder();
   window.Blob = class extends Blob {
     constructor(parts, options) {
-      const setup = '(' + installEncoder + ')((config) => (' + top.selectFault + ')(config, true));';
+      const setup = '(' + installEncoder + ')(' + top.selectFault + ');';
       super(options?.type === 'text/javascript' ? [setup, ...parts] : parts, options);
     }
   };
@@ -110,7 +113,7 @@ test('moves to the next profile when an encoder drops a frame after its check', 
   launchApp,
 }) => {
   const renderer = await launchApp(
-    ({ codec }, isWorker) => isWorker && codec.startsWith('avc1.64') && 'drop',
+    ({ codec }, isSpan) => isSpan && codec.startsWith('avc1.64') && 'drop',
   );
   expect((await exportTrim(renderer)).encoder.codec).toBe('avc1.4d0028');
 });
@@ -134,7 +137,7 @@ test("encodes every span when no encoder works at the source's size", async ({ l
 for (const [name, selectFault, createExtractor] of [
   [
     'a rewritten span does not decode to its pictures',
-    ({ height }, isWorker) => isWorker && height < 1280 && 'corruption',
+    ({ height }, isSpan) => isSpan && height < 1280 && 'corruption',
     (extractor) => extractor,
   ],
   [

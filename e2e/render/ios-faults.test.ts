@@ -57,12 +57,14 @@ function installFaults() {
   };
 }
 
-/** Runs in a worker. Its first decoder fails at the tenth packet. */
+/** Runs in a worker. The first decoder of its spans fails at the tenth packet. */
 function failFirstDecoder() {
   let packetCount = 0;
+  let isSpan = false;
+  addEventListener('message', ({ data }) => (isSpan ||= String(data.path) === 'renderSpan'));
   self.VideoDecoder = class extends VideoDecoder {
     decode(chunk) {
-      if (++packetCount === 10) {
+      if (isSpan && ++packetCount === 10) {
         this.close();
         new BroadcastChannel('faults').postMessage(null);
       }

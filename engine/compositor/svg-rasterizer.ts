@@ -16,28 +16,3 @@ export const rasterizeSvg: RasterizeSvg = async (svg, { width, height }) => {
   context.drawImage(image, 0, 0, width, height);
   return context.canvas.transferToImageBitmap();
 };
-
-/** Returns a port, to be transferred to a worker, on which the page serves `rasterizeSvg`. */
-export function openSvgPort(): MessagePort {
-  const { port1, port2 } = new MessageChannel();
-  port1.onmessage = ({ data, ports: [replyPort] }: MessageEvent<Parameters<RasterizeSvg>>) =>
-    rasterizeSvg(...data).then(
-      (bitmap) => replyPort.postMessage(bitmap, [bitmap]),
-      (error: unknown) => replyPort.postMessage(String(error)),
-    );
-  return port2;
-}
-
-/** Returns a worker's `rasterizeSvg`. `port` is the result of `openSvgPort`. */
-export function connectToSvgPort(port: MessagePort): RasterizeSvg {
-  return (...parameters) =>
-    new Promise((resolve, reject) => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = ({ data }: MessageEvent<ImageBitmap | string>) => {
-        port1.close();
-        if (typeof data === 'string') reject(new Error(data));
-        else resolve(data);
-      };
-      port.postMessage(parameters, [port2]);
-    });
-}

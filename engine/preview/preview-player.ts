@@ -2,8 +2,7 @@ import type { VideoSample } from 'mediabunny';
 
 import type { EffectSelection } from '@/domain/edit';
 import { type AudioPlan, HD_SIZE, type SegmentTiming, type VideoPlan } from '@/pipeline/plan';
-import { isCancellationError } from '@/pipeline/render-error';
-import { serializeError } from '@/pipeline/rpc-peer';
+import { isCancellationError, serializeError } from '@/pipeline/render-error';
 import {
   type Drawing,
   EMPTY_DRAWING,

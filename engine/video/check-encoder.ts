@@ -3,22 +3,16 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { type AvcConfig, parseAvcConfig, serializeAvcConfig } from '@/pipeline/h264/avc-config';
 import { parseSps, tagSpsAsBt709 } from '@/pipeline/h264/parameter-sets';
 import { rewriteSpan } from '@/pipeline/h264/rewrite-span';
-import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
-import type { EngineMethods } from '@/pipeline/protocol';
-import { classifyErrors } from '@/pipeline/render-error';
-import type { MethodParams, MethodResult } from '@/pipeline/rpc-peer';
 import {
   computeMaxDifference,
   type EncoderCandidate,
-  GRID_SIZE,
+  type EncoderSettings,
   listPatternLevels,
   MAX_PATTERN_ERROR,
   PATTERN_FRAME_COUNT,
 } from '@/pipeline/spans';
 
-import { getFileSize, readFileRange } from '../bridge-files';
-import { convertLevelToLuma, convertRgbaToI420, NEUTRAL_CHROMA } from './color-conversion';
-import { createEncoderConfig, type EncodedPictures, encodePictures } from './encode-pictures';
+import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-conversion';
 import {
   getCellBounds,
   type I420Format,
@@ -26,53 +20,32 @@ import {
   measureCellMeans,
   ReusableBuffer,
 } from './i420';
-import { PlaneReader } from './plane-reader';
-import { preloadWorkers } from './render-span';
+import { measureLevels } from './measure-image';
+import type { EncodedPictures, Encoding, PictureEncoder } from './picture-encoder';
+import type { PlaneReader } from './plane-reader';
 import { inspectLastFrame, writeSpanFile } from './span-file';
-import { createCanvasContext } from '../compositor/canvas';
 
 const STALL_TIMEOUT_MS = 3000;
 /** Of 255. The wrong range moves the pattern's darkest and lightest grey by 13 or more. */
 const MAX_LEVEL_ERROR = 7;
-/** With its software codecs, a worker keeps about two cores busy and takes about 200 MB. */
-const MAX_SOFTWARE_WORKER_COUNT = 2;
-const MEASURED_FORMAT: I420Format = {
-  width: 16 * GRID_SIZE,
-  height: 16 * GRID_SIZE,
-  rotation: 0,
-  colorSpace: { matrix: 'bt709', fullRange: true },
-};
 
+export interface EncoderCheck extends Pick<EncoderSettings, 'description' | 'canReadPlanes'> {
+  /** The pattern's MP4. */
+  bytes: Uint8Array;
+}
+
+/** `picture` has the previous frame, of which few cells change. */
 function drawPattern(picture: I420Picture, frameIndex: number): I420Picture {
   const { bytes, width, height, colorSpace } = picture;
+  if (frameIndex === 0) bytes.fill(NEUTRAL_CHROMA, width * height);
+  const previousLevels = frameIndex === 0 ? [] : listPatternLevels(frameIndex - 1);
   listPatternLevels(frameIndex).forEach((level, cellIndex) => {
+    if (level === previousLevels[cellIndex]) return;
     const luma = convertLevelToLuma(level, colorSpace);
     const { left, right, top, bottom } = getCellBounds(picture, cellIndex);
     for (let y = top; y < bottom; y++) bytes.fill(luma, y * width + left, y * width + right);
   });
-  bytes.fill(NEUTRAL_CHROMA, width * height);
   return picture;
-}
-
-/** Returns the mean grey level of each grid cell of `image`. */
-function measureLevels(image: CanvasImageSource): number[] {
-  const { width, height } = MEASURED_FORMAT;
-  const context = createCanvasContext(width, height);
-  context.drawImage(image, 0, 0, width, height);
-  const pixels = new Int32Array(context.getImageData(0, 0, width, height).data.buffer);
-  const picture = new ReusableBuffer().getPicture(MEASURED_FORMAT);
-  convertRgbaToI420(pixels, false, picture);
-  return measureCellMeans(picture).slice(0, GRID_SIZE ** 2);
-}
-
-export async function measureImage(fileId: string): Promise<{ levels: number[] }> {
-  const bytes = await readFileRange(fileId, 0, await getFileSize(fileId));
-  const bitmap = await createImageBitmap(new Blob([bytes.slice()]));
-  try {
-    return { levels: measureLevels(bitmap) };
-  } finally {
-    bitmap.close();
-  }
 }
 
 /** Returns `span` under the parameter sets that the whole track will have. */
@@ -92,52 +65,41 @@ function adaptToTrack(span: EncodedPictures, encoder: EncoderCandidate): Encoded
   return { ...span, config };
 }
 
-/**
- * Encodes a changing pattern as a span of the track, and checks that it decodes to the same greys.
- * The result includes its MP4. Rejects with `encoderFailed`.
- */
-export function checkEncoder({
-  encoder,
-  bitrate,
-}: MethodParams<EngineMethods, 'checkEncoder'>): Promise<
-  MethodResult<EngineMethods, 'checkEncoder'>
-> {
-  return classifyErrors('encoderFailed', null, async () => {
-    const encoding = { encoder, bitrate, frameRate: OUTPUT_FRAME_RATE };
-    const { supported } = await VideoEncoder.isConfigSupported(createEncoderConfig(encoding));
-    if (!supported) throw new Error(`${encoder.codec} is not supported at this size`);
-    const maxWorkerCount = encoder.isHardware
-      ? 1
-      : Math.min(MAX_SOFTWARE_WORKER_COUNT, navigator.hardwareConcurrency);
-    preloadWorkers(maxWorkerCount);
-
-    const format: I420Format = { ...encoder, rotation: 0 };
-    const picture = new ReusableBuffer().getPicture(format);
-    const encoded = await encodePictures(encoding, PATTERN_FRAME_COUNT, STALL_TIMEOUT_MS, (index) =>
-      drawPattern(picture, index),
-    );
-    const span = adaptToTrack(encoded, encoder);
-    const bytes = await writeSpanFile(span, format);
-    const canReadPlanes = await inspectLastFrame(bytes, PATTERN_FRAME_COUNT, async (sample) => {
-      const levels = measureLevels(sample.toCanvasImageSource());
-      const levelError = computeMaxDifference(listPatternLevels(), levels);
-      // A small error shows only beside copied frames, and must not prevent every export.
-      if (levelError > (encoder.baseDescription === null ? MAX_PATTERN_ERROR : MAX_LEVEL_ERROR)) {
-        throw new Error(`The decoded pattern is ${levelError} of 255 off`);
-      }
-      const [planes] = await Promise.allSettled([new PlaneReader().readPlanes(sample, 'bt709')]);
-      if (planes.status === 'rejected' || !planes.value) return false;
-      const { colorSpace } = planes.value;
-      const expectedMeans = [
-        ...levels.map((level) => convertLevelToLuma(level, colorSpace)),
-        ...new Array<number>(2 * levels.length).fill(NEUTRAL_CHROMA),
-      ];
-      return computeMaxDifference(expectedMeans, measureCellMeans(planes.value)) <= MAX_LEVEL_ERROR;
-    });
-    const description = toBase64(serializeAvcConfig(span.config));
-    return {
-      settings: { ...encoder, description, canReadPlanes, maxWorkerCount },
-      base64: toBase64(bytes),
-    };
+/** Encodes a changing pattern as a span of the track. Rejects unless it decodes to the same greys. */
+export async function checkEncoder(
+  encoding: Encoding,
+  pictureEncoder: PictureEncoder,
+  planeReader: PlaneReader,
+): Promise<EncoderCheck> {
+  const { encoder } = encoding;
+  const format: I420Format = { ...encoder, rotation: 0 };
+  const picture = new ReusableBuffer().getPicture(format);
+  const encoded = await pictureEncoder.encodePictures(
+    encoding,
+    PATTERN_FRAME_COUNT,
+    STALL_TIMEOUT_MS,
+    (index) => drawPattern(picture, index),
+  );
+  // After flat pictures, the rate control would spend too much of a span on its keyframe.
+  pictureEncoder.closeCodec();
+  const span = adaptToTrack(encoded, encoder);
+  const bytes = await writeSpanFile(span, format);
+  const canReadPlanes = await inspectLastFrame(bytes, PATTERN_FRAME_COUNT, async (sample) => {
+    const levels = measureLevels(sample.toCanvasImageSource());
+    const levelError = computeMaxDifference(listPatternLevels(), levels);
+    // A small error shows only beside copied frames, and must not prevent every export.
+    if (levelError > (encoder.baseDescription === null ? MAX_PATTERN_ERROR : MAX_LEVEL_ERROR)) {
+      throw new Error(`The decoded pattern is ${levelError} of 255 off`);
+    }
+    const [planes] = await Promise.allSettled([planeReader.readPlanes(sample, 'bt709')]);
+    if (planes.status === 'rejected' || !planes.value) return false;
+    const { colorSpace } = planes.value;
+    const expectedMeans = [
+      ...levels.map((level) => convertLevelToLuma(level, colorSpace)),
+      ...new Array<number>(2 * levels.length).fill(NEUTRAL_CHROMA),
+    ];
+    return computeMaxDifference(expectedMeans, measureCellMeans(planes.value)) <= MAX_LEVEL_ERROR;
   });
+  const description = toBase64(serializeAvcConfig(span.config));
+  return { description, canReadPlanes, bytes };
 }

@@ -12,6 +12,7 @@ import {
   type VideoCodec,
   type VideoSample,
   VideoSampleSink,
+  type VideoSinkDecoderOptions,
 } from 'mediabunny';
 
 import { TIMESTAMP_TOLERANCE_MS } from '@/pipeline/plan';
@@ -28,15 +29,16 @@ let iterationCount = 0;
  * Iterates a sink once no ended iteration has a decoder. A sink keeps its decoder until a pending
  * read or flush is over, and a phone has few of them.
  */
-async function* iterateSink(
+export async function* iterateSink(
   track: InputVideoTrack,
   startSeconds: number,
   endSeconds: number,
+  options?: VideoSinkDecoderOptions,
 ): AsyncGenerator<VideoSample, void> {
   await waitForDecoderCount(() => iterationCount);
   iterationCount++;
   try {
-    yield* new VideoSampleSink(track).samples(startSeconds, endSeconds);
+    yield* new VideoSampleSink(track, options).samples(startSeconds, endSeconds);
   } finally {
     iterationCount--;
   }

@@ -39,6 +39,12 @@ export class ReusableBuffer {
     return new Uint8Array(this.buffer, 0, byteCount);
   }
 
+  /** Invalidates what it has returned. The transfer frees the memory before the next major collection. */
+  release(): void {
+    structuredClone(null, { transfer: [this.buffer] });
+    this.buffer = new ArrayBuffer(0);
+  }
+
   getPicture({ width, height, rotation, colorSpace }: I420Format): I420Picture {
     return { width, height, rotation, colorSpace, bytes: this.getBytes(1.5 * width * height) };
   }
@@ -133,7 +139,7 @@ export function padPicture(picture: I420Picture, size: Size, buffer: ReusableBuf
     for (let y = copiedRowCount; y < height; y++) {
       const end = Math.min(y + 1, source.height) * source.width;
       bytes.set(source.bytes.subarray(end - source.width, end), y * width);
-      bytes.fill(source.bytes[end - 1], y * width + source.width, (y + 1) * width);
+      for (let x = source.width; x < width; x++) bytes[y * width + x] = source.bytes[end - 1];
     }
   });
   return result;

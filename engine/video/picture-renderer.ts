@@ -12,7 +12,12 @@ import {
 } from './color-table';
 import { type I420Format, type I420Picture, reorientPicture, ReusableBuffer } from './i420';
 import { StillLayer } from './still-layer';
-import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
+import {
+  type CanvasContext,
+  createCanvasContext,
+  releaseCanvas,
+  resizeCanvas,
+} from '../compositor/canvas';
 import type { Compositor } from '../compositor/compositor';
 import type { Size } from '../effects/geometry';
 
@@ -128,6 +133,7 @@ export class PictureRenderer {
         await this.drawPicture(lattice, drawing, { ...lattice, colorSpace: to }),
       );
       this.colorTables.set(key, table);
+      this.releaseDrawingMemory();
     }
     return table;
   }
@@ -143,8 +149,16 @@ export class PictureRenderer {
         this.drawPicture(picture, drawing, format),
       );
       this.layerKey = key;
+      this.releaseDrawingMemory();
     }
     return this.layer;
+  }
+
+  /** The frames that follow a measurement usually need no canvas. */
+  private releaseDrawingMemory(): void {
+    releaseCanvas(this.context);
+    this.pixelBuffer.release();
+    this.outputBuffer.release();
   }
 
   private async drawPicture(

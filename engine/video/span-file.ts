@@ -14,9 +14,9 @@ import { formatCodecString, serializeAvcConfig } from '@/pipeline/h264/avc-confi
 import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 import { describeColorSpace } from '@/pipeline/spans';
 
-import { decodeSamples } from './decode-samples';
-import type { EncodedPictures } from './encode-pictures';
+import { iterateSink } from './decode-samples';
 import type { I420Format } from './i420';
+import type { EncodedPictures } from './picture-encoder';
 
 /** Returns an MP4 of `span`. Its timestamps give only the order: the muxer times each frame. */
 export async function writeSpanFile(
@@ -56,7 +56,10 @@ export async function inspectLastFrame<T>(
 ): Promise<T> {
   const input = new Input({ formats: [MP4], source: new BufferSource(bytes) });
   const [track] = await input.getVideoTracks();
-  const samples = await decodeSamples(track, (frameCount - 0.5) / OUTPUT_FRAME_RATE, Infinity);
+  // For so few frames, the threads and buffers of a pipelined decoder cost more than they save.
+  const samples = iterateSink(track, (frameCount - 0.5) / OUTPUT_FRAME_RATE, Infinity, {
+    optimizeForLatency: true,
+  });
   let sample: VideoSample | undefined;
   try {
     sample = (await samples.next()).value ?? undefined;

@@ -8,10 +8,11 @@ import { EMPTY_DRAWING, evaluateDrawing } from '@/pipeline/scene';
 import type { SpanJob, SpanRequest } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
+import { checkEncoder, type EncoderCheck } from './check-encoder';
 import { decodeWholeRange } from './decode-samples';
-import { type EncodedPictures, encodePictures } from './encode-pictures';
 import { type I420Picture, measureCellMeans, MIN_PICTURE_SIZE } from './i420';
 import { InterpolatingReader } from './interpolating-reader';
+import { type EncodedPictures, type Encoding, PictureEncoder } from './picture-encoder';
 import { PictureRenderer } from './picture-renderer';
 import { PlaneReader } from './plane-reader';
 import { writeSpanFile } from './span-file';
@@ -32,6 +33,7 @@ export class SpanRenderer {
   private readonly planeReader = new PlaneReader();
   private readonly interpolatingReader = new InterpolatingReader();
   private readonly pictureRenderer: PictureRenderer;
+  private readonly pictureEncoder = new PictureEncoder();
   private readonly verifier: SpanVerifier;
   private readonly enqueueEncoding = createSerialQueue();
   /** The requests whose encoding has not started, oldest first. */
@@ -40,6 +42,13 @@ export class SpanRenderer {
   constructor(compositor: Compositor) {
     this.pictureRenderer = new PictureRenderer(compositor);
     this.verifier = new SpanVerifier(compositor);
+  }
+
+  /** Precedes the spans. Rejects with `encoderFailed`. */
+  checkEncoder(encoding: Encoding): Promise<EncoderCheck> {
+    return classifyErrors('encoderFailed', null, () =>
+      checkEncoder(encoding, this.pictureEncoder, this.planeReader),
+    );
   }
 
   /**
@@ -79,7 +88,7 @@ export class SpanRenderer {
     return this.enqueueEncoding(() => {
       this.queuedRequests.shift();
       return classifyErrors('encoderFailed', null, () =>
-        encodePictures(job, job.frames.length, STALL_TIMEOUT_MS, (frameIndex) =>
+        this.pictureEncoder.encodePictures(job, job.frames.length, STALL_TIMEOUT_MS, (frameIndex) =>
           classifyErrors('engineFailed', null, () => renderPicture(frameIndex)),
         ),
       );

@@ -46,7 +46,7 @@ export const errorSchema = z.object({
   code: z.enum(RENDER_ERROR_CODES),
   message: z.string(),
   file: z.nullable(z.string()),
-  timeMs: z.nullish(z.number()),
+  timeMs: z.nullable(z.number()),
 });
 
 /** Methods that the app calls on the engine. */

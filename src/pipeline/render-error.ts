@@ -44,6 +44,8 @@ export class RenderError extends Error {
   }
 }
 
+export type SerializedError = Pick<RenderError, 'code' | 'message' | 'file' | 'timeMs'>;
+
 /** Returns `error` if it is a `RenderError`, and otherwise wraps it with `code` and `file`. */
 export function convertToRenderError(
   error: unknown,
@@ -52,6 +54,15 @@ export function convertToRenderError(
 ): RenderError {
   if (error instanceof RenderError) return error;
   return new RenderError(code, error instanceof Error ? error.message : String(error), file);
+}
+
+export function serializeError(error: unknown): SerializedError {
+  const { code, message, file, timeMs } = convertToRenderError(error, 'engineFailed');
+  return { code, message, file, timeMs };
+}
+
+export function deserializeError({ code, message, file, timeMs }: SerializedError): RenderError {
+  return new RenderError(code, message, file, timeMs);
 }
 
 /** Runs `runOperation`, and converts whatever it throws with `convertToRenderError`. */

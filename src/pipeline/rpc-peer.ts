@@ -2,9 +2,10 @@ import * as z from 'zod/mini';
 
 import { errorSchema } from './protocol';
 import {
-  convertToRenderError,
   createCancellationError,
+  deserializeError,
   RenderError,
+  serializeError,
   throwIfAborted,
 } from './render-error';
 
@@ -62,11 +63,6 @@ function getMessageKey({ type, id }: BodyHeader): string {
   return `${type}-${id}`;
 }
 
-export function serializeError(error: unknown): z.infer<typeof errorSchema> {
-  const { code, message, file, timeMs } = convertToRenderError(error, 'engineFailed');
-  return { code, message, file, timeMs };
-}
-
 /**
  * One end of the bridge; the app and the engine each run one. A message is a JSON header, a
  * newline and an optional base64 payload.
@@ -113,14 +109,7 @@ export class RpcPeer<Local extends MethodTable, Remote extends MethodTable> {
         break;
       }
       case 'error':
-        pending?.reject(
-          new RenderError(
-            header.error.code,
-            header.error.message,
-            header.error.file,
-            header.error.timeMs,
-          ),
-        );
+        pending?.reject(deserializeError(header.error));
         break;
       case 'progress':
         pending?.onProgress?.(header.fraction);

@@ -8,6 +8,7 @@ import {
 import {
   convertToRenderError,
   createCancellationError,
+  deserializeError,
   isCancellationError,
   RenderError,
   throwIfAborted,
@@ -90,10 +91,8 @@ export class EngineClient {
         },
         reportPlayback: (playback) => this.emitEvent({ type: 'playback', ...playback }),
         reportActivity: () => undefined,
-        reportPreviewError: ({ code, message, file, timeMs }) => {
-          const error = this.fileAccess.resolveErrorFile(
-            new RenderError(code, message, file, timeMs),
-          );
+        reportPreviewError: (serializedError) => {
+          const error = this.fileAccess.resolveErrorFile(deserializeError(serializedError));
           this.emitEvent({ type: 'previewError', error });
         },
       },

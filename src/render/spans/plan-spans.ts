@@ -19,7 +19,7 @@ import { readSourceFrames, type SourceFrame } from './source-frames';
 /** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. Not every player accepts `avc3`. */
 const COPYABLE_AVC_CODEC_PATTERN = /^avc1\.(42|4d|64)/i;
 /** One differs from any two neighbours, and encoders start their own count far below them. */
-const EXPLICIT_IDR_PICTURE_IDS = [100, 101, 102];
+const EXPLICIT_IDR_PICTURE_IDS = [10_000, 10_001, 10_002];
 
 export interface SpanPlan {
   /** A source whose format the track has; null if every span is encoded. */
