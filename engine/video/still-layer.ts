@@ -1,5 +1,5 @@
 import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-conversion';
-import { type I420Format, type I420Picture, ReusableBuffer } from './i420';
+import { createView, type I420Format, type I420Picture, ReusableBuffer } from './i420';
 import { clampInteger } from '../interpolation/arithmetic';
 
 /** Four samples share their mean gain if that moves none by more than this many levels. */
@@ -144,15 +144,16 @@ export class StillLayer {
   }
 
   /** Puts the layer over `picture`, which is in the measured format. */
-  applyLayer({ bytes }: I420Picture): void {
+  applyLayer(picture: I420Picture): void {
+    const { bytes } = picture;
     const gains = this.gainBuffer.getBytes(bytes.length);
     const offsets = this.offsetBuffer.getBytes(bytes.length);
-    const [samples, terms] = [bytes, gains].map(
-      (each) => new DataView(each.buffer, each.byteOffset),
-    );
-    for (const run of this.runs) {
+    const samples = createView(picture);
+    const terms = new DataView(gains.buffer);
+    // V8 takes twice as long for these loops inside a `for...of`.
+    this.runs.forEach((run) => {
       if (run.type === 'uniform') applyUniformRun(samples, terms, run);
       else if (run.type === 'varying') applyVaryingRun(bytes, gains, offsets, run);
-    }
+    });
   }
 }
