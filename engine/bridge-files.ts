@@ -22,9 +22,16 @@ import { isCancellationError } from '@/pipeline/render-error';
 import { type AppLink, callApp, readAppFile } from './app-bridge';
 import { readUrlRange } from './direct-read';
 
+/** The preview seeks, and an export reads each range once, to its end. */
+export type AccessPattern = 'random' | 'sequential';
+
 /** Crosses a bridge of 3 MB/s in 60 ms, which is as long as it can delay the preview. */
 const WRITE_BYTE_COUNT = 128 * 1024;
 const MAX_PENDING_WRITE_COUNT = 8;
+const CACHE_BYTE_COUNTS: Record<AccessPattern, number> = {
+  random: 8 * 2 ** 20,
+  sequential: 2 ** 20,
+};
 /** Starts after the first byte, so that it differs from what a reader that ignores `start` returns. */
 const PROBE_RANGE = { start: 1, end: 17 };
 
@@ -67,7 +74,7 @@ export async function readFileRange(
 }
 
 /** Opens a demuxer on a video file of the app. The caller disposes it. */
-export function openVideoInput(fileId: string): Input {
+export function openVideoInput(fileId: string, access: AccessPattern): Input {
   let readRange: RangeReader;
   return new Input({
     formats: [MP4, QTFF, WEBM, MATROSKA],
@@ -79,6 +86,7 @@ export function openVideoInput(fileId: string): Input {
       },
       read: (start, end) => readRange(start, end),
       prefetchProfile: 'fileSystem',
+      maxCacheSize: CACHE_BYTE_COUNTS[access],
       handleUnhandledError: (error) => {
         if (!isCancellationError(error)) console.warn(`Prefetch of ${fileId} failed:`, error);
       },

@@ -22,11 +22,16 @@ const PHONE_ENCODER_SCRIPT = `
     const useSoftware = (config) => ({ ...config, hardwareAcceleration: 'no-preference' });
     self.VideoEncoder = class extends Encoder {
       frameCount = 0;
+      delayedOutputs = [];
       static isConfigSupported(config) {
         return Encoder.isConfigSupported(useSoftware(config));
       }
       constructor({ output, error }) {
         super({ error, output: (chunk, metadata) => {
+          if (this.fault === 'lookahead') {
+            this.delayedOutputs.push(() => output(chunk, metadata));
+            return this.delayedOutputs.length > 6 && this.delayedOutputs.shift()();
+          }
           if (this.fault !== 'corruption') return output(chunk, metadata);
           const data = new Uint8Array(chunk.byteLength);
           chunk.copyTo(data);
@@ -42,6 +47,10 @@ const PHONE_ENCODER_SCRIPT = `
       }
       get encodeQueueSize() {
         return this.fault === 'stall' && this.frameCount >= 8 ? 4 : super.encodeQueueSize;
+      }
+      async flush() {
+        await super.flush();
+        this.delayedOutputs.splice(0).forEach((emitOutput) => emitOutput());
       }
       encode(frame, options) {
         if (++this.frameCount !== 8 || this.fault !== 'drop') super.encode(frame, options);
@@ -106,6 +115,13 @@ test('prefers hardware, and moves to the next profile when an encoder stalls at 
   expect(await exportTrim(renderer)).toMatchObject({
     videoMode: 'mixed',
     encoder: { codec: 'avc1.4d0028', isHardware: true, maxWorkerCount: 1 },
+  });
+});
+
+test('keeps an encoder that returns each packet 6 frames late', async ({ launchApp }) => {
+  expect(await exportTrim(await launchApp(() => 'lookahead'))).toMatchObject({
+    videoMode: 'mixed',
+    encoder: { codec: 'avc1.640028', isHardware: true },
   });
 });
 

@@ -18,7 +18,7 @@ export class KeyframeReader {
   getKeyframe(segment: SegmentTiming, sourceTimeMs: number): Promise<VideoSample | null> {
     const { fileId, sourceStartMs } = segment;
     if (this.file?.fileId !== fileId) this.close();
-    const { input } = (this.file ??= { fileId, input: openVideoInput(fileId) });
+    const { input } = (this.file ??= { fileId, input: openVideoInput(fileId, 'random') });
     return classifyErrors('fileDamaged', fileId, async () => {
       const track = await findVideoTrack(input);
       if (!track) return null;

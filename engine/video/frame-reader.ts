@@ -5,8 +5,8 @@ import { createCancellationError, RenderError } from '@/pipeline/render-error';
 import { findVideoTrack } from '@/pipeline/tracks';
 import { createSerialQueue } from '@/utils/serial-queue';
 
-import { openVideoInput } from '../bridge-files';
-import { decodeSamples } from './decode-samples';
+import { type AccessPattern, openVideoInput } from '../bridge-files';
+import { decodeSamples, decodeWholeRange } from './decode-samples';
 import { classifyDecoderError, hasDecoderBackpressure } from './guarded-decoder';
 
 /** A longer jump forward restarts at a keyframe when there is one in between. */
@@ -27,9 +27,9 @@ export class FrameReader {
   constructor(
     private readonly fileId: string,
     private readonly endMs: number,
-    private readonly decodeRange: typeof decodeSamples = decodeSamples,
+    private readonly access: AccessPattern = 'random',
   ) {
-    this.input = openVideoInput(fileId);
+    this.input = openVideoInput(fileId, access);
   }
 
   /** Returns the frame shown at `timeMs`. It stays open until the next call or `close`. */
@@ -73,7 +73,8 @@ export class FrameReader {
           this.fileId,
         );
       }
-      this.samples = await this.decodeRange(track, seconds, this.endMs / 1000);
+      const decodeRange = this.access === 'sequential' ? decodeWholeRange : decodeSamples;
+      this.samples = await decodeRange(track, seconds, this.endMs / 1000);
       this.currentSample = await this.readSample();
       this.nextSample = await this.readSample();
     }

@@ -7,6 +7,10 @@ import type { EncoderCandidate } from '@/pipeline/spans';
 import { createVideoFrame, type I420Picture, padPicture, ReusableBuffer } from './i420';
 
 const MAX_QUEUED_FRAME_COUNT = 2;
+/** Frames without a packet yet. Chromium holds 5 beyond its queue, and iOS before 18.4 any number. */
+const MAX_PENDING_FRAME_COUNT = 3;
+/** A codec that returns no packet for this long may be waiting for more frames. */
+const LOOKAHEAD_TIMEOUT_MS = 300;
 const MICROSECONDS_PER_SECOND = 1e6;
 
 export interface Encoding {
@@ -91,6 +95,7 @@ export class PictureEncoder {
   /** Of the current span. A codec's rate control needs rising timestamps. */
   private startTimestamp = 0;
   private failure: DOMException | null = null;
+  private hasLookahead = false;
   private resumeInput: (() => void) | undefined;
 
   /**
@@ -111,7 +116,7 @@ export class PictureEncoder {
       codec.configure(config);
       for (let index = 0; index < frameCount; index++) {
         const picture = await getPicture(index);
-        await this.waitForCapacity(codec, timeoutMs);
+        await this.waitForCapacity(codec, index, timeoutMs);
         const timing = { timestamp: this.startTimestamp + index * duration, duration };
         const frame = createVideoFrame(padPicture(picture, config, this.paddingBuffer), timing);
         try {
@@ -150,6 +155,7 @@ export class PictureEncoder {
           timestamp: chunk.timestamp - this.startTimestamp,
           decoderConfig,
         });
+        this.resumeInput?.();
       },
       error: (error) => {
         this.failure = error;
@@ -160,10 +166,20 @@ export class PictureEncoder {
     return this.codec;
   }
 
-  private async waitForCapacity(codec: VideoEncoder, timeoutMs: number): Promise<void> {
+  private waitForEvent(timeoutMs: number): Promise<void> {
+    return waitForEncoder(new Promise((resolve) => (this.resumeInput = resolve)), timeoutMs);
+  }
+
+  private async waitForCapacity(
+    codec: VideoEncoder,
+    frameIndex: number,
+    timeoutMs: number,
+  ): Promise<void> {
+    while (!this.hasLookahead && frameIndex - this.outputs.length >= MAX_PENDING_FRAME_COUNT) {
+      await this.waitForEvent(LOOKAHEAD_TIMEOUT_MS).catch(() => (this.hasLookahead = true));
+    }
     while (!this.failure && codec.encodeQueueSize >= MAX_QUEUED_FRAME_COUNT) {
-      const dequeue = new Promise<void>((resolve) => (this.resumeInput = resolve));
-      await waitForEncoder(dequeue, timeoutMs);
+      await this.waitForEvent(timeoutMs);
     }
     if (this.failure) throw this.failure;
   }

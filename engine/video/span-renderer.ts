@@ -9,7 +9,6 @@ import type { SpanJob, SpanRequest } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { checkEncoder, type EncoderCheck } from './check-encoder';
-import { decodeWholeRange } from './decode-samples';
 import { type I420Picture, measureCellMeans, MIN_PICTURE_SIZE } from './i420';
 import { InterpolatingReader } from './interpolating-reader';
 import { type EncodedPictures, type Encoding, PictureEncoder } from './picture-encoder';
@@ -29,7 +28,7 @@ type PictureListener = (picture: I420Picture, frameIndex: number) => void;
  * previous one is verified and the source of the next one is opened.
  */
 export class SpanRenderer {
-  private readonly timelineReader = new TimelineReader(decodeWholeRange);
+  private readonly timelineReader = new TimelineReader('sequential');
   private readonly planeReader = new PlaneReader();
   private readonly interpolatingReader = new InterpolatingReader();
   private readonly pictureRenderer: PictureRenderer;

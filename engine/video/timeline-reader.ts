@@ -2,7 +2,7 @@ import type { VideoSample } from 'mediabunny';
 
 import type { SourceRange } from '@/pipeline/plan';
 
-import type { decodeSamples } from './decode-samples';
+import type { AccessPattern } from '../bridge-files';
 import { FrameReader } from './frame-reader';
 
 /** The following segment's decoder opens this long before the join. */
@@ -16,7 +16,7 @@ function getRangeKey({ fileId, sourceStartMs, sourceEndMs }: SourceRange): strin
 export class TimelineReader {
   private readonly readers = new Map<string, FrameReader>();
 
-  constructor(private readonly decodeRange?: typeof decodeSamples) {}
+  constructor(private readonly access?: AccessPattern) {}
 
   /**
    * Returns the frame of `segment` at `sourceTimeMs`; it stays open until the next call.
@@ -53,8 +53,7 @@ export class TimelineReader {
   private openReader(segment: SourceRange): FrameReader {
     const key = getRangeKey(segment);
     const reader =
-      this.readers.get(key) ??
-      new FrameReader(segment.fileId, segment.sourceEndMs, this.decodeRange);
+      this.readers.get(key) ?? new FrameReader(segment.fileId, segment.sourceEndMs, this.access);
     this.readers.set(key, reader);
     return reader;
   }
