@@ -21,7 +21,8 @@ export class SpanWorkerPool {
   /** By worker index. */
   private readonly entries = new Map<number, { worker: SpanWorkerClient; requestCount: number }>();
   /** Started by an encoder's check for the spans that follow it, because each takes 100 ms to load. */
-  private spareWorkers: SpanWorkerClient[] = [];
+  private readonly spareWorkers: SpanWorkerClient[] = [];
+  private spareTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   /** `displayContext` shows some of the frames of an export. */
   constructor(private readonly displayContext: CanvasContext) {}
@@ -31,29 +32,28 @@ export class SpanWorkerPool {
     { signal }: RequestContext,
   ): Promise<MethodResult<EngineMethods, 'checkEncoder'>> {
     const encoding = { encoder, bitrate, frameRate: OUTPUT_FRAME_RATE };
+    const maxWorkerCount = encoder.isHardware
+      ? 1
+      : Math.min(MAX_SOFTWARE_WORKER_COUNT, navigator.hardwareConcurrency);
+    while (this.spareWorkers.length < maxWorkerCount) this.addSpareWorker(this.startWorker());
     await classifyErrors('encoderFailed', null, async () => {
       const { supported } = await VideoEncoder.isConfigSupported(createEncoderConfig(encoding));
       if (!supported) throw new Error(`${encoder.codec} is not supported at this size`);
     });
-    const maxWorkerCount = encoder.isHardware
-      ? 1
-      : Math.min(MAX_SOFTWARE_WORKER_COUNT, navigator.hardwareConcurrency);
-    const workers = Array.from({ length: maxWorkerCount }, () => this.startWorker());
+    const worker = this.acquireWorker();
     try {
-      const { bytes, ...settings } = await workers[0].checkEncoder(encoding, signal);
-      terminateWorkers(this.spareWorkers);
-      this.spareWorkers = workers;
-      setTimeout(terminateWorkers, SPARE_WORKER_TIMEOUT_MS, workers);
+      const { bytes, ...settings } = await worker.checkEncoder(encoding, signal);
+      this.addSpareWorker(worker);
       return { settings: { ...encoder, ...settings, maxWorkerCount }, base64: toBase64(bytes) };
     } catch (error) {
-      terminateWorkers(workers);
+      worker.terminate();
       throw error;
     }
   }
 
   async renderSpan(request: SpanRequest, context: RequestContext): Promise<void> {
     const entry = this.entries.get(request.workerIndex) ?? {
-      worker: this.spareWorkers.shift() ?? this.startWorker(),
+      worker: this.acquireWorker(),
       requestCount: 0,
     };
     this.entries.set(request.workerIndex, entry);
@@ -68,6 +68,19 @@ export class SpanWorkerPool {
     }
   }
 
+  private acquireWorker(): SpanWorkerClient {
+    return this.spareWorkers.shift() ?? this.startWorker();
+  }
+
+  private addSpareWorker(worker: SpanWorkerClient): void {
+    this.spareWorkers.push(worker);
+    clearTimeout(this.spareTimeoutId);
+    this.spareTimeoutId = setTimeout(
+      () => this.spareWorkers.splice(0).forEach((spareWorker) => spareWorker.terminate()),
+      SPARE_WORKER_TIMEOUT_MS,
+    );
+  }
+
   private startWorker(): SpanWorkerClient {
     return new SpanWorkerClient((image) => {
       resizeCanvas(this.displayContext, image.width, image.height);
@@ -76,9 +89,4 @@ export class SpanWorkerPool {
       void callApp('reportPlayback', { timeMs: 0, isPlaying: false });
     });
   }
-}
-
-/** Also empties `workers`. */
-function terminateWorkers(workers: SpanWorkerClient[]): void {
-  workers.splice(0).forEach((worker) => worker.terminate());
 }
