@@ -129,22 +129,27 @@ test('a source whose timestamps jitter and drift gives each frame once', async (
   ]);
 });
 
-test("an encoded span gets at least the source's bitrate", async ({ renderer }) => {
-  const video = `testsrc2=s=${SIZE}:r=30,noise=alls=40:allf=t`;
-  const rateArgs = ['-b:v', '3M', '-maxrate', '3M', '-bufsize', '1M'];
+test("an encoded span gets at least its source's bitrate, also after a plainer span", async ({
+  renderer,
+}) => {
+  const video = `testsrc2=s=${SIZE}:r=30,noise=alls=40:allf=t:enable='gte(t,1)'`;
+  const rateArgs = ['-crf', '18', '-maxrate', '3M', '-bufsize', '1M'];
   const fileUri = generateSource({
-    seconds: 2,
+    seconds: 2.2,
     video,
     outputArgs: [...FIXED_GROUP_ARGS, ...rateArgs],
   });
-  const { outputPath } = await renderer.renderProject({
-    segments: [{ fileUri, trimStartMs: 333 }],
-  });
+  // The first worker's encoder gets the first two spans.
+  const segments = [333, 400].flatMap((trimStartMs) => [
+    { fileUri, trimStartMs, trimEndMs: 1000 },
+    { fileUri, trimStartMs: trimStartMs + 1000 },
+  ]);
+  const { outputPath } = await renderer.renderProject({ segments });
 
   const getMeanSize = (packets) =>
     packets.reduce((sum, { byteCount }) => sum + byteCount, 0) / packets.length;
-  expect(getMeanSize(listPackets(outputPath).slice(0, 20))).toBeGreaterThan(
-    getMeanSize(listPackets(fileUri)),
+  expect(getMeanSize(listPackets(outputPath).slice(20, 40))).toBeGreaterThan(
+    getMeanSize(listPackets(fileUri).slice(30, 60)),
   );
 });
 
