@@ -9,8 +9,6 @@ import { test } from '../support/render-fixture';
 
 /** Of 255, in any channel. A wrong matrix or range shifts red or green by 15 or more. */
 const MAX_CHANNEL_ERROR = 4;
-/** On Android the browser converts decoded frames, which is less exact in blue without a GPU. */
-const MAX_ANDROID_BLUE_ERROR = 12;
 const CAPTION = { kind: 'text', text: 'i', x: 0.1, scale: 0.3 };
 /** Overlays that give a clip of 500 ms each video mode. */
 const MODE_OVERLAYS = {
@@ -69,10 +67,7 @@ function expectSourceColors(outputPath, sourcePaths) {
     Math.abs(value - expectedValues[index]),
   );
   expect(errors).toHaveLength(expectedValues.length);
-  const isAndroid = test.info().project.name === 'android';
-  const getLimit = (index) =>
-    isAndroid && index % 3 === 2 ? MAX_ANDROID_BLUE_ERROR : MAX_CHANNEL_ERROR;
-  expect(errors.filter((error, index) => error > getLimit(index))).toEqual([]);
+  expect(errors.filter((error) => error > MAX_CHANNEL_ERROR)).toEqual([]);
 }
 
 for (const format of COLOR_FORMATS) {
