@@ -34,6 +34,7 @@ it.each([
     1,
     (y, u, v) => [20 + 0.7 * y + 0.1 * v, 200 - 0.6 * u + 0.1 * y, 90 + 0.5 * v - 0.2 * u],
   ],
+  ['a tint that rises steeply with luma', 1, (y) => [y, 16 + 0.85 * y, 128]],
   ['a clipped function', 3, (y, u, v) => [255 - y, clampChroma(u + 30), clampChroma(v - 30)]],
 ])('maps colours to %s within %d of 255', (name, maxError, mapColor) => {
   const picture = createPicture();

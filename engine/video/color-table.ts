@@ -9,15 +9,17 @@ const NODE_COUNT = 256 / CHROMA_STEP + 1;
 const ENTRY_COUNT = NODE_COUNT * NODE_COUNT * LUMA_COUNT;
 /** Each entry is a square of 2x2 pixels, which share their chroma. */
 const LATTICE_SIZE = { width: 32 * NODE_COUNT, height: 32 * NODE_COUNT };
-const LUMAS_PER_FIT = 4;
-const FIT_BYTE_COUNT = 12;
-const CELL_BYTE_COUNT = LUMA_COUNT + (LUMA_COUNT / LUMAS_PER_FIT) * FIT_BYTE_COUNT;
+const CELL_BYTE_COUNT = 1024;
 
 /**
- * A function from colour to colour, as one cell for each square between 4 nodes of the lattice. A
- * cell has the resulting luma of each luma. Then, for every 4 lumas, it has a linear fit of the
- * resulting chroma in 3 words: the value at the cell's origin, the change per U and that per V.
- * Each word is the sum of the term for U and 65536 times the term for V, in 8.8 fixed point.
+ * A function from colour to colour, as one cell for each square between 4 nodes of the lattice.
+ * Within a cell, the resulting chroma is linear in U and V. A cell has, at these offsets:
+ *
+ * - 0: for each luma, a byte with the resulting luma.
+ * - 256: for every 2 lumas, a word with the resulting chroma at the cell's lowest U and V.
+ * - 768: for every 8 lumas, a word with its change per U, and one with its change per V.
+ *
+ * A word is the sum of the term for U and 65536 times the term for V, in 8.8 fixed point.
  */
 export type ColorTable = DataView;
 
@@ -41,32 +43,42 @@ export function createColorLattice(colorSpace: YuvSpace): I420Picture {
 }
 
 function readCell(lattice: Uint8Array, node: number, cell: DataView): void {
+  const [nextV, nextU, opposite] = [1, NODE_COUNT, NODE_COUNT + 1];
+  const getChroma = (index: number): number =>
+    lattice[index] | (lattice[index + ENTRY_COUNT] << 16);
   const getLuma = (offset: number, luma: number): number =>
     lattice[getLumaIndex((node + offset) * LUMA_COUNT + luma)];
-  function sumChroma(offset: number, firstLuma: number): number {
-    const start = 4 * ENTRY_COUNT + (node + offset) * LUMA_COUNT + firstLuma;
+  /** Sums the chroma of `lumaCount` lumas at the two nodes of one of the cell's edges. */
+  function sumEdge(
+    firstOffset: number,
+    secondOffset: number,
+    luma: number,
+    lumaCount: number,
+  ): number {
+    const start = 4 * ENTRY_COUNT + node * LUMA_COUNT + luma;
     let sum = 0;
-    for (let index = start; index < start + LUMAS_PER_FIT; index++) {
-      sum += lattice[index] | (lattice[index + ENTRY_COUNT] << 16);
+    for (let index = start; index < start + lumaCount; index++) {
+      sum +=
+        getChroma(index + firstOffset * LUMA_COUNT) + getChroma(index + secondOffset * LUMA_COUNT);
     }
     return sum;
   }
 
   for (let luma = 0; luma < LUMA_COUNT; luma++) {
-    const nearSum = getLuma(0, luma) + getLuma(1, luma);
-    const farSum = getLuma(NODE_COUNT, luma) + getLuma(NODE_COUNT + 1, luma);
-    cell.setUint8(luma, (nearSum + farSum + 2) >> 2);
+    const sum =
+      getLuma(0, luma) + getLuma(nextV, luma) + getLuma(nextU, luma) + getLuma(opposite, luma);
+    cell.setUint8(luma, (sum + 2) >> 2);
   }
-  for (let luma = 0; luma < LUMA_COUNT; luma += LUMAS_PER_FIT) {
-    const origin = sumChroma(0, luma);
-    const nextV = sumChroma(1, luma);
-    const nextU = sumChroma(NODE_COUNT, luma);
-    const opposite = sumChroma(NODE_COUNT + 1, luma);
-    // The least-squares plane through the 4 corners. Half a level is added to round its values.
-    const offset = LUMA_COUNT + (luma / LUMAS_PER_FIT) * FIT_BYTE_COUNT;
-    cell.setInt32(offset, 16 * (3 * origin + nextU + nextV - opposite) + 0x00800080, true);
-    cell.setInt32(offset + 4, 4 * (nextU + opposite - origin - nextV), true);
-    cell.setInt32(offset + 8, 4 * (nextV + opposite - origin - nextU), true);
+  for (let first = 0; first < LUMA_COUNT; first += 8) {
+    const perU = 2 * (sumEdge(nextU, opposite, first, 8) - sumEdge(0, nextV, first, 8));
+    const perV = 2 * (sumEdge(nextV, opposite, first, 8) - sumEdge(0, nextU, first, 8));
+    cell.setInt32(768 + first, perU, true);
+    cell.setInt32(772 + first, perV, true);
+    for (let luma = first; luma < first + 8; luma += 2) {
+      const center = 32 * (sumEdge(0, nextV, luma, 2) + sumEdge(nextU, opposite, luma, 2));
+      // The last term is half a level, which rounds the results.
+      cell.setInt32(256 + 2 * luma, center - 4 * (perU + perV) + 0x00800080, true);
+    }
   }
 }
 
@@ -87,10 +99,10 @@ export function readColorTable({ bytes, colorSpace }: I420Picture): ColorTable {
 
 /** Returns U and V in 8.8 fixed point, each in half of a word. `lumaSum` is of 2 pixels. */
 function mapChroma(table: ColorTable, cell: number, lumaSum: number, u: number, v: number): number {
-  const fit = (cell + 256 + 12 * ((lumaSum >> 3) & 63)) | 0;
-  const uTerm = Math.imul(table.getInt32(fit + 4, true), u & 7);
-  const vTerm = Math.imul(table.getInt32(fit + 8, true), v & 7);
-  return (table.getInt32(fit, true) + uTerm + vTerm) | 0;
+  const slopes = cell | 768 | ((lumaSum >> 1) & 0xf8);
+  const uTerm = Math.imul(table.getInt32(slopes, true), u & 7);
+  const vTerm = Math.imul(table.getInt32(slopes | 4, true), v & 7);
+  return (table.getInt32((cell + 256 + (lumaSum & 0x1fc)) | 0, true) + uTerm + vTerm) | 0;
 }
 
 /** Maps the first 2 lumas of `word` with the cell at offset `left`, and the others with `right`. */
