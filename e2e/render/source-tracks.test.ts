@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { inspectImportedVideo } from '@/render/inspect-import';
+import { probeVideo } from '@/render/probe';
 import { generateMedia } from '@dev/node/ffmpeg';
 
 import { generateSegment, generateTone } from '../support/generate-media';
@@ -74,10 +75,13 @@ const OTHER_VIDEO_TRACKS = {
   'an H.264 cover picture': ['-frames:v', '1'],
   'an unknown codec': ['-c:v', 'mpeg4'],
   'a codec without a decoder': ['-c:v', 'prores', '-pix_fmt', 'yuv422p10le'],
+  'a codec that only some devices decode': ['-c:v', 'libx265', '-x265-params', 'log-level=none'],
+  'a profile that only some devices decode': ['-pix_fmt', 'yuv444p'],
 };
-test('shows the video track that moves and decodes', async ({ renderer }) => {
+test('measures and shows the video track that moves and decodes @slow', async ({ renderer }) => {
   for (const [name, outputArgs] of Object.entries(OTHER_VIDEO_TRACKS)) {
     const options = {
+      seconds: 1,
       video: 'testsrc2=s=144x256:r=30',
       audio: null,
       outputArgs,
@@ -90,6 +94,11 @@ test('shows the video track that moves and decodes', async ({ renderer }) => {
       ],
       '.mov',
     );
+    expect(await probeVideo(renderer.fileStorage, fileUri), name).toMatchObject({
+      durationMs: 500,
+      width: 72,
+      height: 128,
+    });
     const input = { segments: [{ fileUri }] };
     const { outputPath } = await renderer.renderProject(input);
     expect(decodeFrames(outputPath).map(readFrameIndex), name).toEqual([...Array(15).keys()]);

@@ -12,6 +12,14 @@ import { HD_SIZE } from './plan';
 const METADATA_ONLY = { metadataOnly: true };
 /** Only some devices have a decoder for these. */
 const LICENSED_AUDIO_CODECS: readonly AudioCodec[] = ['ac3', 'eac3', 'dts', 'truehd'];
+/** Codec parameter strings, from those that the most devices decode to those that the fewest do. */
+const VIDEO_CODEC_PATTERNS = [
+  // 8-bit 4:2:0 H.264 (Baseline, Main and High), VP8 and VP9.
+  /^(avc[13]\.(42|4d|64)|vp8|vp09\.00)/,
+  /^(hev1|hvc1)/,
+  /^(avc|vp09|av01)/,
+  /./,
+];
 
 async function hasSecondFrame(track: InputVideoTrack): Promise<boolean> {
   const sink = new EncodedPacketSink(track);
@@ -31,22 +39,24 @@ async function assignDefaultMatrix(track: InputVideoTrack): Promise<void> {
   config.colorSpace = { ...config.colorSpace, matrix: 'smpte170m' };
 }
 
+/** A lower rank decodes on more devices. An unknown codec ranks last. */
+async function rankVideoCodec(track: InputVideoTrack): Promise<number> {
+  const codecString = await track.getCodecParameterString();
+  if (!codecString) return VIDEO_CODEC_PATTERNS.length;
+  return VIDEO_CODEC_PATTERNS.findIndex((pattern) => pattern.test(codecString));
+}
+
 /**
- * Returns the video track to show: one that moves rather than a cover picture, and then one that
- * decodes. Without WebCodecs, as in the app, every known codec ranks the same.
+ * Returns the video track to show: one that moves rather than a cover picture, and then the one
+ * whose codec ranks best. The choice depends on the file alone, because the app, which has no
+ * WebCodecs, must measure and copy the track that the engine decodes.
  */
 export async function findVideoTrack(input: Input): Promise<InputVideoTrack | null> {
   const hasAlternatives = (await input.getVideoTracks()).length > 1;
   const videoTrack = await input.getPrimaryVideoTrack({
     filter: async (track) => (await track.getCodec()) !== null || hasSecondFrame(track),
     sortBy: async (track) =>
-      hasAlternatives
-        ? [
-            prefer(await hasSecondFrame(track)),
-            prefer((await track.getCodec()) !== null),
-            prefer(await track.canDecode()),
-          ]
-        : 0,
+      hasAlternatives ? [prefer(await hasSecondFrame(track)), await rankVideoCodec(track)] : 0,
   });
   if (videoTrack) await assignDefaultMatrix(videoTrack);
   return videoTrack;
