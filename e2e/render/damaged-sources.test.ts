@@ -1,11 +1,16 @@
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
+import { describeImportError } from '@/render/error-messages';
 import { inspectImportedMusic, inspectImportedVideo } from '@/render/inspect-import';
+import { probeAudioDurationMs } from '@/render/probe';
+import { createMemoryFileStorage } from '@dev/fakes/memory-file-storage';
 import { generateMedia } from '@dev/node/ffmpeg';
 
 import { generateSegment, generateTone } from '../support/generate-media';
 import { deriveFile, zeroAudioPackets } from '../support/generate-sources';
-import { decodeAudio, measureRms, sliceSamples } from '../support/inspect-audio';
+import { decodeAudio, measureRms, SAMPLES_PER_MS, sliceSamples } from '../support/inspect-audio';
 import { getDecodeErrors } from '../support/inspect-video';
 import { test } from '../support/render-fixture';
 
@@ -110,22 +115,84 @@ test('refuses music that lacks samples', async ({ renderer: { fileStorage, engin
   );
 });
 
-test('plays an MP3 file with padding between its tag and its first frame', async ({ renderer }) => {
-  const musicUri = deriveFile(
-    generateTone({ seconds: 3, extension: '.mp3' }),
-    'padded',
-    (bytes) => {
-      const offset = bytes.indexOf(0xff);
-      return Buffer.concat([
-        bytes.subarray(0, offset),
-        Buffer.alloc(70_000),
-        bytes.subarray(offset),
-      ]);
+for (const [extension, defect] of [
+  ['.flac', 'a missing tail'],
+  ['.flac', 'a zeroed tail'],
+  ['.wav', 'a missing tail'],
+  ['.ogg', 'a missing tail'],
+  ['.mp3', 'a missing tail'],
+  ['.aac', 'a missing tail'],
+]) {
+  test(`${extension} music with ${defect} has the length that can be read`, async ({
+    renderer: { fileStorage, engineClient },
+  }) => {
+    const musicUri = addDefect(generateTone({ seconds: 4, extension }), defect);
+    const readableMs = decodeAudio(musicUri).length / SAMPLES_PER_MS;
+    const durationMs = await inspectImportedMusic(fileStorage, engineClient, musicUri);
+    expect(readableMs).toBeLessThan(2500);
+    // One FLAC frame, which can be incomplete, lasts 105 ms.
+    expect(Math.abs(durationMs - readableMs)).toBeLessThan(110);
+  });
+}
+
+test('measures a whole FLAC file without reading all of it', async () => {
+  const song = generateMedia(['-f', 'lavfi', '-i', 'anoisesrc=d=30:seed=1'], '.flac');
+  const fileStorage = createMemoryFileStorage();
+  fileStorage.files.set('song', readFileSync(song));
+  const reader = await fileStorage.openReader('song');
+  let readByteCount = 0;
+  fileStorage.openReader = async () => ({
+    ...reader,
+    readBytes(start, end) {
+      readByteCount += end - start;
+      return reader.readBytes(start, end);
     },
+  });
+  expect(await probeAudioDurationMs(fileStorage, 'song')).toBe(30_000);
+  expect(readByteCount).toBeLessThan(reader.byteCount / 4);
+});
+
+/** Returns a 3 s MP3 file with zeros after its tags. One tag holds the frames of another song. */
+function generatePaddedMp3(tagByteCount, paddingByteCount) {
+  const song = generateTone({ seconds: 3, extension: '.mp3' });
+  return deriveFile(song, ['padded', tagByteCount, paddingByteCount], (bytes) => {
+    const offset = bytes.indexOf(0xff);
+    const size = [21, 14, 7, 0].map((shift) => (tagByteCount >> shift) & 0x7f);
+    return Buffer.concat([
+      bytes.subarray(0, offset),
+      Buffer.of(...Buffer.from('ID3'), 3, 0, 0, ...size),
+      Buffer.alloc(tagByteCount, readFileSync(generateTone({ amplitude: 0, extension: '.mp3' }))),
+      Buffer.alloc(paddingByteCount),
+      bytes.subarray(offset),
+    ]);
+  });
+}
+
+for (const [tagByteCount, paddingByteCount] of [
+  [0, 70_000],
+  [3_000_000, 0],
+  [3_000_000, 70_000],
+]) {
+  test(`plays an MP3 file with a tag of ${tagByteCount} bytes and padding of ${paddingByteCount}`, async ({
+    renderer,
+  }) => {
+    const musicUri = generatePaddedMp3(tagByteCount, paddingByteCount);
+    const { fileStorage, engineClient } = renderer;
+    expect(await inspectImportedMusic(fileStorage, engineClient, musicUri)).toBeCloseTo(3000, -2);
+    expect(await listSilentTimesMs(renderer, createMusicInput(musicUri))).toEqual([]);
+  });
+}
+
+test('refuses an MP3 file with padding past the limit, and names the cause', async ({
+  renderer: { fileStorage, engineClient },
+}) => {
+  const musicUri = generatePaddedMp3(0, 2_200_000);
+  const error = await inspectImportedMusic(fileStorage, engineClient, musicUri).catch(
+    (cause) => cause,
   );
-  const { fileStorage, engineClient } = renderer;
-  expect(await inspectImportedMusic(fileStorage, engineClient, musicUri)).toBeCloseTo(3000, -2);
-  expect(await listSilentTimesMs(renderer, createMusicInput(musicUri))).toEqual([]);
+  expect(describeImportError('Song.mp3', error)).toBe(
+    '“Song.mp3” starts with more than 2 MB of data that is not sound.',
+  );
 });
 
 test('measures a VBR MP3 file that has no header', async ({

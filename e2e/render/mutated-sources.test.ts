@@ -16,6 +16,7 @@ import { readAudioInput } from '@/render/media-input';
 import { probeAudioDurationMs, probeVideo } from '@/render/probe';
 import { createYieldPoint } from '@/render/yield-point';
 import { createMemoryFileStorage } from '@dev/fakes/memory-file-storage';
+import { generateMedia } from '@dev/node/ffmpeg';
 
 import { generateSegment, generateTone } from '../support/generate-media';
 import { setEditList } from '../support/generate-sources';
@@ -39,6 +40,11 @@ const SOURCES = {
   'fragmented MP4': () => generateClip(['-g', '2', '-movflags', 'frag_keyframe']),
   Matroska: () => generateClip([], '.mkv'),
   MP3: () => generateTone({ seconds: 0.2, extension: '.mp3' }),
+  FLAC: () =>
+    generateMedia(
+      ['-f', 'lavfi', '-i', 'anullsrc=d=0.5', '-metadata_header_padding', '0'],
+      '.flac',
+    ),
 };
 
 /** Each reads the file at `PATH`, and asserts that its result is usable. */

@@ -9,6 +9,7 @@ export const RENDER_ERROR_CODES = [
   'noAudioTrack',
   'unsupportedCodec',
   'resolutionTooHigh',
+  'paddingTooLong',
   // The engine
   'engineUnsupported',
   'engineFailed',

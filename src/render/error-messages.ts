@@ -7,6 +7,8 @@ import {
 } from '@/pipeline/render-error';
 import { formatByteCount, formatTimecode } from '@/utils/format';
 
+import { MAX_MP3_PADDING_MEBIBYTES } from './media-input';
+
 export const ENGINE_UNSUPPORTED_MESSAGE =
   'Video editing is turned off on this device. On iPhone, exclude Takelet from Lockdown Mode. On Android, update Android System WebView.';
 
@@ -18,6 +20,7 @@ const FILE_ERROR_PHRASES: Partial<Record<RenderErrorCode, string>> = {
   noAudioTrack: 'has no sound',
   unsupportedCodec: 'uses a format that this device can’t play',
   resolutionTooHigh: `is larger than 4K (${MAX_SOURCE_SIZE.width} × ${MAX_SOURCE_SIZE.height}), the most that Takelet can edit`,
+  paddingTooLong: `starts with more than ${MAX_MP3_PADDING_MEBIBYTES} MB of data that is not sound`,
 };
 
 /** Returns whether `error` recurs until its file is removed from the project. */

@@ -29,9 +29,12 @@ const CACHE_BYTE_COUNT = 4 * 2 ** 20;
 const HEADER_BLOCK_COUNT = 3;
 /** Just under the 4 KiB that mediabunny searches for an MP3 frame. */
 const MP3_SEARCH_BYTE_COUNT = 4000;
-/** Leaves room for a tag with a cover picture before the padding. */
-const MAX_MP3_START_OFFSET = 2 * 2 ** 20;
+const ID3_HEADER_BYTE_COUNT = 10;
+const ID3_SIZE_OFFSET = 6;
+const ID3_SIZE_RADIX = 128;
 
+/** Between the tags of an MP3 file and its first frame. */
+export const MAX_MP3_PADDING_MEBIBYTES = 2;
 /** How many files are inspected at once, to overlap the latency of their reads. */
 export const CONCURRENT_READ_COUNT = 8;
 
@@ -101,6 +104,19 @@ export async function readInput<T>(
   }
 }
 
+/** Returns the offset at which the ID3v2 tags that start a file end; 0 if it has none. */
+async function readTagEndOffset(reader: ByteReader): Promise<number> {
+  let offset = 0;
+  while (offset + ID3_HEADER_BYTE_COUNT <= reader.byteCount) {
+    const header = await reader.readBytes(offset, offset + ID3_HEADER_BYTE_COUNT);
+    const sizeDigits = header.subarray(ID3_SIZE_OFFSET);
+    const hasValidSize = sizeDigits.every((digit) => digit < ID3_SIZE_RADIX);
+    if (!String.fromCharCode(...header).startsWith('ID3') || !hasValidSize) break;
+    offset += header.length + sizeDigits.reduce((size, digit) => size * ID3_SIZE_RADIX + digit, 0);
+  }
+  return offset;
+}
+
 /** Like `readInput`, but continues the demuxer's search for the first frame of a padded MP3 file. */
 export function readAudioInput<T>(
   fileStorage: FileStorage,
@@ -110,8 +126,10 @@ export function readAudioInput<T>(
   return readInput(fileStorage, path, async (input, reader) => {
     if (await input.canRead()) return readMedia(input, reader);
     const yieldIfDue = createYieldPoint();
-    const endOffset = Math.min(reader.byteCount, MAX_MP3_START_OFFSET);
-    for (let offset = MP3_SEARCH_BYTE_COUNT; offset < endOffset; offset += MP3_SEARCH_BYTE_COUNT) {
+    const tagEndOffset = await readTagEndOffset(reader);
+    const limitOffset = tagEndOffset + MAX_MP3_PADDING_MEBIBYTES * 2 ** 20;
+    const endOffset = Math.min(reader.byteCount, limitOffset);
+    for (let offset = tagEndOffset; offset < endOffset; offset += MP3_SEARCH_BYTE_COUNT) {
       const slicedInput = new Input({ formats: [MP3], source: input.source.slice(offset) });
       try {
         if (await slicedInput.canRead()) return await readMedia(slicedInput, reader);
@@ -120,7 +138,9 @@ export function readAudioInput<T>(
       }
       await yieldIfDue();
     }
-    throw new UnsupportedInputFormatError();
+    if (tagEndOffset === 0 || endOffset < limitOffset) throw new UnsupportedInputFormatError();
+    const message = `${path} has no MP3 frame within ${MAX_MP3_PADDING_MEBIBYTES} MiB after its tags`;
+    throw new RenderError('paddingTooLong', message, path);
   });
 }
 

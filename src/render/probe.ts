@@ -12,6 +12,7 @@ import { RenderError } from '@/pipeline/render-error';
 import { selectAudioTracks } from '@/pipeline/tracks';
 import type { FileStorage } from '@/services/storage';
 
+import { readFlacHeaderSeconds } from './flac-header';
 import {
   type ByteReader,
   findAudioTrack,
@@ -28,9 +29,8 @@ import {
 import { readTrackHeaders } from './track-headers';
 import { createYieldPoint } from './yield-point';
 
-const MAX_PLAUSIBLE_AUDIO_SECONDS = 6 * 60 * 60;
-/** How much of an MP3 file is scanned between yield points. */
-const SCAN_STEP_SECONDS = 10;
+/** How much of an MP3 or FLAC file is scanned between yield points. */
+const SCAN_STEP_SECONDS = 1;
 
 export interface VideoFormatInfo {
   /** Displayed size, after rotation and pixel aspect ratio. */
@@ -106,15 +106,7 @@ export async function probeVideo(fileStorage: FileStorage, path: string): Promis
   return info;
 }
 
-async function readAudioEndSeconds(track: InputAudioTrack): Promise<number> {
-  const format = await track.input.getFormat();
-  if (format === FLAC) {
-    // Computing the duration of a FLAC file searches all of its bytes.
-    const headerSeconds = (await track.getDurationFromMetadata()) ?? 0;
-    if (headerSeconds > 0 && headerSeconds < MAX_PLAUSIBLE_AUDIO_SECONDS) return headerSeconds;
-  }
-  if (format !== MP3) return track.computeDuration();
-  // The metadata of an MP3 file can be an estimate from the bitrate of its first frame.
+async function scanToEndSeconds(track: InputAudioTrack): Promise<number> {
   const sink = new EncodedPacketSink(track);
   const yieldIfDue = createYieldPoint();
   for (let seconds = SCAN_STEP_SECONDS; ; seconds += SCAN_STEP_SECONDS) {
@@ -124,13 +116,26 @@ async function readAudioEndSeconds(track: InputAudioTrack): Promise<number> {
   }
 }
 
+async function readAudioEndSeconds(track: InputAudioTrack, reader: ByteReader): Promise<number> {
+  switch (await track.input.getFormat()) {
+    case FLAC:
+      // A scan searches all bytes of the file, so it is only the fallback.
+      return (await readFlacHeaderSeconds(track, reader)) ?? scanToEndSeconds(track);
+    case MP3:
+      // The metadata can be an estimate from the bitrate of the first frame.
+      return scanToEndSeconds(track);
+    default:
+      return track.computeDuration();
+  }
+}
+
 /** Returns how long a file's sound plays. Rejects with a `RenderError` that names the cause. */
 export function probeAudioDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
   return readAudioInput(fileStorage, path, async (input, reader) => {
     const getHeader = await readTrackHeaders(input, reader);
     let durationMs = 0;
     for (const track of await selectAudioTracks(input, (each) => getHeader(each).alternateGroup)) {
-      const endMs = 1000 * (await readAudioEndSeconds(track));
+      const endMs = 1000 * (await readAudioEndSeconds(track, reader));
       const ranges = listPlayableRanges({ ...getHeader(track), startMs: -Infinity, endMs });
       durationMs = Math.max(durationMs, Math.round(ranges.at(-1)?.endMs ?? 0));
     }
