@@ -171,6 +171,8 @@ test.describe('imported files @webkit', () => {
     const bytes = [...createGifBytes(100, 100, frames)];
     const lastImageOffset = createGifBytes(100, 100, frames.slice(0, 2)).length - 1 + 8;
     const comment = [0x21, 0xfe, 1, 0x41, 0];
+    const unknown = [0x21, 0x99, 2, 0x2c, 0x3b, 1, 0x21, 0];
+    const firstControlOffset = bytes.indexOf(0xf9) - 1;
     // After a clear code comes the next free one, whose table entry then refers to itself.
     const cyclicCodes = [0b00_110_100, 0b0000_110_0];
     for (const [name, file, lastPicture] of [
@@ -179,6 +181,9 @@ test.describe('imported files @webkit', () => {
       ['truncated', bytes.slice(0, -8), 'bbbb'],
       ['small-screen', bytes.toSpliced(6, 4, 1, 0, 0, 0), 'bbbb'],
       ['comments', bytes.toSpliced(lastImageOffset, 0, ...comment, ...comment), 'bbbb'],
+      ['unknown-first', bytes.toSpliced(firstControlOffset, 0, ...unknown), 'bbbb'],
+      ['unknown-last', bytes.toSpliced(lastImageOffset, 0, ...unknown, ...unknown), 'bbbb'],
+      ['empty-application', bytes.toSpliced(lastImageOffset, 0, 0x21, 0xff, 0), 'bbbb'],
       [
         'cyclic-codes',
         bytes.toSpliced(lastImageOffset + 12, 2, ...cyclicCodes),

@@ -15,11 +15,19 @@ const DISPOSALS: Record<number, AnimationFrame['disposal']> = {
   4: 'restore',
 };
 const SIGNATURE = Array.from('GIF89a', (character) => character.charCodeAt(0));
-const GRAPHIC_CONTROL_HEADER = [0x21, 0xf9, 4];
+const EXTENSION_INTRODUCER = 0x21;
+const GRAPHIC_CONTROL_LABEL = 0xf9;
+const COMMENT_LABEL = 0xfe;
+const GRAPHIC_CONTROL_HEADER = [EXTENSION_INTRODUCER, GRAPHIC_CONTROL_LABEL, 4];
 const IMAGE_SEPARATOR = 0x2c;
 const TRAILER = 0x3b;
 const COLOR_TABLE_FLAG = 0x80;
+const COLOR_TABLE_SIZE_MASK = 0x07;
 const INTERLACE_FLAG = 0x40;
+const SCREEN_FLAGS_OFFSET = 10;
+const FILE_HEADER_BYTE_COUNT = 13;
+/** From the separator to the flags. */
+const IMAGE_DESCRIPTOR_BYTE_COUNT = 10;
 const MAX_SUB_BLOCK_BYTE_COUNT = 255;
 
 function encodeUint16(value: number): number[] {
@@ -75,9 +83,36 @@ function createFrame(
   };
 }
 
+function getColorTableByteCount(flags: number): number {
+  return flags & COLOR_TABLE_FLAG ? 3 * 2 ** ((flags & COLOR_TABLE_SIZE_MASK) + 1) : 0;
+}
+
+/**
+ * Returns a copy of `file` in which every extension but the graphic controls is a comment.
+ * gifuct-js stops at an unknown label, where a browser skips the block.
+ */
+function relabelExtensions(file: Uint8Array): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(file);
+  let offset = FILE_HEADER_BYTE_COUNT + getColorTableByteCount(bytes[SCREEN_FLAGS_OFFSET]);
+  while (bytes[offset] === EXTENSION_INTRODUCER || bytes[offset] === IMAGE_SEPARATOR) {
+    if (bytes[offset] === IMAGE_SEPARATOR) {
+      offset += IMAGE_DESCRIPTOR_BYTE_COUNT;
+      offset += getColorTableByteCount(bytes[offset - 1]);
+    } else {
+      offset++;
+      if (bytes[offset] !== GRAPHIC_CONTROL_LABEL) bytes[offset] = COMMENT_LABEL;
+    }
+    // Sub-blocks follow an extension's label and an image's code size, up to an empty one.
+    offset++;
+    while (bytes[offset] > 0) offset += 1 + bytes[offset];
+    offset++;
+  }
+  return bytes;
+}
+
 /** Returns the frames up to the first block that cannot be read, as a browser does. */
 export function parseGif(bytes: Uint8Array): AnimatedImage {
-  const gif = parseGIF(new Uint8Array(bytes).buffer);
+  const gif = parseGIF(relabelExtensions(bytes).buffer);
   const frames: AnimationFrame[] = [];
   let pendingControl: GraphicControl | undefined;
   // Other extensions between a control block and its image put them into separate entries.
