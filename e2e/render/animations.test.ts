@@ -1,10 +1,13 @@
 import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { expect } from '@playwright/test';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 
+import { createOverlay } from '@/domain/record-factories';
 import { AnimationError, parseAnimatedImage } from '@/pipeline/animated-image';
+import { describeRenderError, isPermanentFileError } from '@/render/error-messages';
 import { createGifBytes } from '@dev/fakes/gif-bytes';
 import { generateMedia } from '@dev/node/ffmpeg';
 
@@ -272,4 +275,32 @@ test('GIFs beyond the total limit are refused before rendering', async ({ render
     renderer.loadProject({ segments: createSegments(), overlays: Array(count).fill(overlay) });
   expect((await loadCopies(5)).overlays).toHaveLength(5);
   await expect(loadCopies(6)).rejects.toThrow('must total at most 100000000 bytes');
+});
+
+test('a stored edit beyond the total limit is refused until its largest GIF is deleted', async ({
+  renderer,
+}) => {
+  const overlays = [1900, 2048, 2000, 1910, 1920, 1930, 1940].map((size, index) => {
+    const fileName = `${size}.gif`;
+    const bytes = createGifBytes(size, size, [{ color: 'red', width: 1, delayMs: 100 }]);
+    const fileUri = writeTestFile(fileName, bytes);
+    return createOverlay({ id: `gif-${index}`, kind: 'gif', fileUri, fileName, endMs: 30 });
+  });
+  const edit = { ...(await renderer.loadProject({ segments: createSegments() })), overlays };
+  const { videoRenderer, link } = renderer;
+  const { signal } = new AbortController();
+  const initialByteCount = link.transferredByteCount;
+
+  const error = await videoRenderer.render(edit, () => undefined, signal).catch((cause) => cause);
+  expect(error).toMatchObject({ code: 'gifLimitExceeded', file: overlays[1].fileUri });
+  expect(isPermanentFileError(error)).toBe(true);
+  expect(describeRenderError(error, edit)).toBe(
+    'This video has too many large GIFs. Delete one or more and try again. The largest is “2048.gif”.',
+  );
+  await expect(videoRenderer.prepareVideo(edit, signal)).rejects.toEqual(error);
+  expect(link.transferredByteCount).toBe(initialByteCount);
+
+  const reducedEdit = { ...edit, overlays: overlays.toSpliced(1, 1) };
+  const { outputUri } = await videoRenderer.render(reducedEdit, () => undefined, signal);
+  expect(decodeFrames(path.join(renderer.rootDirectory, outputUri))).toHaveLength(15);
 });

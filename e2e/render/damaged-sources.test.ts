@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
-import { describeImportError } from '@/render/error-messages';
+import { describeImportError, describeRenderError } from '@/render/error-messages';
 import { inspectImportedMusic, inspectImportedVideo } from '@/render/inspect-import';
 import { probeAudioDurationMs } from '@/render/probe';
 import { createMemoryFileStorage } from '@dev/fakes/memory-file-storage';
@@ -105,6 +105,18 @@ test('a second of invalid audio packets fails the export, and names the file', a
     file: fileUri,
     timeMs: 1472,
   });
+});
+
+test('music with a zeroed tail fails the export, and is named', async ({ renderer }) => {
+  const song = generateMedia(
+    ['-i', generateTone({ seconds: 3 }), ...FAST_START.outputArgs],
+    '.m4a',
+  );
+  const input = createMusicInput(addDefect(song, 'a zeroed tail'));
+  const error = await renderer.renderProject(input).catch((cause) => cause);
+  expect(describeRenderError(error, await renderer.loadProject(input))).toMatch(
+    /^The music is damaged at 0:01\.\d\. Remove it and try again\.$/,
+  );
 });
 
 test('refuses music that lacks samples', async ({ renderer: { fileStorage, engineClient } }) => {

@@ -10,6 +10,7 @@ export const RENDER_ERROR_CODES = [
   'unsupportedCodec',
   'resolutionTooHigh',
   'paddingTooLong',
+  'gifLimitExceeded',
   // The engine
   'engineUnsupported',
   'engineFailed',

@@ -25,7 +25,7 @@ const FILE_ERROR_PHRASES: Partial<Record<RenderErrorCode, string>> = {
 
 /** Returns whether `error` recurs until its file is removed from the project. */
 export function isPermanentFileError({ code }: RenderError): boolean {
-  return code in FILE_ERROR_PHRASES && code !== 'readFailed';
+  return code === 'gifLimitExceeded' || (code in FILE_ERROR_PHRASES && code !== 'readFailed');
 }
 
 /** Returns a sentence for the user about `subject`, or null if `error` is not about a file. */
@@ -55,7 +55,10 @@ function describeFile(path: string | null, { segments, audio }: Edit): string {
 /** Tells the user why `edit` could not be previewed or exported, and what to do. */
 export function describeRenderError(error: RenderError, edit: Edit): string {
   if (error.timeMs !== null) {
-    return `${describeFile(error.file, edit)} is damaged at ${formatTimecode(error.timeMs)}. Trim that part away or remove the clip, and try again.`;
+    const instruction = edit.segments.some(({ fileUri }) => fileUri === error.file)
+      ? 'Trim that part away or remove the clip, and try again.'
+      : 'Remove it and try again.';
+    return `${describeFile(error.file, edit)} is damaged at ${formatTimecode(error.timeMs)}. ${instruction}`;
   }
   const fileErrorMessage = describeFileError(describeFile(error.file, edit), error);
   if (fileErrorMessage !== null) {
@@ -68,6 +71,11 @@ export function describeRenderError(error: RenderError, edit: Edit): string {
       return `Exporting needs at least ${formatByteCount(MIN_EXPORT_FREE_BYTES)} of free space. Free up some space and try again.`;
     case 'writeFailed':
       return 'The video could not be written. Check that this device has free space and try again.';
+    case 'gifLimitExceeded': {
+      const fileName = edit.overlays.find(({ fileUri }) => fileUri === error.file)?.fileName;
+      const suggestion = fileName ? ` The largest is “${fileName}”.` : '';
+      return `This video has too many large GIFs. Delete one or more and try again.${suggestion}`;
+    }
     case 'engineUnsupported':
       return ENGINE_UNSUPPORTED_MESSAGE;
     default:

@@ -5,8 +5,11 @@ import {
   checkTotalAnimationByteCount,
   parseAnimatedImage,
 } from '@/pipeline/animated-image';
-import { classifyErrors } from '@/pipeline/render-error';
+import { classifyErrors, convertToRenderError } from '@/pipeline/render-error';
 import type { FileStorage } from '@/services/storage';
+
+import { cacheByFile } from './cache-by-file';
+import { createYieldPoint } from './yield-point';
 
 /** Rejects with an `AnimationError` if the file is not an animation within the limits. */
 export async function readAnimatedImage(
@@ -22,25 +25,64 @@ export async function readAnimatedImage(
   }
 }
 
+/** Returns the size of one decoded frame of the file at `path`. */
+const readFrameByteCount = cacheByFile(async (fileStorage, path): Promise<number> => {
+  const { width, height } = await classifyErrors('fileDamaged', path, () =>
+    readAnimatedImage(fileStorage, path),
+  );
+  return 4 * width * height;
+});
+
 /**
- * Rejects with an `AnimationError` if the imported GIFs among `overlays` exceed their total limit.
- * The compositor holds each file once, and one decoded frame for each overlay.
+ * Returns the bytes that the compositor holds for each imported GIF among `overlays`, by path: the
+ * file once, and one decoded frame for each overlay.
  */
+async function measureGifMemory(
+  fileStorage: FileStorage,
+  overlays: readonly Overlay[],
+  signal?: AbortSignal,
+): Promise<Map<string, number>> {
+  const paths = overlays.flatMap(({ fileUri }) => fileUri ?? []);
+  const byteCounts = new Map<string, number>();
+  const yieldIfDue = createYieldPoint(signal);
+  for (const path of new Set(paths)) {
+    await yieldIfDue();
+    const fileByteCount = await fileStorage.getByteCount(path);
+    // The preview and the export report a missing file.
+    if (fileByteCount === null) continue;
+    const overlayCount = paths.filter((other) => other === path).length;
+    const frameByteCount = await readFrameByteCount(fileStorage, path);
+    byteCounts.set(path, fileByteCount + overlayCount * frameByteCount);
+  }
+  return byteCounts;
+}
+
+function checkByteCounts(byteCounts: ReadonlyMap<string, number>): void {
+  checkTotalAnimationByteCount([...byteCounts.values()].reduce((sum, count) => sum + count, 0));
+}
+
+/** Rejects with an `AnimationError` if the imported GIFs among `overlays` exceed their total limit. */
 export async function checkGifMemory(
   fileStorage: FileStorage,
   overlays: readonly Overlay[],
 ): Promise<void> {
-  const paths = overlays.flatMap(({ fileUri }) => fileUri ?? []);
-  let totalByteCount = 0;
-  for (const path of new Set(paths)) {
-    const byteCount = await fileStorage.getByteCount(path);
-    // The preview and the export report a missing file.
-    if (byteCount === null) continue;
-    const { width, height } = await classifyErrors('fileDamaged', path, () =>
-      readAnimatedImage(fileStorage, path),
-    );
-    const overlayCount = paths.filter((other) => other === path).length;
-    totalByteCount += byteCount + 4 * width * height * overlayCount;
-    checkTotalAnimationByteCount(totalByteCount);
+  checkByteCounts(await measureGifMemory(fileStorage, overlays));
+}
+
+/**
+ * Is `checkGifMemory` for an edit that is about to be rendered, since a stored one can exceed the
+ * limit. Rejects as `gifLimitExceeded`, with the GIF that takes the most memory.
+ */
+export async function requireGifsWithinLimit(
+  fileStorage: FileStorage,
+  overlays: readonly Overlay[],
+  signal: AbortSignal,
+): Promise<void> {
+  const byteCounts = await measureGifMemory(fileStorage, overlays, signal);
+  try {
+    checkByteCounts(byteCounts);
+  } catch (error) {
+    const [[largestPath]] = [...byteCounts].sort(([, first], [, second]) => second - first);
+    throw convertToRenderError(error, 'gifLimitExceeded', largestPath);
   }
 }

@@ -12,6 +12,7 @@ import { RenderError } from '@/pipeline/render-error';
 import { selectAudioTracks } from '@/pipeline/tracks';
 import type { FileStorage } from '@/services/storage';
 
+import { cacheByFile } from './cache-by-file';
 import { readFlacHeaderSeconds } from './flac-header';
 import {
   type ByteReader,
@@ -46,9 +47,6 @@ export interface VideoFormatInfo {
 }
 
 export type VideoSourceInfo = VideoFormatInfo & SourceTimeline;
-
-/** Files in app storage never change, so a result stays valid while its path exists. */
-const probeCaches = new WeakMap<FileStorage, Map<string, VideoSourceInfo>>();
 
 export async function inspectVideo(input: Input, path: string): Promise<VideoFormatInfo> {
   const track = await requireVideoTrack(input, path);
@@ -93,18 +91,12 @@ async function readTimeline(
 }
 
 /** Reads a video file's properties. Rejects with a `RenderError` that names the cause. */
-export async function probeVideo(fileStorage: FileStorage, path: string): Promise<VideoSourceInfo> {
-  const cache = probeCaches.get(fileStorage) ?? new Map<string, VideoSourceInfo>();
-  probeCaches.set(fileStorage, cache);
-  const info =
-    cache.get(path) ??
-    (await readInput(fileStorage, path, async (input, reader) => ({
-      ...(await inspectVideo(input, path)),
-      ...(await readTimeline(input, reader, path)),
-    })));
-  cache.set(path, info);
-  return info;
-}
+export const probeVideo = cacheByFile<VideoSourceInfo>((fileStorage, path) =>
+  readInput(fileStorage, path, async (input, reader) => ({
+    ...(await inspectVideo(input, path)),
+    ...(await readTimeline(input, reader, path)),
+  })),
+);
 
 async function scanToEndSeconds(track: InputAudioTrack): Promise<number> {
   const sink = new EncodedPacketSink(track);

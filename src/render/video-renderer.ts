@@ -18,6 +18,7 @@ import type { RenderResult, TrackMode, VideoRenderer } from '@/services/renderer
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { createRenderPlan, probeSources } from './create-plan';
+import { requireGifsWithinLimit } from './gif-limits';
 import { muxOutput, type TrackSegment, verifyOutput } from './mux';
 import { createSmoothSpanPublisher } from './spans/smooth-preview';
 import { RESERVED_BYTE_COUNT } from './spans/span-cache';
@@ -86,6 +87,7 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
   const enqueueJob = createSerialQueue();
 
   async function planEdit(edit: Edit, signal: AbortSignal): Promise<PlannedEdit> {
+    await requireGifsWithinLimit(fileStorage, edit.overlays, signal);
     const sources = await probeSources(fileStorage, edit, signal);
     return { sources, plan: createRenderPlan(edit, sources) };
   }
