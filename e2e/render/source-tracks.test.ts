@@ -118,13 +118,8 @@ for (const [size, matrix] of [
       overlays: [{ kind: 'text', text: 'Hi' }],
     };
     const { outputPath } = await renderer.renderProject(input);
-    const frames = decodeFrames(outputPath).slice(0, 1);
-    // WebKit draws a decoded frame by the stream's own tags, whatever the decoder's configuration.
-    if (test.info().project.name !== 'webkit') {
-      await renderer.loadPreview(input);
-      frames.push(await renderer.capturePreview(0));
-    }
-    for (const frame of frames) {
+    await renderer.loadPreview(input);
+    for (const frame of [decodeFrames(outputPath)[0], await renderer.capturePreview(0)]) {
       const color = getPixel(frame, 0.5, 0.9);
       const errors = [30, 180, 40].map((value, index) => Math.abs(color[index] - value));
       expect(Math.max(...errors), `color ${color}`).toBeLessThanOrEqual(6);

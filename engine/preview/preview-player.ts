@@ -21,6 +21,7 @@ import { findBrightFrame, type SourceFrame } from './bright-frame';
 import { EffectThumbnails } from './effect-thumbnails';
 import { findScene, getContainingFrameIndex } from './find-scene';
 import { KeyframeReader } from './keyframe-reader';
+import { MatrixCorrector } from './matrix-corrector';
 import { findSmoothSpan } from './smooth-spans';
 import { type CanvasContext, createCanvasContext, resizeCanvas } from '../compositor/canvas';
 import type { Compositor } from '../compositor/compositor';
@@ -41,6 +42,7 @@ export class PreviewPlayer {
   private readonly audioMixLoader = new AudioMixLoader(this.clock);
   private readonly timelineReader = new TimelineReader();
   private readonly keyframeReader = new KeyframeReader();
+  private readonly matrixCorrector = new MatrixCorrector();
   /** A reader's frame is valid until its next read, so each use of the readers runs alone. */
   private readonly enqueueRead = createSerialQueue();
   private readonly effectThumbnails: EffectThumbnails;
@@ -179,13 +181,15 @@ export class PreviewPlayer {
     accuracy: Accuracy,
   ): Promise<VideoSample> {
     const segment = plan.segments[segmentIndex];
+    let sample: VideoSample | null = null;
     if (accuracy === 'keyframe') {
       // Their read-ahead would compete for the bridge.
       this.timelineReader.closeReaders();
-      const keyframe = await this.keyframeReader.getKeyframe(segment, sourceTimeMs);
-      if (keyframe) return keyframe;
+      sample = await this.keyframeReader.getKeyframe(segment, sourceTimeMs);
     }
-    return this.timelineReader.getFrame(segment, sourceTimeMs, this.findNextRange(plan, segment));
+    const nextRange = this.findNextRange(plan, segment);
+    sample ??= await this.timelineReader.getFrame(segment, sourceTimeMs, nextRange);
+    return this.matrixCorrector.correctSample(sample, segment.sourceMatrix);
   }
 
   /** Returns what plays after `range`, so that its decoder can open in time. */

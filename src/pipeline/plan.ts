@@ -32,7 +32,12 @@ export const segmentTimingSchema = z.extend(sourceRangeSchema, {
   outputEndMs: z.number(),
 });
 
+/** BT.709 or BT.601. */
+export const yuvMatrixSchema = z.enum(['bt709', 'smpte170m']);
+
 const videoSegmentSchema = z.extend(segmentTimingSchema, {
+  /** Null if only the browser can convert the source's frames to RGB. */
+  sourceMatrix: z.nullable(yuvMatrixSchema),
   interpolation: z.boolean(),
   appearance: appearanceSchema,
 });

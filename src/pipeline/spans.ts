@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import { appearanceSchema, effectSelectionSchema } from '@/domain/edit';
 
-import { overlayPlanSchema, segmentTimingSchema, sourceRangeSchema } from './plan';
+import { overlayPlanSchema, segmentTimingSchema, sourceRangeSchema, yuvMatrixSchema } from './plan';
 
 const STANDARD_PRIMARIES: readonly string[] = ['bt709', 'bt470bg', 'smpte170m'];
 const YUV_MATRICES: Partial<Record<string, YuvMatrix>> = {
@@ -19,8 +19,6 @@ export const PATTERN_FRAME_COUNT = 18;
 /** A cell that is further from its level, of 255, is nearer to another level of the pattern. */
 export const MAX_PATTERN_ERROR = 26;
 
-/** BT.709 or BT.601. */
-const yuvMatrixSchema = z.enum(['bt709', 'smpte170m']);
 const yuvSpaceSchema = z.object({ matrix: yuvMatrixSchema, fullRange: z.boolean() });
 
 export const encoderCandidateSchema = z.object({

@@ -12,6 +12,7 @@ import {
   type SegmentTiming,
   type VideoSegment,
 } from '@/pipeline/plan';
+import { getYuvSpace } from '@/pipeline/spans';
 import type { FileStorage } from '@/services/storage';
 
 import { CONCURRENT_READ_COUNT } from './media-input';
@@ -52,6 +53,12 @@ export function getSource(sources: SourceTable, path: string): VideoSourceInfo {
   const source = sources.get(path);
   if (!source) throw new RangeError(`sources has no entry for path (${path})`);
   return source;
+}
+
+function getSourceMatrix(source: VideoSourceInfo): VideoSegment['sourceMatrix'] {
+  // WebKit reports the displayed size of a frame with non-square pixels as its stored size.
+  if (source.isHighDynamicRange || !source.hasSquarePixels) return null;
+  return getYuvSpace(source.decoderConfig)?.matrix ?? null;
 }
 
 /** Joins neighbours that only a cut separates, so that a cut changes neither picture nor sound. */
@@ -105,8 +112,10 @@ export function createRenderPlan(edit: Edit, sources: SourceTable): RenderPlan {
       speedFactor: segment.speed,
     };
     const appearance = appearanceSchema.parse(segment);
+    const sourceMatrix = getSourceMatrix(source);
     for (const { isHeld, ...piece } of mapToVideoTrack(source, timing)) {
-      videoSegments.push({ ...piece, interpolation: segment.interpolation && !isHeld, appearance });
+      const interpolation = segment.interpolation && !isHeld;
+      videoSegments.push({ ...piece, sourceMatrix, interpolation, appearance });
     }
     if (source.audio && !segment.isAudioOmitted && segment.volume > 0) {
       audioSegments.push({ ...timing, gain: segment.volume / MAX_VOLUME });
