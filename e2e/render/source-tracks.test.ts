@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { inspectImportedVideo } from '@/render/inspect-import';
 import { probeVideo } from '@/render/probe';
 import { generateMedia } from '@dev/node/ffmpeg';
+import { setRotation } from '@dev/node/rotation';
 
 import { generateSegment, generateTone } from '../support/generate-media';
 import { deriveFile } from '../support/generate-sources';
@@ -108,13 +109,13 @@ test('measures and shows the video track that moves and decodes @slow', async ({
 });
 
 for (const [size, matrix] of [
-  ['360x640', 'bt601'],
-  ['720x1280', 'bt709'],
+  ['640x360', 'bt601'],
+  ['1280x720', 'bt709'],
 ]) {
   test(`shows and encodes untagged ${size} video as ${matrix} @webkit`, async ({ renderer }) => {
     const video = `color=c=0x1eb428:s=${size}:r=2,format=rgb24,scale=out_color_matrix=${matrix},format=yuv420p`;
     const input = {
-      segments: [{ fileUri: generateClip({ video, audio: null }) }],
+      segments: [{ fileUri: setRotation(generateClip({ video, audio: null }), 90) }],
       overlays: [{ kind: 'text', text: 'Hi' }],
     };
     const { outputPath } = await renderer.renderProject(input);
