@@ -1,12 +1,7 @@
 import { isOverlayVisible } from '@/domain/overlay-rules';
 import { FULL_HD_SIZE, OUTPUT_FRAME_RATE, type OverlayPlan, type VideoPlan } from '@/pipeline/plan';
 import { getDrawingTimeMs, isMovingOverlay } from '@/pipeline/scene';
-import {
-  type EncoderCandidate,
-  type EncoderSettings,
-  getYuvSpace,
-  type SpanJob,
-} from '@/pipeline/spans';
+import type { EncoderCandidate, EncoderSettings, SpanJob } from '@/pipeline/spans';
 import { hashText, hashTree } from '@/utils/hash';
 import { memoizeByIdentity } from '@/utils/memoize';
 
@@ -71,11 +66,7 @@ export function createSpanJob(
     frameRate,
     idrPictureId,
     fileId: segment.fileId,
-    // WebKit reports the displayed size of a frame with non-square pixels as its stored size.
-    sourceMatrix:
-      source.isHighDynamicRange || !source.hasSquarePixels
-        ? null
-        : (getYuvSpace(source.decoderConfig)?.matrix ?? null),
+    sourceMatrix: segment.sourceMatrix,
     appearance: segment.appearance,
     effects,
     overlays: overlays.filter((overlay) =>
