@@ -246,3 +246,26 @@ test('a preparation resumes, and an edit encodes only the spans that it touches'
   expect(await listEncodedTexts(createInput(0, 'Changed'))).toEqual(['Changed']);
   expect(await listEncodedTexts(createInput(1000, 'Changed'))).toEqual([]);
 });
+
+test('splices a transparent WebM, whose alpha channel has its own decoder @slow', async ({
+  renderer,
+}) => {
+  const outputArgs = [
+    '-c:v',
+    'libvpx',
+    '-pix_fmt',
+    'yuva420p',
+    '-auto-alt-ref',
+    '0',
+    '-b:v',
+    '500k',
+  ];
+  const segments = [
+    generateSegment({ size: '72x128', seconds: 1 }),
+    generateSegment({ size: '72x128', seconds: 8, audio: null, outputArgs, extension: '.webm' }),
+  ].map((fileUri) => ({ fileUri }));
+  const { outputPath, videoMode } = await renderer.renderProject({ segments });
+
+  expect(videoMode).toBe('mixed');
+  expect(readFrameIndexes(outputPath)).toEqual([...createRange(0, 30), ...createRange(0, 240)]);
+});

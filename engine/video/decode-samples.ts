@@ -23,7 +23,8 @@ const LENGTH_BYTE_COUNT = 4;
 const PREFIX_NAL_UNIT_TYPE = 14;
 const MAX_IN_MEMORY_SECONDS = 3.5;
 
-let iterationCount = 0;
+/** The decoders of the iterations that have not ended. */
+let activeDecoderCount = 0;
 
 /**
  * Iterates a sink once no ended iteration has a decoder. A sink keeps its decoder until a pending
@@ -35,12 +36,14 @@ export async function* iterateSink(
   endSeconds: number,
   options?: VideoSinkDecoderOptions,
 ): AsyncGenerator<VideoSample, void> {
-  await waitForDecoderCount(() => iterationCount);
-  iterationCount++;
+  // An alpha channel has its own decoder.
+  const decoderCount = (await track.canBeTransparent()) ? 2 : 1;
+  await waitForDecoderCount(() => activeDecoderCount);
+  activeDecoderCount += decoderCount;
   try {
     yield* new VideoSampleSink(track, options).samples(startSeconds, endSeconds);
   } finally {
-    iterationCount--;
+    activeDecoderCount -= decoderCount;
   }
 }
 
