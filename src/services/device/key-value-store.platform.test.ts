@@ -34,3 +34,8 @@ it('keeps the old value, and no part of the new one, when the database fills up'
   expect((await store.getItem('key')) === oldValue).toBe(true);
   expect([...nativeDatabase.rows.keys()]).toEqual(oldKeys);
 });
+
+it('reads a value that releases 1.0.0 and 2.0.0 split', async () => {
+  nativeDatabase.rows.set('key', '#parts:a:2').set('key#a#0', '{"rec').set('key#a#1', 'ords":[]}');
+  expect(await store.getItem('key')).toBe('{"records":[]}');
+});
