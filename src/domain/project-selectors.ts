@@ -111,14 +111,11 @@ export function selectUnpostedProjects(
   records: ProjectRecords,
 ): Record<'finished' | 'drafts', Project[]> {
   const findPost = createPostFinder(records);
-  const projects = records.projects.filter((project) => hasContent(project) && !findPost(project));
+  const projects = records.projects
+    .filter((project) => hasContent(project) && !findPost(project))
+    .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
   return {
-    // The filename of `outputUri` holds the time of the export.
-    finished: projects
-      .filter(isFinished)
-      .sort((first, second) => (String(first.outputUri) < String(second.outputUri) ? 1 : -1)),
-    drafts: projects
-      .filter((project) => !isFinished(project))
-      .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
+    finished: projects.filter(isFinished),
+    drafts: projects.filter((project) => !isFinished(project)),
   };
 }

@@ -39,7 +39,7 @@ export const projectMetadataSchema = z.object({
   savedToLibraryAt: z.nullable(dateTimeSchema),
   /** The smaller copy of `outputUri` that was last saved to the photo library. */
   savedCopySize: z.nullable(copySizeSchema),
-  /** Time of the last edit. Status changes do not move it. */
+  /** Time of the last edit or new output. Other status changes do not move it. */
   updatedAt: dateTimeSchema,
 });
 

@@ -23,7 +23,7 @@ import { patchById } from '@/utils/collections';
 function attachOutput(project: Project, outputUri: string): Project {
   return {
     ...project,
-    ...(project.outputUri !== outputUri && NO_OUTPUT),
+    ...(project.outputUri !== outputUri && { ...NO_OUTPUT, updatedAt: new Date().toISOString() }),
     status: 'rendered',
     outputUri,
     outputDurationMs: getVideoDurationMs(project),

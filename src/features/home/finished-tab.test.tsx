@@ -48,8 +48,23 @@ it('opens first without posts, lists the latest export first, and plays it witho
   expect(getPrimaryLabel()).toBe('Done');
   await pressButton('Done');
   const cards = screen.getAllByTestId('finished-card');
-  expect(cards[0]).toHaveAccessibleName('Newer, 0:02 · Jan 1, 2020, Saved to library');
-  expect(cards[1]).toHaveAccessibleName('Older, 0:02 · Jan 1, 2020, Not saved yet');
+  expect(cards[0]).toHaveAccessibleName('Newer, 0:02 · Today, Saved to library');
+  expect(cards[1]).toHaveAccessibleName('Older, 0:02 · Today, Not saved yet');
+});
+
+it('lists the latest export first after the local time has gone back', async () => {
+  const { render } = services.videoRenderer;
+  const outputUris = ['023000', '021000'].map((time) => `renders/Takelet-2026-10-25-${time}.mp4`);
+  jest.spyOn(services.videoRenderer, 'render').mockImplementation(async (...args) => {
+    const [result, outputUri] = [await render(...args), outputUris.shift()];
+    await services.fileStorage.moveFile(result.outputUri, outputUri);
+    return { ...result, outputUri };
+  });
+  await seedRenderedProject(services, { name: 'Older' });
+  await seedRenderedProject(services, { name: 'Newer', updatedAt: '2020-01-01T00:00:00.000Z' });
+  await renderApp(services);
+
+  expect(screen.getAllByTestId('finished-card')[0]).toHaveAccessibleName(/^Newer/);
 });
 
 it('renames, saves, shares and posts from the menu', async () => {

@@ -1,7 +1,8 @@
+import { isFinished } from '@/domain/project-selectors';
 import type { Project } from '@/domain/records';
 import { deleteExpiredSpans } from '@/render/spans/span-cache';
 import { emptyDirectory, tryDeleteFile } from '@/services/file-operations';
-import { DIRECTORIES, getFileName, parseVideoDate } from '@/services/file-paths';
+import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
 import { readProtectedPaths } from '@/store/backups';
@@ -40,11 +41,11 @@ function selectUnreferencedPaths(store: RecordStore, paths: readonly string[]): 
   return paths.filter((path) => !referencedPaths.has(path));
 }
 
-/** Returns the end of the second that the newest output's filename holds; 0 without one. */
+/** Returns the Unix time of the newest finished video; 0 without one. */
 function findLastExportMs(projects: readonly Project[]): number {
-  const fileNames = projects.map(({ outputUri }) => getFileName(outputUri ?? ''));
-  const date = parseVideoDate(fileNames.sort().at(-1) ?? '');
-  return date ? date.getTime() + 999 : 0;
+  return projects
+    .filter(isFinished)
+    .reduce((lastMs, { updatedAt }) => Math.max(lastMs, Date.parse(updatedAt)), 0);
 }
 
 export async function deleteTemporaryFiles(fileStorage: FileStorage): Promise<void> {

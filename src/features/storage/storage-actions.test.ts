@@ -1,10 +1,13 @@
+import { addHours } from 'date-fns/addHours';
+
 import { findProject, selectUnpostedProjects } from '@/domain/project-selectors';
 import { exportProject } from '@/features/export/export-project';
 import { createPost, deletePost } from '@/features/posts/post-actions';
 import { duplicateProject } from '@/features/projects/duplicate-project';
 import { openRecordStore } from '@/features/startup/open-record-store';
-import { parseVideoDate } from '@/services/file-paths';
+import { formatVideoFileName } from '@/services/file-paths';
 import { executeCommand, stepHistory } from '@/store/edit-actions';
+import { patchProject } from '@/store/project-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { seedRenderedProject } from '@dev/jest/seed-posts';
 
@@ -60,9 +63,12 @@ it('stores each video once through export, post, edit, export, post, undo and ex
   expect((await countStoredBytes()) / neededByteCount).toBeLessThan(1.01);
 });
 
-it('keeps at a restart only the spans that are newer than the last export', async () => {
+it('keeps at a restart only the spans that are newer than the last export, in any time zone', async () => {
+  const outputUri = `renders/${formatVideoFileName(addHours(new Date(), 9))}`;
+  await services.fileStorage.copyFile(project.outputUri, outputUri);
+  await patchProject(store, PROJECT_ID, { outputUri });
   const [exportedPath, pendingPath] = [-5000, 5000].map(
-    (offsetMs) => `spans/${parseVideoDate(project.outputUri).getTime() + offsetMs}-key.mp4`,
+    (offsetMs) => `spans/${Date.parse(project.updatedAt) + offsetMs}-key.mp4`,
   );
   for (const path of [exportedPath, pendingPath])
     services.fileStorage.files.set(path, new Uint8Array(50));

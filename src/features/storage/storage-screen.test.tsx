@@ -12,10 +12,7 @@ it('frees a 1 GB source after a question, and the video can then be posted but n
   const services = createFakeServices();
   const { fileStorage } = services;
   await seedProject(services, { name: 'Draft' });
-  const { edit } = await seedRenderedProject(services, {
-    name: 'Beach',
-    updatedAt: new Date(2020, 0, 1).toISOString(),
-  });
+  const { edit } = await seedRenderedProject(services, { name: 'Beach' });
   const { getByteCount } = fileStorage;
   fileStorage.getByteCount = async (path) =>
     path === edit.segments[0].fileUri && fileStorage.files.has(path) ? 10 ** 9 : getByteCount(path);
@@ -36,7 +33,7 @@ it('frees a 1 GB source after a question, and the video can then be posted but n
 
   view.unmount();
   await renderApp(services);
-  await pressButton('Beach, 0:02 · Jan 1, 2020, Not saved yet', 100);
+  await pressButton('Beach, 0:02 · Today, Not saved yet', 100);
   expect(screen.getByTestId('edit-video-button')).toBeDisabled();
   await pressButton('Post to Profile', 100);
   expect(screen.getByTestId('post-tile')).toHaveTextContent('0:02');
