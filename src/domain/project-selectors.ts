@@ -66,10 +66,8 @@ export function createPostFinder({
     return frozenProject && postsByProjectId.get(frozenProject.id);
   }
 
-  /** `status` alone is not enough: a kill can come between the writes of segments and projects. */
   function findByVideo(project: Project): Post | undefined {
-    const post = isFinished(project) ? postsByVideoUri.get(project.outputUri) : undefined;
-    return post && getVideoUri(project) === post.videoUri ? post : undefined;
+    return isFinished(project) ? postsByVideoUri.get(project.outputUri) : undefined;
   }
 
   return (project) =>

@@ -1,5 +1,6 @@
 import type { AppliedCommand, Rejection } from '@/domain/command-result';
 import type { Command } from '@/domain/commands';
+import type { Edit } from '@/domain/edit';
 import {
   createHistory,
   getCurrentEdit,
@@ -7,8 +8,11 @@ import {
   moveInHistory,
   recordCommand,
 } from '@/domain/history';
-import { getCurrentOutputUri, isProjectFrozen } from '@/domain/project-selectors';
+import { getCurrentOutputUri, isOutputOnly, isProjectFrozen } from '@/domain/project-selectors';
 import { getNextStatus } from '@/domain/project-status';
+import { createProject } from '@/domain/record-factories';
+import type { Project } from '@/domain/records';
+import { patchById } from '@/utils/collections';
 
 import { displayCommandNotices, displayRejection } from './command-messages';
 import { getSessionStore, setEditSession } from './edit-sessions';
@@ -25,18 +29,34 @@ function getHistory(store: RecordStore, projectId: string): History {
   return session?.history ?? createHistory(getProjectOrDefault(store, projectId).edit);
 }
 
+/**
+ * Stores `edit` in `project`. A video whose segments are deleted cannot be rendered again, so it
+ * moves to a new id with its name, instead of becoming a stale output.
+ */
+function saveEdit(store: RecordStore, project: Project, edit: Edit): Promise<boolean> {
+  if (isOutputOnly(project)) {
+    const { id, recordingSpeed } = project;
+    const draft = createProject({ id, recordingSpeed, edit });
+    return store.updateRecords(
+      ({ projects }) => ({
+        projects: [...patchById(projects, id, { id: store.createId() }), draft],
+      }),
+      { isAtomic: true },
+    );
+  }
+  const edited = { ...project, edit, updatedAt: new Date().toISOString() };
+  const event = getCurrentOutputUri(edited) === null ? 'edit' : 'revert';
+  return saveProject(store, { ...edited, status: getNextStatus(project.status, event) });
+}
+
 /** Makes the current edit of `history` the project's, which is created if absent. */
 function commitHistory(store: RecordStore, projectId: string, history: History): Promise<boolean> {
   if (isProjectFrozen(store.getState(), projectId)) {
     throw new RangeError(`projectId (${projectId}) belongs to a post and cannot be edited`);
   }
   const project = getProjectOrDefault(store, projectId);
-  const edited = { ...project, edit: getCurrentEdit(history), updatedAt: new Date().toISOString() };
-  const event = getCurrentOutputUri(edited) === null ? 'edit' : 'revert';
-  const isSaved =
-    edited.edit === project.edit
-      ? Promise.resolve(true)
-      : saveProject(store, { ...edited, status: getNextStatus(project.status, event) });
+  const edit = getCurrentEdit(history);
+  const isSaved = edit === project.edit ? Promise.resolve(true) : saveEdit(store, project, edit);
   setEditSession(store, projectId, history);
   return isSaved;
 }

@@ -24,7 +24,7 @@ export class NewerSchemaError extends Error {
 /** What the next save must write, besides its own changes. */
 export interface UnsavedState {
   types: readonly RowType[];
-  /** True after a migration, whose keys must all change or none. */
+  /** True if the keys must all change or none, as after a migration. */
   needsJournal: boolean;
 }
 

@@ -1,5 +1,6 @@
 import { audioMixSchema, effectSelectionSchema, type Segment } from '@/domain/edit';
 import { clampOverlays } from '@/domain/overlay-mapping';
+import { getVideoUri, isFinished } from '@/domain/project-selectors';
 import { getNextStatus } from '@/domain/project-status';
 import { createProject } from '@/domain/record-factories';
 import { type Project, projectMetadataSchema, type Records } from '@/domain/records';
@@ -85,23 +86,33 @@ function readProject(
   };
 }
 
+/** Returns `project` as a draft if its status is `rendered` but its video is of another edit. */
+function reconcileStatus(project: Project): Project {
+  const isStale = isFinished(project) && getVideoUri(project) === null;
+  return isStale ? { ...project, status: getNextStatus(project.status, 'edit') } : project;
+}
+
 /**
  * Returns the records that `rows` store. Types are written one at a time, so segments without a
- * project row get a project, overlays are clamped to their segments, and no status is `rendering`.
+ * project row get a project, overlays are clamped to their segments, no status is `rendering`, and
+ * `rendered` is checked against the edit.
  */
 export function mapRowsToRecords({ segments, overlays, projects, ...otherRows }: Rows): Records {
   const projectRows = new Map(projects.map((row) => [row.id, row]));
   const segmentRows = groupByKey(segments, ({ projectId }) => projectId);
   const overlayRows = groupByKey(overlays, ({ projectId }) => projectId);
   const projectIds = new Set([...projectRows.keys(), ...segmentRows.keys()]);
+  const frozenIds = new Set(otherRows.posts.map(({ projectId }) => projectId));
   return {
     ...otherRows,
-    projects: [...projectIds].map((id) =>
-      readProject(
+    projects: [...projectIds].map((id) => {
+      const project = readProject(
         projectRows.get(id) ?? createProjectRow(createProject({ id })),
         segmentRows.get(id),
         overlayRows.get(id),
-      ),
-    ),
+      );
+      // A frozen project is never edited, and hashing every post would delay start-up.
+      return frozenIds.has(id) ? project : reconcileStatus(project);
+    }),
   };
 }

@@ -110,7 +110,10 @@ it('refuses an invalid record, and changes nothing', async () => {
 it('reads back every reachable edit with the same hash', () => {
   fc.assert(
     fc.property(edits, (edit) => {
-      const rows = mapRecordsToRows({ projects: [createProject({ id: 'project', edit })] });
+      const rows = mapRecordsToRows({
+        projects: [createProject({ id: 'project', edit })],
+        posts: [],
+      });
       const { projects } = mapRowsToRecords(JSON.parse(JSON.stringify(rows)));
       expect(hashEdit(projects[0].edit)).toBe(hashEdit(edit));
     }),

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Records } from '@/domain/records';
 import { tryDeleteFile } from '@/services/file-operations';
-import type { FileStorage, KeyValueStore } from '@/services/storage';
+import type { Services } from '@/services/services';
 import { tryOperation } from '@/utils/log-error';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -17,9 +17,14 @@ export interface RecordStore extends Omit<StoreApi<Records>, 'setState'> {
    * Changes the in-memory records synchronously, saves the changed types, and then deletes each
    * file that no record refers to any more. Resolves with whether the save succeeded. After a
    * failure the user is told, the in-memory state stays, and the next update saves it again.
-   * Throws, having changed nothing, if a changed record is invalid.
+   * Throws, having changed nothing, if a changed record is invalid. With `isAtomic`, a kill
+   * leaves all types changed or none, at the cost of writing every type twice.
    */
-  updateRecords(getChanges: (records: Records) => Partial<Records>): Promise<boolean>;
+  updateRecords(
+    getChanges: (records: Records) => Partial<Records>,
+    options?: { isAtomic?: boolean },
+  ): Promise<boolean>;
+  createId(): string;
   /** Protects `paths` from deletion until the returned function is called. */
   retainFiles(paths: Iterable<string>): () => void;
 }
@@ -31,6 +36,8 @@ export interface FileReleaseObserver {
   /** The file at `path` was deleted, or a record refers to it again. */
   onSettled(path: string): Promise<void>;
 }
+
+type StoreServices = Pick<Services, 'keyValueStore' | 'fileStorage' | 'createId'>;
 
 interface RecordStoreOptions {
   unsaved?: UnsavedState;
@@ -50,7 +57,7 @@ function subtractRecords(records: Records, other: Records): Records {
 }
 
 export function createRecordStore(
-  { keyValueStore, fileStorage }: { keyValueStore: KeyValueStore; fileStorage: FileStorage },
+  { keyValueStore, fileStorage, createId }: StoreServices,
   initialRecords: Records,
   { unsaved, releaseObserver }: RecordStoreOptions = {},
 ): RecordStore {
@@ -61,13 +68,15 @@ export function createRecordStore(
   const releasedPaths = new Set<string>();
   const retentions = new Set<ReadonlySet<string>>();
 
-  async function saveRecords(records: Records, types: UnsavedState['types']): Promise<boolean> {
-    if (types.length === 0 && !needsJournal) return true;
+  async function saveRecords(records: Records, changes: UnsavedState): Promise<boolean> {
+    if (changes.types.length === 0 && !changes.needsJournal) return true;
     const isSaved = await tryOperation('Saving records', () =>
-      saveRows(keyValueStore, mapRecordsToRows(records), { types, needsJournal }),
+      saveRows(keyValueStore, mapRecordsToRows(records), changes),
     );
-    if (isSaved) needsJournal = false;
-    else types.forEach((type) => unsavedTypes.add(type));
+    if (!isSaved) {
+      changes.types.forEach((type) => unsavedTypes.add(type));
+      needsJournal ||= changes.needsJournal;
+    }
     return isSaved;
   }
 
@@ -83,8 +92,9 @@ export function createRecordStore(
 
   async function flushChanges(): Promise<boolean> {
     const records = store.getState();
-    const types = [...unsavedTypes];
+    const changes = { types: [...unsavedTypes], needsJournal };
     unsavedTypes.clear();
+    needsJournal = false;
     const referencedPaths = releasedPaths.size > 0 ? collectReferencedPaths(records) : new Set();
     const restoredPaths = [...releasedPaths].filter((path) => referencedPaths.has(path));
     restoredPaths.forEach((path) => releasedPaths.delete(path));
@@ -92,7 +102,7 @@ export function createRecordStore(
     for (const path of restoredPaths) await releaseObserver?.onSettled(path);
     for (const path of unreferencedPaths) await releaseObserver?.onReleased(path);
 
-    const isSaved = await saveRecords(records, types);
+    const isSaved = await saveRecords(records, changes);
     if (isSaved) await deleteUnreferencedFiles(unreferencedPaths, records);
     else displayNotice('Could not save', 'warning');
     return isSaved;
@@ -100,7 +110,8 @@ export function createRecordStore(
 
   return {
     ...store,
-    updateRecords(getChanges) {
+    createId,
+    updateRecords(getChanges, { isAtomic = false } = {}) {
       const previous = store.getState();
       const next = { ...previous, ...getChanges(previous) };
       const [removed, added] = [subtractRecords(previous, next), subtractRecords(next, previous)];
@@ -111,6 +122,7 @@ export function createRecordStore(
         const isChanged = JSON.stringify(removedRows[type]) !== JSON.stringify(addedRows[type]);
         if (isChanged) unsavedTypes.add(type);
       }
+      needsJournal ||= isAtomic;
       const keptPaths = collectReferencedPaths(added);
       for (const path of collectReferencedPaths(removed)) {
         if (!keptPaths.has(path)) releasedPaths.add(path);

@@ -1,23 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { HomeRedirect } from '@/components/home-redirect';
 import { MessageState } from '@/components/message-state';
 import { findCoverUri } from '@/domain/covers';
-import {
-  findProject,
-  findProjectPost,
-  getVideoUri,
-  hasSegments,
-  isFinished,
-  isOutputOnly,
-} from '@/domain/project-selectors';
+import { findProjectPost, getVideoUri, hasSegments, isFinished } from '@/domain/project-selectors';
 import type { Project } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { useServices } from '@/services/services';
 import { obtainEditableProjectId } from '@/store/project-actions';
-import { useRecords, useRecordStore } from '@/store/use-records';
+import { useProject, useRecords, useRecordStore } from '@/store/use-records';
 
 import { ExportFailure } from './export-failure';
 import { ExportScaffold } from './export-layout';
@@ -91,21 +84,9 @@ function ExportContent({ project }: { project: Project }): ReactElement {
   );
 }
 
-/** Returns the project `projectId`, or the one that has its video once its clips are deleted. */
-function useExportedProject(projectId: string): Project | undefined {
-  const [outputUri, setOutputUri] = useState<string | null>(null);
-  const project = useRecords(
-    (records) =>
-      findProject(records, projectId) ??
-      records.projects.find((other) => isOutputOnly(other) && other.outputUri === outputUri),
-  );
-  if (project && project.outputUri !== outputUri) setOutputUri(project.outputUri);
-  return project;
-}
-
 export function ExportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const project = useExportedProject(projectId);
+  const project = useProject(projectId);
   if (!project || !(hasSegments(project) || isFinished(project))) return <HomeRedirect />;
   return <ExportContent key={projectId} project={project} />;
 }

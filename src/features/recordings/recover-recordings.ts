@@ -1,12 +1,9 @@
-import { findProject, findProjectPost, isOutputOnly } from '@/domain/project-selectors';
-import { EMPTY_EDIT, NO_OUTPUT } from '@/domain/record-factories';
 import { tryDeleteFile } from '@/services/file-operations';
 import { DIRECTORIES } from '@/services/file-paths';
 import type { Services } from '@/services/services';
 import { collectReferencedPaths } from '@/store/file-references';
 import { displayNotice } from '@/store/notice-store';
 import type { RecordStore } from '@/store/record-store';
-import { patchById } from '@/utils/collections';
 import { formatCount } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 
@@ -47,22 +44,6 @@ async function moveCachedRecordings({
   for (const path of markerPaths) await tryDeleteFile(fileStorage, path);
 }
 
-/** Moves an unposted video without segments to a new project. A segment would make it obsolete. */
-async function detachFinishedVideo(
-  store: RecordStore,
-  projectId: string,
-  createId: () => string,
-): Promise<void> {
-  const project = findProject(store.getState(), projectId);
-  if (!project || !isOutputOnly(project) || findProjectPost(store.getState(), project)) return;
-  await store.updateRecords(({ projects }) => ({
-    projects: [
-      ...patchById(projects, projectId, { ...NO_OUTPUT, status: 'draft' }),
-      { ...project, id: createId(), edit: EMPTY_EDIT },
-    ],
-  }));
-}
-
 /** Adds to Drafts each playable recording that has no record, unless the user removed it. */
 export async function recoverRecordings(
   services: RecoveryServices,
@@ -88,7 +69,6 @@ export async function recoverRecordings(
   for (const path of lostPaths) {
     await tryOperation(`Recovering ${path}`, async () => {
       const descriptor = parseRecordingName(path) ?? createDefaultDescriptor(createId());
-      await detachFinishedVideo(store, descriptor.projectId, createId);
       const outcome = await addRecordedSegment(services, store, path, descriptor, {
         isRecovered: true,
       });

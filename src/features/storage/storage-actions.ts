@@ -16,7 +16,6 @@ import { closeEditSessions, getSessionStore } from '@/store/edit-sessions';
 import { collectReferencedPaths } from '@/store/file-references';
 import { getProjectOrDefault } from '@/store/project-actions';
 import type { RecordStore } from '@/store/record-store';
-import { patchById } from '@/utils/collections';
 import { tryOperation } from '@/utils/log-error';
 
 import { removeStaleOutputs } from './storage-usage';
@@ -81,19 +80,5 @@ export async function deleteOriginalSegments(
       if (other.id === projectId) return { ...other, ...changes };
       return projectIds.includes(other.id) ? [] : other;
     }),
-  }));
-}
-
-/**
- * Moves an unposted project without segments to `nextId`. A Camera below Storage can still record
- * into `projectId`, which would replace a video that can no longer be exported again.
- */
-export function replaceProjectId(
-  store: RecordStore,
-  projectId: string,
-  nextId: string,
-): Promise<boolean> {
-  return store.updateRecords(({ projects }) => ({
-    projects: patchById(projects, projectId, { id: nextId }),
   }));
 }

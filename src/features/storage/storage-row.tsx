@@ -19,7 +19,7 @@ import { useRecordStore } from '@/store/use-records';
 import { formatByteCount, formatMinutesSeconds } from '@/utils/format';
 import { tryOperation } from '@/utils/log-error';
 
-import { deleteOriginalSegments, replaceProjectId } from './storage-actions';
+import { deleteOriginalSegments } from './storage-actions';
 import type { ProjectUsage } from './storage-usage';
 
 function describeKind({ project, post }: ProjectUsage): string {
@@ -51,7 +51,7 @@ interface StorageRowProps {
 }
 
 export function StorageRow({ usage, onChange }: StorageRowProps): ReactElement {
-  const { fileStorage, createId } = useServices();
+  const { fileStorage } = useServices();
   const store = useRecordStore();
   const palette = usePalette();
   const [dialog, setDialog] = useState<'project' | 'clips' | null>(null);
@@ -68,7 +68,6 @@ export function StorageRow({ usage, onChange }: StorageRowProps): ReactElement {
         'This video is missing, so its clips were kept. Export it again first.',
         'warning',
       );
-    else if (!post) await replaceProjectId(store, project.id, createId());
     onChange();
   }
 
