@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { getCoverTimeMs, getThumbnailOffsetMs, hashCover } from '@/domain/covers';
 import type { Segment } from '@/domain/edit';
 import { findProject, hasSegments, isFinished } from '@/domain/project-selectors';
@@ -143,8 +145,8 @@ function* listTasks(services: ThumbnailServices, records: Records): Generator<Th
 
 /**
  * Extracts, one at a time, each thumbnail that a segment, finished video or post lacks, now and
- * after every change. One that fails is not tried again until the next start. Resolves when
- * the first pass ends.
+ * after every change. One that fails is tried again when the app returns to the foreground.
+ * Resolves when the first pass ends.
  */
 export function maintainThumbnails(services: ThumbnailServices, store: RecordStore): Promise<void> {
   const failedTaskIds = new Set<string>();
@@ -174,5 +176,10 @@ export function maintainThumbnails(services: ThumbnailServices, store: RecordSto
   }
 
   store.subscribe(() => void runTasks());
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    failedTaskIds.clear();
+    void runTasks();
+  });
   return runTasks();
 }

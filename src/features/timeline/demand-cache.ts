@@ -2,12 +2,15 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useId } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { useAppStateListener } from '@/hooks/use-app-state';
 import { isCancellationError } from '@/pipeline/render-error';
 import { groupByKey } from '@/utils/collections';
 import { logError } from '@/utils/log-error';
 
 /** Loading starts when the demand has been the same for this long, so a fling loads nothing. */
 const LOAD_DELAY_MS = 80;
+/** The delay before each retry of a failed request. */
+const RETRY_DELAYS_MS = [1000, 4000, 16_000];
 
 export interface Urgency {
   /** Such a request waits for all others, because a batch shows nothing until it ends. */
@@ -16,8 +19,13 @@ export interface Urgency {
 
 export interface CacheEntry<Request, Value> {
   request: Request;
-  /** Null if loading failed. */
-  value: Value | null;
+  value: Value;
+}
+
+interface LoadFailure {
+  attemptCount: number;
+  isRetryDue: boolean;
+  timeoutId?: ReturnType<typeof setTimeout>;
 }
 
 export type CacheEntries<Request, Value> = ReadonlyMap<string, CacheEntry<Request, Value>>;
@@ -37,6 +45,7 @@ export class DemandCache<Request extends Urgency, Value> {
     CacheEntries<Request, Value>
   >(() => new Map());
   private readonly entries = new Map<string, CacheEntry<Request, Value>>();
+  private readonly failures = new Map<string, LoadFailure>();
   /** The requests of each consumer, by key. */
   private readonly demands = new Map<string, Map<string, Request>>();
   private timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -62,6 +71,28 @@ export class DemandCache<Request extends Urgency, Value> {
     this.publishEntries();
   }
 
+  /** Loads the failed requests again, each with all of its retries. */
+  retryFailures(): void {
+    this.clearFailures();
+    this.scheduleLoading();
+  }
+
+  private clearFailures(): void {
+    for (const { timeoutId } of this.failures.values()) clearTimeout(timeoutId);
+    this.failures.clear();
+  }
+
+  private recordFailure(key: string): void {
+    const retryIndex = this.failures.get(key)?.attemptCount ?? 0;
+    const failure: LoadFailure = { attemptCount: retryIndex + 1, isRetryDue: false };
+    this.failures.set(key, failure);
+    if (retryIndex >= RETRY_DELAYS_MS.length) return;
+    failure.timeoutId = setTimeout(() => {
+      failure.isRetryDue = true;
+      this.scheduleLoading();
+    }, RETRY_DELAYS_MS[retryIndex]);
+  }
+
   private scheduleLoading(): void {
     clearTimeout(this.timeoutId);
     this.timeoutId = setTimeout(() => {
@@ -76,7 +107,7 @@ export class DemandCache<Request extends Urgency, Value> {
 
   private async loadMissing(): Promise<void> {
     const missing = [...this.getDemand()].flatMap(([key, request]) =>
-      this.entries.has(key) ? [] : [request],
+      this.entries.has(key) || this.failures.get(key)?.isRetryDue === false ? [] : [request],
     );
     if (this.isLoading || this.timeoutId !== undefined || missing.length === 0) return;
     this.isLoading = true;
@@ -92,26 +123,28 @@ export class DemandCache<Request extends Urgency, Value> {
   private async storeResult(
     request: Request,
     load: Promise<Value>,
-  ): Promise<'stored' | 'cancelled'> {
+  ): Promise<'settled' | 'cancelled'> {
     const key = this.options.getKey(request);
     try {
       this.entries.set(key, { request, value: await load });
+      this.failures.delete(key);
     } catch (error) {
       if (isCancellationError(error)) return 'cancelled';
       logError(`Loading ${key}`, error);
-      this.entries.set(key, { request, value: null });
+      this.recordFailure(key);
     }
-    return 'stored';
+    return 'settled';
   }
 
   /** Evicts the excess entries, or all when no consumer is left, and notifies the consumers. */
   private publishEntries(): void {
+    if (this.demands.size === 0) this.clearFailures();
     const maxCount = this.demands.size === 0 ? 0 : this.options.maxEntryCount;
     const demand = this.getDemand();
     for (const [key, { value }] of this.entries) {
       if (this.entries.size <= maxCount || demand.has(key)) continue;
       this.entries.delete(key);
-      if (value !== null) this.options.disposeValue?.(value);
+      this.options.disposeValue?.(value);
     }
     this.store.setState(new Map(this.entries), true);
   }
@@ -126,5 +159,9 @@ export function useDemand<Request extends Urgency, Value>(
   const isFocused = useIsFocused();
   useEffect(() => cache.setDemand(consumerId, isFocused ? requests : []));
   useEffect(() => () => cache.removeConsumer(consumerId), [cache, consumerId]);
+  // iOS invalidates decoders in the background, which can use up every retry.
+  useAppStateListener((state) => {
+    if (state === 'active') cache.retryFailures();
+  });
   return useStore(cache.store);
 }

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as viewportModule from '@/features/timeline/use-viewport';
 import { getSessionStore } from '@/store/edit-sessions';
-import { advanceTime } from '@dev/jest/render-app';
+import { advanceTime, changeAppState } from '@dev/jest/render-app';
 import {
   fireAndSettle,
   performAction,
@@ -220,4 +221,27 @@ it('extracts no frame twice through zooming, and deletes the frames on leaving',
   await pressControl('back-button');
   await advanceTime(1000);
   expect(deleteFromCache).toHaveBeenCalledTimes(8 + timesMs.length);
+});
+
+it('retries a failed filmstrip three times, and again after a return to the app', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const { services } = await renderEditor({ segments: [{ sourceDurationMs: 8000 }] });
+  await advanceTime(500);
+  const extractFrames = jest.spyOn(services.thumbnailExtractor, 'extractFrames');
+  const countAttempts = () =>
+    extractFrames.mock.calls.filter((call) => call[1].includes(1500)).length;
+  const listFrameUris = () =>
+    screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
+  extractFrames.mockRejectedValue(new Error('No decoder is available'));
+  await performAction('timeline', 'zoomIn');
+  await advanceTime(500);
+  await advanceTime(30_000);
+  expect(countAttempts()).toBe(4);
+
+  const frameCount = new Set(listFrameUris()).size;
+  extractFrames.mockRestore();
+  await changeAppState('background');
+  await changeAppState('active');
+  await advanceTime(500);
+  expect(new Set(listFrameUris()).size).toBeGreaterThan(frameCount);
 });

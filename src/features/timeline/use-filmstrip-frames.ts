@@ -80,7 +80,7 @@ export function useFilmstripFrames(
     let nearest: { uri: string | null; distanceMs: number } = { uri: null, distanceMs: Infinity };
     for (const { request, value: uri } of groupFramesByFile(entries).get(fileUri) ?? []) {
       const distanceMs = Math.abs(request.timeMs - timeMs);
-      if (uri !== null && distanceMs < nearest.distanceMs) nearest = { uri, distanceMs };
+      if (distanceMs < nearest.distanceMs) nearest = { uri, distanceMs };
     }
     return nearest.uri;
   });
