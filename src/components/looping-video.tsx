@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type PlayerError, useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import { useAppStateListener } from '@/hooks/use-app-state';
@@ -13,11 +13,15 @@ import { AppText } from './app-text';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.05;
 
-interface PlaybackProps {
+export interface PlaybackProps {
   /** Source range to loop. The default is the whole file. */
   startMs?: number;
   endMs?: number;
   speedFactor?: number;
+  /** From 0 to 1. The default is 1. */
+  gain?: number;
+  /** The box in which the whole picture is centred. The default fills the parent. */
+  pictureStyle?: ViewStyle;
   isPaused?: boolean;
   /** Pauses on the frame at this source time, which may be outside the range. */
   stillTimeMs?: number;
@@ -31,6 +35,10 @@ interface PlaybackProps {
 
 function seekPlayer(player: VideoPlayer, timeMs: number): void {
   player.currentTime = timeMs / 1000;
+}
+
+function setPlayerGain(player: VideoPlayer, gain: number): void {
+  player.volume = gain;
 }
 
 /** Reports the source time, which is Infinity at the file's end. Returns a function that stops that. */
@@ -67,6 +75,8 @@ function PlayerView({
   startMs = 0,
   endMs = Infinity,
   speedFactor = 1,
+  gain = 1,
+  pictureStyle = styles.video,
   isPaused = false,
   stillTimeMs,
   resumeTimeMs = startMs,
@@ -90,6 +100,7 @@ function PlayerView({
     if (stillTimeMs !== undefined) return;
     return observeRange(player, startMs, endMs, (timeMs) => handleTime(timeMs));
   }, [player, startMs, endMs, stillTimeMs, resumeTimeMs]);
+  useEffect(() => setPlayerGain(player, gain), [player, gain]);
   useEffect(() => {
     if (isPlaying) startPlayback(player, speedFactor);
     else player.pause();
@@ -113,15 +124,17 @@ function PlayerView({
   });
 
   return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      playsInline
-      allowsVideoFrameAnalysis={false}
-      contentFit="contain"
-      surfaceType="textureView"
-      style={styles.video}
-    />
+    <View style={pictureStyle}>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        playsInline
+        allowsVideoFrameAnalysis={false}
+        contentFit="contain"
+        surfaceType="textureView"
+        style={styles.video}
+      />
+    </View>
   );
 }
 

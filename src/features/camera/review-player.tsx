@@ -10,17 +10,20 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
-import { LoopingVideo } from '@/components/looping-video';
 import { MessageState } from '@/components/message-state';
 import { PortraitFrame } from '@/components/portrait-frame';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
-import type { Edit, Segment } from '@/domain/edit';
+import type { AudioMix, Segment } from '@/domain/edit';
+import { MAX_VOLUME } from '@/domain/limits';
+import type { Project } from '@/domain/records';
+import { findThumbnailUri } from '@/domain/thumbnails';
 import { getEffectiveMs } from '@/domain/timeline';
 import { useFileUri } from '@/hooks/use-file-uri';
 import { formatSeconds } from '@/utils/format';
 
 import { LiveEffects } from './live-effects';
 import { Scrubber } from './scrubber';
+import { SegmentVideo } from './segment-video';
 import { getSongTimeMs } from './song-playback';
 import { useReviewSong } from './use-review-song';
 
@@ -39,8 +42,12 @@ function createPlaybackState(segment: Segment, timeMs = segment.trimStartMs): Pl
   return { segment, timeMs, seekTimeMs: timeMs, isScrubbing: false };
 }
 
+function getSegmentGain({ volume, isAudioOmitted }: Segment, { voiceVolume }: AudioMix): number {
+  return isAudioOmitted ? 0 : (volume / MAX_VOLUME) * (voiceVolume / MAX_VOLUME);
+}
+
 interface ReviewPlayerProps {
-  edit: Edit;
+  project: Project;
   segment: Segment;
   isPaused: boolean;
   /** Goes on to the next segment instead of looping this one. */
@@ -50,7 +57,7 @@ interface ReviewPlayerProps {
 }
 
 export function ReviewPlayer({
-  edit,
+  project: { edit, thumbnails },
   segment,
   isPaused,
   isPlayingAll,
@@ -68,7 +75,8 @@ export function ReviewPlayer({
   const positionMs = Math.max(0, (playback.timeMs - trimStartMs) / speed);
 
   // A silent segment, such as one that was filmed to the song, is reviewed with the song.
-  const isSongAudible = segment.volume === 0 && !isPaused && !playback.isScrubbing && !isMissing;
+  const isSilent = getSegmentGain(segment, audio) === 0;
+  const isSongAudible = isSilent && !isPaused && !playback.isScrubbing && !isMissing;
   useReviewSong(
     useIsFocused() ? audio.musicUri : null,
     isSongAudible ? getSongTimeMs(edit, segment.id) + positionMs : null,
@@ -103,34 +111,38 @@ export function ReviewPlayer({
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.stage}>
           <PortraitFrame style={StyleSheet.absoluteFill}>
-            {loadedSegments.map((item) => (
-              <View
-                key={item.id}
-                collapsable={false}
-                style={[StyleSheet.absoluteFill, item !== segment && styles.hidden]}>
-                <LoopingVideo
-                  path={item.fileUri}
-                  startMs={item.trimStartMs}
-                  endMs={item.trimEndMs}
-                  speedFactor={item.speed}
-                  {...(item === segment ? activeProps : { stillTimeMs: item.trimStartMs })}
-                />
+            {(frame) => (
+              <View testID="review-picture" style={StyleSheet.absoluteFill}>
+                {loadedSegments.map((item) => (
+                  <View
+                    key={item.id}
+                    collapsable={false}
+                    style={[StyleSheet.absoluteFill, item !== segment && styles.hidden]}>
+                    <SegmentVideo
+                      segment={item}
+                      thumbnailPath={findThumbnailUri(thumbnails, item)}
+                      frame={frame}
+                      gain={getSegmentGain(item, audio)}
+                      {...(item === segment ? activeProps : { stillTimeMs: item.trimStartMs })}
+                    />
+                  </View>
+                ))}
+                {isMissing ? (
+                  <View style={styles.missing}>
+                    <MessageState
+                      icon={VideoOff}
+                      title="This clip’s file is missing"
+                      message="Retake the clip, or delete it."
+                    />
+                  </View>
+                ) : (
+                  <LiveEffects
+                    colorFilterId={effects.colorFilterId}
+                    blur={segment.blur}
+                    vignette={segment.vignette}
+                  />
+                )}
               </View>
-            ))}
-            {isMissing ? (
-              <View style={styles.missing}>
-                <MessageState
-                  icon={VideoOff}
-                  title="This clip’s file is missing"
-                  message="Retake the clip, or delete it."
-                />
-              </View>
-            ) : (
-              <LiveEffects
-                colorFilterId={effects.colorFilterId}
-                blur={segment.blur}
-                vignette={segment.vignette}
-              />
             )}
           </PortraitFrame>
           <IconButton

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createOverlay } from '@/domain/record-factories';
+import * as probeModule from '@/render/probe';
 import { dispatchCommand } from '@/store/edit-actions';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { pressButton, recordSegment, renderCamera, reviewSegment } from '@dev/jest/camera-screen';
@@ -135,7 +136,30 @@ it('scrubs, swipes, plays all segments in order, and opens Trim', async () => {
   expect(view.getPathnameWithParams()).toMatch(/^\/import\?.*segmentId=b/);
 });
 
+it('plays each segment at its volume in the export', async () => {
+  await renderCamera({ voiceVolume: 50, segments: [{ volume: 40 }, { volume: 0 }] });
+  const getPlayer = () => videoPlayers.findLast(({ playing }) => playing);
+  await reviewSegment(0);
+  await pressButton('play-all-button');
+  expect(getPlayer().volume).toBeCloseTo(0.2);
+  await act(async () => getPlayer().emit('timeUpdate', { currentTime: 2 }));
+  expect(getPlayer().volume).toBe(0);
+});
+
+it('counts the trim from the origin of a file whose timestamps start after 0', async () => {
+  await renderCamera({ segments: [{ trimStartMs: 400 }] });
+  const probeVideo = jest
+    .spyOn(probeModule, 'probeVideo')
+    .mockResolvedValue({ width: 720, height: 1280, originMs: 5000 });
+  await reviewSegment(0);
+  probeVideo.mockRestore();
+  expect(videoPlayers.at(-1).currentTime).toBe(5.4);
+  await act(async () => videoPlayers.at(-1).emit('timeUpdate', { currentTime: 6 }));
+  expect(screen.getByTestId('review-time')).toHaveTextContent('0.6s / 1.6s');
+});
+
 it('explains a segment whose file is missing', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   const { services, readProject } = await renderCamera({});
   services.fileStorage.files.delete((await readProject()).segments[0].fileUri);
   await reviewSegment(0);

@@ -27,7 +27,7 @@ interface SegmentReviewProps {
 
 /** Plays the segments in place of the camera, and offers to retake, trim or delete one. */
 export function SegmentReview({
-  project: { id: projectId, edit },
+  project,
   segment,
   onSelect,
   onRetake,
@@ -37,7 +37,8 @@ export function SegmentReview({
   const { openScreen } = useScreenNavigation();
   const [isPlayingAll, setIsPlayingAll] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
-  const { segments } = edit;
+  const projectId = project.id;
+  const { segments } = project.edit;
   const { id: segmentId, speed } = segment;
   const title = `Clip ${segments.indexOf(segment) + 1} of ${segments.length}`;
 
@@ -65,7 +66,7 @@ export function SegmentReview({
         )}
       </ScreenHeader>
       <ReviewPlayer
-        edit={edit}
+        project={project}
         segment={segment}
         isPaused={isPaused}
         isPlayingAll={isPlayingAll}

@@ -5,10 +5,10 @@ import { clamp } from 'react-native-reanimated';
 
 import { ADJUST_ACTIONS, MAX_TAP_DISTANCE } from '@/constants/interaction';
 import type { Project } from '@/domain/records';
+import { useCropOverflow } from '@/hooks/use-crop-overflow';
 
 import { useEditorState } from './editor-store';
 import type { FrameSize } from './overlay-geometry';
-import { useCropOverflow } from './use-crop-overflow';
 import { type SegmentTarget, useSegmentChanges } from './use-segment-changes';
 
 const CENTER_SNAP_DISTANCE = 6;

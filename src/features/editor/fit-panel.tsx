@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
+import { useCropOverflow } from '@/hooks/use-crop-overflow';
 
 import { ToolButton } from './tool-button';
-import { useCropOverflow } from './use-crop-overflow';
 import { type SegmentTarget, useSegmentChanges } from './use-segment-changes';
 
 const FIT_OPTIONS = [
