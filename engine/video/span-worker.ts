@@ -9,7 +9,7 @@ import { type PageApi, registerErrorTransfer, type WorkerApi } from './worker-pr
 import { Compositor } from '../compositor/compositor';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
-const DISPLAY_INTERVAL_MS = 400;
+const DISPLAY_INTERVAL_MS = 1000;
 const DISPLAY_SIZE = { width: 360, height: 640 } as const;
 
 let page: PageApi;
