@@ -3,11 +3,17 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DARK_PALETTE, RADII, VIDEO_ASPECT_RATIO } from '@/constants/theme';
 
+/** In pt. */
+export interface FrameSize {
+  width: number;
+  height: number;
+}
+
 interface PortraitFrameProps {
   /** Applied to the outer view, which must have no padding. */
   style?: StyleProp<ViewStyle>;
-  /** A function receives the size of the box in pt. */
-  children: ReactNode | ((size: { width: number; height: number }) => ReactNode);
+  /** A function receives the size of the box. */
+  children: ReactNode | ((size: FrameSize) => ReactNode);
 }
 
 /** The largest 9:16 box that fits the available space. */

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { LoopingVideo, type PlaybackProps } from '@/components/looping-video';
+import type { FrameSize } from '@/components/portrait-frame';
 import type { Segment } from '@/domain/edit';
 import { type CropOverflow, getCropOverflow } from '@/hooks/use-crop-overflow';
 import { useFileUri } from '@/hooks/use-file-uri';
@@ -10,8 +11,6 @@ import { useVideoSource } from '@/hooks/use-video-source';
 import { getOriginMs } from '@/render/source-timeline';
 
 const BACKDROP_BLUR_RADIUS = 12;
-
-type FrameSize = Record<CropOverflow['dimension'], number>;
 
 /** Returns a box that covers `frame` after its rotation, and extends beyond it by `overflow`. */
 function getPictureStyle(

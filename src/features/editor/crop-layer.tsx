@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
+import type { FrameSize } from '@/components/portrait-frame';
 import { ADJUST_ACTIONS, MAX_TAP_DISTANCE } from '@/constants/interaction';
 import type { Project } from '@/domain/records';
 import { useCropOverflow } from '@/hooks/use-crop-overflow';
 
 import { useEditorState } from './editor-store';
-import type { FrameSize } from './overlay-geometry';
 import { type SegmentTarget, useSegmentChanges } from './use-segment-changes';
 
 const CENTER_SNAP_DISTANCE = 6;

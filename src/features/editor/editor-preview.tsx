@@ -6,12 +6,12 @@ import { Button } from '@/components/button';
 import { EngineSurface } from '@/components/engine-surface';
 import { MessageState } from '@/components/message-state';
 import { PortraitFrame } from '@/components/portrait-frame';
+import type { FrameSize } from '@/components/portrait-frame';
 import { DARK_PALETTE, RADII } from '@/constants/theme';
 import type { Project } from '@/domain/records';
 import { useScreenNavigation } from '@/hooks/use-screen-navigation';
 import { describeRenderError } from '@/render/error-messages';
 
-import type { FrameSize } from './overlay-geometry';
 import type { PreviewPlanState } from './use-preview-plan';
 
 interface EditorPreviewProps {

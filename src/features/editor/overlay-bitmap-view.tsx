@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { FrameSize } from '@/components/portrait-frame';
 import type { Overlay } from '@/domain/edit';
 import { useOverlayBitmap } from '@/features/overlays/use-overlay-requests';
 import { isMovingOverlay } from '@/pipeline/scene';
 
-import { type FrameSize, isShownAtPlayhead } from './overlay-geometry';
+import { isShownAtPlayhead } from './overlay-geometry';
 import type { EditorPreviewState } from './use-editor-preview';
 import type { OverlayEditing } from './use-overlay-editing';
 import { type PreviewPlayback, usePausedTimeMs } from './use-preview-playback';

@@ -1,5 +1,6 @@
 import { clamp } from 'react-native-reanimated';
 
+import type { FrameSize } from '@/components/portrait-frame';
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import type { Overlay } from '@/domain/edit';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
@@ -33,12 +34,6 @@ export type OverlayTransform = Pick<Overlay, 'x' | 'y' | 'scale' | 'rotation'>;
 export interface Point {
   x: number;
   y: number;
-}
-
-/** In pt. */
-export interface FrameSize {
-  width: number;
-  height: number;
 }
 
 /** A rectangle around the centre `x`, `y`. */

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { FrameSize } from '@/components/portrait-frame';
 import { MAX_TAP_DISTANCE } from '@/constants/interaction';
 import type { Overlay } from '@/domain/edit';
 
@@ -15,7 +16,6 @@ import {
   applyMoveDrag,
   constrainTransform,
   findOverlayAtPoint,
-  type FrameSize,
   isOnHandle,
   isShownAtPlayhead,
   type Point,

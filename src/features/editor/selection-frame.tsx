@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import type { FrameSize } from '@/components/portrait-frame';
 import { DARK_PALETTE, MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/theme';
 import type { Overlay } from '@/domain/edit';
 import { MAX_OVERLAY_SCALE, MIN_OVERLAY_SCALE } from '@/domain/overlay-rules';
@@ -11,7 +12,6 @@ import type { OverlaySize } from '@/pipeline/protocol';
 
 import {
   constrainTransform,
-  type FrameSize,
   getHandlePosition,
   getTouchBox,
   isShownAtPlayhead,
