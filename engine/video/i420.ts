@@ -134,11 +134,12 @@ export function padPicture(picture: I420Picture, size: Size, buffer: ReusableBuf
   const sources = listPlanes(picture);
   listPlanes(result).forEach(({ bytes, width, height }, index) => {
     const source = sources[index];
-    const copiedRowCount = width === source.width ? source.height : 0;
-    bytes.set(source.bytes.subarray(0, copiedRowCount * width));
-    for (let y = copiedRowCount; y < height; y++) {
+    bytes.set(source.bytes);
+    // Moving the rows within `bytes`, last one first, needs no view of each.
+    const firstMovedRow = width === source.width ? source.height : 0;
+    for (let y = height - 1; y >= firstMovedRow; y--) {
       const end = Math.min(y + 1, source.height) * source.width;
-      bytes.set(source.bytes.subarray(end - source.width, end), y * width);
+      bytes.copyWithin(y * width, end - source.width, end);
       for (let x = source.width; x < width; x++) bytes[y * width + x] = source.bytes[end - 1];
     }
   });

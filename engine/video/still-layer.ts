@@ -1,5 +1,5 @@
 import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-conversion';
-import { createView, type I420Format, type I420Picture, ReusableBuffer } from './i420';
+import { type I420Format, type I420Picture, ReusableBuffer } from './i420';
 import { clampInteger } from '../interpolation/arithmetic';
 
 /** Four samples share their mean gain if that moves none by more than this many levels. */
@@ -81,15 +81,15 @@ function convertToRuns(
 }
 
 /** Each word of `terms` has a factor in its lower half, and an offset in its upper. */
-function applyUniformRun(samples: DataView, terms: DataView, { start, end }: Run): void {
-  for (let index = start | 0; index < end; index = (index + 4) | 0) {
-    const word = samples.getInt32(index, true);
-    const term = terms.getInt32(index, true);
+function applyUniformRun(words: Int32Array, terms: Int32Array, { start, end }: Run): void {
+  for (let index = start >> 2; index < end >> 2; index++) {
+    const word = words[index];
+    const term = terms[index];
     // One multiplication scales two samples.
     const offsets = Math.imul(term >>> 16, 0x00010001);
     const even = (Math.imul(word & 0x00ff00ff, term & 0xffff) + offsets) | 0;
     const odd = (Math.imul((word >> 8) & 0x00ff00ff, term & 0xffff) + offsets) | 0;
-    samples.setInt32(index, ((even >> 8) & 0x00ff00ff) | (odd & ~0x00ff00ff), true);
+    words[index] = ((even >> 8) & 0x00ff00ff) | (odd & ~0x00ff00ff);
   }
 }
 
@@ -148,11 +148,11 @@ export class StillLayer {
     const { bytes } = picture;
     const gains = this.gainBuffer.getBytes(bytes.length);
     const offsets = this.offsetBuffer.getBytes(bytes.length);
-    const samples = createView(picture);
-    const terms = new DataView(gains.buffer);
+    const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+    const terms = new Int32Array(gains.buffer);
     // V8 takes twice as long for these loops inside a `for...of`.
     this.runs.forEach((run) => {
-      if (run.type === 'uniform') applyUniformRun(samples, terms, run);
+      if (run.type === 'uniform') applyUniformRun(words, terms, run);
       else if (run.type === 'varying') applyVaryingRun(bytes, gains, offsets, run);
     });
   }
