@@ -18,6 +18,7 @@ const PHONE_ENCODER_SCRIPT = `
   function installEncoder(selectFault) {
     const Encoder = VideoEncoder;
     let isSpan = false;
+    let lastEncoder;
     addEventListener('message', ({ data }) => (isSpan ||= String(data.path) === 'renderSpan'));
     const useSoftware = (config) => ({ ...config, hardwareAcceleration: 'no-preference' });
     self.VideoEncoder = class extends Encoder {
@@ -32,6 +33,11 @@ const PHONE_ENCODER_SCRIPT = `
             this.delayedOutputs.push(() => output(chunk, metadata));
             return this.delayedOutputs.length > 6 && this.delayedOutputs.shift()();
           }
+          if (this.fault === 'otherPps' && metadata.decoderConfig) {
+            // Changes the PPS's nal_ref_idc.
+            const description = new DataView(metadata.decoderConfig.description);
+            description.setUint8(11 + description.getUint16(6), 0x28);
+          }
           if (this.fault !== 'corruption') return output(chunk, metadata);
           const data = new Uint8Array(chunk.byteLength);
           chunk.copyTo(data);
@@ -41,6 +47,8 @@ const PHONE_ENCODER_SCRIPT = `
       }
       configure(config) {
         if (this.frameCount > 0) throw new Error('A hardware encoder must encode only one span');
+        if (lastEncoder?.state === 'configured') throw new Error('Another hardware encoder is open');
+        lastEncoder = this;
         this.fault = selectFault(config, isSpan);
         const width = this.fault === 'crop' ? config.width & ~15 : config.width;
         super.configure({ ...useSoftware(config), width });
@@ -50,6 +58,7 @@ const PHONE_ENCODER_SCRIPT = `
       }
       async flush() {
         await super.flush();
+        if (this.fault === 'slowFlush') await new Promise((resolve) => setTimeout(resolve, 300));
         this.delayedOutputs.splice(0).forEach((emitOutput) => emitOutput());
       }
       encode(frame, options) {
@@ -123,6 +132,34 @@ test('keeps an encoder that returns each packet 6 frames late', async ({ launchA
     videoMode: 'mixed',
     encoder: { codec: 'avc1.640028', isHardware: true },
   });
+});
+
+test('has one hardware encoder open at a time, and adds the PPS of a late span to the track', async ({
+  launchApp,
+}) => {
+  const renderer = await launchApp(({ framerate }) =>
+    framerate === 45 ? 'otherPps' : 'slowFlush',
+  );
+  const fileUri = generateSegment({
+    size: '72x128',
+    seconds: 2,
+    outputArgs: ['-sc_threshold', '0'],
+  });
+  const segments = [1, 1, 1.5].map((speed, index) => ({
+    fileUri,
+    speed,
+    trimStartMs: 200 * (index + 1),
+  }));
+  const { outputPath, videoMode, requests } = await recordSpanRequests(renderer, () =>
+    renderer.renderProject({ segments }),
+  );
+
+  expect(videoMode).toBe('mixed');
+  expect(requests.map(({ job }) => job.frameRate)).toEqual([30, 30, 45]);
+  expect(getDecodeErrors(outputPath)).toBe('');
+  expect(decodeFrames(outputPath).map(readFrameIndex)).toEqual(
+    [6, 12, 18].flatMap((firstIndex) => createRange(firstIndex, 60 - firstIndex)),
+  );
 });
 
 test('moves to the next profile when an encoder drops a frame after its check', async ({

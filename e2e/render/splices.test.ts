@@ -1,8 +1,11 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+
 
 import { expect } from '@playwright/test';
 
 import { describeRenderError } from '@/render/error-messages';
+import { createVideoRenderer } from '@/render/video-renderer';
 import { generateMedia } from '@dev/node/ffmpeg';
 import { setRotation } from '@dev/node/rotation';
 
@@ -182,6 +185,44 @@ test('open groups, a size change and 96 kHz sound do not reach the export', asyn
   }
 });
 
+/** Returns a source with `byteCount` zeros from within its packet at 2 s on. */
+function generateZeroedSource(byteCount) {
+  const sourcePath = generateSource({
+    video: `testsrc2=s=${SIZE}:r=30`,
+    audio: null,
+    outputArgs: [...FIXED_GROUP_ARGS, '-movflags', 'faststart'],
+  });
+  return deriveFile(sourcePath, `zeroed ${byteCount}`, (bytes) => {
+    const start = Number(runFfprobe(['-show_entries', 'packet=pos', sourcePath]).packets[60].pos);
+    return bytes.fill(0, start + 300, Math.min(bytes.length, start + 300 + byteCount));
+  });
+}
+
+test('caches no span of a damaged source whose check outlasts the encoding', async ({
+  renderer,
+}) => {
+  const { openReader, getFreeByteCount } = renderer.fileStorage;
+  // The engine reads through the original `fileStorage`.
+  const fileStorage = {
+    ...renderer.fileStorage,
+    /** Is the last call before the check and the encoding start. */
+    getFreeByteCount() {
+      fileStorage.openReader = (path) => waitForTimeout(1500).then(() => openReader(path));
+      return getFreeByteCount();
+    },
+  };
+  const videoRenderer = createVideoRenderer({ ...renderer, fileStorage });
+  await videoRenderer.clearCache();
+  const edit = await renderer.loadProject({
+    segments: [{ fileUri: generateZeroedSource(512), trimEndMs: 2500, vignette: true }],
+  });
+
+  await expect(
+    videoRenderer.prepareVideo(edit, new AbortController().signal),
+  ).rejects.toMatchObject({ code: 'fileDamaged', timeMs: 2000 });
+  expect(await fileStorage.listFiles('spans')).toEqual([]);
+});
+
 for (const [name, byteCount, overlays] of [
   ['middle', 20_000, []],
   ['tail', Infinity, []],
@@ -191,15 +232,7 @@ for (const [name, byteCount, overlays] of [
   test(`a zeroed ${name} fails the export, which names the clip and the time`, async ({
     renderer,
   }) => {
-    const sourcePath = generateSource({
-      video: `testsrc2=s=${SIZE}:r=30`,
-      audio: null,
-      outputArgs: [...FIXED_GROUP_ARGS, '-movflags', 'faststart'],
-    });
-    const fileUri = deriveFile(sourcePath, `zeroed ${byteCount}`, (bytes) => {
-      const start = Number(runFfprobe(['-show_entries', 'packet=pos', sourcePath]).packets[60].pos);
-      return bytes.fill(0, start + 300, Math.min(bytes.length, start + 300 + byteCount));
-    });
+    const fileUri = generateZeroedSource(byteCount);
     const input = { segments: [{ fileUri }], overlays };
 
     const error = await renderer.renderProject(input).catch((reason) => reason);

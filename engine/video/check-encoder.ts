@@ -74,12 +74,13 @@ export async function checkEncoder(
   const { encoder } = encoding;
   const format: I420Format = { ...encoder, rotation: 0 };
   const picture = new ReusableBuffer().getPicture(format);
-  const encoded = await pictureEncoder.encodePictures(
+  const { encodedPictures } = await pictureEncoder.submitPictures(
     encoding,
     PATTERN_FRAME_COUNT,
     STALL_TIMEOUT_MS,
     (index) => drawPattern(picture, index),
   );
+  const encoded = await encodedPictures;
   // After flat pictures, the rate control would spend too much of a span on its keyframe.
   pictureEncoder.closeCodec();
   const span = adaptToTrack(encoded, encoder);

@@ -24,9 +24,12 @@ export interface EncodedPictures extends AvcSpan {
   frameIndexes: number[];
 }
 
+export interface SubmittedSpan {
+  encodedPictures: Promise<EncodedPictures>;
+}
+
 interface EncoderOutput {
   packet: Uint8Array;
-  /** From the span's first frame. */
   timestamp: number;
   decoderConfig: VideoDecoderConfig | undefined;
 }
@@ -57,6 +60,10 @@ async function waitForEncoder<T>(promise: Promise<T>, timeoutMs: number): Promis
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId));
 }
 
+function closeCodec(codec: VideoEncoder): void {
+  if (codec.state !== 'closed') codec.close();
+}
+
 function getFrameDuration({ frameRate }: Encoding): number {
   return Math.round(MICROSECONDS_PER_SECOND / frameRate);
 }
@@ -65,10 +72,11 @@ function getFrameDuration({ frameRate }: Encoding): number {
 function assembleSpan(
   outputs: readonly EncoderOutput[],
   encoding: Encoding,
+  startTimestamp: number,
   frameCount: number,
 ): EncodedPictures {
   const frameIndexes = outputs.map(({ timestamp }) =>
-    Math.round(timestamp / getFrameDuration(encoding)),
+    Math.round((timestamp - startTimestamp) / getFrameDuration(encoding)),
   );
   if (outputs.length !== frameCount || new Set(frameIndexes).size !== frameCount) {
     throw new Error(`The encoder returned ${outputs.length} packets for ${frameCount} frames`);
@@ -87,74 +95,92 @@ function assembleSpan(
   return { config: parseAvcConfig(descriptions[0]), packets, frameIndexes };
 }
 
-/** Encodes one span at a time. A software codec, which takes 60 ms to open, stays open for the next. */
+/** Encodes spans in order. A software codec, which takes 60 ms to open, stays open for the next. */
 export class PictureEncoder {
   private readonly paddingBuffer = new ReusableBuffer();
   private codec: VideoEncoder | null = null;
   private outputs: EncoderOutput[] = [];
-  /** Of the current span. A codec's rate control needs rising timestamps. */
-  private startTimestamp = 0;
+  private pendingFrameCount = 0;
+  /** A codec's rate control needs timestamps that rise across spans. */
+  private nextTimestamp = 0;
+  /** Resolves once no hardware codec is open. */
+  private hardwareRelease: Promise<unknown> = Promise.resolve();
   private failure: DOMException | null = null;
   private hasLookahead = false;
   private resumeInput: (() => void) | undefined;
 
   /**
-   * Encodes `frameCount` pictures, starting with an IDR picture. Rejects if the codec fails,
-   * stalls for `timeoutMs`, drops a frame or changes the size.
+   * Encodes `frameCount` pictures, starting with an IDR picture. Resolves once the codec has them
+   * all, so that the next span can start while it finishes. Either promise rejects if the codec
+   * fails, stalls for `timeoutMs`, drops a frame or changes the size.
    */
-  async encodePictures(
+  async submitPictures(
     encoding: Encoding,
     frameCount: number,
     timeoutMs: number,
     getPicture: (frameIndex: number) => Promise<I420Picture> | I420Picture,
-  ): Promise<EncodedPictures> {
+  ): Promise<SubmittedSpan> {
     const config = createEncoderConfig(encoding);
     const duration = getFrameDuration(encoding);
+    const firstPicture = await getPicture(0);
+    await this.hardwareRelease;
     const codec = this.codec?.state === 'configured' ? this.codec : this.openCodec();
-    let isReusable = false;
+    const startTimestamp = this.nextTimestamp;
     try {
       codec.configure(config);
       for (let index = 0; index < frameCount; index++) {
-        const picture = await getPicture(index);
-        await this.waitForCapacity(codec, index, timeoutMs);
-        const timing = { timestamp: this.startTimestamp + index * duration, duration };
+        const picture = index === 0 ? firstPicture : await getPicture(index);
+        await this.waitForCapacity(codec, timeoutMs);
+        const timing = { timestamp: this.nextTimestamp, duration };
         const frame = createVideoFrame(padPicture(picture, config, this.paddingBuffer), timing);
+        this.nextTimestamp += duration;
+        this.pendingFrameCount++;
         try {
           codec.encode(frame, { keyFrame: index === 0 });
         } finally {
           frame.close();
         }
       }
-      await waitForEncoder(codec.flush(), timeoutMs);
-      this.startTimestamp += frameCount * duration;
-      const span = assembleSpan(this.outputs.splice(0), encoding, frameCount);
-      // iOS lowers the bitrate of a codec that has run faster than real time.
-      isReusable = !encoding.encoder.isHardware;
-      return span;
-    } finally {
-      if (!isReusable) this.closeCodec();
+    } catch (error) {
+      closeCodec(codec);
+      throw error;
     }
+
+    const { outputs } = this;
+    const finishSpan = async (): Promise<EncodedPictures> => {
+      let isReusable = false;
+      try {
+        // The codec starts on the next span's frames only after the flush has resolved.
+        await waitForEncoder(codec.flush(), timeoutMs);
+        const span = assembleSpan(outputs.splice(0), encoding, startTimestamp, frameCount);
+        // iOS lowers the bitrate of a codec that has run faster than real time.
+        isReusable = !encoding.encoder.isHardware;
+        return span;
+      } finally {
+        if (!isReusable) closeCodec(codec);
+      }
+    };
+    const encodedPictures = finishSpan();
+    if (encoding.encoder.isHardware) this.hardwareRelease = Promise.allSettled([encodedPictures]);
+    return { encodedPictures };
   }
 
   closeCodec(): void {
-    if (this.codec?.state !== 'closed') this.codec?.close();
+    if (this.codec) closeCodec(this.codec);
   }
 
   private openCodec(): VideoEncoder {
     let decoderConfig: VideoDecoderConfig | undefined;
     this.outputs = [];
-    this.startTimestamp = 0;
+    this.nextTimestamp = this.pendingFrameCount = 0;
     this.failure = null;
     this.codec = new VideoEncoder({
       output: (chunk, metadata) => {
         const packet = new Uint8Array(chunk.byteLength);
         chunk.copyTo(packet);
         decoderConfig = metadata?.decoderConfig ?? decoderConfig;
-        this.outputs.push({
-          packet,
-          timestamp: chunk.timestamp - this.startTimestamp,
-          decoderConfig,
-        });
+        this.outputs.push({ packet, timestamp: chunk.timestamp, decoderConfig });
+        this.pendingFrameCount--;
         this.resumeInput?.();
       },
       error: (error) => {
@@ -170,12 +196,8 @@ export class PictureEncoder {
     return waitForEncoder(new Promise((resolve) => (this.resumeInput = resolve)), timeoutMs);
   }
 
-  private async waitForCapacity(
-    codec: VideoEncoder,
-    frameIndex: number,
-    timeoutMs: number,
-  ): Promise<void> {
-    while (!this.hasLookahead && frameIndex - this.outputs.length >= MAX_PENDING_FRAME_COUNT) {
+  private async waitForCapacity(codec: VideoEncoder, timeoutMs: number): Promise<void> {
+    while (!this.hasLookahead && this.pendingFrameCount >= MAX_PENDING_FRAME_COUNT) {
       await this.waitForEvent(LOOKAHEAD_TIMEOUT_MS).catch(() => (this.hasLookahead = true));
     }
     while (!this.failure && codec.encodeQueueSize >= MAX_QUEUED_FRAME_COUNT) {

@@ -3,6 +3,7 @@ import { VideoSample } from 'mediabunny';
 
 import { parseAvcConfig } from '@/pipeline/h264/avc-config';
 import { rewriteSpan } from '@/pipeline/h264/rewrite-span';
+import type { SourceRange } from '@/pipeline/plan';
 import { classifyErrors } from '@/pipeline/render-error';
 import { EMPTY_DRAWING, evaluateDrawing } from '@/pipeline/scene';
 import type { SpanJob, SpanRequest } from '@/pipeline/spans';
@@ -50,6 +51,16 @@ export class SpanRenderer {
     );
   }
 
+  /** Decodes the first frame of the first span's `range`. That span repeats and reports a failure. */
+  preloadSource(range: SourceRange): void {
+    const { timelineReader } = this;
+    void this.enqueueEncoding(() =>
+      timelineReader
+        .getFrame(range, range.sourceStartMs)
+        .catch(() => timelineReader.closeReaders()),
+    );
+  }
+
   /**
    * Returns the span as an MP4 under the track's SPS. Rejects with `encoderFailed`, with
    * `spliceFailed`, or with the error of a source file.
@@ -84,13 +95,17 @@ export class SpanRenderer {
       return picture;
     };
     this.queuedRequests.push(request);
-    return this.enqueueEncoding(() => {
-      this.queuedRequests.shift();
-      return classifyErrors('encoderFailed', null, () =>
-        this.pictureEncoder.encodePictures(job, job.frames.length, STALL_TIMEOUT_MS, (frameIndex) =>
-          classifyErrors('engineFailed', null, () => renderPicture(frameIndex)),
-        ),
-      );
+    return classifyErrors('encoderFailed', null, async () => {
+      const { encodedPictures } = await this.enqueueEncoding(() => {
+        this.queuedRequests.shift();
+        return this.pictureEncoder.submitPictures(
+          job,
+          job.frames.length,
+          STALL_TIMEOUT_MS,
+          (frameIndex) => classifyErrors('engineFailed', null, () => renderPicture(frameIndex)),
+        );
+      });
+      return encodedPictures;
     });
   }
 

@@ -1,5 +1,6 @@
 import { proxy, transfer, wrap } from 'comlink';
 
+import type { SourceRange } from '@/pipeline/plan';
 import { createCancellationError, throwIfAborted } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
 import type { SpanRequest } from '@/pipeline/spans';
@@ -54,6 +55,10 @@ export class SpanWorkerClient {
 
   checkEncoder(encoding: Encoding, signal: AbortSignal): Promise<EncoderCheck> {
     return this.callWorker(() => this.api.checkEncoder(encoding), signal);
+  }
+
+  preloadSource(range: SourceRange): void {
+    void this.api.preloadSource(range);
   }
 
   /** Renders a span, and writes it to the app. */

@@ -4,15 +4,13 @@ import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
 import type { EngineMethods } from '@/pipeline/protocol';
 import { classifyErrors } from '@/pipeline/render-error';
 import type { MethodParams, MethodResult, RequestContext } from '@/pipeline/rpc-peer';
-import type { SpanRequest } from '@/pipeline/spans';
+import { MAX_WORKER_COUNT, type SpanRequest } from '@/pipeline/spans';
 
 import { callApp } from '../app-bridge';
 import { createEncoderConfig } from './picture-encoder';
 import { SpanWorkerClient } from './span-worker-client';
 import { type CanvasContext, resizeCanvas } from '../compositor/canvas';
 
-/** With its software codecs, a worker keeps about two cores busy and takes about 200 MB. */
-const MAX_SOFTWARE_WORKER_COUNT = 2;
 /** Exceeds the time from an encoder's check to its first span. */
 const SPARE_WORKER_TIMEOUT_MS = 5000;
 
@@ -28,32 +26,33 @@ export class SpanWorkerPool {
   constructor(private readonly displayContext: CanvasContext) {}
 
   async checkEncoder(
-    { encoder, bitrate }: MethodParams<EngineMethods, 'checkEncoder'>,
+    { encoder, bitrate, preloadedRanges }: MethodParams<EngineMethods, 'checkEncoder'>,
     { signal }: RequestContext,
   ): Promise<MethodResult<EngineMethods, 'checkEncoder'>> {
     const encoding = { encoder, bitrate, frameRate: OUTPUT_FRAME_RATE };
     const maxWorkerCount = encoder.isHardware
       ? 1
-      : Math.min(MAX_SOFTWARE_WORKER_COUNT, navigator.hardwareConcurrency);
-    while (this.spareWorkers.length < maxWorkerCount) this.addSpareWorker(this.startWorker());
+      : Math.min(MAX_WORKER_COUNT, navigator.hardwareConcurrency);
+    this.addSpareWorkers(this.acquireWorkers(maxWorkerCount));
     await classifyErrors('encoderFailed', null, async () => {
       const { supported } = await VideoEncoder.isConfigSupported(createEncoderConfig(encoding));
       if (!supported) throw new Error(`${encoder.codec} is not supported at this size`);
     });
-    const worker = this.acquireWorker();
+    const workers = this.acquireWorkers(maxWorkerCount);
     try {
-      const { bytes, ...settings } = await worker.checkEncoder(encoding, signal);
-      this.addSpareWorker(worker);
+      preloadedRanges.forEach((range, index) => workers.at(index)?.preloadSource(range));
+      const { bytes, ...settings } = await workers[0].checkEncoder(encoding, signal);
+      this.addSpareWorkers(workers);
       return { settings: { ...encoder, ...settings, maxWorkerCount }, base64: toBase64(bytes) };
     } catch (error) {
-      worker.terminate();
+      workers.forEach((worker) => worker.terminate());
       throw error;
     }
   }
 
   async renderSpan(request: SpanRequest, context: RequestContext): Promise<void> {
     const entry = this.entries.get(request.workerIndex) ?? {
-      worker: this.acquireWorker(),
+      worker: this.acquireWorkers(1)[0],
       requestCount: 0,
     };
     this.entries.set(request.workerIndex, entry);
@@ -68,12 +67,12 @@ export class SpanWorkerPool {
     }
   }
 
-  private acquireWorker(): SpanWorkerClient {
-    return this.spareWorkers.shift() ?? this.startWorker();
+  private acquireWorkers(count: number): SpanWorkerClient[] {
+    return Array.from({ length: count }, () => this.spareWorkers.shift() ?? this.startWorker());
   }
 
-  private addSpareWorker(worker: SpanWorkerClient): void {
-    this.spareWorkers.push(worker);
+  private addSpareWorkers(workers: readonly SpanWorkerClient[]): void {
+    this.spareWorkers.unshift(...workers);
     clearTimeout(this.spareTimeoutId);
     this.spareTimeoutId = setTimeout(
       () => this.spareWorkers.splice(0).forEach((spareWorker) => spareWorker.terminate()),

@@ -36,6 +36,7 @@ expose({
     renderer = new SpanRenderer(new Compositor(page.rasterizeSvg));
   },
   checkEncoder: (encoding) => renderer.checkEncoder(encoding),
+  preloadSource: (range) => renderer.preloadSource(range),
   async renderSpan(request, onProgress) {
     const { job, workerIndex, isBackground } = request;
     const bytes = await renderer.renderSpan(request, (picture, frameIndex) => {

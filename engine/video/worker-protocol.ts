@@ -1,6 +1,7 @@
 /** What the page and a span worker call on each other, through Comlink. */
 import { type TransferHandler, transferHandlers } from 'comlink';
 
+import type { SourceRange } from '@/pipeline/plan';
 import { deserializeError, type SerializedError, serializeError } from '@/pipeline/render-error';
 import type { SpanRequest } from '@/pipeline/spans';
 
@@ -18,6 +19,7 @@ export interface WorkerApi {
   /** Precedes every other call. */
   connectToPage(page: PageApi): void;
   checkEncoder(encoding: Encoding): Promise<EncoderCheck>;
+  preloadSource(range: SourceRange): void;
   /** Returns the span's MP4. */
   renderSpan(request: SpanRequest, onProgress: (fraction: number) => void): Promise<Uint8Array>;
 }

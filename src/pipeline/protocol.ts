@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import { appearanceSchema, effectSelectionSchema } from '@/domain/edit';
 
 import { soundRangeSchema } from './audio-analysis';
-import { audioPlanSchema, overlayPlanSchema, videoPlanSchema } from './plan';
+import { audioPlanSchema, overlayPlanSchema, sourceRangeSchema, videoPlanSchema } from './plan';
 import { RENDER_ERROR_CODES } from './render-error';
 import {
   encoderCandidateSchema,
@@ -58,7 +58,12 @@ export const ENGINE_METHODS = {
   },
   /** Encodes and decodes a short pattern, and returns its MP4. Fails with `encoderFailed`. */
   checkEncoder: {
-    params: z.object({ encoder: encoderCandidateSchema, bitrate: z.number() }),
+    params: z.object({
+      encoder: encoderCandidateSchema,
+      bitrate: z.number(),
+      /** What each worker opens meanwhile, for its first span. */
+      preloadedRanges: z.array(sourceRangeSchema),
+    }),
     result: z.extend(bytesSchema, { settings: encoderSettingsSchema }),
   },
   /** Returns the mean grey level of each grid cell of an image file. */

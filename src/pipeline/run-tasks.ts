@@ -1,4 +1,16 @@
-import { throwIfAborted } from './render-error';
+import { createCancellationError, throwIfAborted } from './render-error';
+
+/** Settles like `promise`, or rejects as cancelled once `signal` is aborted. */
+export async function waitUnlessAborted<T>(promise: Promise<T>, signal: AbortSignal): Promise<T> {
+  throwIfAborted(signal);
+  return new Promise((resolve, reject) => {
+    const handleAbort = (): void => reject(createCancellationError());
+    signal.addEventListener('abort', handleAbort);
+    void promise
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', handleAbort));
+  });
+}
 
 /** Runs tasks concurrently. The first failure aborts the others, and is thrown once all settle. */
 export async function runTasks<Results extends unknown[]>(

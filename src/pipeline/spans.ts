@@ -12,6 +12,8 @@ const YUV_MATRICES: Partial<Record<string, YuvMatrix>> = {
   smpte170m: 'smpte170m',
 };
 
+/** With its software codecs, a worker keeps about two cores busy and takes about 200 MB. */
+export const MAX_WORKER_COUNT = 2;
 /** Pictures are compared by the means of a grid with this many cells on each side. */
 export const GRID_SIZE = 8;
 /** Exceeds 16, after which the shortest `frame_num` wraps, and the 8 at which encoders stall. */
@@ -92,12 +94,6 @@ export type EncoderSettings = z.infer<typeof encoderSettingsSchema>;
 export type SpanFrame = z.infer<typeof spanFrameSchema>;
 export type SpanJob = z.infer<typeof spanJobSchema>;
 export type SpanRequest = z.infer<typeof spanRequestSchema>;
-
-/** Returns the timestamp of the last source frame that `frames` need. */
-export function getLastSourceTimeMs(frames: readonly SpanFrame[]): number {
-  const { sourceTimeMs, interpolation } = frames[frames.length - 1];
-  return interpolation?.nextSourceTimeMs ?? sourceTimeMs;
-}
 
 /** Returns null for colours that a matrix alone does not convert, such as a wide gamut. */
 export function getYuvSpace({ colorSpace }: VideoDecoderConfig): YuvSpace | null {

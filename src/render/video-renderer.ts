@@ -6,7 +6,7 @@ import {
   throwIfAborted,
 } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
-import { runTasks } from '@/pipeline/run-tasks';
+import { runTasks, waitUnlessAborted } from '@/pipeline/run-tasks';
 import {
   emptyDirectory,
   findUnusedVideoPath,
@@ -32,6 +32,11 @@ import { createYieldPoint } from './yield-point';
 type Stage = 'video' | 'audio' | 'mux';
 type ProgressListener = (fraction: number) => void;
 type PlannedEdit = Pick<TrackRequest, 'plan' | 'sources'>;
+
+interface AudioTrack {
+  mode: TrackMode;
+  segments: TrackSegment[];
+}
 
 /** Relative duration of each stage. */
 const STAGE_WEIGHTS: Record<Stage, number> = { video: 40, audio: 3, mux: 2 };
@@ -97,7 +102,7 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
     { plan, sources }: PlannedEdit,
     { signal, onProgress }: RequestContext,
     allowsCopy = true,
-  ): Promise<{ mode: TrackMode; segments: TrackSegment[] }> {
+  ): Promise<AudioTrack> {
     const { audio, files } = plan;
     if (allowsCopy && (await canCopyAudio(fileStorage, sources, plan, createYieldPoint(signal)))) {
       const segments = audio.segments.map((segment) => ({
@@ -116,43 +121,50 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
     return { mode: 'transcode', segments: [segment] };
   }
 
-  async function renderFile(
+  /** Writes the video to `path` while its spans are encoded. */
+  async function writeVideo(
     request: Omit<TrackRequest, 'onProgress' | 'isBackground'>,
-    temporaryPath: string,
+    path: string,
     getListener: (stage: Stage) => ProgressListener,
     allowsAudioCopy = true,
-  ): Promise<RenderResult> {
-    const { durationMs } = request.plan.video;
-    const [videoTrack, audioTrack] = await runTasks(request.signal, [
-      (signal) => {
-        const onProgress = getListener('video');
-        return trackBuilder.buildTrack({ ...request, signal, onProgress, isBackground: false });
-      },
-      (signal) =>
-        buildAudioTrack(request, { signal, onProgress: getListener('audio') }, allowsAudioCopy),
-    ]);
-
-    const creationTime = new Date();
-    try {
-      await writeFile(fileStorage, temporaryPath, (writer) =>
+  ): Promise<Omit<RenderResult, 'outputUri'> & { creationTime: Date }> {
+    let pendingAudio: Promise<AudioTrack>;
+    const muxTracks = async (
+      videoTrack: VideoTrack,
+      signal: AbortSignal,
+    ): ReturnType<typeof writeVideo> => {
+      const audioTrack = await waitUnlessAborted(pendingAudio, signal);
+      const creationTime = new Date();
+      await writeFile(fileStorage, path, (writer) =>
         muxOutput(fileStorage, writer, {
           videoTrack,
           audioSegments: audioTrack.segments,
-          durationMs,
+          durationMs: request.plan.video.durationMs,
           creationTime,
           onProgress: getListener('mux'),
-          yieldIfDue: createYieldPoint(request.signal),
+          yieldIfDue: createYieldPoint(signal),
         }),
       );
+      return { ...describeTrack(videoTrack), audioMode: audioTrack.mode, creationTime };
+    };
+    try {
+      const [, result] = await runTasks(request.signal, [
+        (signal) =>
+          (pendingAudio = buildAudioTrack(
+            request,
+            { signal, onProgress: getListener('audio') },
+            allowsAudioCopy,
+          )),
+        (signal) => {
+          const context = { signal, onProgress: getListener('video'), isBackground: false };
+          return trackBuilder.buildTrack({ ...request, ...context }, muxTracks);
+        },
+      ]);
+      return result;
     } catch (error) {
-      if (audioTrack.mode !== 'copy' || !hasErrorCode(error, 'audioCopyFailed')) throw error;
-      return renderFile(request, temporaryPath, getListener, false);
+      if (!allowsAudioCopy || !hasErrorCode(error, 'audioCopyFailed')) throw error;
+      return writeVideo(request, path, getListener, false);
     }
-    await verifyOutput(fileStorage, temporaryPath, durationMs);
-    const outputUri = await findUnusedVideoPath(fileStorage, DIRECTORIES.renders, creationTime);
-    throwIfAborted(request.signal);
-    await fileStorage.moveFile(temporaryPath, outputUri);
-    return { outputUri, ...describeTrack(videoTrack), audioMode: audioTrack.mode };
   }
 
   /** Deletes `path` if it is a cached file, and returns whether it was. */
@@ -170,15 +182,23 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
         const getListener = combineProgress(onProgress);
         try {
           const request = { ...(await planEdit(edit, signal)), signal, target };
-          const result = await runWithFallback((allowsCopy) =>
-            renderFile(
+          const { creationTime, ...result } = await runWithFallback((allowsCopy) =>
+            writeVideo(
               { ...request, allowsCopy: allowsCopy && !target },
               temporaryPath,
               getListener,
             ),
           );
+          await verifyOutput(fileStorage, temporaryPath, request.plan.video.durationMs);
+          const outputUri = await findUnusedVideoPath(
+            fileStorage,
+            DIRECTORIES.renders,
+            creationTime,
+          );
+          throwIfAborted(signal);
+          await fileStorage.moveFile(temporaryPath, outputUri);
           onProgress(1);
-          return result;
+          return { outputUri, ...result };
         } catch (cause) {
           await tryDeleteFile(fileStorage, temporaryPath);
           const error = convertToRenderError(cause, 'writeFailed');
@@ -196,12 +216,15 @@ export function createVideoRenderer(services: SpliceServices): VideoRenderer {
         if ((await fileStorage.getFreeByteCount()) < RESERVED_BYTE_COUNT) return;
         const request = { ...(await planEdit(edit, signal)), signal, onProgress: ignoreProgress };
         await runWithFallback((allowsCopy) =>
-          trackBuilder.buildTrack({
-            ...request,
-            allowsCopy,
-            isBackground: true,
-            onSmoothSpans: (spans) => publishSmoothSpans(request.plan.video, spans),
-          }),
+          trackBuilder.buildTrack(
+            {
+              ...request,
+              allowsCopy,
+              isBackground: true,
+              onSmoothSpans: (spans) => publishSmoothSpans(request.plan.video, spans),
+            },
+            ({ spans, waitForPath }) => Promise.all(spans.map(waitForPath)),
+          ),
         );
       }),
     clearCache: () =>

@@ -13,7 +13,7 @@ import { CONCURRENT_READ_COUNT, readInput, requireVideoTrack } from '../media-in
 import type { VideoSourceInfo } from '../probe';
 import type { YieldPoint } from '../yield-point';
 import { hasLengthPrefixes } from './check-packets';
-import { listSegmentSpans, type Span } from './segment-spans';
+import { isDrawnThroughout, listSegmentSpans, type Span } from './segment-spans';
 import { readSourceFrames, type SourceFrame } from './source-frames';
 
 /** H.264 Baseline, Main and High, which are all 8-bit 4:2:0. Not every player accepts `avc3`. */
@@ -109,8 +109,9 @@ export async function readPlanFrames(
     ([path, fileEntries]) =>
       readInput(fileStorage, path, async (input) => {
         const track = await requireVideoTrack(input, path);
-        const config = getCopyableConfig(getSource(sourceTable, path));
+        const fileConfig = getCopyableConfig(getSource(sourceTable, path));
         for (const [index, segment] of fileEntries) {
+          const config = isDrawnThroughout(video, segment) ? null : fileConfig;
           frameLists[index] = await readSourceFrames(track, path, config, segment, yieldIfDue);
         }
       }),

@@ -115,15 +115,18 @@ function divideFrames(
   return spans;
 }
 
+export function isDrawnThroughout({ effects }: VideoPlan, { appearance }: VideoSegment): boolean {
+  return needsDrawing({ timeMs: 0, appearance, effects, overlays: [] });
+}
+
 function findSegmentReason(
-  { effects }: VideoPlan,
+  plan: VideoPlan,
   segment: VideoSegment,
   sources: readonly SourceFrame[],
   hasTrackFormat: boolean,
 ): EncodeReason | null {
-  const { appearance } = segment;
   if (needsInterpolation(segment, sources)) return 'interpolation';
-  if (needsDrawing({ timeMs: 0, appearance, effects, overlays: [] })) return 'drawing';
+  if (isDrawnThroughout(plan, segment)) return 'drawing';
   if (!hasCopyableFrameRate(segment, sources)) return 'frameRate';
   return hasTrackFormat ? null : 'format';
 }

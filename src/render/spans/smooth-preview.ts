@@ -5,7 +5,9 @@ import { hashTree } from '@/utils/hash';
 import type { EngineClient } from '../bridge/engine-client';
 import { getFileId } from '../create-plan';
 import { createErrorLogger } from '../log-engine-error';
-import type { VideoTrack } from './span-packets';
+import type { Span } from './segment-spans';
+
+export type CachedSpan = Span & { path: string };
 
 /**
  * Returns a function that has the preview of `plan` play `spans` from their cached files.
@@ -13,7 +15,7 @@ import type { VideoTrack } from './span-packets';
  */
 export function createSmoothSpanPublisher(
   engineClient: EngineClient,
-): (plan: VideoPlan, spans: VideoTrack['spans']) => void {
+): (plan: VideoPlan, spans: readonly CachedSpan[]) => void {
   let revokeFiles: (() => void) | undefined;
   return (plan, spans) => {
     if (spans.length === 0) return;

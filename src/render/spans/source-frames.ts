@@ -37,7 +37,7 @@ function findIdrPictureId(nalUnits: Uint8Array[], config: AvcConfig): number | n
 
 /**
  * Returns the frames that `segment` overlaps, at least one, in display order. `config` is null
- * for a track that cannot be copied.
+ * for a segment that cannot be copied, whose keyframes are then not read.
  */
 export async function readSourceFrames(
   track: InputVideoTrack,

@@ -1,13 +1,21 @@
 import { isOverlayVisible } from '@/domain/overlay-rules';
-import { FULL_HD_SIZE, OUTPUT_FRAME_RATE, type OverlayPlan, type VideoPlan } from '@/pipeline/plan';
+import {
+  FULL_HD_SIZE,
+  OUTPUT_FRAME_RATE,
+  type OverlayPlan,
+  type RenderPlan,
+  type VideoPlan,
+} from '@/pipeline/plan';
 import { getDrawingTimeMs, isMovingOverlay } from '@/pipeline/scene';
 import type { EncoderCandidate, EncoderSettings, SpanJob } from '@/pipeline/spans';
 import { hashText, hashTree } from '@/utils/hash';
 import { memoizeByIdentity } from '@/utils/memoize';
 
+import { getSource, type SourceTable } from '../create-plan';
 import type { VideoSourceInfo } from '../probe';
 import type { EncodedSpan } from './segment-spans';
 import { measureBitrate } from './source-frames';
+import { getSpanSource, type SpanSource } from './span-queue';
 
 /** Increment it when a job's pictures change, because cached spans outlive an app update. */
 const RENDERER_VERSION = 2;
@@ -17,6 +25,13 @@ const MAX_BITRATE = 20_000_000;
 const MAX_SPLICED_BITRATE = 50_000_000;
 /** Encoders fall short of their target over one span. */
 const SOURCE_BITRATE_FACTOR = 1.1;
+
+export interface SpanTask extends SpanSource {
+  /** In the span cache. */
+  key: string;
+  job: SpanJob;
+  source: VideoSourceInfo;
+}
 
 export function getDefaultBitrate({ width, height }: EncoderCandidate): number {
   return (FULL_HD_BITRATE * Math.max(width, height)) / FULL_HD_SIZE.height;
@@ -40,7 +55,7 @@ function selectBitrate(
   return Math.max(getDefaultBitrate(encoder), Math.min(maxBitrate, bitrate));
 }
 
-export function createSpanJob(
+function createSpanJob(
   { effects, overlays }: VideoPlan,
   span: EncodedSpan,
   source: VideoSourceInfo,
@@ -88,7 +103,7 @@ function roundToMicroseconds(timeMs: number): number {
  * Hashes every field of `job`, with `path` for its file id. Output times count only where they
  * change the picture, so that a span stays valid when an edit moves it.
  */
-export function hashSpanJob(job: SpanJob, path: string): string {
+function hashSpanJob(job: SpanJob, path: string): string {
   const { encoder, effects, overlays, frames } = job;
   const listElapsedTimes = (originMs: number): number[] =>
     frames.map(({ timeMs }) => roundToMicroseconds(timeMs - originMs));
@@ -112,4 +127,17 @@ export function hashSpanJob(job: SpanJob, path: string): string {
       overlayStartsMs: movingOverlays.map(({ startMs }) => startMs - movingOverlays[0].startMs),
     }),
   );
+}
+
+export function createSpanTask(
+  { video, files }: RenderPlan,
+  sources: SourceTable,
+  span: EncodedSpan,
+  encoder: EncoderSettings,
+  bitrate: number | undefined,
+): SpanTask {
+  const path = files[span.segment.fileId];
+  const source = getSource(sources, path);
+  const job = createSpanJob(video, span, source, encoder, bitrate);
+  return { ...getSpanSource(span), key: hashSpanJob(job, path), job, source };
 }

@@ -19,13 +19,12 @@ import {
 } from './check-packets';
 import type { Span } from './segment-spans';
 
-/** `path` is the source of a copied span, and the cached file of an encoded one. */
-export type StoredSpan = Span & { path: string };
-
 export interface VideoTrack {
   decoderConfig: VideoDecoderConfig;
   rotation: Rotation;
-  spans: StoredSpan[];
+  spans: Span[];
+  /** Returns the source of a copied span, and the file of an encoded one once that is cached. */
+  waitForPath(span: Span): Promise<string>;
 }
 
 export function countFrames(spans: readonly Pick<Span, 'frames'>[]): number {
@@ -51,7 +50,8 @@ export async function* readGroupPackets(
 /** Yields the checked packets of `span`, with output times that end at `endMs`. */
 async function* readSpanPackets(
   input: Input,
-  { path, reason, frames }: StoredSpan,
+  path: string,
+  { reason, frames }: Span,
   endMs: number,
   config: AvcConfig,
 ): PacketStream {
@@ -88,20 +88,22 @@ async function* readSpanPackets(
 /** Yields the packets of `track`, which lasts `durationMs`, in decode order. */
 export async function* readTrackPackets(
   pool: InputPool,
-  { decoderConfig, spans }: VideoTrack,
+  { decoderConfig, spans, waitForPath }: VideoTrack,
   durationMs: number,
 ): PacketStream {
   const config = parseAvcConfig(getDescriptionBytes(decoderConfig));
-  // Consecutive spans of one file share its demuxer.
+  // Consecutive copied spans of one file share its demuxer.
   const runs = splitIntoRuns(
     [...spans.entries()],
-    ([, previous], [, span]) => previous.path === span.path,
+    ([, previous], [, span]) =>
+      !previous.reason && !span.reason && previous.segment.fileId === span.segment.fileId,
   );
   for (const run of runs) {
-    yield* pool.streamInput(run[0][1].path, async function* (input) {
+    const path = await waitForPath(run[0][1]);
+    yield* pool.streamInput(path, async function* (input) {
       for (const [index, span] of run) {
         const endMs = spans[index + 1]?.frames[0].timeMs ?? durationMs;
-        yield* readSpanPackets(input, span, endMs, config);
+        yield* readSpanPackets(input, path, span, endMs, config);
       }
     });
   }

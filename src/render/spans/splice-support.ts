@@ -13,7 +13,7 @@ import {
 } from 'mediabunny';
 
 import { OUTPUT_FRAME_RATE } from '@/pipeline/plan';
-import { RenderError } from '@/pipeline/render-error';
+import { hasErrorCode, RenderError, throwIfAborted } from '@/pipeline/render-error';
 import { runTasks } from '@/pipeline/run-tasks';
 import { getFrameTimeMs } from '@/pipeline/scene';
 import {
@@ -28,11 +28,12 @@ import { tryDeleteFile, writeFile } from '@/services/file-operations';
 import type { Services } from '@/services/services';
 import type { FileStorage, KeyValueStore } from '@/services/storage';
 import { hashTree } from '@/utils/hash';
-import { tryOperation } from '@/utils/log-error';
+import { logError, tryOperation } from '@/utils/log-error';
 
 import { getFileId } from '../create-plan';
 import { readInput } from '../media-input';
 import { createTemporaryPath } from '../track-cache';
+import { createDecoderConfig, type PlannedTrack } from './pending-track';
 import { readGroupPackets } from './span-packets';
 
 /** A keyframe and one picture that is predicted from it. */
@@ -48,7 +49,7 @@ export interface SpliceServices extends Pick<
   thumbnailExtractor: Pick<Services['thumbnailExtractor'], 'extractFrames'>;
 }
 
-export interface SpliceSample {
+interface SpliceSample {
   /** A source in the base format, the time of one of its IDR pictures, and its group's size. */
   sourcePath: string;
   keyframeMs: number;
@@ -63,7 +64,7 @@ function getStorageKey(encoder: EncoderSettings): string {
 }
 
 /** Returns null if unknown. A result expires, because a system update can change the codecs. */
-export async function readSpliceSupport(
+async function readSpliceSupport(
   keyValueStore: KeyValueStore,
   encoder: EncoderSettings,
 ): Promise<boolean | null> {
@@ -72,7 +73,7 @@ export async function readSpliceSupport(
   return Math.abs(Date.now() - Number(timeText)) < millisecondsInWeek ? result === 'true' : null;
 }
 
-export async function storeSpliceSupport(
+async function storeSpliceSupport(
   keyValueStore: KeyValueStore,
   encoder: EncoderSettings,
   isSupported: boolean,
@@ -138,7 +139,7 @@ async function measureThumbnail(
  * Has the platform's own decoder show a predicted frame before, inside and after a spliced span.
  * Rejects with `spliceFailed` unless all three are right.
  */
-export async function checkPlatformDecoder(
+async function checkPlatformDecoder(
   services: SpliceServices,
   sample: SpliceSample,
   signal: AbortSignal,
@@ -170,5 +171,46 @@ export async function checkPlatformDecoder(
       'spliceFailed',
       `The platform's decoder is ${patternError} of 255 off in a span, and ${sourceError} after it`,
     );
+  }
+}
+
+/**
+ * Runs `runEncoding`, and beside it the platform's check if the plan has a splice that is new to this
+ * device. A rejection with `spliceFailed` is stored, and repeated for the same format and encoder.
+ */
+export async function runWithSpliceCheck(
+  services: SpliceServices,
+  { files, spanPlan, encoder: { settings, base64 } }: PlannedTrack,
+  signal: AbortSignal,
+  runEncoding: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const { keyValueStore } = services;
+  const copiedSpan = spanPlan.spans.find(({ reason }) => reason === null);
+  if (!copiedSpan) return runEncoding(signal);
+  const isSupported = await readSpliceSupport(keyValueStore, settings);
+  if (isSupported === false) throw new RenderError('spliceFailed', 'This splice failed before');
+
+  const checkPlatform = async (checkSignal: AbortSignal): Promise<void> => {
+    if (isSupported) return;
+    const sample = {
+      sourcePath: files[copiedSpan.segment.fileId],
+      keyframeMs: copiedSpan.frames[0].source.timeMs,
+      sourceFrameCount: copiedSpan.frames.length,
+      patternBase64: base64,
+      decoderConfig: createDecoderConfig(settings, spanPlan),
+    };
+    await checkPlatformDecoder(services, sample, checkSignal);
+    await storeSpliceSupport(keyValueStore, settings, true);
+  };
+  try {
+    await runTasks(signal, [runEncoding, checkPlatform]);
+  } catch (error) {
+    // A codec can also fail because the app went to the background, which cancels the request.
+    throwIfAborted(signal);
+    if (hasErrorCode(error, 'spliceFailed')) {
+      logError('Splicing', error);
+      await storeSpliceSupport(keyValueStore, settings, false);
+    }
+    throw error;
   }
 }

@@ -1,41 +1,22 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import pMap from 'p-map';
-
-import { getDescriptionBytes } from '@/pipeline/decoder-config';
-import {
-  addPpsUnits,
-  formatCodecString,
-  parseAvcConfig,
-  serializeAvcConfig,
-} from '@/pipeline/h264/avc-config';
-import type { RenderPlan } from '@/pipeline/plan';
-import type { EngineMethods } from '@/pipeline/protocol';
-import { classifyErrors, hasErrorCode, RenderError, throwIfAborted } from '@/pipeline/render-error';
-import type { MethodResult, RequestContext } from '@/pipeline/rpc-peer';
+import type { RenderPlan, SourceRange } from '@/pipeline/plan';
+import type { RequestContext } from '@/pipeline/rpc-peer';
 import { runTasks } from '@/pipeline/run-tasks';
-import { describeColorSpace, type EncoderCandidate, type EncoderSettings } from '@/pipeline/spans';
+import { type EncoderSettings, MAX_WORKER_COUNT } from '@/pipeline/spans';
 import type { VideoTarget } from '@/services/renderer';
-import { hashTree } from '@/utils/hash';
-import { logError } from '@/utils/log-error';
 
-import { getSource, type SourceTable } from '../create-plan';
-import { CONCURRENT_READ_COUNT, readInput, requireVideoTrack } from '../media-input';
-import { createYieldPoint, type YieldPoint } from '../yield-point';
-import { encodeSpans, type SpanTask } from './encode-spans';
-import { listSpliceCandidates, listTrackCandidates } from './encoder-candidates';
+import type { SourceTable } from '../create-plan';
+import { createYieldPoint } from '../yield-point';
+import { encodeSpans } from './encode-spans';
+import { EncoderSelector } from './encoder-selector';
 import { mergeSpans } from './merge-spans';
-import { planSpans, readPlanFrames, type SpanPlan } from './plan-spans';
+import { PendingTrack, type PlannedTrack, type TrackConsumer } from './pending-track';
+import { planSpans, readPlanFrames } from './plan-spans';
 import type { Span } from './segment-spans';
-import { createSpanJob, getDefaultBitrate, hashSpanJob } from './span-jobs';
-import type { VideoTrack } from './span-packets';
-import {
-  checkPlatformDecoder,
-  readSpliceSupport,
-  type SpliceServices,
-  storeSpliceSupport,
-} from './splice-support';
-
-type CheckedEncoder = MethodResult<EngineMethods, 'checkEncoder'>;
+import type { CachedSpan } from './smooth-preview';
+import { listCachedSpans } from './span-cache';
+import { createSpanTask, type SpanTask } from './span-jobs';
+import { getSpanSource, SpanQueue } from './span-queue';
+import { runWithSpliceCheck, type SpliceServices } from './splice-support';
 
 export interface TrackRequest extends RequestContext {
   plan: RenderPlan;
@@ -44,33 +25,51 @@ export interface TrackRequest extends RequestContext {
   isBackground: boolean;
   target?: VideoTarget;
   /** Has the spans with computed frames encoded first, and receives those that are cached so far. */
-  onSmoothSpans?(spans: VideoTrack['spans']): void;
+  onSmoothSpans?(spans: CachedSpan[]): void;
 }
 
-function createDecoderConfig(
+/** Returns the task of each encoded span, in the order of encoding. */
+async function listSpanTasks(
+  { plan, sources, target, signal, onSmoothSpans }: TrackRequest,
+  spans: readonly Span[],
   encoder: EncoderSettings,
-  { baseSource }: SpanPlan,
-): VideoDecoderConfig {
-  const description = fromBase64(encoder.description);
-  if (baseSource) return { ...baseSource.decoderConfig, description };
-  return {
-    codec: formatCodecString(parseAvcConfig(description)),
-    codedWidth: encoder.width,
-    codedHeight: encoder.height,
-    colorSpace: describeColorSpace(encoder.colorSpace),
-    description,
-  };
+): Promise<Map<Span, SpanTask>> {
+  const yieldIfDue = createYieldPoint(signal);
+  const tasks = new Map<Span, SpanTask>();
+  const firstSpans = onSmoothSpans ? spans.filter(isSmoothSpan) : [];
+  for (const span of new Set([...firstSpans, ...spans])) {
+    if (span.reason === null) continue;
+    await yieldIfDue();
+    tasks.set(span, createSpanTask(plan, sources, span, encoder, target?.bitrate));
+  }
+  return tasks;
+}
+
+function isSmoothSpan({ reason }: Span): boolean {
+  return reason === 'interpolation';
+}
+
+/** Returns the range with which each worker starts if no span is cached. */
+function listFirstRanges(spans: readonly Span[]): SourceRange[] {
+  const queue = new SpanQueue(spans.filter(({ reason }) => reason !== null).map(getSpanSource));
+  return Array.from({ length: MAX_WORKER_COUNT }).flatMap(
+    (_, index) => queue.takeSpan(index)?.sourceRange ?? [],
+  );
 }
 
 /** Makes video tracks: plans their spans, selects an encoder, and encodes those that are not cached. */
 export class TrackBuilder {
-  /** By the candidate's hash; null for one that failed. It is kept until the app exits. */
-  private readonly checkedEncoders = new Map<string, CheckedEncoder | null>();
+  private readonly encoderSelector: EncoderSelector;
 
-  constructor(private readonly services: SpliceServices) {}
+  constructor(private readonly services: SpliceServices) {
+    this.encoderSelector = new EncoderSelector(services.engineClient);
+  }
 
-  /** Rejects with `spliceFailed` if the request can succeed only without `allowsCopy`. */
-  async buildTrack(request: TrackRequest): Promise<VideoTrack> {
+  /**
+   * Runs `consumeTrack` while the spans are encoded, and returns its result once the track has passed
+   * every check. Rejects with `spliceFailed` if the request can succeed only without `allowsCopy`.
+   */
+  async buildTrack<T>(request: TrackRequest, consumeTrack: TrackConsumer<T>): Promise<T> {
     const { plan, sources, signal } = request;
     const yieldIfDue = createYieldPoint(signal);
     const frameLists = await readPlanFrames(this.services.fileStorage, plan, sources, yieldIfDue);
@@ -78,147 +77,51 @@ export class TrackBuilder {
     const spanPlan = request.target ? mergeSpans(shortSpanPlan) : shortSpanPlan;
     const { baseSource, spans } = spanPlan;
     if (baseSource && spans.every(({ reason }) => reason === null)) {
-      const storedSpans = spans.map((span) => ({ ...span, path: plan.files[span.segment.fileId] }));
+      const waitForPath = async ({ segment }: Span): Promise<string> => plan.files[segment.fileId];
       const { decoderConfig, rotation } = baseSource;
-      return { decoderConfig, rotation, spans: storedSpans };
+      return consumeTrack({ decoderConfig, rotation, spans, waitForPath }, signal);
     }
-
-    const candidates = baseSource
-      ? listSpliceCandidates(baseSource)
-      : listTrackCandidates(request.target ?? plan.video);
-    let lastError: unknown;
-    for (const candidate of candidates) {
-      try {
-        const encoder = await this.checkEncoder(candidate, signal);
-        if (encoder) return await this.encodeTrack(request, spanPlan, encoder);
-      } catch (error) {
-        if (!hasErrorCode(error, 'encoderFailed')) throw error;
-        this.checkedEncoders.set(hashTree(candidate), null);
-        lastError = error;
-      }
-    }
-    if (baseSource) throw new RenderError('spliceFailed', `No encoder fits: ${String(lastError)}`);
-    // The system may have withheld its codecs for a while, so Retry checks all of them again.
-    this.checkedEncoders.clear();
-    throw new RenderError('engineUnsupported', `No working H.264 encoder: ${String(lastError)}`);
+    const preloadedRanges = request.isBackground ? [] : listFirstRanges(spans);
+    const maxSize = request.target ?? plan.video;
+    // A preloaded source is also read between the encoder's check and the first span.
+    const revokeFiles = this.services.engineClient.grantFiles(plan.files);
+    return this.encoderSelector
+      .runWithEncoder({ baseSource, maxSize, preloadedRanges, signal }, (encoder) =>
+        this.encodeTrack(request, { files: plan.files, spanPlan, encoder }, consumeTrack),
+      )
+      .finally(revokeFiles);
   }
 
-  private async checkEncoder(
-    encoder: EncoderCandidate,
-    signal: AbortSignal,
-  ): Promise<CheckedEncoder | null> {
-    let result = this.checkedEncoders.get(hashTree(encoder));
-    if (result === undefined) {
-      const params = { encoder, bitrate: getDefaultBitrate(encoder) };
-      result = await this.services.engineClient.sendRequest('checkEncoder', params, { signal });
-      this.checkedEncoders.set(hashTree(encoder), result);
-    }
-    return result;
-  }
-
-  private async encodeTrack(
+  private async encodeTrack<T>(
     request: TrackRequest,
-    spanPlan: SpanPlan,
-    { settings, base64 }: CheckedEncoder,
-  ): Promise<VideoTrack> {
-    const { keyValueStore } = this.services;
-    const copiedSpan = spanPlan.spans.find(({ reason }) => reason === null);
-    if (!copiedSpan) return this.storeSpans(request, spanPlan, settings);
-    const isSupported = await readSpliceSupport(keyValueStore, settings);
-    if (isSupported === false) throw new RenderError('spliceFailed', 'This splice failed before');
-
-    const checkPlatform = async (signal: AbortSignal): Promise<void> => {
-      if (isSupported) return;
-      const sample = {
-        sourcePath: request.plan.files[copiedSpan.segment.fileId],
-        keyframeMs: copiedSpan.frames[0].source.timeMs,
-        sourceFrameCount: copiedSpan.frames.length,
-        patternBase64: base64,
-        decoderConfig: createDecoderConfig(settings, spanPlan),
-      };
-      await checkPlatformDecoder(this.services, sample, signal);
-      await storeSpliceSupport(keyValueStore, settings, true);
-    };
-    try {
-      const [track] = await runTasks(request.signal, [
-        (signal) => this.storeSpans({ ...request, signal }, spanPlan, settings),
-        checkPlatform,
-      ]);
-      return track;
-    } catch (error) {
-      // A codec can also fail because the app went to the background, which cancels the request.
-      throwIfAborted(request.signal);
-      if (hasErrorCode(error, 'spliceFailed')) {
-        logError('Splicing', error);
-        await storeSpliceSupport(keyValueStore, settings, false);
+    plannedTrack: PlannedTrack,
+    consumeTrack: TrackConsumer<T>,
+  ): Promise<T> {
+    const { fileStorage } = this.services;
+    const { files, spanPlan, encoder } = plannedTrack;
+    const tasks = await listSpanTasks(request, spanPlan.spans, encoder.settings);
+    const track = new PendingTrack(fileStorage, plannedTrack);
+    function onSpansCached(pathsByKey: ReadonlyMap<string, string>): void {
+      const paths = new Map<Span, string>();
+      for (const [span, { key }] of tasks) {
+        const path = pathsByKey.get(key);
+        if (path !== undefined) paths.set(span, path);
       }
-      throw error;
+      track.setSpanPaths(paths);
+      request.onSmoothSpans?.(
+        [...paths].map(([span, path]) => ({ ...span, path })).filter(isSmoothSpan),
+      );
     }
-  }
-
-  /** Returns the track, once each of its encoded spans is in the cache. */
-  private async storeSpans(
-    request: TrackRequest,
-    spanPlan: SpanPlan,
-    encoder: EncoderSettings,
-  ): Promise<VideoTrack> {
-    const { video, files } = request.plan;
-    const yieldIfDue = createYieldPoint(request.signal);
-    const tasks = new Map<string, SpanTask>();
-    const keys = new Map<Span, string>();
-    const smoothSpans = request.onSmoothSpans
-      ? spanPlan.spans.filter(({ reason }) => reason === 'interpolation')
-      : [];
-    for (const span of new Set([...smoothSpans, ...spanPlan.spans])) {
-      if (span.reason === null) continue;
-      await yieldIfDue();
-      const path = files[span.segment.fileId];
-      const source = getSource(request.sources, path);
-      const job = createSpanJob(video, span, source, encoder, request.target?.bitrate);
-      const key = hashSpanJob(job, path);
-      keys.set(span, key);
-      tasks.set(key, { key, job, source });
-    }
-
-    const paths = await encodeSpans(this.services, [...tasks.values()], {
-      ...request,
-      files,
-      onSpansCached: (cachedPaths) =>
-        request.onSmoothSpans?.(
-          smoothSpans.flatMap((span) => {
-            const path = cachedPaths.get(keys.get(span) ?? '');
-            return path === undefined ? [] : { ...span, path };
-          }),
+    const cachedPaths = await listCachedSpans(fileStorage);
+    onSpansCached(cachedPaths);
+    const context = { ...request, files, cachedPaths, onSpansCached };
+    const [, result] = await runTasks(request.signal, [
+      (signal) =>
+        runWithSpliceCheck(this.services, plannedTrack, signal, (encodingSignal) =>
+          encodeSpans(this.services, [...tasks.values()], { ...context, signal: encodingSignal }),
         ),
-    });
-    const spans = spanPlan.spans.map((span) => ({
-      ...span,
-      path: paths.get(keys.get(span) ?? '') ?? files[span.segment.fileId],
-    }));
-    const description = await this.mergeDescriptions(encoder, [...paths.values()], yieldIfDue);
-    const decoderConfig = { ...createDecoderConfig(encoder, spanPlan), description };
-    return { decoderConfig, rotation: encoder.rotation, spans };
-  }
-
-  /** An encoder's PPS can depend on the bitrate, and so differ between spans. */
-  private async mergeDescriptions(
-    encoder: EncoderSettings,
-    spanPaths: readonly string[],
-    yieldIfDue: YieldPoint,
-  ): Promise<Uint8Array> {
-    const ppsLists = await pMap(
-      spanPaths,
-      (path) =>
-        readInput(this.services.fileStorage, path, async (input) => {
-          await yieldIfDue();
-          const config = await (await requireVideoTrack(input, path)).getDecoderConfig();
-          return config ? parseAvcConfig(getDescriptionBytes(config)).ppsUnits : [];
-        }),
-      { concurrency: CONCURRENT_READ_COUNT },
-    );
-    const trackConfig = parseAvcConfig(fromBase64(encoder.description));
-    return classifyErrors('encoderFailed', null, async () =>
-      serializeAvcConfig(addPpsUnits(trackConfig, ppsLists.flat())),
-    );
+      (signal) => track.streamTrack(consumeTrack, signal),
+    ]);
+    return result;
   }
 }
