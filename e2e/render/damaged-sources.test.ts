@@ -119,6 +119,16 @@ test('music with a zeroed tail fails the export, and is named', async ({ rendere
   );
 });
 
+test('refuses Ogg FLAC for its format', async ({ renderer: { fileStorage, engineClient } }) => {
+  const musicUri = generateMedia(['-i', generateTone(), '-c:a', 'flac'], '.ogg');
+  const error = await inspectImportedMusic(fileStorage, engineClient, musicUri).catch(
+    (cause) => cause,
+  );
+  expect(describeImportError('a.ogg', error)).toBe(
+    '“a.ogg” uses a format that this device can’t play.',
+  );
+});
+
 test('refuses music that lacks samples', async ({ renderer: { fileStorage, engineClient } }) => {
   const song = generateMedia(['-i', generateTone(), ...FAST_START.outputArgs], '.m4a');
   const musicUri = addDefect(song, 'a missing tail');

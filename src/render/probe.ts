@@ -5,6 +5,7 @@ import {
   type InputAudioTrack,
   type InputTrack,
   MP3,
+  OGG,
   type Rotation,
 } from 'mediabunny';
 
@@ -124,6 +125,10 @@ async function readAudioEndSeconds(track: InputAudioTrack, reader: ByteReader): 
 /** Returns how long a file's sound plays. Rejects with a `RenderError` that names the cause. */
 export function probeAudioDurationMs(fileStorage: FileStorage, path: string): Promise<number> {
   return readAudioInput(fileStorage, path, async (input, reader) => {
+    // The Ogg demuxer lists no track for a stream whose codec it does not know.
+    if ((await input.getFormat()) === OGG && (await input.getTracks()).length === 0) {
+      throw new RenderError('unsupportedCodec', `${path} has no Vorbis or Opus stream`, path);
+    }
     const getHeader = await readTrackHeaders(input, reader);
     let durationMs = 0;
     for (const track of await selectAudioTracks(input, (each) => getHeader(each).alternateGroup)) {
