@@ -18,7 +18,7 @@ import { clampOverlays } from '@/domain/overlay-mapping';
 import { createOverlay, createSegment, EMPTY_EDIT } from '@/domain/record-factories';
 import { resolveSpeed } from '@/domain/speeds';
 import { fitSegment, getEffectiveMs, sumEffectiveMs } from '@/domain/timeline';
-import { checkGifMemory } from '@/render/gif-limits';
+import { requireGifsWithinLimit } from '@/render/gif-limits';
 import { inspectImportedMusic, inspectImportedVideo } from '@/render/inspect-import';
 import type { Services } from '@/services/services';
 import { ROW_SCHEMAS } from '@/store/row-schemas';
@@ -127,7 +127,7 @@ export async function loadEdit(
       onNotice?.(`overlays[${index}].endMs (${overlay.endMs}) clamped to ${totalDurationMs}`);
     }
   }
-  await checkGifMemory(fileStorage, overlays);
+  await requireGifsWithinLimit(fileStorage, overlays);
   const drawingOrder = (input.overlays ?? [])
     .map((fields, index) => ({ index, z: fields.z ?? index }))
     .sort((first, second) => first.z - second.z);

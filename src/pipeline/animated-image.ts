@@ -35,8 +35,7 @@ export interface AnimatedImage {
   frames: AnimationFrame[];
 }
 
-export type AnimationErrorCode =
-  'format' | 'damaged' | 'byteCount' | 'size' | 'frameCount' | 'totalByteCount';
+export type AnimationErrorCode = 'format' | 'damaged' | 'byteCount' | 'size' | 'frameCount';
 
 export class AnimationError extends Error {
   constructor(
@@ -68,14 +67,6 @@ function requireAtMost(code: AnimationErrorCode, value: number, limit: number): 
 /** Refuses an oversized file before it is read. */
 export function checkAnimationByteCount(byteCount: number): void {
   requireAtMost('byteCount', byteCount, MAX_ANIMATION_BYTE_COUNT);
-}
-
-export function checkTotalAnimationByteCount(totalByteCount: number): void {
-  if (totalByteCount <= MAX_TOTAL_ANIMATION_BYTE_COUNT) return;
-  throw new AnimationError(
-    'totalByteCount',
-    `The GIF files of overlays, plus 4 bytes per pixel for each overlay, must total at most ${MAX_TOTAL_ANIMATION_BYTE_COUNT} bytes, not ${totalByteCount} or more`,
-  );
 }
 
 /** Reads the structure of a GIF or WebP file, and decodes no pixel. Throws an `AnimationError`. */

@@ -2,10 +2,10 @@ import type { Overlay } from '@/domain/edit';
 import {
   type AnimatedImage,
   checkAnimationByteCount,
-  checkTotalAnimationByteCount,
+  MAX_TOTAL_ANIMATION_BYTE_COUNT,
   parseAnimatedImage,
 } from '@/pipeline/animated-image';
-import { classifyErrors, convertToRenderError } from '@/pipeline/render-error';
+import { classifyErrors, RenderError } from '@/pipeline/render-error';
 import type { FileStorage } from '@/services/storage';
 
 import { cacheByFile } from './cache-by-file';
@@ -57,32 +57,22 @@ async function measureGifMemory(
   return byteCounts;
 }
 
-function checkByteCounts(byteCounts: ReadonlyMap<string, number>): void {
-  checkTotalAnimationByteCount([...byteCounts.values()].reduce((sum, count) => sum + count, 0));
-}
-
-/** Rejects with an `AnimationError` if the imported GIFs among `overlays` exceed their total limit. */
-export async function checkGifMemory(
-  fileStorage: FileStorage,
-  overlays: readonly Overlay[],
-): Promise<void> {
-  checkByteCounts(await measureGifMemory(fileStorage, overlays));
-}
-
 /**
- * Is `checkGifMemory` for an edit that is about to be rendered, since a stored one can exceed the
- * limit. Rejects as `gifLimitExceeded`, with the GIF that takes the most memory.
+ * Rejects as `gifLimitExceeded`, with the GIF that takes the most memory, if the imported GIFs among
+ * `overlays` exceed their total limit.
  */
 export async function requireGifsWithinLimit(
   fileStorage: FileStorage,
   overlays: readonly Overlay[],
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<void> {
   const byteCounts = await measureGifMemory(fileStorage, overlays, signal);
-  try {
-    checkByteCounts(byteCounts);
-  } catch (error) {
-    const [[largestPath]] = [...byteCounts].sort(([, first], [, second]) => second - first);
-    throw convertToRenderError(error, 'gifLimitExceeded', largestPath);
-  }
+  const totalByteCount = [...byteCounts.values()].reduce((sum, count) => sum + count, 0);
+  if (totalByteCount <= MAX_TOTAL_ANIMATION_BYTE_COUNT) return;
+  const [[largestPath]] = [...byteCounts].sort(([, first], [, second]) => second - first);
+  throw new RenderError(
+    'gifLimitExceeded',
+    `The GIF files of overlays, plus 4 bytes per pixel for each overlay, must total at most ${MAX_TOTAL_ANIMATION_BYTE_COUNT} bytes, not ${totalByteCount}`,
+    largestPath,
+  );
 }

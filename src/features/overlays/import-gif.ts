@@ -8,8 +8,9 @@ import {
   MAX_ANIMATION_FRAME_COUNT,
   MAX_ANIMATION_SIZE,
 } from '@/pipeline/animated-image';
+import { hasErrorCode } from '@/pipeline/render-error';
 import { describeImportError } from '@/render/error-messages';
-import { checkGifMemory, readAnimatedImage } from '@/render/gif-limits';
+import { readAnimatedImage, requireGifsWithinLimit } from '@/render/gif-limits';
 import type { PickedFile } from '@/services/media';
 import type { Services } from '@/services/services';
 import type { FileStorage } from '@/services/storage';
@@ -32,12 +33,16 @@ const ERROR_CAUSES: Record<AnimationErrorCode, string> = {
   byteCount: `is larger than ${MAX_FILE_SIZE}`,
   size: `is wider or taller than ${MAX_ANIMATION_SIZE} pixels`,
   frameCount: `has more than ${MAX_ANIMATION_FRAME_COUNT} frames`,
-  totalByteCount: 'is one large GIF too many for this video. Delete another, or pick a smaller one',
 };
 
 function displayGifError(fileName: string | undefined, error: unknown): void {
   if (error instanceof AnimationError) {
     displayNotice(`“${fileName}” ${ERROR_CAUSES[error.code]}.`, 'warning');
+  } else if (hasErrorCode(error, 'gifLimitExceeded')) {
+    displayNotice(
+      `“${fileName}” is one large GIF too many for this video. Delete another, or pick a smaller one.`,
+      'warning',
+    );
   } else {
     logError('Adding a GIF', error);
     displayNotice(describeImportError(fileName, error), 'warning');
@@ -55,7 +60,7 @@ export async function confirmGifFits(
   others: readonly Overlay[],
 ): Promise<boolean> {
   try {
-    await checkGifMemory(fileStorage, [overlay, ...others]);
+    await requireGifsWithinLimit(fileStorage, [overlay, ...others]);
     return true;
   } catch (error) {
     displayGifError(describeOverlay(overlay), error);
