@@ -55,3 +55,30 @@ test('the clip review has the rotation and fit of the export @slow', async ({ pa
       .toBeLessThan(CHANNEL_TOLERANCE);
   }
 });
+
+test("a clip's thumbnail, Trim preview and filmstrip have its rotation @slow", async ({ page }) => {
+  const sourcePath = generateSegment({ seconds: 1, video: `${QUADRANTS},transpose` });
+  const projectId = await seedProject(page, { segments: [{ sourcePath, rotation: 90 }] });
+  /** Returns the colours around the centre, in reading order, each as 3 bits. */
+  async function readQuadrants(locator) {
+    const path = test.info().outputPath('picture.png');
+    await locator.screenshot({ path });
+    const [frame] = decodeFrames(path);
+    return [0.4, 0.6].flatMap((y) =>
+      [0.35, 0.65].map((x) =>
+        getPixel(frame, x, y)
+          .map((value) => value >> 7)
+          .join(''),
+      ),
+    );
+  }
+  const expectRotated = (locator) =>
+    expect.poll(() => readQuadrants(locator)).toEqual(['010', '100', '111', '001']);
+
+  await page.goto(`/camera?projectId=${projectId}&camera=synthetic`);
+  await expectRotated(getControl(page, 'clip-thumbnail'));
+  await getControl(page, 'clip-thumbnail').click();
+  await page.getByRole('button', { name: 'Trim' }).click();
+  await expectRotated(getControl(page, 'import-preview'));
+  await expectRotated(getControl(page, 'filmstrip').last().locator('> div').nth(3));
+});

@@ -10,6 +10,7 @@ import { useFileUri } from '@/hooks/use-file-uri';
 import { logError } from '@/utils/log-error';
 
 import { AppText } from './app-text';
+import { RotatedView } from './rotated-view';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.05;
 
@@ -22,6 +23,8 @@ export interface PlaybackProps {
   gain?: number;
   /** The box in which the whole picture is centred. The default fills the parent. */
   pictureStyle?: ViewStyle;
+  /** Of the picture, clockwise in degrees. */
+  rotation?: number;
   isPaused?: boolean;
   /** Pauses on the frame at this source time, which may be outside the range. */
   stillTimeMs?: number;
@@ -76,6 +79,7 @@ function PlayerView({
   endMs = Infinity,
   speedFactor = 1,
   gain = 1,
+  rotation = 0,
   pictureStyle = styles.video,
   isPaused = false,
   stillTimeMs,
@@ -125,15 +129,17 @@ function PlayerView({
 
   return (
     <View style={pictureStyle}>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        playsInline
-        allowsVideoFrameAnalysis={false}
-        contentFit="contain"
-        surfaceType="textureView"
-        style={styles.video}
-      />
+      <RotatedView rotation={rotation}>
+        <VideoView
+          player={player}
+          nativeControls={false}
+          playsInline
+          allowsVideoFrameAnalysis={false}
+          contentFit="contain"
+          surfaceType="textureView"
+          style={styles.video}
+        />
+      </RotatedView>
     </View>
   );
 }

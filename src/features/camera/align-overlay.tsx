@@ -2,7 +2,8 @@ import { Image } from 'expo-image';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DARK_PALETTE, VIDEO_ASPECT_RATIO } from '@/constants/theme';
+import { RotatedView } from '@/components/rotated-view';
+import { DARK_PALETTE } from '@/constants/theme';
 import type { Segment } from '@/domain/edit';
 import { deleteCachedFiles } from '@/services/cached-files';
 import { useServices } from '@/services/services';
@@ -46,18 +47,17 @@ interface LastFrameProps {
 function LastFrame({ segment, isMirrored }: LastFrameProps): ReactElement | null {
   const uri = useLastFrameUri(segment);
   if (uri === null) return null;
-  const transform = [{ scaleX: isMirrored ? -1 : 1 }, { rotate: `${segment.rotation}deg` }];
   return (
-    <View
-      testID="align-frame"
-      style={[styles.frame, segment.rotation % 180 !== 0 && styles.transposed, { transform }]}>
-      <Image
-        source={{ uri }}
-        accessibilityLabel=""
-        cachePolicy="none"
-        contentFit={segment.fit === 'cover' ? 'cover' : 'contain'}
-        style={StyleSheet.absoluteFill}
-      />
+    <View testID="align-frame" style={[styles.frame, isMirrored && styles.mirrored]}>
+      <RotatedView rotation={segment.rotation}>
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          contentFit={segment.fit === 'cover' ? 'cover' : 'contain'}
+          style={StyleSheet.absoluteFill}
+        />
+      </RotatedView>
     </View>
   );
 }
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   frame: { width: '100%', height: '100%', opacity: 0.4 },
-  transposed: { width: `${100 / VIDEO_ASPECT_RATIO}%`, height: `${100 * VIDEO_ASPECT_RATIO}%` },
+  mirrored: { transform: [{ scaleX: -1 }] },
   lines: { position: 'absolute', opacity: 0.6, borderColor: DARK_PALETTE.white },
   verticalLines: { width: '33.3%', height: '100%', borderLeftWidth: 1, borderRightWidth: 1 },
   horizontalLines: { width: '100%', height: '33.3%', borderTopWidth: 1, borderBottomWidth: 1 },

@@ -90,7 +90,7 @@ describe('the timer', () => {
     expect(displayedDigits).toEqual([3, 2, 1, 'rec 2', 'rec 1', 'rec 0', 3, 2]);
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
     expect(screen.getByTestId('align-frame')).toHaveStyle({
-      transform: [{ scaleX: -1 }, { rotate: '0deg' }],
+      transform: [{ scaleX: -1 }],
     });
     await advanceTime(5000);
     expect((await readProject()).segments).toMatchObject(Array(2).fill({ effectiveMs: 2000 }));

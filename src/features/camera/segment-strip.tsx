@@ -35,7 +35,11 @@ export function SegmentStrip({
     <View aria-hidden={isHidden} style={[styles.strip, isHidden && styles.hidden]}>
       {retakeSegment ? (
         <>
-          <StoredImage path={findThumbnailUri(thumbnails, retakeSegment)} style={styles.image} />
+          <StoredImage
+            path={findThumbnailUri(thumbnails, retakeSegment)}
+            rotation={retakeSegment.rotation}
+            style={styles.image}
+          />
           <View style={styles.description}>
             <AppText variant="detail" isBold maxFontSizeMultiplier={1.2}>
               Retaking clip {segments.indexOf(retakeSegment) + 1}

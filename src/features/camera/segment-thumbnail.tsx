@@ -56,7 +56,7 @@ export const SegmentThumbnail = memo(function SegmentThumbnail({
         onMove(id, index + (actionName === 'moveEarlier' ? -1 : 1))
       }
       onPress={() => onSelect(id)}>
-      <StoredImage path={thumbnailUri} style={styles.thumbnail}>
+      <StoredImage path={thumbnailUri} rotation={segment.rotation} style={styles.thumbnail}>
         <View style={styles.header}>
           <Label style={styles.number}>{index + 1}</Label>
           {speed !== 1 && (

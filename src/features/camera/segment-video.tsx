@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { LoopingVideo, type PlaybackProps } from '@/components/looping-video';
 import type { FrameSize } from '@/components/portrait-frame';
+import { RotatedView } from '@/components/rotated-view';
 import type { Segment } from '@/domain/edit';
 import { type CropOverflow, getCropOverflow } from '@/hooks/use-crop-overflow';
 import { useFileUri } from '@/hooks/use-file-uri';
@@ -12,25 +13,19 @@ import { getOriginMs } from '@/render/source-timeline';
 
 const BACKDROP_BLUR_RADIUS = 12;
 
-/** Returns a box that covers `frame` after its rotation, and extends beyond it by `overflow`. */
+/** Returns a box that covers `frame`, and extends beyond it by `overflow`. */
 function getPictureStyle(
-  { rotation, cropPosition }: Segment,
+  cropPosition: number,
   frame: FrameSize,
   overflow?: CropOverflow | null,
 ): ViewStyle {
   const size = { ...frame };
   if (overflow) size[overflow.dimension] *= 1 + overflow.fraction;
-  const centerX = size.width / 2 - cropPosition * (size.width - frame.width);
-  const centerY = size.height / 2 - cropPosition * (size.height - frame.height);
-  const [width, height] =
-    rotation % 180 === 0 ? [size.width, size.height] : [size.height, size.width];
   return {
     position: 'absolute',
-    left: centerX - width / 2,
-    top: centerY - height / 2,
-    width,
-    height,
-    transform: [{ rotate: `${rotation}deg` }],
+    left: cropPosition * (frame.width - size.width),
+    top: cropPosition * (frame.height - size.height),
+    ...size,
   };
 }
 
@@ -64,7 +59,7 @@ export function SegmentVideo({
   return (
     <>
       {backdrop.uri !== null && (
-        <View style={getPictureStyle(segment, frame)}>
+        <RotatedView rotation={segment.rotation}>
           <Image
             source={{ uri: backdrop.uri }}
             accessibilityLabel=""
@@ -73,7 +68,7 @@ export function SegmentVideo({
             contentFit="cover"
             style={styles.backdrop}
           />
-        </View>
+        </RotatedView>
       )}
       <LoopingVideo
         path={segment.fileUri}
@@ -83,7 +78,12 @@ export function SegmentVideo({
         resumeTimeMs={originMs + resumeTimeMs}
         onTimeChange={(timeMs) => onTimeChange?.(timeMs - originMs)}
         speedFactor={segment.speed}
-        pictureStyle={getPictureStyle(segment, frame, segment.fit === 'cover' ? overflow : null)}
+        rotation={segment.rotation}
+        pictureStyle={getPictureStyle(
+          segment.cropPosition,
+          frame,
+          segment.fit === 'cover' ? overflow : null,
+        )}
         {...playbackProps}
       />
     </>
@@ -92,5 +92,5 @@ export function SegmentVideo({
 
 const styles = StyleSheet.create({
   // The scale moves the edges, which a blur can fade, out of the frame.
-  backdrop: { flex: 1, transform: [{ scale: 1.2 }] },
+  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.2 }] },
 });

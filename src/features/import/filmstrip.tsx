@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RotatedView } from '@/components/rotated-view';
 import { DARK_PALETTE } from '@/constants/theme';
 import type { Segment, TimeRange } from '@/domain/edit';
 import { useFilmstripFrames } from '@/features/timeline/use-filmstrip-frames';
@@ -38,20 +39,25 @@ export function Filmstrip({
   return (
     <View aria-hidden testID="filmstrip" style={styles.strip}>
       {tiles.map(({ index, startMs, endMs }, offset) => (
-        <Image
+        <View
           key={index}
-          source={frameUris[offset]}
-          accessibilityLabel=""
-          cachePolicy="none"
-          contentFit="cover"
           style={[
             styles.tile,
             {
               left: `${(100 * (startMs - timeRange.startMs)) / lengthMs}%`,
               width: `${(100 * (endMs - startMs)) / lengthMs}%`,
             },
-          ]}
-        />
+          ]}>
+          <RotatedView rotation={segment.rotation}>
+            <Image
+              source={frameUris[offset]}
+              accessibilityLabel=""
+              cachePolicy="none"
+              contentFit="cover"
+              style={StyleSheet.absoluteFill}
+            />
+          </RotatedView>
+        </View>
       ))}
     </View>
   );

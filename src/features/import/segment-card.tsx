@@ -75,7 +75,7 @@ export const SegmentCard = memo(function SegmentCard({
           }
           style={styles.summary}
           onPress={() => actions.selectSegment(id)}>
-          <StoredImage path={thumbnailUri} style={styles.thumbnail} />
+          <StoredImage path={thumbnailUri} rotation={segment.rotation} style={styles.thumbnail} />
           <View style={styles.text}>
             <AppText variant="detail" isBold ellipsizeMode="middle" {...TEXT_PROPS}>
               {isPending ? title : `${index + 1}. ${title}`}

@@ -88,6 +88,7 @@ export function SegmentPreview({ segment, selection }: SegmentPreviewProps): Rea
         startMs={originMs + trimStartMs}
         endMs={originMs + trimEndMs}
         speedFactor={speed}
+        rotation={segment.rotation}
         stillTimeMs={isPlaying ? undefined : originMs + frameTimeMs}
         resumeTimeMs={originMs + positionMs}
         onTimeChange={(timeMs) => playheadMs.set(timeMs - originMs)}

@@ -3,13 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { OptionTile } from '@/components/option-tile';
-import { StoredImage } from '@/components/stored-image';
 import { DARK_PALETTE, SPACING } from '@/constants/theme';
 import type { Project } from '@/domain/records';
-import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { listAssets } from '@/pipeline/catalogue';
 
 import type { OverlayContent } from './plan-overlays';
+import { ProjectBackdrop } from './project-backdrop';
 import { useAddOverlay } from './use-add-overlay';
 import { useOverlayBitmap } from './use-overlay-requests';
 
@@ -64,7 +63,7 @@ export function AnimatedPanel({ project, onAdded }: AnimatedPanelProps): ReactEl
             onPress={() =>
               applied ? onAdded(applied.id) : void addOverlay({ kind: 'animated', assetId: id })
             }>
-            <StoredImage path={findFirstThumbnailUri(project)} style={StyleSheet.absoluteFill} />
+            <ProjectBackdrop project={project} style={StyleSheet.absoluteFill} />
             <AnimationPicture assetId={id} />
           </OptionTile>
         );

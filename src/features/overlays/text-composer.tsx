@@ -17,7 +17,6 @@ import {
   type TextAppearance,
 } from '@/domain/overlay-rules';
 import type { Project } from '@/domain/records';
-import { findFirstThumbnailUri } from '@/domain/thumbnails';
 import { getDurationMs } from '@/domain/timeline';
 import { findSegmentRange } from '@/features/timeline/segment-ranges';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -121,11 +120,7 @@ function TextForm({ project, overlayId, playheadMs, onClose }: TextComposerProps
             onPress={() => void submitText()}
           />
         </ScreenHeader>
-        <TextPreview
-          text={text}
-          appearance={appearance}
-          backgroundPath={findFirstThumbnailUri(project)}
-        />
+        <TextPreview text={text} appearance={appearance} project={project} />
         <TextOptions
           appearance={appearance}
           onChange={(changes) => setSelectedFields((current) => ({ ...current, ...changes }))}

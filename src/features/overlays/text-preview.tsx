@@ -2,12 +2,13 @@ import { Image } from 'expo-image';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StoredImage } from '@/components/stored-image';
 import { DARK_PALETTE, PRESSED_OPACITY, RADII, SPACING } from '@/constants/theme';
 import { MAX_TEXT_LENGTH, type TextAppearance } from '@/domain/overlay-rules';
+import type { Project } from '@/domain/records';
 import { truncateCharacters } from '@/utils/text';
 
 import type { OverlayContent } from './plan-overlays';
+import { ProjectBackdrop } from './project-backdrop';
 import { useOverlayBitmap } from './use-overlay-requests';
 
 const SAMPLE_TEXT = 'Your text';
@@ -15,11 +16,11 @@ const SAMPLE_TEXT = 'Your text';
 interface TextPreviewProps {
   text: string;
   appearance: TextAppearance;
-  backgroundPath: string | null;
+  project: Project;
 }
 
 /** The engine's own drawing of the text, so that its lines break as they will in the video. */
-export function TextPreview({ text, appearance, backgroundPath }: TextPreviewProps): ReactElement {
+export function TextPreview({ text, appearance, project }: TextPreviewProps): ReactElement {
   const [width, setWidth] = useState(0);
   const content = useMemo(
     (): OverlayContent => ({
@@ -31,7 +32,7 @@ export function TextPreview({ text, appearance, backgroundPath }: TextPreviewPro
   );
   const picture = useOverlayBitmap(content, 0);
   return (
-    <StoredImage path={backgroundPath} style={styles.background}>
+    <ProjectBackdrop project={project} style={styles.background}>
       <View style={styles.scrim} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {picture && (
           <Image
@@ -48,7 +49,7 @@ export function TextPreview({ text, appearance, backgroundPath }: TextPreviewPro
           />
         )}
       </View>
-    </StoredImage>
+    </ProjectBackdrop>
   );
 }
 

@@ -22,6 +22,7 @@ interface ReorderTileProps {
   index: number;
   liftedIndex: number;
   thumbnailPath: string | null;
+  rotation: number;
   reorder: Reorder;
 }
 
@@ -29,6 +30,7 @@ function ReorderTile({
   index,
   liftedIndex,
   thumbnailPath,
+  rotation,
   reorder: { drag, targetIndex },
 }: ReorderTileProps): ReactElement {
   const isLifted = index === liftedIndex;
@@ -44,7 +46,10 @@ function ReorderTile({
   });
   return (
     <Animated.View style={[styles.tile, isLifted && styles.liftedTile, style]}>
-      <StoredImage path={thumbnailPath} style={[styles.image, isLifted && styles.liftedImage]}>
+      <StoredImage
+        path={thumbnailPath}
+        rotation={rotation}
+        style={[styles.image, isLifted && styles.liftedImage]}>
         <AppText variant="caption" isBold maxFontSizeMultiplier={1} style={styles.number}>
           {index + 1}
         </AppText>
@@ -89,6 +94,7 @@ export function ReorderRow({
             index={index}
             liftedIndex={liftedIndex}
             thumbnailPath={findThumbnailUri(thumbnails, segment)}
+            rotation={segment.rotation}
             reorder={reorder}
           />
         ))}
