@@ -60,7 +60,7 @@ async function waitForEncoder<T>(promise: Promise<T>, timeoutMs: number): Promis
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId));
 }
 
-function closeCodec(codec: VideoEncoder): void {
+function closeIfOpen(codec: VideoEncoder): void {
   if (codec.state !== 'closed') codec.close();
 }
 
@@ -125,7 +125,6 @@ export class PictureEncoder {
     const firstPicture = await getPicture(0);
     await this.hardwareRelease;
     const codec = this.codec?.state === 'configured' ? this.codec : this.openCodec();
-    const startTimestamp = this.nextTimestamp;
     try {
       codec.configure(config);
       for (let index = 0; index < frameCount; index++) {
@@ -142,31 +141,36 @@ export class PictureEncoder {
         }
       }
     } catch (error) {
-      closeCodec(codec);
+      closeIfOpen(codec);
       throw error;
     }
-
-    const { outputs } = this;
-    const finishSpan = async (): Promise<EncodedPictures> => {
-      let isReusable = false;
-      try {
-        // The codec starts on the next span's frames only after the flush has resolved.
-        await waitForEncoder(codec.flush(), timeoutMs);
-        const span = assembleSpan(outputs.splice(0), encoding, startTimestamp, frameCount);
-        // iOS lowers the bitrate of a codec that has run faster than real time.
-        isReusable = !encoding.encoder.isHardware;
-        return span;
-      } finally {
-        if (!isReusable) closeCodec(codec);
-      }
-    };
-    const encodedPictures = finishSpan();
+    const encodedPictures = this.finishSpan(codec, encoding, frameCount, timeoutMs);
     if (encoding.encoder.isHardware) this.hardwareRelease = Promise.allSettled([encodedPictures]);
     return { encodedPictures };
   }
 
   closeCodec(): void {
-    if (this.codec) closeCodec(this.codec);
+    if (this.codec) closeIfOpen(this.codec);
+  }
+
+  private async finishSpan(
+    codec: VideoEncoder,
+    encoding: Encoding,
+    frameCount: number,
+    timeoutMs: number,
+  ): Promise<EncodedPictures> {
+    const startTimestamp = this.nextTimestamp - frameCount * getFrameDuration(encoding);
+    let isReusable = false;
+    try {
+      // The codec starts on the next span's frames only after the flush has resolved.
+      await waitForEncoder(codec.flush(), timeoutMs);
+      const span = assembleSpan(this.outputs.splice(0), encoding, startTimestamp, frameCount);
+      // iOS lowers the bitrate of a codec that has run faster than real time.
+      isReusable = !encoding.encoder.isHardware;
+      return span;
+    } finally {
+      if (!isReusable) closeIfOpen(codec);
+    }
   }
 
   private openCodec(): VideoEncoder {
