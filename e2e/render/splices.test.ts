@@ -1,7 +1,6 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-
 import { expect } from '@playwright/test';
 
 import { describeRenderError } from '@/render/error-messages';
