@@ -3,6 +3,7 @@ import { proxy, transfer, wrap } from 'comlink';
 import type { SourceRange } from '@/pipeline/plan';
 import { createCancellationError, throwIfAborted } from '@/pipeline/render-error';
 import type { RequestContext } from '@/pipeline/rpc-peer';
+import { waitUnlessAborted } from '@/pipeline/run-tasks';
 import type { SpanRequest } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
@@ -83,11 +84,11 @@ export class SpanWorkerClient {
     throwIfAborted(signal);
     if (lifetimeSignal.aborted) throw lifetimeSignal.reason;
     const listeners = new AbortController();
-    return new Promise<T>((resolve, reject) => {
+    const answer = new Promise<T>((resolve, reject) => {
       const options = { signal: listeners.signal };
-      signal.addEventListener('abort', () => reject(createCancellationError()), options);
       lifetimeSignal.addEventListener('abort', () => reject(lifetimeSignal.reason), options);
       sendCall().then(resolve, reject);
-    }).finally(() => listeners.abort());
+    });
+    return waitUnlessAborted(answer, signal).finally(() => listeners.abort());
   }
 }
