@@ -245,6 +245,30 @@ test('a mutated GIF or WebP file gives a picture or a named error', async ({ ren
   expect(outcomes).toEqual(new Set(['drawn', 'fileDamaged']));
 });
 
+test('each frame of a GIF is exported in its position, also when it lies outside the picture @webkit', async ({
+  renderer,
+}) => {
+  const frames = Object.entries({ red: 0, green: 48, blue: 32 }).map(([color, x]) => ({
+    color,
+    x,
+    width: 16,
+    delayMs: 100,
+    disposal: 2,
+  }));
+  const fileUri = writeTestFile('squares.gif', createGifBytes(64, 16, frames));
+  // The GIF's centre is on the left edge, so only its last two squares are visible.
+  const overlays = [{ kind: 'gif', fileUri, x: 0, y: 0.5, scale: 2 }];
+  const { outputPath } = await renderer.renderProject({ segments: createSegments(), overlays });
+
+  const readSquare = (color) => (Math.max(...color) < 60 ? '.' : getDominantChannel(color)[0]);
+  const pictures = decodeFrames(outputPath).map((frame) =>
+    [0.1, 0.3].map((x) => readSquare(getPixel(frame, x, 0.5))).join(''),
+  );
+  expect(pictures).toEqual(
+    ['..', '.g', 'b.', '..', '.g'].flatMap((squares) => Array(3).fill(squares)),
+  );
+});
+
 test('an imported GIF stays sharp beside three others', async ({ renderer }) => {
   // Each frame adds a stripe, so the first 56 pixels are striped by the last output frame.
   const frames = Array.from({ length: 300 }, (_, index) => ({

@@ -1,6 +1,5 @@
 import { MAX_TOTAL_ANIMATION_BYTE_COUNT } from '@/pipeline/animated-image';
 import type { OverlayPlan, VideoPlan } from '@/pipeline/plan';
-import type { Scene } from '@/pipeline/scene';
 import { createSerialQueue } from '@/utils/serial-queue';
 import { BYTES_PER_MB } from '@/utils/units';
 
@@ -8,10 +7,10 @@ import type { CanvasContext } from './canvas';
 import { ResourceCache } from './resource-cache';
 import type { RasterizeSvg } from './svg-rasterizer';
 import { drawPicture, type PictureScene } from '../effects/draw-picture';
-import type { Size } from '../effects/geometry';
+import type { Rect, Size } from '../effects/geometry';
 import type { SourcePicture } from '../effects/sources';
 import { ArtworkLoader } from '../overlays/artwork-loader';
-import { drawOverlays } from '../overlays/draw-overlays';
+import { drawLayers, listLayers, type OverlayScene, uniteBounds } from '../overlays/draw-overlays';
 
 /** The second term exceeds the canvases of a 1080x1920 scene with every effect. */
 const MAX_CACHE_BYTE_COUNT = MAX_TOTAL_ANIMATION_BYTE_COUNT + 70 * BYTES_PER_MB;
@@ -38,14 +37,30 @@ export class Compositor {
    */
   drawScene(
     context: CanvasContext,
-    scene: PictureScene & Pick<Scene, 'overlays'>,
+    scene: PictureScene & OverlayScene,
     picture: SourcePicture,
   ): Promise<void> {
     return this.enqueue(async () => {
       this.cache.startScene();
       const artworks = await this.artworkLoader.loadArtworks(scene.overlays);
       drawPicture(context, scene, picture, this.cache);
-      await drawOverlays(context, scene, artworks, this.cache);
+      await drawLayers(context, listLayers(scene, artworks, context.canvas), this.cache);
+    });
+  }
+
+  /** Returns the whole pixels of an output that the overlays of `scene` touch, or null for none. */
+  async getOverlayBounds(scene: OverlayScene, outputSize: Size): Promise<Rect | null> {
+    const artworks = await this.artworkLoader.loadArtworks(scene.overlays);
+    const layers = listLayers(scene, artworks, outputSize);
+    return layers.length > 0 ? uniteBounds(layers) : null;
+  }
+
+  /** Draws only the overlays of `scene`, in the coordinates of an output of `outputSize`. */
+  drawOverlays(context: CanvasContext, scene: OverlayScene, outputSize: Size): Promise<void> {
+    return this.enqueue(async () => {
+      this.cache.startScene();
+      const artworks = await this.artworkLoader.loadArtworks(scene.overlays);
+      await drawLayers(context, listLayers(scene, artworks, outputSize), this.cache);
     });
   }
 

@@ -1,4 +1,5 @@
 import { type CanvasContext, createCanvasContext, releaseCanvas } from './canvas';
+import type { Raster } from './raster';
 import type { Size } from '../effects/geometry';
 
 /** A lower priority is evicted first. From `canvas` up, a scene cannot be drawn without the entry. */
@@ -6,8 +7,8 @@ const PRIORITIES = { animationRaster: 0, stillRaster: 1, mergedRaster: 2, canvas
 
 type ResourceType = keyof typeof PRIORITIES;
 export type RasterType = Exclude<ResourceType, 'canvas' | 'artwork'>;
-/** Canvases by frame index, which the caller adds as it draws them. */
-export type RasterFrames = Map<number, CanvasContext>;
+/** Rasters by frame index, which the caller adds as it draws them. */
+export type RasterFrames = Map<number, Raster>;
 
 interface Resource<Value> {
   value: Value;
@@ -71,7 +72,10 @@ export class ResourceCache {
     if (!this.entries.has(key) && byteCount > this.getAvailableByteCount(type)) return null;
     return this.getResource(key, type, byteCount, () => {
       const frames: RasterFrames = new Map();
-      return { value: frames, dispose: () => frames.forEach(releaseCanvas) };
+      return {
+        value: frames,
+        dispose: () => frames.forEach(({ context }) => releaseCanvas(context)),
+      };
     });
   }
 

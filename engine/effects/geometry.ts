@@ -25,6 +25,11 @@ export function scaleSize({ width, height }: Size, factor: number): Size {
   };
 }
 
+/** Returns `size` after a turn by `degrees`, which is a multiple of 90. */
+export function rotateSize({ width, height }: Size, degrees: number): Size {
+  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
 /** Scales `size` so that its longer side is `length`. */
 export function fitSize({ width, height }: Size, length: number): Size {
   const scale = length / Math.max(width, height);

@@ -9,6 +9,7 @@ import {
   FULL_TURN,
   type Point,
   type Rect,
+  rotateSize,
   scaleSize,
   type Size,
 } from './geometry';
@@ -50,7 +51,7 @@ export function getRotatedSize(picture: SourcePicture, rotation: Rotation): Size
     picture instanceof ImageData
       ? [picture.width, picture.height]
       : [picture.displayWidth, picture.displayHeight];
-  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+  return rotateSize({ width, height }, rotation);
 }
 
 function hasSquarePixels(picture: SourcePicture): boolean {

@@ -4,8 +4,11 @@ import type { Scene } from '@/pipeline/scene';
 import { type Artwork, type FrameSequence, REFERENCE_SIZE, SINGLE_FRAME } from './artwork';
 import { getArtworkKey } from './artwork-loader';
 import { type CanvasContext, createCanvasContext } from '../compositor/canvas';
+import { cropRaster, type Raster } from '../compositor/raster';
 import type { RasterType, ResourceCache } from '../compositor/resource-cache';
 import type { Rect, Size } from '../effects/geometry';
+
+export type OverlayScene = Pick<Scene, 'overlays' | 'timeMs'>;
 
 /** One overlay, or several consecutive still ones. */
 interface Layer {
@@ -22,6 +25,16 @@ interface Layer {
 
 function createBounds(left: number, top: number, right: number, bottom: number): Rect {
   return { x: left, y: top, width: Math.max(0, right - left), height: Math.max(0, bottom - top) };
+}
+
+export function uniteBounds(layers: readonly Layer[]): Rect {
+  const rects = layers.map(({ bounds }) => bounds);
+  return createBounds(
+    Math.min(...rects.map(({ x }) => x)),
+    Math.min(...rects.map(({ y }) => y)),
+    Math.max(...rects.map(({ x, width }) => x + width)),
+    Math.max(...rects.map(({ y, height }) => y + height)),
+  );
 }
 
 function countPixels({ bounds }: Layer): number {
@@ -72,12 +85,15 @@ async function drawLayer(
     frames && cache.reserveRaster(key, rasterType, bounds, frames.startTimesMs.length);
   if (!rasters) return drawContent(context, elapsedMs);
 
-  const getRaster = async (index: number): Promise<CanvasContext> => {
+  const getRaster = async (index: number): Promise<Raster> => {
     let raster = rasters.get(index);
     if (!raster) {
-      raster = createCanvasContext(bounds.width, bounds.height);
-      raster.translate(-bounds.x, -bounds.y);
-      await drawContent(raster, frames.startTimesMs[index]);
+      const { x, y, width, height } = bounds;
+      raster = { context: createCanvasContext(width, height), x, y };
+      raster.context.translate(-x, -y);
+      await drawContent(raster.context, frames.startTimesMs[index]);
+      // Margins are about half of the memory of a GIF that has a transparent background.
+      if (rasterType === 'animationRaster') cropRaster(raster);
       rasters.set(index, raster);
     }
     return raster;
@@ -88,21 +104,16 @@ async function drawLayer(
   if (!rasters.has(frameIndex) && frameIndex < Math.max(...rasters.keys())) {
     for (let index = 0; index < frameIndex; index++) await getRaster(index);
   }
-  context.drawImage((await getRaster(frameIndex)).canvas, bounds.x, bounds.y);
+  const raster = await getRaster(frameIndex);
+  context.drawImage(raster.context.canvas, raster.x, raster.y);
 }
 
 /** Returns one layer in place of the still `layers`, if copying it costs less than copying them. */
 function mergeLayers(layers: Layer[], cache: ResourceCache): Layer[] {
   if (layers.length < 2) return layers;
-  const rects = layers.map(({ bounds }) => bounds);
   const merged: Layer = {
     key: layers.map(({ key }) => key).join('\n'),
-    bounds: createBounds(
-      Math.min(...rects.map(({ x }) => x)),
-      Math.min(...rects.map(({ y }) => y)),
-      Math.max(...rects.map(({ x, width }) => x + width)),
-      Math.max(...rects.map(({ y, height }) => y + height)),
-    ),
+    bounds: uniteBounds(layers),
     frames: SINGLE_FRAME,
     rasterType: 'mergedRaster',
     elapsedMs: 0,
@@ -114,18 +125,26 @@ function mergeLayers(layers: Layer[], cache: ResourceCache): Layer[] {
   return countPixels(merged) < separatePixelCount ? [merged] : layers;
 }
 
-/** Draws the overlays of a scene in order. `artworks` has one entry for each. */
-export async function drawOverlays(
-  context: CanvasContext,
-  { overlays, timeMs }: Pick<Scene, 'overlays' | 'timeMs'>,
+/** Returns the layers of the overlays that touch `output`. `artworks` has one entry for each. */
+export function listLayers(
+  { overlays, timeMs }: OverlayScene,
   artworks: readonly Artwork[],
+  output: Size,
+): Layer[] {
+  return overlays
+    .map((overlay, index) => createLayer(overlay, artworks[index], output, timeMs))
+    .filter((layer) => countPixels(layer) > 0);
+}
+
+/** Draws `overlayLayers` in order, in the coordinates of the output. */
+export async function drawLayers(
+  context: CanvasContext,
+  overlayLayers: readonly Layer[],
   cache: ResourceCache,
 ): Promise<void> {
   const layers: Layer[] = [];
   const stillLayers: Layer[] = [];
-  for (const [index, overlay] of overlays.entries()) {
-    const layer = createLayer(overlay, artworks[index], context.canvas, timeMs);
-    if (countPixels(layer) === 0) continue;
+  for (const layer of overlayLayers) {
     if (layer.rasterType === 'stillRaster') stillLayers.push(layer);
     else layers.push(...mergeLayers(stillLayers.splice(0), cache), layer);
   }

@@ -12,7 +12,7 @@ import {
   PATTERN_FRAME_COUNT,
 } from '@/pipeline/spans';
 
-import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-conversion';
+import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-space';
 import {
   getCellBounds,
   type I420Format,

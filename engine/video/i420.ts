@@ -2,7 +2,7 @@ import type { Rotation } from 'mediabunny';
 
 import { describeColorSpace, GRID_SIZE, type YuvSpace } from '@/pipeline/spans';
 
-import type { Size } from '../effects/geometry';
+import { type Rect, rotateSize, type Size } from '../effects/geometry';
 
 const EVEN_BYTES_MASK = 0x00ff00ff;
 /** A quarter turn writes by columns, so it works on strips of rows that fit the CPU cache. */
@@ -50,7 +50,7 @@ export class ReusableBuffer {
   }
 }
 
-function listPlanes({ bytes, width, height }: I420Picture): Plane[] {
+export function listPlanes({ bytes, width, height }: I420Picture): Plane[] {
   const lumaEnd = width * height;
   const chromaSize = { width: width >> 1, height: height >> 1 };
   return [
@@ -117,14 +117,22 @@ export function reorientPicture(
 ): I420Picture {
   const degrees = (picture.rotation - rotation + 360) % 360;
   if (degrees === 0) return picture;
-  const size = degrees === 180 ? {} : { width: picture.height, height: picture.width };
-  const result = buffer.getPicture({ ...picture, ...size, rotation });
+  const result = buffer.getPicture({ ...picture, ...rotateSize(picture, degrees), rotation });
   const sources = listPlanes(picture);
   listPlanes(result).forEach((target, index) => {
     if (degrees === 180) reversePlane(sources[index], target);
     else turnPlane(sources[index], target, degrees === 90);
   });
   return result;
+}
+
+/** Returns where `rect` of the upright picture is stored in `format`. */
+export function getStoredRect(rect: Rect, format: I420Format): Rect {
+  const { width, height } = rotateSize(format, format.rotation);
+  const [right, bottom] = [width - rect.x - rect.width, height - rect.y - rect.height];
+  // The margins in clockwise order, so each quarter turn shifts them by one.
+  const [x, y] = [rect.x, rect.y, right, bottom, rect.x].slice(format.rotation / 90);
+  return { x, y, ...rotateSize(rect, format.rotation) };
 }
 
 /** Returns `picture` with its last column and row repeated up to `size`. */

@@ -1,8 +1,8 @@
 import { GRID_SIZE } from '@/pipeline/spans';
 
 import { getFileSize, readFileRange } from '../bridge-files';
-import { convertRgbaToI420 } from './color-conversion';
 import { type I420Format, measureCellMeans, ReusableBuffer } from './i420';
+import { convertRgbaToI420 } from './rgba-to-i420';
 import { createCanvasContext } from '../compositor/canvas';
 
 const MEASURED_FORMAT: I420Format = {
@@ -19,7 +19,7 @@ export function measureLevels(image: CanvasImageSource): number[] {
   context.drawImage(image, 0, 0, width, height);
   const pixels = new Int32Array(context.getImageData(0, 0, width, height).data.buffer);
   const picture = new ReusableBuffer().getPicture(MEASURED_FORMAT);
-  convertRgbaToI420(pixels, false, picture);
+  convertRgbaToI420({ width, height, pixels, isBgra: false }, picture);
   return measureCellMeans(picture).slice(0, GRID_SIZE ** 2);
 }
 

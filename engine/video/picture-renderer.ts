@@ -3,7 +3,7 @@ import { VideoSample } from 'mediabunny';
 import { type Drawing, EMPTY_DRAWING, isMovingOverlay, needsDrawing } from '@/pipeline/scene';
 import type { YuvSpace } from '@/pipeline/spans';
 
-import { convertI420ToRgba, convertRgbaToI420 } from './color-conversion';
+import { convertColorSpace } from './color-space';
 import {
   applyColorTable,
   type ColorTable,
@@ -11,86 +11,54 @@ import {
   readColorTable,
 } from './color-table';
 import { type I420Format, type I420Picture, reorientPicture, ReusableBuffer } from './i420';
+import { convertI420ToRgba } from './i420-to-rgba';
+import { MovingLayer } from './moving-layer';
+import { PictureFitter } from './picture-fitter';
+import { ReadableCanvas } from './readable-canvas';
+import { convertRgbaToI420 } from './rgba-to-i420';
 import { StillLayer } from './still-layer';
-import {
-  type CanvasContext,
-  createCanvasContext,
-  releaseCanvas,
-  resizeCanvas,
-} from '../compositor/canvas';
 import type { Compositor } from '../compositor/compositor';
-import type { Size } from '../effects/geometry';
+import { rotateSize, type Size } from '../effects/geometry';
 
-const OPAQUE = { alpha: false };
-
-interface CanvasPixels {
-  pixels: Int32Array;
-  isBgra: boolean;
+/** Returns `drawing` without what `PictureFitter` and a colour table apply. */
+function removeFitAndFilter({ appearance, effects, ...drawing }: Drawing): Drawing {
+  const { fit, cropPosition, rotation } = EMPTY_DRAWING.appearance;
+  return {
+    ...drawing,
+    appearance: {
+      ...appearance,
+      cropPosition,
+      rotation,
+      ...(appearance.fit === 'cover' && { fit }),
+    },
+    effects: { ...effects, colorFilterId: null },
+  };
 }
 
-function getUprightSize({ width, height, rotation }: I420Format): Size {
-  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
-}
-
-/** Returns whether the pixels stay in place, with at most a colour filter and still layers. */
-function canEditPlanes(source: I420Format, drawing: Drawing, format: I420Format): boolean {
-  const [sourceSize, size] = [source, format].map(getUprightSize);
-  const hasEqualColorSpace =
-    source.colorSpace.matrix === format.colorSpace.matrix &&
-    source.colorSpace.fullRange === format.colorSpace.fullRange;
-  return (
-    sourceSize.width === size.width &&
-    sourceSize.height === size.height &&
-    // A colour table also converts the colour space, but less exactly than unfiltered frames need.
-    (hasEqualColorSpace || drawing.effects.colorFilterId !== null) &&
-    !needsDrawing({
-      ...drawing,
-      appearance: { ...drawing.appearance, vignette: false },
-      effects: { ...drawing.effects, colorFilterId: null, frameId: null },
-      overlays: drawing.overlays.filter(isMovingOverlay),
-    })
-  );
-}
-
-/** Takes an eighth of the time of `getImageData`, and allocates nothing. */
-async function readSnapshot(
-  { canvas }: CanvasContext,
-  buffer: ReusableBuffer,
-): Promise<CanvasPixels | null> {
-  const frame = new VideoFrame(canvas, { timestamp: 0 });
-  try {
-    const channelOrder = frame.format?.slice(0, 3);
-    if (channelOrder !== 'RGB' && channelOrder !== 'BGR') return null;
-    const bytes = buffer.getBytes(4 * canvas.width * canvas.height);
-    await frame.copyTo(bytes);
-    return { pixels: new Int32Array(bytes.buffer), isBgra: channelOrder === 'BGR' };
-  } finally {
-    frame.close();
-  }
-}
-
-/** Checks the channel and row order of a snapshot, on a canvas of the size that is used. */
-async function canReadSnapshots(context: CanvasContext, buffer: ReusableBuffer): Promise<boolean> {
-  context.fillStyle = '#FF0000';
-  context.fillRect(0, 1, 1, 1);
-  const [result] = await Promise.allSettled([readSnapshot(context, buffer)]);
-  if (result.status === 'rejected' || !result.value) return false;
-  const { pixels, isBgra } = result.value;
-  return (pixels[context.canvas.width] & 0xffffff) === (isBgra ? 0xff0000 : 0xff);
+/** Returns whether `drawing` only puts pictures over the source. */
+function hasOnlyLayers({ appearance, effects, timeMs }: Drawing): boolean {
+  return !needsDrawing({
+    timeMs,
+    appearance: { ...appearance, vignette: false },
+    effects: { ...effects, frameId: null },
+    overlays: [],
+  });
 }
 
 /** Turns source pictures into an encoder's input. */
 export class PictureRenderer {
-  private readonly context = createCanvasContext(1, 1, OPAQUE);
+  private readonly canvas = new ReadableCanvas(false);
   private readonly rotationBuffer = new ReusableBuffer();
-  private readonly pixelBuffer = new ReusableBuffer();
   private readonly outputBuffer = new ReusableBuffer();
+  private readonly fitter = new PictureFitter();
   private readonly colorTables = new Map<string, ColorTable>();
-  private readonly layer = new StillLayer();
-  private layerKey: string | null = null;
-  private usesSnapshots: boolean | undefined;
+  private readonly stillLayer = new StillLayer();
+  private stillLayerKey: string | null = null;
+  private readonly movingLayer: MovingLayer;
 
-  constructor(private readonly compositor: Compositor) {}
+  constructor(private readonly compositor: Compositor) {
+    this.movingLayer = new MovingLayer(compositor);
+  }
 
   /**
    * Returns `source` with `drawing` applied, in `format`. It is valid until the next call, and can
@@ -101,22 +69,39 @@ export class PictureRenderer {
     drawing: Drawing,
     format: I420Format,
   ): Promise<I420Picture> {
-    if (source instanceof VideoSample || !canEditPlanes(source, drawing, format)) {
+    const layers = removeFitAndFilter(drawing);
+    if (source instanceof VideoSample || !hasOnlyLayers(layers)) {
       return this.drawPicture(source, drawing, format);
     }
-    // The compositor draws a few samples, and what it does to them is applied to the planes. That
-    // takes about half the time of converting each frame to RGB and back.
+    // Editing the planes takes a fraction of the time of converting each frame to RGB and back.
+    const { colorSpace } = format;
     const { colorFilterId } = drawing.effects;
-    const table =
-      colorFilterId &&
-      (await this.loadColorTable(colorFilterId, source.colorSpace, format.colorSpace));
-    const effects = { ...drawing.effects, colorFilterId: null };
-    const layer = await this.loadLayer({ ...drawing, effects, timeMs: 0 }, format);
-    const { bytes } = reorientPicture(source, format.rotation, this.rotationBuffer);
-    const picture = { ...format, bytes };
-    if (table) applyColorTable(picture, table);
-    layer?.applyLayer(picture);
+    const content = this.fitter.fitPicture(source, drawing.appearance, format);
+    if (colorFilterId === null) convertColorSpace(content, colorSpace);
+    else {
+      const table = await this.loadColorTable(colorFilterId, source.colorSpace, colorSpace);
+      applyColorTable(content, table);
+    }
+    const picture = this.fitter.addBars({ ...content, colorSpace }, format);
+    await this.applyLayers(picture, layers, { width: content.width, height: content.height });
     return picture;
+  }
+
+  /** Everything below the lowest moving overlay is measured once, and the rest is drawn each time. */
+  private async applyLayers(
+    picture: I420Picture,
+    layers: Drawing,
+    contentSize: Size,
+  ): Promise<void> {
+    const { overlays, timeMs } = layers;
+    const movingIndex = overlays.findIndex(isMovingOverlay);
+    const stillCount = movingIndex < 0 ? overlays.length : movingIndex;
+    const stillLayers = { ...layers, overlays: overlays.slice(0, stillCount), timeMs: 0 };
+    if (needsDrawing(stillLayers)) {
+      await this.loadStillLayer(stillLayers, picture, contentSize);
+      this.stillLayer.applyLayer(picture);
+    }
+    await this.movingLayer.applyOverlays(picture, { overlays: overlays.slice(stillCount), timeMs });
   }
 
   private async loadColorTable(
@@ -138,26 +123,26 @@ export class PictureRenderer {
     return table;
   }
 
-  /** Returns null if `drawing` is empty. */
-  private async loadLayer(drawing: Drawing, format: I420Format): Promise<StillLayer | null> {
-    if (!needsDrawing(drawing)) return null;
+  private async loadStillLayer(
+    drawing: Drawing,
+    format: I420Format,
+    contentSize: Size,
+  ): Promise<void> {
     const { width, height, rotation, colorSpace } = format;
-    const key = JSON.stringify([drawing, width, height, rotation, colorSpace]);
-    if (key !== this.layerKey) {
-      this.layerKey = null;
-      await this.layer.measureLayer(format, (picture) =>
-        this.drawPicture(picture, drawing, format),
-      );
-      this.layerKey = key;
-      this.releaseDrawingMemory();
-    }
-    return this.layer;
+    const key = JSON.stringify([drawing, width, height, rotation, colorSpace, contentSize]);
+    if (key === this.stillLayerKey) return;
+    this.stillLayerKey = null;
+    await this.stillLayer.measureLayer(format, contentSize, (content) =>
+      this.drawPicture(content, drawing, format),
+    );
+    this.stillLayerKey = key;
+    this.releaseDrawingMemory();
   }
 
   /** The frames that follow a measurement usually need no canvas. */
   private releaseDrawingMemory(): void {
-    releaseCanvas(this.context);
-    this.pixelBuffer.release();
+    this.canvas.releaseMemory();
+    this.rotationBuffer.release();
     this.outputBuffer.release();
   }
 
@@ -167,23 +152,18 @@ export class PictureRenderer {
     format: I420Format,
   ): Promise<I420Picture> {
     const isSample = source instanceof VideoSample;
-    const { context } = this;
-    const { width, height } = getUprightSize(format);
-    resizeCanvas(context, width, height);
-    this.usesSnapshots ??= await canReadSnapshots(context, this.pixelBuffer);
+    const size = rotateSize(format, format.rotation);
+    await this.canvas.setSize(size);
+    const { context } = this.canvas;
     await this.compositor.drawScene(context, drawing, isSample ? source : this.getPixels(source));
-
-    const snapshot = this.usesSnapshots ? await readSnapshot(context, this.pixelBuffer) : null;
-    const pixels =
-      snapshot?.pixels ?? new Int32Array(context.getImageData(0, 0, width, height).data.buffer);
-    const picture = this.outputBuffer.getPicture({ ...format, width, height, rotation: 0 });
-    convertRgbaToI420(pixels, snapshot?.isBgra ?? false, picture);
+    const picture = this.outputBuffer.getPicture({ ...format, ...size, rotation: 0 });
+    convertRgbaToI420(await this.canvas.readPixels(), picture);
     return reorientPicture(picture, format.rotation, this.rotationBuffer);
   }
 
   private getPixels(source: I420Picture): ImageData {
     const picture = reorientPicture(source, 0, this.rotationBuffer);
-    const { buffer } = this.pixelBuffer.getBytes(4 * picture.width * picture.height);
+    const { buffer } = this.canvas.pixelBuffer.getBytes(4 * picture.width * picture.height);
     convertI420ToRgba(picture, new DataView(buffer));
     const bytes = new Uint8ClampedArray(buffer, 0, 4 * picture.width * picture.height);
     return new ImageData(bytes, picture.width);

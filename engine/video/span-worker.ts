@@ -2,11 +2,12 @@
 import { expose, transfer } from 'comlink';
 
 import { setAppLink } from '../app-bridge';
-import { convertI420ToRgba } from './color-conversion';
 import { type I420Picture, reorientPicture, resamplePicture, ReusableBuffer } from './i420';
+import { convertI420ToRgba } from './i420-to-rgba';
 import { SpanRenderer } from './span-renderer';
 import { type PageApi, registerErrorTransfer, type WorkerApi } from './worker-protocol';
 import { Compositor } from '../compositor/compositor';
+import { rotateSize } from '../effects/geometry';
 
 const PROGRESS_INTERVAL_FRAME_COUNT = 10;
 const DISPLAY_INTERVAL_MS = 1000;
@@ -21,7 +22,7 @@ function displayPicture(picture: I420Picture): void {
   if (performance.now() - displayedAtMs < DISPLAY_INTERVAL_MS) return;
   displayedAtMs = performance.now();
   const { width, height } = DISPLAY_SIZE;
-  const size = picture.rotation % 180 === 0 ? DISPLAY_SIZE : { width: height, height: width };
+  const size = rotateSize(DISPLAY_SIZE, picture.rotation);
   const upright = reorientPicture(resamplePicture(picture, size), 0, new ReusableBuffer());
   const image = new ImageData(width, height);
   convertI420ToRgba(upright, new DataView(image.data.buffer));

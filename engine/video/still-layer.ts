@@ -1,5 +1,6 @@
-import { convertLevelToLuma, NEUTRAL_CHROMA } from './color-conversion';
+import { convertLevelToLuma, fillWithGrey, NEUTRAL_CHROMA } from './color-space';
 import { type I420Format, type I420Picture, ReusableBuffer } from './i420';
+import type { Size } from '../effects/geometry';
 import { clampInteger } from '../interpolation/arithmetic';
 
 /** Four samples share their mean gain if that moves none by more than this many levels. */
@@ -111,22 +112,24 @@ export class StillLayer {
   private readonly offsetBuffer = new ReusableBuffer();
   private runs: Run[] = [];
 
-  /** Derives the layer from what `drawLayer` makes of a black and a white picture in `format`. */
+  /** Derives the layer from what `drawLayer` makes, in `format`, of black and of white content. */
   async measureLayer(
     format: I420Format,
-    drawLayer: (background: I420Picture) => Promise<I420Picture>,
+    contentSize: Size,
+    drawLayer: (content: I420Picture) => Promise<I420Picture>,
   ): Promise<void> {
     const { width, height, colorSpace } = format;
     const pixelCount = width * height;
     const [black, white] = [0, 255].map((level) => convertLevelToLuma(level, colorSpace));
-    async function drawOverLuma(luma: number, buffer: ReusableBuffer): Promise<Uint8Array> {
-      const picture = buffer.getPicture(format);
-      picture.bytes.fill(luma, 0, pixelCount).fill(NEUTRAL_CHROMA, pixelCount);
-      picture.bytes.set((await drawLayer(picture)).bytes);
-      return picture.bytes;
+    async function drawOverGrey(level: number, buffer: ReusableBuffer): Promise<Uint8Array> {
+      const { bytes } = buffer.getPicture(format);
+      const content = buffer.getPicture({ ...format, ...contentSize });
+      fillWithGrey(content, level);
+      bytes.set((await drawLayer(content)).bytes);
+      return bytes;
     }
-    const offsets = await drawOverLuma(black, this.offsetBuffer);
-    const gains = await drawOverLuma(white, this.gainBuffer);
+    const offsets = await drawOverGrey(0, this.offsetBuffer);
+    const gains = await drawOverGrey(255, this.gainBuffer);
 
     for (let index = 0; index < pixelCount; index++) {
       gains[index] = (255 * Math.max(0, gains[index] - offsets[index])) / (white - black) + 0.5;

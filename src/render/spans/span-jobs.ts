@@ -18,7 +18,7 @@ import { measureBitrate } from './source-frames';
 import { getSpanSource, type SpanSource } from './span-queue';
 
 /** Increment it when a job's pictures change, because cached spans outlive an app update. */
-const RENDERER_VERSION = 2;
+const RENDERER_VERSION = 3;
 const FULL_HD_BITRATE = 8_000_000;
 /** The limits of H.264 level 4.0, and of level 4.1, which phone cameras use. */
 const MAX_BITRATE = 20_000_000;
