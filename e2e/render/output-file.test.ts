@@ -35,7 +35,7 @@ const BAR_COLORS = [
   'F0F0F0',
 ];
 
-function generateColorBars({ matrix, range }) {
+function generateColorBars({ matrix, range, primaries = 'bt709' }) {
   const bars = BAR_COLORS.map(
     (color, index) => `drawbox=y=${128 * index}:h=128:c=0x${color}:t=fill`,
   );
@@ -48,7 +48,7 @@ function generateColorBars({ matrix, range }) {
       '-color_range',
       range,
       '-color_primaries',
-      'bt709',
+      primaries,
       '-color_trc',
       'bt709',
     ],
@@ -87,6 +87,24 @@ for (const format of COLOR_FORMATS) {
       color_space: format.matrix,
     });
     expectSourceColors(result.outputPath, sourcePaths);
+  });
+}
+
+for (const videoMode of ['mixed', 'transcode']) {
+  test(`the PAL primaries of some Android cameras change no colour in video mode ${videoMode} @webkit`, async ({
+    renderer,
+  }) => {
+    const fileUri = generateColorBars({ matrix: 'smpte170m', range: 'pc', primaries: 'bt470bg' });
+    const result = await renderer.renderProject({
+      segments: [{ fileUri }, { fileUri }],
+      overlays: MODE_OVERLAYS[videoMode],
+    });
+
+    expect(result.videoMode).toBe(videoMode);
+    expect(probeFile(result.outputPath).video.color_primaries).toBe(
+      videoMode === 'mixed' ? 'bt470bg' : 'bt709',
+    );
+    expectSourceColors(result.outputPath, [fileUri, fileUri]);
   });
 }
 

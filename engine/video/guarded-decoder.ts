@@ -1,10 +1,12 @@
 /**
  * Replaces the global `VideoDecoder` of this page or worker with one that bounds its open frames,
- * and corrects two faults of iOS: before 18.4 it reports no queue, and after the background it may
- * never answer.
+ * keeps PAL colours unconverted, and corrects two faults of iOS: before 18.4 it reports no queue,
+ * and after the background it may never answer.
  */
 import { exceedsFullHd } from '@/pipeline/plan';
 import { convertToRenderError, type RenderError } from '@/pipeline/render-error';
+
+import { replacePalPrimaries } from './decoder-primaries';
 
 /** H.264 and HEVC decoders can take this many packets before they return a frame. */
 const MAX_REORDER_COUNT = 16;
@@ -59,7 +61,7 @@ function createGuardedDecoderClass(): typeof VideoDecoder {
     }
 
     override configure(config: VideoDecoderConfig): void {
-      super.configure(config);
+      super.configure(replacePalPrimaries(config));
       pendingCloses.add(this.pendingClose);
       const { codedWidth = 0, codedHeight = 0 } = config;
       this.queuePadding = exceedsFullHd(codedWidth, codedHeight) ? OVERSIZED_QUEUE_PADDING : 0;

@@ -2,6 +2,8 @@ import { Bitstream, encodeBits, encodeExpGolomb } from './bitstream';
 
 /** `profile_idc` values. Each profile's decoders also accept the Constrained Baseline below it. */
 const PROFILES = { baseline: 66, main: 77, high: 100 } as const;
+/** `colour_primaries` values. */
+const PRIMARIES = { pal: 5, ntsc: 6 } as const;
 
 export const MACROBLOCK_SIZE = 16;
 const EXTENDED_ASPECT_RATIO = 255;
@@ -84,6 +86,17 @@ export function parseSps(nalUnit: Uint8Array): Sps | null {
   return readSps(new Bitstream(nalUnit));
 }
 
+/** Reads from the start of the VUI up to `video_signal_type_present_flag`. */
+function skipToSignalType(stream: Bitstream): void {
+  if (stream.readFlag() && stream.readBits(8) === EXTENDED_ASPECT_RATIO) stream.readBits(32);
+  if (stream.readFlag()) stream.readFlag(); // overscan_appropriate_flag
+}
+
+/** Reads the video signal type up to `colour_primaries`, and returns whether that is present. */
+function readColorDescriptionFlag(stream: Bitstream): boolean {
+  return stream.readFlag() && (stream.readBits(5) & 1) === 1;
+}
+
 /** Returns the SPS with the colour tags of limited-range BT.709; unchanged if `parseSps` is null. */
 export function tagSpsAsBt709(nalUnit: Uint8Array): Uint8Array {
   const stream = new Bitstream(nalUnit);
@@ -94,14 +107,25 @@ export function tagSpsAsBt709(nalUnit: Uint8Array): Uint8Array {
     return hasVui ? '1' : `100${LIMITED_BT709_SIGNAL_TYPE}000000`;
   });
   if (hasVui) {
-    if (stream.readFlag() && stream.readBits(8) === EXTENDED_ASPECT_RATIO) stream.readBits(32);
-    if (stream.readFlag()) stream.readFlag(); // overscan_appropriate_flag
+    skipToSignalType(stream);
     stream.replaceField(() => {
-      // The fifth bit is colour_description_present_flag.
-      if (stream.readFlag() && stream.readBits(5) & 1) stream.readBits(24);
+      if (readColorDescriptionFlag(stream)) stream.readBits(24);
       return LIMITED_BT709_SIGNAL_TYPE;
     });
   }
+  return stream.serialize();
+}
+
+/** Returns the SPS with NTSC in place of PAL primaries; unchanged if `parseSps` is null. */
+export function replaceSpsPalPrimaries(nalUnit: Uint8Array): Uint8Array {
+  const stream = new Bitstream(nalUnit);
+  if (!readSps(stream) || !stream.readFlag()) return nalUnit;
+  skipToSignalType(stream);
+  if (!readColorDescriptionFlag(stream)) return nalUnit;
+  stream.replaceField(() => {
+    const primaries = stream.readBits(8);
+    return encodeBits(primaries === PRIMARIES.pal ? PRIMARIES.ntsc : primaries, 8);
+  });
   return stream.serialize();
 }
 
