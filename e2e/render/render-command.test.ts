@@ -17,7 +17,7 @@ function runRenderCommand(input) {
   writeFileSync(inputPath, `\uFEFF${JSON.stringify(input)}`);
   const result = spawnSync(
     process.execPath,
-    ['--import', 'tsx', 'dev/node/render-command.ts', inputPath, outputPath],
+    ['-r', 'tsx/cjs', 'dev/node/render-command.ts', inputPath, outputPath],
     {
       encoding: 'utf8',
     },
