@@ -17,7 +17,15 @@ import { drawInArea, drawRegion, type Painter, paintOffscreen } from './painter'
 import type { CanvasContext } from '../compositor/canvas';
 
 /** A decoded frame. `ImageData` is opaque, and has the file's own rotation applied. */
-export type SourcePicture = VideoSample | ImageData;
+type SourceImage = VideoSample | ImageData;
+
+/** A frame that is converted to a `SourceImage` only once its drawn size is known. */
+export interface PixelSource extends Size {
+  /** Returns the whole picture, which is valid until the next call. It can be reduced to `minScale`. */
+  readPixels(minScale: number): ImageData;
+}
+
+export type SourcePicture = SourceImage | PixelSource;
 
 type Rotation = Appearance['rotation'];
 
@@ -47,14 +55,14 @@ function createCropPainter(
 }
 
 export function getRotatedSize(picture: SourcePicture, rotation: Rotation): Size {
-  const [width, height] =
-    picture instanceof ImageData
-      ? [picture.width, picture.height]
-      : [picture.displayWidth, picture.displayHeight];
-  return rotateSize({ width, height }, rotation);
+  const size =
+    'displayWidth' in picture
+      ? { width: picture.displayWidth, height: picture.displayHeight }
+      : picture;
+  return rotateSize(size, rotation);
 }
 
-function hasSquarePixels(picture: SourcePicture): boolean {
+function hasSquarePixels(picture: SourceImage): boolean {
   return (
     picture instanceof ImageData ||
     (picture.squarePixelWidth === picture.visibleRect.width &&
@@ -67,7 +75,7 @@ function createPixelPainter(pixels: ImageData): Painter {
 }
 
 /** `crop` is a rectangle of the picture after `rotation`. */
-function createRotatedPainter(picture: SourcePicture, rotation: Rotation, crop: Rect): Painter {
+function createRotatedPainter(picture: SourceImage, rotation: Rotation, crop: Rect): Painter {
   const size = getRotatedSize(picture, 0);
   const rotatedSize = getRotatedSize(picture, rotation);
   const [left, top] = [-size.width / 2, -size.height / 2];
@@ -92,12 +100,7 @@ function createRotatedPainter(picture: SourcePicture, rotation: Rotation, crop: 
     });
 }
 
-/** Fills the area with the part at `anchor` of the rotated `picture`, which each call converts. */
-export function createSourcePainter(
-  picture: SourcePicture,
-  rotation: Rotation,
-  anchor: Point,
-): Painter {
+function createImagePainter(picture: SourceImage, rotation: Rotation, anchor: Point): Painter {
   const size = getRotatedSize(picture, rotation);
   const paintCrop = createCropPainter(size, anchor, (crop) =>
     createRotatedPainter(picture, rotation, crop),
@@ -116,4 +119,18 @@ export function createCanvasPainter(canvas: CanvasContext['canvas']): Painter {
     CENTER,
     (crop) => (context, area) => drawRegion(context, canvas, crop, area),
   );
+}
+
+/** Fills the area with the part at `anchor` of the rotated `picture`, which each call converts. */
+export function createSourcePainter(
+  picture: SourcePicture,
+  rotation: Rotation,
+  anchor: Point,
+): Painter {
+  if (!('readPixels' in picture)) return createImagePainter(picture, rotation, anchor);
+  const { width, height } = getRotatedSize(picture, rotation);
+  return (context, area, cache) => {
+    const pixels = picture.readPixels(Math.max(area.width / width, area.height / height));
+    createImagePainter(pixels, rotation, anchor)(context, area, cache);
+  };
 }

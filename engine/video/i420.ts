@@ -50,6 +50,14 @@ export class ReusableBuffer {
   }
 }
 
+/** Returns the size of a picture that is nearest to `size` times `factor`. */
+export function scalePictureSize(size: Size, factor: number): Size {
+  const [width, height] = [size.width, size.height].map((side) =>
+    Math.max(MIN_PICTURE_SIZE, 2 * Math.round((side * factor) / 2)),
+  );
+  return { width, height };
+}
+
 export function listPlanes({ bytes, width, height }: I420Picture): Plane[] {
   const lumaEnd = width * height;
   const chromaSize = { width: width >> 1, height: height >> 1 };

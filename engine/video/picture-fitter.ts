@@ -35,7 +35,7 @@ export class PictureFitter {
 
   /**
    * Returns the visible part of `source`, at its size and rotation within `format`. It is valid
-   * until the next call, and can replace the samples of `source`.
+   * until the next call, and can share the samples of `source`.
    */
   fitPicture(source: I420Picture, appearance: Appearance, format: I420Format): I420Picture {
     const rotation = ((source.rotation + appearance.rotation) % 360) as Rotation;

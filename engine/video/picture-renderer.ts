@@ -16,9 +16,11 @@ import { MovingLayer } from './moving-layer';
 import { PictureFitter } from './picture-fitter';
 import { ReadableCanvas } from './readable-canvas';
 import { convertRgbaToI420 } from './rgba-to-i420';
+import { reducePicture } from './scale-picture';
 import { StillLayer } from './still-layer';
 import type { Compositor } from '../compositor/compositor';
 import { rotateSize, type Size } from '../effects/geometry';
+import type { PixelSource } from '../effects/sources';
 
 /** Returns `drawing` without what `PictureFitter` and a colour table apply. */
 function removeFitAndFilter({ appearance, effects, ...drawing }: Drawing): Drawing {
@@ -48,6 +50,7 @@ function hasOnlyLayers({ appearance, effects, timeMs }: Drawing): boolean {
 /** Turns source pictures into an encoder's input. */
 export class PictureRenderer {
   private readonly canvas = new ReadableCanvas(false);
+  private readonly reductionBuffer = new ReusableBuffer();
   private readonly rotationBuffer = new ReusableBuffer();
   private readonly outputBuffer = new ReusableBuffer();
   private readonly fitter = new PictureFitter();
@@ -155,17 +158,27 @@ export class PictureRenderer {
     const size = rotateSize(format, format.rotation);
     await this.canvas.setSize(size);
     const { context } = this.canvas;
-    await this.compositor.drawScene(context, drawing, isSample ? source : this.getPixels(source));
+    await this.compositor.drawScene(
+      context,
+      drawing,
+      isSample ? source : this.createPixelSource(source),
+    );
     const picture = this.outputBuffer.getPicture({ ...format, ...size, rotation: 0 });
     convertRgbaToI420(await this.canvas.readPixels(), picture);
     return reorientPicture(picture, format.rotation, this.rotationBuffer);
   }
 
-  private getPixels(source: I420Picture): ImageData {
-    const picture = reorientPicture(source, 0, this.rotationBuffer);
-    const { buffer } = this.canvas.pixelBuffer.getBytes(4 * picture.width * picture.height);
-    convertI420ToRgba(picture, new DataView(buffer));
-    const bytes = new Uint8ClampedArray(buffer, 0, 4 * picture.width * picture.height);
-    return new ImageData(bytes, picture.width);
+  private createPixelSource(source: I420Picture): PixelSource {
+    return {
+      ...rotateSize(source, source.rotation),
+      readPixels: (minScale) => {
+        const reduced = reducePicture(source, minScale, this.reductionBuffer);
+        const picture = reorientPicture(reduced, 0, this.rotationBuffer);
+        const byteCount = 4 * picture.width * picture.height;
+        const { buffer } = this.canvas.pixelBuffer.getBytes(byteCount);
+        convertI420ToRgba(picture, new DataView(buffer));
+        return new ImageData(new Uint8ClampedArray(buffer, 0, byteCount), picture.width);
+      },
+    };
   }
 }

@@ -1,8 +1,11 @@
-import type { I420Picture, ReusableBuffer } from './i420';
-import type { Rect, Size } from '../effects/geometry';
+import { type I420Picture, ReusableBuffer, scalePictureSize } from './i420';
+import { createRect, type Rect, type Size } from '../effects/geometry';
 import { clampValue } from '../interpolation/arithmetic';
 import { mixWords } from '../interpolation/packed-samples';
-import { downsamplePlane, type Plane, splitPlanes } from '../interpolation/plane';
+import { createPlane, downsamplePlane, type Plane, splitPlanes } from '../interpolation/plane';
+
+/** Holds one plane during a call of `scalePlane`, which halves it again in place. */
+const halvingBuffer = new ReusableBuffer();
 
 function halveRect({ x, y, width, height }: Rect): Rect {
   return { x: x / 2, y: y / 2, width: width / 2, height: height / 2 };
@@ -57,11 +60,8 @@ function scalePlane(source: Plane, crop: Rect, target: Plane): void {
     if (source.width === 2 * width && source.height === 2 * height) {
       return downsamplePlane(source, target);
     }
-    const halved = {
-      width: source.width >> 1,
-      height: source.height >> 1,
-      samples: source.samples,
-    };
+    const bytes = halvingBuffer.getBytes(source.samples.byteLength >> 2);
+    const halved = createPlane(source.width >> 1, source.height >> 1, bytes);
     downsamplePlane(source, halved);
     return scalePlane(halved, halveRect(crop), target);
   }
@@ -74,10 +74,7 @@ function scalePlane(source: Plane, crop: Rect, target: Plane): void {
   });
 }
 
-/**
- * Returns the part `crop` of `picture` at `size`, both as stored: itself, or a copy in `buffer`.
- * It can replace the samples of `picture`.
- */
+/** Returns the part `crop` of `picture` at a size, both as stored: itself, or a copy in `buffer`. */
 export function scalePicture(
   picture: I420Picture,
   crop: Rect,
@@ -93,4 +90,14 @@ export function scalePicture(
     scalePlane(sources[index], index === 0 ? crop : halveRect(crop), target),
   );
   return result;
+}
+
+/** Returns `picture`, halved as often as leaves it `minScale` of its size: itself, or a copy in `buffer`. */
+export function reducePicture(
+  picture: I420Picture,
+  minScale: number,
+  buffer: ReusableBuffer,
+): I420Picture {
+  const scale = 2 ** Math.min(0, Math.ceil(Math.log2(minScale)));
+  return scalePicture(picture, createRect(picture), scalePictureSize(picture, scale), buffer);
 }

@@ -10,7 +10,7 @@ import type { SpanJob, SpanRequest } from '@/pipeline/spans';
 import { createSerialQueue } from '@/utils/serial-queue';
 
 import { checkEncoder, type EncoderCheck } from './check-encoder';
-import { type I420Picture, measureCellMeans, MIN_PICTURE_SIZE } from './i420';
+import { type I420Picture, measureCellMeans, scalePictureSize } from './i420';
 import { InterpolatingReader } from './interpolating-reader';
 import { type EncodedPictures, type Encoding, PictureEncoder } from './picture-encoder';
 import { PictureRenderer } from './picture-renderer';
@@ -133,18 +133,14 @@ export class SpanRenderer {
     source: I420Picture | VideoSample,
   ): Promise<I420Picture> {
     if (!(source instanceof VideoSample)) return source;
-    const sides = [source.displayWidth, source.displayHeight];
-    const scale = Math.min(1, Math.max(encoder.width, encoder.height) / Math.max(...sides));
-    const [width, height] = sides.map((side) =>
-      Math.max(MIN_PICTURE_SIZE, 2 * Math.round((side * scale) / 2)),
-    );
+    const { displayWidth: width, displayHeight: height } = source;
+    const scale = Math.min(1, Math.max(encoder.width, encoder.height) / Math.max(width, height));
     const drawing = {
       ...EMPTY_DRAWING,
       appearance: { ...EMPTY_DRAWING.appearance, fit: 'cover' as const },
     };
     return this.pictureRenderer.renderPicture(source, drawing, {
-      width,
-      height,
+      ...scalePictureSize({ width, height }, scale),
       rotation: 0,
       colorSpace: encoder.colorSpace,
     });
