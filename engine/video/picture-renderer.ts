@@ -86,7 +86,9 @@ export class PictureRenderer {
       applyColorTable(content, table);
     }
     const picture = this.fitter.addBars({ ...content, colorSpace }, format);
-    await this.applyLayers(picture, layers, { width: content.width, height: content.height });
+    // Only a vignette ends at the bars. Without one, clips of any shape share a measurement.
+    const { width, height } = layers.appearance.vignette ? content : picture;
+    await this.applyLayers(picture, layers, { width, height });
     return picture;
   }
 
