@@ -111,6 +111,16 @@ describe('the timer', () => {
   });
 });
 
+it('rotates the frame of Align with the last clip', async () => {
+  await renderCamera({ segments: [{}, { rotation: 90 }] });
+  await pressButton('align-button', 100);
+  const [container, content] = screen
+    .getByTestId('align-frame')
+    .findAll(({ type, props }) => type === 'View' && !props.testID);
+  fireEvent(container, 'layout', { nativeEvent: { layout: { width: 360, height: 640 } } });
+  expect(content).toHaveStyle({ width: 640, height: 360, transform: [{ rotate: '90deg' }] });
+});
+
 it('keeps the voice of a project with music, and films to it with the microphone off', async () => {
   const services = createFakeServices();
   const { readProject } = await renderCamera(await seedSong(services), services);
