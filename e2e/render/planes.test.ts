@@ -19,7 +19,7 @@ function generatePattern(size, seconds = 0.5) {
 }
 
 function expectEqualPictures(first, second) {
-  expect(compareFrames(first, second)).toBeLessThan(1.2);
+  expect(compareFrames(first, second)).toBeLessThan(1);
   // The encoder leaves traces of moving edges in single blocks.
   const errors = first.data.map((value, index) => Math.abs(value - second.data[index]));
   expect(Math.max(...errors)).toBeLessThan(30);
@@ -34,6 +34,24 @@ async function renderBothWays(renderer, segment, input) {
   }
   return results;
 }
+
+test("effects that are applied to the planes equal the compositor's @webkit", async ({
+  renderer,
+}) => {
+  const video = 'testsrc2=s=1280x720:r=30,eq=saturation=0.7';
+  const segment = {
+    fileUri: setRotation(generateSegment({ seconds: 0.5, video }), 90),
+    vignette: true,
+  };
+  const { outputPath } = await renderer.renderProject({
+    project: { colorFilterId: 'golden', frameId: 'birthday' },
+    segments: [segment, { ...segment, fit: 'blur' }],
+    overlays: [{ kind: 'text', text: 'Hello' }],
+  });
+
+  const frames = decodeFrames(outputPath);
+  expect(compareFrames(frames[14], frames[29])).toBeLessThan(1);
+});
 
 test('a filter, a vignette, a frame and each kind of overlay @webkit', async ({ renderer }) => {
   const [edited, drawn] = await renderBothWays(
