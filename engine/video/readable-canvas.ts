@@ -12,6 +12,8 @@ export class ReadableCanvas {
   readonly pixelBuffer = new ReusableBuffer();
   /** Null if snapshots cannot be read. */
   private snapshotLayout: AlphaLayout | null = null;
+  /** The size for which `snapshotLayout` holds. It outlives `releaseMemory`. */
+  private checkedSize: Size | null = null;
 
   constructor(private readonly hasAlpha: boolean) {
     this.context = createCanvasContext(1, 1, { alpha: hasAlpha });
@@ -19,9 +21,9 @@ export class ReadableCanvas {
 
   /** Sizes the canvas, which then has undefined content. `width` and `height` are at least 2. */
   async setSize({ width, height }: Size): Promise<void> {
-    const { canvas } = this.context;
-    if (canvas.width === width && canvas.height === height) return;
     resizeCanvas(this.context, width, height);
+    if (this.checkedSize?.width === width && this.checkedSize.height === height) return;
+    this.checkedSize = { width, height };
     // A browser can store canvases of different sizes differently.
     this.snapshotLayout = await this.checkSnapshots().catch(() => null);
   }
@@ -65,7 +67,8 @@ export class ReadableCanvas {
     const pixel = snapshot.pixels[this.context.canvas.width];
     const hasRed = (level: number): boolean =>
       (pixel & 0xffffff) === level << (snapshot.isBgra ? 16 : 0);
-    if (this.hasAlpha && pixel >>> 24 !== 0x80) return null;
+    if (!this.hasAlpha) return hasRed(0xff) ? { isPremultiplied: false } : null;
+    if (pixel >>> 24 !== 0x80) return null;
     return hasRed(0x80) || hasRed(0xff) ? { isPremultiplied: hasRed(0x80) } : null;
   }
 }
