@@ -48,19 +48,23 @@ export class Compositor {
     });
   }
 
-  /** Returns the whole pixels of an output that the overlays of `scene` touch, or null for none. */
-  async getOverlayBounds(scene: OverlayScene, outputSize: Size): Promise<Rect | null> {
-    const artworks = await this.artworkLoader.loadArtworks(scene.overlays);
-    const layers = listLayers(scene, artworks, outputSize);
-    return layers.length > 0 ? uniteBounds(layers) : null;
-  }
-
-  /** Draws only the overlays of `scene`, in the coordinates of an output of `outputSize`. */
-  drawOverlays(context: CanvasContext, scene: OverlayScene, outputSize: Size): Promise<void> {
+  /**
+   * Draws only the overlays of `scene`, in the coordinates of an output of `outputSize`.
+   * `prepareContext` gets the whole pixels that they touch. Returns those, or null for none.
+   */
+  drawOverlays(
+    scene: OverlayScene,
+    outputSize: Size,
+    prepareContext: (bounds: Rect) => Promise<CanvasContext>,
+  ): Promise<Rect | null> {
     return this.enqueue(async () => {
       this.cache.startScene();
       const artworks = await this.artworkLoader.loadArtworks(scene.overlays);
-      await drawLayers(context, listLayers(scene, artworks, outputSize), this.cache);
+      const layers = listLayers(scene, artworks, outputSize);
+      if (layers.length === 0) return null;
+      const bounds = uniteBounds(layers);
+      await drawLayers(await prepareContext(bounds), layers, this.cache);
+      return bounds;
     });
   }
 
